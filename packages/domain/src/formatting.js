@@ -1,0 +1,70 @@
+// Locale formats shared by screens, notifications and calendar files. They avoid Intl, which Hermes lacks in part.
+import { getWeekday } from './dates.js';
+
+const WEEKDAY_NAMES = {
+  ko: ['일요일', '월요일', '화요일', '수요일', '목요일', '금요일', '토요일'],
+  en: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
+};
+const ENGLISH_MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(' ');
+
+const splitDate = (date) => date.split('-').map(Number);
+
+/** `weekday` is 0 for Sunday. Returns `목` or `Thu`. */
+export const formatWeekday = (weekday, locale) => WEEKDAY_NAMES[locale][weekday].slice(0, locale === 'ko' ? 1 : 3);
+
+/** Returns `2027년 1월` or `January 2027`. */
+export function formatMonth(month, locale) {
+  const [year, monthNumber] = splitDate(month);
+  return locale === 'ko' ? `${year}년 ${monthNumber}월` : `${ENGLISH_MONTH_NAMES[monthNumber - 1]} ${year}`;
+}
+
+const isSameYear = (date, today) => date.slice(0, 4) === today?.slice(0, 4);
+
+/** Returns `1.7(목)` or `Thu, Jan 7`. The year is included unless it is that of `today`. */
+export function formatDate(date, locale, today) {
+  const [year, month, day] = splitDate(date);
+  const weekday = formatWeekday(getWeekday(date), locale);
+  if (locale === 'ko') return `${isSameYear(date, today) ? '' : `${year}.`}${month}.${day}(${weekday})`;
+  return `${weekday}, ${ENGLISH_MONTH_NAMES[month - 1].slice(0, 3)} ${day}${isSameYear(date, today) ? '' : `, ${year}`}`;
+}
+
+/** Returns `1월 7일 목요일` or `Thursday, January 7`. The year is included unless it is that of `today`. */
+export function formatLongDate(date, locale, today) {
+  const [year, month, day] = splitDate(date);
+  const weekday = WEEKDAY_NAMES[locale][getWeekday(date)];
+  if (locale === 'ko') return `${isSameYear(date, today) ? '' : `${year}년 `}${month}월 ${day}일 ${weekday}`;
+  return `${weekday}, ${ENGLISH_MONTH_NAMES[month - 1]} ${day}${isSameYear(date, today) ? '' : `, ${year}`}`;
+}
+
+/** Returns the date followed by the time, where one is known. */
+export const formatDateTime = ({ date, time }, locale, today) =>
+  time ? `${formatDate(date, locale, today)} ${time}` : formatDate(date, locale, today);
+
+export const formatInteger = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+
+function formatKoreanUnits(amountKrw) {
+  const parts = [
+    [Math.floor(amountKrw / 1e8), '억'],
+    [Math.floor(amountKrw / 1e4) % 1e4, '만'],
+    [amountKrw % 1e4, ''],
+  ];
+  const words = parts.filter(([value]) => value > 0).map(([value, unit]) => formatInteger(value) + unit);
+  return words.join(' ') || '0';
+}
+
+/** Returns the exact amount: `3,199만 4,000원` or `₩31,994,000`. */
+export function formatKrw(amountKrw, locale) {
+  if (locale !== 'ko') return `₩${formatInteger(amountKrw)}`;
+  return `${formatKoreanUnits(amountKrw)}${amountKrw > 0 && amountKrw % 1e4 === 0 ? ' ' : ''}원`;
+}
+
+/** Returns a short amount for cards, rounded down so that it can stand before "from": `3,199만` or `₩31.9M`. */
+export function formatCompactKrw(amountKrw, locale) {
+  if (amountKrw < 1e4) return formatKrw(amountKrw, locale);
+  if (locale === 'ko') {
+    return amountKrw < 1e6 ? `${Math.floor(amountKrw / 1e3) / 10}만` : formatKoreanUnits(amountKrw - (amountKrw % 1e4));
+  }
+  if (amountKrw < 1e6) return `₩${Math.floor(amountKrw / 1e3)}K`;
+  return amountKrw < 1e9 ? `₩${Math.floor(amountKrw / 1e5) / 10}M` : `₩${Math.floor(amountKrw / 1e7) / 100}B`;
+}
