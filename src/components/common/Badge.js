@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { radius, spacing, tones } from '../../theme';
+import StyledText from './StyledText';
+
+/** `tone` is an entry of the theme's `tones` or `statusTones`. */
+export default function Badge({ label, tone = tones.neutral }) {
+  const toneStyle = { color: tone.text, backgroundColor: tone.background, borderColor: tone.border ?? tone.background };
+  return (
+    <StyledText variant="captionStrong" style={[styles.badge, toneStyle]}>
+      {label}
+    </StyledText>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs / 2,
+    borderRadius: radius.medium,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+});

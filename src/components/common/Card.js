@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, shadows, spacing } from '../../theme';
+import StyledText from './StyledText';
+
+/** A white card with an optional heading. `tone` tints it with an entry of the theme's `tones`. */
+export default function Card({ title, tone, style, children, ...viewProps }) {
+  const toneStyle = tone && { backgroundColor: tone.background, borderColor: tone.border ?? tone.background };
+  return (
+    <View style={[styles.card, toneStyle, style]} {...viewProps}>
+      {title ? (
+        <StyledText role="heading" aria-level={2} variant="title" color={tone?.text}>
+          {title}
+        </StyledText>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.medium,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    ...shadows.card,
+  },
+});

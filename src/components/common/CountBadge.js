@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing, tones } from '../../theme';
+import StyledText from './StyledText';
+
+const MAX_COUNT = 99;
+
+/** A gold count. The label of the control that holds it states the number. */
+export default function CountBadge({ count }) {
+  return (
+    <View aria-hidden style={styles.badge}>
+      <StyledText variant="captionStrong" color={tones.accent.text} maxScale={1.2} numberOfLines={1}>
+        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+      </StyledText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: tones.accent.background,
+  },
+});

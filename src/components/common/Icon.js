@@ -1,0 +1,7 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons';
+import { colors, sizes } from '../../theme';
+
+/** A decorative icon; its control or neighbouring text carries the label. */
+export default function Icon({ name, size = sizes.icon, color = colors.textMuted, style }) {
+  return <Ionicons aria-hidden name={name} size={size} color={color} style={[{ minWidth: size }, style]} />;
+}

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme';
+import Icon from './Icon';
+import StyledText from './StyledText';
+
+export default function IconRow({ icon, text, variant = 'detail', color }) {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={sizes.iconSmall} color={color} style={styles.icon} />
+      <StyledText variant={variant} color={color} style={styles.text}>
+        {text}
+      </StyledText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  icon: { marginTop: spacing.xs / 2 },
+  text: { flex: 1 },
+});

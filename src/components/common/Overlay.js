@@ -1,0 +1,26 @@
+import { Modal, StyleSheet, View } from 'react-native';
+import { colors } from '../../theme';
+
+/** A modal layer over a scrim. A tap on the scrim, the Android back button and Escape call `onClose`. */
+export default function Overlay({ label, onClose, style, children }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.overlay, style]}>
+        <View aria-hidden onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={styles.scrim} />
+        {children}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, alignItems: 'center' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import StyledText from './StyledText';
+
+/** A label with its value at the right. The value moves to its own line when both do not fit. */
+export default function ValueRow({ label, value, variant = 'body', valueVariant = variant, color, style }) {
+  return (
+    <View accessible style={[styles.row, style]}>
+      <StyledText variant={variant} color={color} style={styles.label}>
+        {label}
+      </StyledText>
+      <StyledText variant={valueVariant} color={color} style={styles.value}>
+        {value}
+      </StyledText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});

@@ -1,0 +1,11 @@
+import { useFonts } from 'expo-font';
+
+/** Returns whether text can be drawn. A font that fails to load falls back to the system font. */
+export default function useAppFonts() {
+  const [isLoaded, error] = useFonts({
+    'Pretendard-Regular': require('../../assets/fonts/Pretendard-Regular.otf'),
+    'Pretendard-SemiBold': require('../../assets/fonts/Pretendard-SemiBold.otf'),
+    'Pretendard-Bold': require('../../assets/fonts/Pretendard-Bold.otf'),
+  });
+  return isLoaded || Boolean(error);
+}
