@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { version } = require('./package.json');
+
+/** Returns the Metro configuration that the production and development project roots share. */
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.resolver.assetExts.push('woff2');
+  // Babel inlines these values, but Metro's cache key omits them, so a cached export would keep the previous ones.
+  const publicVariables = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  config.cacheVersion = JSON.stringify([version, publicVariables.sort()]);
+  return config;
+};

@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+/** Returns Playwright's launch options for the browser at `CHROMIUM_PATH`, or the first one on `PATH`. */
+export function getLaunchOptions({ CHROMIUM_PATH, PATH = '' } = process.env) {
+  const candidates = CHROMIUM_PATH
+    ? [CHROMIUM_PATH]
+    : EXECUTABLE_NAMES.flatMap((name) => PATH.split(delimiter).map((directory) => join(directory, name)));
+  const executablePath = candidates.find((path) => existsSync(path));
+  if (!executablePath) {
+    const location = CHROMIUM_PATH ? `at ${CHROMIUM_PATH}` : 'on PATH';
+    throw new Error(`Chromium was not found ${location}. Install it, or set CHROMIUM_PATH to Chromium or Chrome.`);
+  }
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
