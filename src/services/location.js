@@ -1,0 +1,38 @@
+import { MINUTE_MS } from '@munpae/domain';
+import * as Location from 'expo-location';
+
+const POSITION_TIMEOUT_MS = 10_000;
+const MAX_POSITION_AGE_MS = 10 * MINUTE_MS;
+
+async function readPermissionStatus(getPermission) {
+  try {
+    const { status } = await getPermission();
+    return status.toUpperCase();
+  } catch {
+    return 'DENIED';
+  }
+}
+
+async function readPosition() {
+  const { coords } =
+    (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+    // By default Android shows a dialog when location services are off.
+    (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low, mayShowUserSettingsDialog: false }));
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+/** Resolves to null when no fix arrives within POSITION_TIMEOUT_MS, which is common indoors. */
+const getPosition = () =>
+  new Promise((resolve) => {
+    const timeoutId = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    readPosition()
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timeoutId));
+  });
+
+/** Foreground location to about a kilometre. Statuses are GRANTED, DENIED or UNDETERMINED, and no method rejects. */
+export const createLocationService = () => ({
+  getPermissionStatus: () => readPermissionStatus(Location.getForegroundPermissionsAsync),
+  requestPermission: () => readPermissionStatus(Location.requestForegroundPermissionsAsync),
+  getPosition,
+});
