@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { SetupError } from '../dev/server/setupError.js';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+const LOOPBACK_ONLY_ARGUMENT = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
 
 /** Returns Playwright's launch options for the browser at `CHROMIUM_PATH`, or the first one on `PATH`. */
 export function getLaunchOptions({ CHROMIUM_PATH, PATH = '' } = process.env) {
@@ -11,7 +13,7 @@ export function getLaunchOptions({ CHROMIUM_PATH, PATH = '' } = process.env) {
   const executablePath = candidates.find((path) => existsSync(path));
   if (!executablePath) {
     const location = CHROMIUM_PATH ? `at ${CHROMIUM_PATH}` : 'on PATH';
-    throw new Error(`Chromium was not found ${location}. Install it, or set CHROMIUM_PATH to Chromium or Chrome.`);
+    throw new SetupError(`Chromium was not found ${location}. Install it, or set CHROMIUM_PATH to Chromium or Chrome.`);
   }
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', LOOPBACK_ONLY_ARGUMENT] };
 }

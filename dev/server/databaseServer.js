@@ -1,8 +1,11 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { SetupError } from './setupError.js';
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
+const CONNECTION_TIMEOUT_MS = 10_000;
+const EXAMPLE_URL = 'postgresql://USER:PASSWORD@localhost:5432/postgres';
 
 /** Returns `DATABASE_URL`, or the address that `psql postgres` would use. */
 export function getServerUrl(env = process.env) {
@@ -17,11 +20,29 @@ export const getDatabaseUrl = (serverUrl, databaseName) =>
   Object.assign(new URL(serverUrl), { pathname: databaseName }).href;
 
 export async function executeSql(databaseUrl, sql, values) {
-  const client = new pg.Client({ connectionString: databaseUrl });
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
   await client.connect();
   try {
     return await client.query(sql, values);
   } finally {
     await client.end();
+  }
+}
+
+/** Throws a SetupError unless the server is reachable and its role may create databases. */
+export async function checkDatabaseServer(serverUrl) {
+  if (!/^postgres(ql)?:$/.test(URL.parse(serverUrl)?.protocol)) {
+    throw new SetupError(`DATABASE_URL is not a PostgreSQL address. Write it as ${EXAMPLE_URL}.`);
+  }
+  const sql = 'SELECT rolname, rolcreatedb OR rolsuper AS can_create FROM pg_roles WHERE rolname = current_user';
+  const { rows } = await executeSql(serverUrl, sql).catch((error) => {
+    const advice = error instanceof pg.DatabaseError ? 'Set' : 'Start the server, or set';
+    throw new SetupError(
+      `Cannot connect to PostgreSQL (${error.message || error.code}). ${advice} DATABASE_URL to ${EXAMPLE_URL}.`,
+    );
+  });
+  if (!rows[0].can_create) {
+    const role = pg.escapeIdentifier(rows[0].rolname);
+    throw new SetupError(`Role ${role} may not create databases. As a superuser, run: ALTER ROLE ${role} CREATEDB;`);
   }
 }
