@@ -1,1 +1,4 @@
-export {};
+export * from './changes.js';
+export * from './ids.js';
+export * from './notifications.js';
+export * from './plan.js';
