@@ -56,6 +56,8 @@ export const sizes = {
   iconSmall: 16,
   icon: 22,
   dot: 7,
+  dayMarker: 30,
+  captionLine: 18,
 };
 
 export const opacities = { pressed: 0.65, disabled: 0.5 };
@@ -63,6 +65,17 @@ export const opacities = { pressed: 0.65, disabled: 0.5 };
 export const shadows = {
   card: { boxShadow: '0 2px 10px rgba(7, 26, 61, 0.06)' },
   floating: { boxShadow: '0 4px 18px rgba(7, 26, 61, 0.18)' },
+};
+
+export const surfaces = {
+  card: {
+    padding: spacing.md,
+    borderRadius: radius.medium,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    ...shadows.card,
+  },
 };
 
 const FONT_WEIGHTS = { Regular: '400', SemiBold: '600', Bold: '700' };

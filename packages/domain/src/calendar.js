@@ -58,3 +58,12 @@ export function summarizeEvents(events, today) {
   const dotStatuses = DOT_ORDER.filter((status) => statuses.has(status)).slice(0, MAX_DOT_COUNT);
   return { dotStatuses, overflowCount: events.length - dotStatuses.length };
 }
+
+/** Returns the first date from `startDate` on that has an event, or null. */
+export function findNextEventDate(eventsByDate, startDate) {
+  let nextDate = null;
+  for (const date of eventsByDate.keys()) {
+    if (date >= startDate && (nextDate === null || date < nextDate)) nextDate = date;
+  }
+  return nextDate;
+}

@@ -1,5 +1,5 @@
 // Locale formats shared by screens, notifications and calendar files. They avoid Intl, which Hermes lacks in part.
-import { getWeekday } from './dates.js';
+import { getWeekday, toKoreaDate, toKoreaTime } from './dates.js';
 
 const WEEKDAY_NAMES = {
   ko: ['일요일', '월요일', '화요일', '수요일', '목요일', '금요일', '토요일'],
@@ -40,6 +40,12 @@ export function formatLongDate(date, locale, today) {
 /** Returns the date followed by the time, where one is known. */
 export const formatDateTime = ({ date, time }, locale, today) =>
   time ? `${formatDate(date, locale, today)} ${time}` : formatDate(date, locale, today);
+
+/** Returns the Korean time of an instant, after its date unless that is `today`. */
+export function formatInstant(timestamp, locale, today) {
+  const [date, time] = [toKoreaDate(timestamp), toKoreaTime(timestamp)];
+  return date === today ? time : formatDateTime({ date, time }, locale, today);
+}
 
 export const formatInteger = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 

@@ -8,3 +8,6 @@ const TRAIT_PATTERNS = {
 /** Returns the traits that a title declares: WAITING_LIST, RELAXED and ROLLING. */
 export const listTraits = ({ title }) =>
   Object.keys(TRAIT_PATTERNS).filter((trait) => TRAIT_PATTERNS[trait].test(title));
+
+/** `newSince` is the sync cursor at the end of the previous visit, or null on the first visit. */
+export const isNewNotice = ({ publishedAt }, newSince) => newSince != null && publishedAt > newSince;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, shadows, spacing } from '../../theme';
+import { spacing, surfaces } from '../../theme';
 import StyledText from './StyledText';
 
 /** A white card with an optional heading. `tone` tints it with an entry of the theme's `tones`. */
@@ -18,13 +18,5 @@ export default function Card({ title, tone, style, children, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radius.medium,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-    ...shadows.card,
-  },
+  card: { ...surfaces.card, gap: spacing.sm },
 });

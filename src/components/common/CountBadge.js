@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing, tones } from '../../theme';
+import { radius, sizes, spacing, tones } from '../../theme';
 import StyledText from './StyledText';
 
 const MAX_COUNT = 99;
@@ -17,7 +17,7 @@ export default function CountBadge({ count }) {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 18,
+    minWidth: sizes.captionLine,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,

@@ -1,0 +1,11 @@
+import { getStatus } from '@munpae/domain';
+import useI18n from '../../hooks/useI18n';
+import { statusTones, tones } from '../../theme';
+import Badge from '../common/Badge';
+
+export default function NoticeStatusBadge({ notice, today }) {
+  const { t } = useI18n();
+  if (notice.withdrawn) return <Badge label={t('notice.withdrawn')} tone={tones.danger} />;
+  const status = getStatus(notice, today);
+  return <Badge label={t(`status.${status}`)} tone={statusTones[status]} />;
+}

@@ -1,0 +1,18 @@
+import { useServices } from '../../hooks/stores';
+import useI18n from '../../hooks/useI18n';
+import { tones } from '../../theme';
+import Banner from '../common/Banner';
+import ReminderBanner from '../reminders/ReminderBanner';
+import SyncBanners from '../settings/SyncBanners';
+
+export default function StatusBanners() {
+  const { t } = useI18n();
+  const { config } = useServices();
+  return (
+    <>
+      {config.isSampleData && <Banner icon="flask-outline" tone={tones.primary} message={t('notice.sampleData')} />}
+      <SyncBanners />
+      <ReminderBanner />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+// Text that describes a notice. Each function takes the `{ t, locale }` of `useI18n` first.
+import { formatCompactKrw, formatInteger, getRegion, REGION_CODES } from '@munpae/domain';
+
+export function formatRegion({ locale }, regionCode) {
+  const region = getRegion(regionCode);
+  return (locale === 'ko' ? region?.shortName : region?.englishName) ?? '';
+}
+
+export const formatHousingType = ({ t }, { housingType, programName }) =>
+  housingType === 'OTHER_RENTAL' && programName
+    ? programName
+    : t([`housingType.${housingType}`, 'housingType.OTHER_RENTAL']);
+
+export const formatSiteLocation = (i18n, { regionCode, district }) =>
+  [formatRegion(i18n, regionCode), district].filter(Boolean).join(' ');
+
+/** Returns the first district, and how many other districts or provinces the notice covers. */
+export function formatLocation(i18n, { regionCodes, sites }) {
+  if (regionCodes.length === REGION_CODES.length) return i18n.t('notice.nationwide');
+  const districtSites = sites.filter(({ district }) => district);
+  const otherRegionCodes = regionCodes.filter((code) => !districtSites.some(({ regionCode }) => regionCode === code));
+  const [location, ...otherLocations] = new Set([
+    ...districtSites.map((site) => formatSiteLocation(i18n, site)),
+    ...otherRegionCodes.map((code) => formatRegion(i18n, code)),
+  ]);
+  return otherLocations.length > 0
+    ? i18n.t('notice.moreLocations', { location, count: otherLocations.length })
+    : location;
+}
+
+export const formatUnits = ({ t }, units) => t('notice.units', { count: units, formattedCount: formatInteger(units) });
+
+/** Returns `min~max`, or the one value where both are equal or one is unknown. */
+export const formatRange = ({ t }, values, formatValue) =>
+  [...new Set(values.filter((value) => value != null).map(formatValue))].join(t('notice.rangeSeparator'));
+
+/** Returns the lowest price, or the lowest deposit and rent, or an empty string. */
+export function formatAmounts({ t, locale }, { priceMinKrw, depositMinKrw, monthlyRentMinKrw }) {
+  return Object.entries({ priceFrom: priceMinKrw, depositFrom: depositMinKrw, rentFrom: monthlyRentMinKrw })
+    .filter(([, amountKrw]) => amountKrw != null)
+    .map(([key, amountKrw]) => t(`notice.${key}`, { amount: formatCompactKrw(amountKrw, locale) }))
+    .join(' · ');
+}
