@@ -1,0 +1,34 @@
+import { formatMonth } from '@munpae/domain';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useI18n from '../../hooks/useI18n';
+import ActionButton from '../common/ActionButton';
+import IconButton from '../common/IconButton';
+import StyledText from '../common/StyledText';
+
+function MonthToolbar({ month, onShiftMonth, onShowToday }) {
+  const { t, locale } = useI18n();
+  return (
+    <View style={styles.toolbar}>
+      <View style={styles.stepper}>
+        <IconButton icon="chevron-back" label={t('calendar.previousMonth')} onPress={() => onShiftMonth(-1)} />
+        <StyledText role="heading" aria-level={2} aria-live="polite" variant="subheading" style={styles.month}>
+          {formatMonth(month, locale)}
+        </StyledText>
+        <IconButton icon="chevron-forward" label={t('calendar.nextMonth')} onPress={() => onShiftMonth(1)} />
+      </View>
+      <ActionButton variant="text" label={t('calendar.today')} onPress={onShowToday} />
+    </View>
+  );
+}
+
+export default memo(MonthToolbar);
+
+const MIN_STEPPER_WIDTH = 200;
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  // The arrows keep their positions while the month's name changes length, so repeated taps land.
+  stepper: { flexGrow: 1, flexBasis: MIN_STEPPER_WIDTH, flexDirection: 'row', alignItems: 'center' },
+  month: { flex: 1, textAlign: 'center' },
+});

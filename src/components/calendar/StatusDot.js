@@ -1,0 +1,15 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, sizes, statusTones } from '../../theme';
+
+export default function StatusDot({ status }) {
+  return <View testID={`dot-${status}`} style={styles[status]} />;
+}
+
+const styles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(statusTones).map(([status, { marker }]) => [
+      status,
+      { width: sizes.dot, height: sizes.dot, marginVertical: 2, borderRadius: radius.pill, backgroundColor: marker },
+    ]),
+  ),
+);

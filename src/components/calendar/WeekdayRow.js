@@ -1,0 +1,24 @@
+import { formatWeekday } from '@munpae/domain';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import StyledText from '../common/StyledText';
+
+function WeekdayRow({ locale }) {
+  return (
+    <View aria-hidden style={styles.row}>
+      {Array.from({ length: 7 }, (_value, weekday) => (
+        <StyledText key={weekday} variant="caption" maxScale={1.3} style={styles.weekday}>
+          {formatWeekday(weekday, locale)}
+        </StyledText>
+      ))}
+    </View>
+  );
+}
+
+export default memo(WeekdayRow);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginBottom: spacing.xs },
+  weekday: { flex: 1, textAlign: 'center' },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import MonthAgenda from '../../components/calendar/MonthAgenda';
+import IconButton from '../../components/common/IconButton';
+import TabHeader from '../../components/common/TabHeader';
+import StatusBanners from '../../components/notices/StatusBanners';
+import useI18n from '../../hooks/useI18n';
+
+export default function CalendarScreen({ navigation }) {
+  const { t } = useI18n();
+  const settingsButton = (
+    <IconButton
+      variant="header"
+      icon="settings-outline"
+      label={t('calendar.openSettings')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+  return (
+    <View style={styles.screen}>
+      <TabHeader eyebrow={t('app.name')} title={t('calendar.title')} action={settingsButton} />
+      <StatusBanners />
+      <MonthAgenda />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});
