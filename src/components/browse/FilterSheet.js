@@ -1,0 +1,117 @@
+import {
+  APPLICANT_GROUPS,
+  DEFAULT_FILTERS,
+  formatInteger,
+  HOUSING_TYPES,
+  REGION_CODES,
+  STATUSES,
+  toggleFilterValue,
+} from '@munpae/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNoticeStore, useProfileStore, useStores } from '../../hooks/stores';
+import useI18n from '../../hooks/useI18n';
+import useMatchingNotices from '../../hooks/useMatchingNotices';
+import { formatRegion } from '../../i18n/noticeText';
+import ActionButton from '../common/ActionButton';
+import BottomSheet from '../common/BottomSheet';
+import SettingRow from '../common/SettingRow';
+import ToggleSwitch from '../common/ToggleSwitch';
+import DistrictSection from './DistrictSection';
+import FilterSection from './FilterSection';
+
+const buildOptions = (i18n) => ({
+  types: HOUSING_TYPES.map((type) => [type, i18n.t(`housingType.${type}`)]),
+  regions: REGION_CODES.map((code) => [code, formatRegion(i18n, code)]),
+  statuses: STATUSES.map((status) => [status, i18n.t(`status.${status}`)]),
+  groups: APPLICANT_GROUPS.map((group) => [group, i18n.t(`group.${group}`)]),
+});
+
+/** Edits a draft of the shared filters, which takes effect on Apply. */
+export default function FilterSheet({ onClose }) {
+  const { t, locale } = useI18n();
+  const navigation = useNavigation();
+  const { filters, updateFilters } = useStores().filters.getState();
+  const [draft, setDraft] = useState(filters);
+  const hasProfile = useProfileStore((state) => state.profile !== null);
+  const notices = useNoticeStore((state) => state.listedNotices);
+  const count = useMatchingNotices(notices, draft).length;
+  const options = useMemo(() => buildOptions({ t, locale }), [t, locale]);
+  const toggleValue = useCallback((name, value) => setDraft((current) => toggleFilterValue(current, name, value)), []);
+
+  function applyDraft() {
+    updateFilters(draft);
+    onClose();
+  }
+
+  function openProfile() {
+    applyDraft();
+    navigation.navigate('Profile');
+  }
+
+  const renderSection = (name) => (
+    <FilterSection
+      title={t(`filters.${name}`)}
+      name={name}
+      options={options[name]}
+      selectedValues={draft[name]}
+      onToggle={toggleValue}
+    />
+  );
+
+  const footer = (
+    <>
+      <ActionButton
+        variant="text"
+        label={t('common.reset')}
+        onPress={() => setDraft({ ...DEFAULT_FILTERS, sort: draft.sort })}
+      />
+      <ActionButton
+        label={t('filters.apply', { count, formattedCount: formatInteger(count) })}
+        onPress={applyDraft}
+        style={styles.apply}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet title={t('filters.title')} footer={footer} onClose={onClose}>
+      {renderSection('types')}
+      {renderSection('regions')}
+      {draft.regions.map((regionCode) => (
+        <DistrictSection
+          key={regionCode}
+          regionCode={regionCode}
+          selectedValues={draft.districts}
+          onToggle={toggleValue}
+        />
+      ))}
+      {renderSection('statuses')}
+      {renderSection('groups')}
+      {hasProfile ? (
+        <SettingRow
+          title={t('filters.hideIneligible')}
+          subtitle={t('filters.hideIneligibleHint')}
+          control={
+            <ToggleSwitch
+              label={t('filters.hideIneligible')}
+              value={draft.hideIneligible}
+              onValueChange={(hideIneligible) => setDraft({ ...draft, hideIneligible })}
+            />
+          }
+        />
+      ) : (
+        <SettingRow
+          title={t('filters.createProfile')}
+          subtitle={t('filters.createProfileHint')}
+          onPress={openProfile}
+        />
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  apply: { flex: 1 },
+});
