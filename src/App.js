@@ -1,0 +1,48 @@
+import { useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import ErrorBoundary from './components/common/ErrorBoundary';
+import ToastHost from './components/common/ToastHost';
+import { AppContext } from './hooks/stores';
+import useAppFonts from './hooks/useAppFonts';
+import useDocumentLanguage from './hooks/useDocumentLanguage';
+import { getTranslator } from './i18n';
+import RootNavigator from './navigation/RootNavigator';
+import { getStores, loadStores, startStores } from './stores';
+import { colors, sizes } from './theme';
+
+export default function App({ services }) {
+  const stores = getStores(services);
+  const context = useMemo(() => ({ services, stores }), [services, stores]);
+  const areFontsReady = useAppFonts();
+  const areSettingsReady = useStore(stores.settings, (state) => state.loadStatus !== 'LOADING');
+  const locale = useStore(stores.settings, (state) => state.locale);
+  useDocumentLanguage(locale);
+
+  useEffect(() => {
+    loadStores(stores);
+    return startStores(stores);
+  }, [stores]);
+
+  if (!areFontsReady || !areSettingsReady) return <View style={styles.launch} />;
+  return (
+    <AppContext value={context}>
+      <GestureHandlerRootView style={styles.window}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.column}>
+          <ErrorBoundary t={getTranslator(locale)}>
+            <RootNavigator />
+          </ErrorBoundary>
+          <ToastHost />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AppContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  launch: { flex: 1, backgroundColor: colors.header },
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.windowBackground },
+  column: { width: '100%', maxWidth: sizes.column, overflow: 'hidden', backgroundColor: colors.page },
+});
