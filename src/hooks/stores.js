@@ -17,3 +17,4 @@ export const useSyncStore = (selector) => useStore(useStores().sync, selector);
 export const useBookmarkStore = (selector) => useStore(useStores().bookmarks, selector);
 export const useReminderStore = (selector) => useStore(useStores().reminders, selector);
 export const useProfileStore = (selector) => useStore(useStores().profile, selector);
+export const useStorageStore = (selector) => useStore(useStores().storage, selector);

@@ -1,0 +1,17 @@
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+export function createConfig() {
+  const { version, extra } = Constants.expoConfig ?? {};
+  // The API can serve the web build. A phone build without an address fails in app.config.js.
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL || (Platform.OS === 'web' ? window.location.origin : '');
+  return {
+    apiUrl: apiUrl.replace(/\/+$/, ''),
+    isSampleData: false,
+    version,
+    mapTileUrl: process.env.EXPO_PUBLIC_MAP_TILE_URL || null,
+    // Google Maps crashes an Android build that has no key. Expo Go has its own.
+    hasNativeMap: Platform.OS !== 'android' || isRunningInExpoGo() || extra?.hasAndroidMapsKey === true,
+  };
+}

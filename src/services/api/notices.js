@@ -1,0 +1,55 @@
+import * as v from 'valibot';
+import { noticeListSchema, noticeSchema, timestampSchema } from './noticeSchema.js';
+
+const pageSchema = v.object({
+  notices: noticeListSchema,
+  nextPage: v.nullable(v.number()),
+  syncedAt: v.nullable(timestampSchema),
+});
+
+// 400 is the answer to a malformed id, as in a mistyped link.
+const NOT_FOUND_STATUSES = [400, 404];
+
+const joinValues = (values = []) => values.join(',') || undefined;
+
+export function createNoticesApi(httpClient) {
+  /** Passes each page's notices to `onPage`. Resolves to the first page's `syncedAt`, which no later change precedes. */
+  async function listPages(params, onPage, page = 1) {
+    const { data } = await httpClient.get('/notices', { params: { ...params, page }, isPublic: true });
+    const { notices, nextPage, syncedAt } = v.parse(pageSchema, data);
+    onPage(notices);
+    if (nextPage !== null) {
+      if (nextPage <= page) throw new Error(`nextPage ${nextPage} does not follow page ${page}`);
+      await listPages(params, onPage, nextPage);
+    }
+    return syncedAt;
+  }
+
+  return {
+    listChanges: ({ updatedAfter, onPage }) => listPages({ updatedAfter: updatedAfter ?? undefined }, onPage),
+
+    listInBounds({ bounds: { south, west, north, east }, filters, onPage }) {
+      const params = {
+        bounds: joinValues([south, west, north, east]),
+        types: joinValues(filters.types),
+        regions: joinValues(filters.regions),
+        statuses: joinValues(filters.statuses),
+        groups: joinValues(filters.groups),
+        query: filters.query || undefined,
+        sort: filters.sort,
+      };
+      return listPages(params, onPage);
+    },
+
+    /** Resolves to the notice with this id or alias, or null. */
+    async getNotice(id) {
+      try {
+        const { data } = await httpClient.get(`/notices/${encodeURIComponent(id)}`, { isPublic: true });
+        return v.parse(noticeSchema, data);
+      } catch (error) {
+        if (NOT_FOUND_STATUSES.includes(error.response?.status)) return null;
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { isWebUrl } from '@munpae/domain';
+
+/** Returns the link actions that every platform has. Each resolves to whether the link was opened. */
+export function createLinkActions(openUrl) {
+  const tryOpenUrl = (url) =>
+    openUrl(url).then(
+      () => true,
+      () => false,
+    );
+  return {
+    dialNumber: (number) => tryOpenUrl(`tel:${number.replace(/[^\d+]/g, '')}`),
+    openExternalUrl: async (url) => isWebUrl(url) && tryOpenUrl(url),
+  };
+}

@@ -1,0 +1,9 @@
+import { Linking } from 'react-native';
+import { createLinkActions } from './linkActions';
+
+// react-native-web opens a new tab, whereas expo-linking would replace the app's page.
+export const createLinkService = () => ({
+  ...createLinkActions((url) => Linking.openURL(url)),
+  hasInAppBrowser: false,
+  canOpenSystemSettings: false,
+});

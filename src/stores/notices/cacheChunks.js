@@ -1,0 +1,82 @@
+import { compareStrings, toMonth } from '@munpae/domain';
+import { shallow } from 'zustand/vanilla/shallow';
+import { parseJson } from '../storedText.js';
+import { isStoredNotice, listEvictionCandidates, MAX_NOTICE_COUNT } from './noticeSet.js';
+
+export const CHUNK_KEY_PREFIX = 'munpae:cache:chunk:';
+
+// AsyncStorage on Android holds 6 MB in total, and cannot read back a value over about 2 MB.
+const MAX_CACHE_BYTES = 4_000_000;
+const MAX_CHUNK_BYTES = 500_000;
+const MAX_CHUNK_NOTICE_COUNT = 100;
+
+const countBytes = (text) => new TextEncoder().encode(text).length;
+
+/** Identifies the content of a chunk: a notice changes only together with its `updatedAt`. */
+function computeRevision(notices) {
+  const text = notices.map(({ id, updatedAt, mergedIntoId }) => [id, updatedAt, mergedIntoId]).join();
+  let hash = 0;
+  for (let index = 0; index < text.length; index += 1) hash = (hash * 131 + text.charCodeAt(index)) % (2 ** 45 - 55);
+  return hash;
+}
+
+/** Returns the chunk with its valid notices. `revision` is null if any part of `text` is invalid. */
+export function decodeChunk(key, text) {
+  const value = parseJson(text);
+  if (!Array.isArray(value?.notices)) return { key, notices: [], revision: null };
+  const notices = value.notices.filter(isStoredNotice);
+  return { key, notices, revision: notices.length === value.count ? value.revision : null };
+}
+
+export const encodeChunk = ({ revision, notices }) => JSON.stringify({ revision, count: notices.length, notices });
+
+function buildChunks(key, notices, knownChunks) {
+  if (shallow(knownChunks.get(key)?.notices, notices)) return [knownChunks.get(key)];
+  const revision = computeRevision(notices);
+  const text = encodeChunk({ revision, notices });
+  const byteCount = countBytes(text);
+  if (byteCount <= MAX_CHUNK_BYTES || notices.length === 1) return [{ key, notices, revision, byteCount, text }];
+  const middle = Math.ceil(notices.length / 2);
+  return [notices.slice(0, middle), notices.slice(middle)].flatMap((half, index) =>
+    buildChunks(`${key}.${index}`, half, knownChunks),
+  );
+}
+
+/** Groups by deadline month in publication order, so that a changed or new notice affects few keys. */
+function splitIntoChunks(notices, knownChunks) {
+  const noticesByMonth = {};
+  for (const notice of notices) (noticesByMonth[toMonth(notice.applyEnd)] ??= []).push(notice);
+  const chunks = [];
+  for (const [month, group] of Object.entries(noticesByMonth)) {
+    group.sort(
+      (first, second) => compareStrings(first.publishedAt, second.publishedAt) || compareStrings(first.id, second.id),
+    );
+    for (let start = 0; start < group.length; start += MAX_CHUNK_NOTICE_COUNT) {
+      const key = `${CHUNK_KEY_PREFIX}${month}:${start / MAX_CHUNK_NOTICE_COUNT}`;
+      chunks.push(...buildChunks(key, group.slice(start, start + MAX_CHUNK_NOTICE_COUNT), knownChunks));
+    }
+  }
+  return chunks.sort((first, second) => compareStrings(second.key, first.key));
+}
+
+export const indexChunks = (chunks) => new Map(chunks.map((chunk) => [chunk.key, chunk]));
+
+/**
+ * Returns the `chunks` that fit the cache limits, latest deadlines first, and the `evictedNotices` that do not.
+ * A chunk of `knownChunks` whose notices are unchanged is reused without serialising it again.
+ */
+export function planChunks(notices, pinnedIds, knownChunks) {
+  const chunks = splitIntoChunks(notices, knownChunks);
+  let excessBytes = chunks.reduce((total, { byteCount }) => total + byteCount, 0) - MAX_CACHE_BYTES;
+  const evicted = new Set();
+  const isWithinLimits = () => excessBytes <= 0 && notices.length - evicted.size <= MAX_NOTICE_COUNT;
+  if (isWithinLimits()) return { chunks, evictedNotices: [] };
+
+  for (const notice of listEvictionCandidates(notices, pinnedIds)) {
+    evicted.add(notice);
+    excessBytes -= countBytes(JSON.stringify(notice));
+    if (isWithinLimits()) break;
+  }
+  const retained = notices.filter((notice) => !evicted.has(notice));
+  return { chunks: splitIntoChunks(retained, indexChunks(chunks)), evictedNotices: [...evicted] };
+}

@@ -1,0 +1,166 @@
+import { isListed } from '@munpae/domain';
+import isEqual from 'fast-deep-equal';
+import * as v from 'valibot';
+import { shallow } from 'zustand/vanilla/shallow';
+import { ruleSetsSchema } from '../../services/api/eligibilityRules.js';
+import { metaSchema } from '../../services/api/meta.js';
+import { createPersistedStore } from '../persistence.js';
+import { findNotice } from '../selectors.js';
+import { serializeCalls } from '../serializeCalls.js';
+import { createNoticeCache } from './noticeCache.js';
+import { evictNotices, isStoredNotice, mergeNotices, replaceNotices } from './noticeSet.js';
+import { trackVisits } from './visits.js';
+
+const schema = v.object({
+  meta: v.nullable(metaSchema),
+  ruleSets: ruleSetsSchema,
+  rulesVersion: v.nullable(v.string()),
+  seenSyncAt: v.nullable(v.string()),
+  bookmarkedNotices: v.array(v.custom(isStoredNotice)),
+});
+
+const defaults = { meta: null, ruleSets: [], rulesVersion: null, seenSyncAt: null, bookmarkedNotices: [] };
+
+export function createNoticeStore({ services, stores }) {
+  const cache = createNoticeCache(services.storage);
+  // Fetched on demand or bookmarked since launch. A screen or an Undo may still need them, so they stay in memory.
+  const idsInUse = new Set();
+  let isCacheRead = false;
+
+  const listBookmarkedIds = () => [
+    ...Object.keys(stores.bookmarks.getState().bookmarksById),
+    ...store.getState().bookmarkedNotices.map(({ id }) => id),
+  ];
+
+  function setNotices(noticesById, patch) {
+    const state = store.getState();
+    const listed = noticesById === state.noticesById ? state.listedNotices : [...noticesById.values()].filter(isListed);
+    const listedNotices = shallow(listed, state.listedNotices) ? state.listedNotices : listed;
+    const nextState = { ...state, ...patch, noticesById, listedNotices };
+    if (!shallow(nextState, state)) store.setState(nextState);
+  }
+
+  const addNotices = (notices) => setNotices(mergeNotices(store.getState().noticesById, notices));
+
+  function addNoticesInUse(notices) {
+    notices.forEach(({ id }) => idsInUse.add(id));
+    addNotices(notices);
+  }
+
+  function restoreBookmarkedNotices({ bookmarkedNotices, noticesById, datasetId, meta }) {
+    // `updatedAt` orders the versions of one dataset only.
+    const isComparable = datasetId === null || datasetId === meta?.datasetId;
+    addNoticesInUse(bookmarkedNotices.filter(({ id }) => isComparable || !noticesById.has(id)));
+  }
+
+  const readCache = serializeCalls(async () => {
+    if (isCacheRead) return;
+    const cached = await cache.read().catch(() => null);
+    if (!cached || isCacheRead) return;
+    isCacheRead = true;
+    const { notices, datasetId, cursor } = cached;
+    setNotices(mergeNotices(store.getState().noticesById, notices), { datasetId, lastSyncAt: cursor });
+  });
+
+  const writeCache = serializeCalls(async () => {
+    const { noticesById, datasetId, lastSyncAt: cursor, hasCacheSaveError } = store.getState();
+    // Without a complete list, memory may hold less than storage does.
+    if (datasetId === null) return;
+    try {
+      await cache.write({
+        notices: [...noticesById.values()],
+        datasetId,
+        cursor,
+        pinnedIds: new Set(listBookmarkedIds()),
+      });
+      if (hasCacheSaveError) store.setState({ hasCacheSaveError: false });
+    } catch {
+      store.setState({ hasCacheSaveError: true });
+    }
+  });
+
+  const store = createPersistedStore({ services, name: 'serverData', schema, defaults }, (set, get, persistence) => ({
+    noticesById: new Map(),
+    listedNotices: [],
+    /** The dataset of which `noticesById` is a complete list as of `lastSyncAt`, or null. */
+    datasetId: null,
+    lastSyncAt: null,
+    newSince: null,
+    hasCacheSaveError: false,
+
+    async load() {
+      await readCache();
+      return persistence.load();
+    },
+
+    async flush() {
+      await readCache();
+      const isSaved = await persistence.flush();
+      await writeCache();
+      return isSaved;
+    },
+
+    start: () => trackVisits(store, services),
+
+    addNotices,
+
+    /**
+     * Stores a finished download. For a complete list, `replacedNotices` is `noticesById` as it was when the download
+     * began: the list replaces those notices, but not ones that another request has delivered since.
+     */
+    applySync({ meta, notices, cursor, replacedNotices }) {
+      const state = get();
+      const isNewDataset = state.meta !== null && state.meta.datasetId !== meta.datasetId;
+      if (isNewDataset) idsInUse.clear();
+      const pinnedIds = new Set([...idsInUse, ...listBookmarkedIds()]);
+      const isConcurrent = (notice) => idsInUse.has(notice.id) && notice !== replacedNotices.get(notice.id);
+      const merged = replacedNotices
+        ? mergeNotices(
+            replaceNotices(replacedNotices, notices, pinnedIds),
+            [...state.noticesById.values()].filter(isConcurrent),
+          )
+        : mergeNotices(state.noticesById, notices);
+      isCacheRead = true;
+      setNotices(evictNotices(merged, { cursor, pinnedIds }), {
+        meta: isEqual(meta, state.meta) ? state.meta : meta,
+        datasetId: meta.datasetId,
+        lastSyncAt: cursor,
+        // Another database has its own publication times, which would mark every notice as new.
+        ...(isNewDataset && { newSince: null, seenSyncAt: null }),
+      });
+    },
+
+    setRuleSets: (ruleSets, rulesVersion) => set({ ruleSets, rulesVersion }),
+
+    /** Resolves to FOUND, NOT_FOUND or FAILED. */
+    async fetchNotice(id) {
+      try {
+        const [notice] = await Promise.all([services.api.notices.getNotice(id), get().load()]);
+        if (notice) addNoticesInUse([notice]);
+        return notice && findNotice(get(), id) ? 'FOUND' : 'NOT_FOUND';
+      } catch {
+        return 'FAILED';
+      }
+    },
+
+    /** Adds the notices within `bounds` to the store. Resolves to false if the request failed. */
+    async searchArea(bounds, filters) {
+      try {
+        await services.api.notices.listInBounds({ bounds, filters, onPage: addNoticesInUse });
+        return true;
+      } catch {
+        return false;
+      }
+    },
+  }));
+
+  let hasLoaded = false;
+  store.subscribe((state, previous) => {
+    if (state.bookmarkedNotices !== previous.bookmarkedNotices) restoreBookmarkedNotices(state);
+    if (!hasLoaded && state.loadStatus === 'LOADED') {
+      hasLoaded = true;
+      store.setState({ newSince: state.seenSyncAt });
+    }
+  });
+  return store;
+}

@@ -1,0 +1,83 @@
+import { isClosed } from '@munpae/domain';
+import * as v from 'valibot';
+import { decodeStoredText, encodeStoredText } from '../storedText.js';
+import { CHUNK_KEY_PREFIX, decodeChunk, encodeChunk, indexChunks, planChunks } from './cacheChunks.js';
+import { getCursorDate } from './noticeSet.js';
+
+const MANIFEST_KEY = 'munpae:cache:manifest';
+const MANIFEST_FORMAT = {
+  version: 1,
+  schema: v.object({
+    datasetId: v.nullable(v.string()),
+    cursor: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
+    chunks: v.record(v.string(), v.object({ revision: v.number(), byteCount: v.number() })),
+  }),
+  defaults: { datasetId: null, cursor: null, chunks: {} },
+};
+
+const listChunkKeys = async (storage) =>
+  (await storage.getAllKeys()).filter((key) => key.startsWith(CHUNK_KEY_PREFIX)).sort();
+
+/** Frees storage space. Returns false if the cache is empty. */
+export async function removeOldestChunk(storage) {
+  const [key] = await listChunkKeys(storage);
+  if (key) await storage.removeItem(key);
+  return Boolean(key);
+}
+
+/**
+ * Stores notices in chunks, followed by a manifest with the sync cursor and each chunk's revision. The cursor counts
+ * only while every chunk matches the manifest, so any interrupted write or damage leads to a full sync.
+ */
+export function createNoticeCache(storage) {
+  const readManifest = async () => decodeStoredText(await storage.getItem(MANIFEST_KEY), MANIFEST_FORMAT);
+  let storedChunks = new Map();
+
+  return {
+    /** Returns `{ notices, datasetId, cursor }`. The last two are null unless the cache is complete. */
+    async read() {
+      const [{ data: manifest, error }, keys] = await Promise.all([readManifest(), listChunkKeys(storage)]);
+      const entries = manifest && keys.length > 0 ? await storage.multiGet(keys) : [];
+      const chunks = entries.map(([key, text]) => ({ ...manifest.chunks[key], ...decodeChunk(key, text) }));
+      storedChunks = indexChunks(chunks.filter(({ key, revision }) => revision === manifest.chunks[key]?.revision));
+      const isComplete =
+        !error && [keys, Object.keys(manifest.chunks)].every(({ length }) => length === storedChunks.size);
+      const { datasetId, cursor } = isComplete ? manifest : MANIFEST_FORMAT.defaults;
+      return { notices: chunks.flatMap(({ notices }) => notices), datasetId, cursor };
+    },
+
+    /** Writes the chunks that differ from storage. A cache in a newer format is left as it is. */
+    async write({ notices, datasetId, cursor, pinnedIds }) {
+      const [{ data: manifest }, keys] = await Promise.all([readManifest(), listChunkKeys(storage)]);
+      if (!manifest) return;
+      const { chunks, evictedNotices } = planChunks(notices, pinnedIds, storedChunks);
+      const summaries = Object.fromEntries(
+        chunks.map(({ key, revision, byteCount }) => [key, { revision, byteCount }]),
+      );
+      // No incremental sync would bring back an evicted notice that can still be applied for.
+      const isComplete = evictedNotices.every((notice) => isClosed(notice, getCursorDate(cursor)));
+
+      // Revisions of different datasets are not comparable.
+      if (manifest.datasetId !== datasetId) storedChunks.clear();
+      for (const key of keys.filter((key) => !summaries[key])) {
+        storedChunks.delete(key);
+        await storage.removeItem(key);
+      }
+      for (const { text, ...chunk } of chunks) {
+        const { key, revision } = chunk;
+        const isStored =
+          keys.includes(key) &&
+          [storedChunks.get(key), manifest.chunks[key]].every((known) => known?.revision === revision);
+        if (!isStored) await storage.setItem(key, text ?? encodeChunk(chunk));
+        storedChunks.set(key, chunk);
+      }
+
+      const manifestText = encodeStoredText(
+        { datasetId, cursor: isComplete ? cursor : null, chunks: summaries },
+        MANIFEST_FORMAT,
+      );
+      if (manifestText !== encodeStoredText(manifest, MANIFEST_FORMAT))
+        await storage.setItem(MANIFEST_KEY, manifestText);
+    },
+  };
+}

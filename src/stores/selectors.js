@@ -1,0 +1,21 @@
+const aliasIndexes = new WeakMap();
+
+// Built on the first miss, because nearly every lookup is by id.
+function getAliasIndex(noticesById) {
+  if (!aliasIndexes.has(noticesById)) {
+    const entries = [...noticesById.values()].flatMap((notice) => notice.aliases.map((alias) => [alias, notice]));
+    aliasIndexes.set(noticesById, new Map(entries));
+  }
+  return aliasIndexes.get(noticesById);
+}
+
+/** Returns the notice that an id or alias refers to now, following `mergedIntoId`, or undefined. */
+export function findNotice({ noticesById }, id) {
+  let notice = noticesById.get(id) ?? getAliasIndex(noticesById).get(id);
+  const visitedIds = [];
+  while (noticesById.has(notice?.mergedIntoId) && !visitedIds.includes(notice.id)) {
+    visitedIds.push(notice.id);
+    notice = noticesById.get(notice.mergedIntoId);
+  }
+  return notice;
+}
