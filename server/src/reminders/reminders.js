@@ -1,0 +1,93 @@
+import { getReminderId } from '@munpae/domain';
+import { lockDevice } from './devices.js';
+import { loadNoticesByAlias } from './notices.js';
+import { planRequestedReminder } from './requests.js';
+
+function toReminder({ notified, changeAttemptAt, ...row }, hasGateway) {
+  const channel = hasGateway ? row.channel : 'LOCAL';
+  return {
+    ...row,
+    id: getReminderId(row),
+    fireAt: row.fireAt.toISOString(),
+    noticeUpdatedAt: row.noticeUpdatedAt.toISOString(),
+    channel,
+    notifiedDeadline: notified?.date ?? null,
+    notifiedSnapshot: notified,
+    isChangePending: channel === 'PUSH' && changeAttemptAt !== null,
+  };
+}
+
+const selectReminders = (db, installId) =>
+  db
+    .selectFrom('reminders as r')
+    .innerJoin('devices as d', 'd.installId', 'r.installId')
+    .innerJoin('notices', 'notices.id', 'r.noticeId')
+    .leftJoin('changeNotifications as c', (join) =>
+      join.onRef('c.installId', '=', 'r.installId').onRef('c.noticeId', '=', 'r.noticeId'),
+    )
+    .select(['r.installId', 'r.noticeId', 'r.offsetDays', 'r.windowId', 'r.deadlineDate', 'r.fireAt', 'r.state'])
+    .select(['r.isSelected', 'r.pushedDeadlines', 'd.channel', 'notices.updatedAt as noticeUpdatedAt'])
+    .select(['c.notified', 'c.nextAttemptAt as changeAttemptAt'])
+    .where('r.installId', '=', installId);
+
+/** Returns the install's Reminders in every state, earliest first. */
+export async function listReminders(db, { installId, hasGateway }) {
+  const rows = await selectReminders(db, installId).orderBy('r.fireAt').orderBy('r.id').execute();
+  return rows.map((row) => toReminder(row, hasGateway));
+}
+
+/** Creates or updates the reminder of `request`, `{ noticeId, offsetDays, windowId? }`, and returns the Reminder. */
+export async function saveReminder(trx, { installId, request, hasGateway, now }) {
+  const { reminderTime } = await lockDevice(trx, installId, now);
+  const notice = (await loadNoticesByAlias(trx, [request.noticeId])).get(request.noticeId);
+  const ownReminders = trx.selectFrom('reminders').where('installId', '=', installId);
+  const existing = await ownReminders
+    .selectAll()
+    .where('noticeId', '=', notice?.id ?? request.noticeId)
+    .where('offsetDays', '=', request.offsetDays)
+    .forUpdate()
+    .executeTakeFirst();
+  const scheduled = await ownReminders.select('id').where('state', '=', 'SCHEDULED').execute();
+  const plan = planRequestedReminder({
+    request,
+    notice,
+    existing,
+    reminderTime,
+    scheduledCount: scheduled.length,
+    now,
+  });
+
+  const fireAt = new Date(plan.fireAt);
+  const values = { ...plan, installId, fireAt, isSelected: true, nextAttemptAt: fireAt, attemptCount: 0 };
+  // A repeated request must not release the lease of a delivery in progress.
+  const isUnchanged = existing?.state === plan.state && existing.fireAt.getTime() === plan.fireAt;
+  const update = isUnchanged ? { windowId: plan.windowId, isSelected: true } : values;
+  const { id } = await trx
+    .insertInto('reminders')
+    .values(values)
+    .onConflict((conflict) => conflict.columns(['installId', 'noticeId', 'offsetDays']).doUpdateSet(update))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  // A pending change concerns the window that the user has just left.
+  await trx
+    .updateTable('changeNotifications')
+    .set({ nextAttemptAt: null })
+    .where('installId', '=', installId)
+    .where('noticeId', '=', plan.noticeId)
+    .where('windowId', 'is distinct from', plan.windowId)
+    .execute();
+  return toReminder(await selectReminders(trx, installId).where('r.id', '=', id).executeTakeFirstOrThrow(), hasGateway);
+}
+
+/** Deselects a reminder, if the install has it. `noticeId` may be an alias. One that was delivered stays SENT. */
+export const cancelReminder = (trx, { installId, noticeId, offsetDays }) =>
+  trx
+    .updateTable('reminders')
+    .set((builder) => ({
+      isSelected: false,
+      state: builder.case().when('state', '=', 'SENT').then('SENT').else('CANCELLED').end(),
+    }))
+    .where('installId', '=', installId)
+    .where('noticeId', '=', trx.selectFrom('noticeAliases').select('noticeId').where('alias', '=', noticeId))
+    .where('offsetDays', '=', offsetDays)
+    .execute();
