@@ -25,13 +25,19 @@ export function createStorageStore({ services, stores }) {
 
     flushAll,
 
+    /** Resolves to whether no problem remains. */
+    async retryFailures() {
+      if (get().problem) await flushAll();
+      return get().problem === null;
+    },
+
     acknowledgeCorruption() {
       persistedStores.filter(isCorrupt).forEach((store) => store.setState({ loadError: null }));
       return flushAll();
     },
 
     start() {
-      const retryFailures = () => get().problem && flushAll();
+      const { retryFailures } = get();
       const cleanups = [
         stores.clock.subscribe(retryFailures),
         services.appState.subscribe(retryFailures),
