@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
@@ -7,18 +8,24 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 
+// pg's own `query_timeout` would return the stalled connection to the pool, possibly inside a transaction.
+function createSocket(timeoutMs) {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => socket.destroy(new Error(`The database sent nothing for ${timeoutMs} ms`)));
+}
+
 /**
  * Returns `{ db, pool, close }`. `db` is Kysely with camelCase identifiers over snake_case columns.
- * `poolOptions` are further options of `pg.Pool`.
+ * A connection that is silent for `socketTimeoutMs` (0: no limit) is closed, which fails its query.
  */
-export function createDatabase({ databaseUrl, poolSize = 10, poolOptions, logger }) {
+export function createDatabase({ databaseUrl, poolSize = 10, socketTimeoutMs = 0, logger }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    ...poolOptions,
+    stream: () => createSocket(socketTimeoutMs),
   });
   // A lost connection emits `error` on its client, and on the pool too while idle. Unhandled, it ends the process.
   pool.on('connect', (client) => client.on('error', (error) => logger?.warn({ code: error.code }, error.message)));

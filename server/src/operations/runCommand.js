@@ -16,13 +16,13 @@ async function checkDatabase(pool, requiresSchema) {
  * Runs a production entry point: awaits `main({ config, logger, clock, db, pool })`, then closes the pool.
  * A ConfigError is printed as a plain message and any other error is logged; both set exit code 1.
  */
-export async function runCommand(main, { requiresSchema = true, poolSize, poolOptions } = {}) {
+export async function runCommand(main, { requiresSchema = true, ...databaseOptions } = {}) {
   const logger = createLogger();
   let database;
   try {
     const config = loadConfig(process.env);
     logger.level = config.logLevel;
-    database = createDatabase({ databaseUrl: config.databaseUrl, poolSize, poolOptions, logger });
+    database = createDatabase({ databaseUrl: config.databaseUrl, logger, ...databaseOptions });
     await checkDatabase(database.pool, requiresSchema);
     await main({ config, logger, clock: { now: () => Date.now() }, db: database.db, pool: database.pool });
   } catch (error) {

@@ -1,0 +1,51 @@
+import { MINUTE_MS } from '@munpae/domain';
+import { z } from 'zod';
+import { ApiError, createParameterError } from './errors.js';
+
+// A mobile carrier puts thousands of phones behind one address, so the address limit only stops a flood.
+const DEFAULT_RATE_LIMITS = { perInstall: 600, perAddress: 12_000 };
+
+/** `onRequest` hook: validates `X-Install-Id` into `request.installId`, in lower case. */
+export function requireInstallId(request, _reply, done) {
+  const installId = request.headers['x-install-id'] ?? '';
+  if (!z.regexes.guid.test(installId)) {
+    return done(new ApiError(400, 'INVALID_INSTALL_ID', 'X-Install-Id: the header is required and must be a UUID'));
+  }
+  request.installId = installId.toLowerCase();
+  done();
+}
+
+const containsNul = (value) =>
+  typeof value === 'string' ? value.includes('\0') : value instanceof Object && Object.values(value).some(containsNul);
+
+/** `preHandler` hook: PostgreSQL rejects NUL in text, which would otherwise surface as a 500. */
+export function rejectNulCharacters(request, _reply, done) {
+  const validatedBody = request.body && request.routeOptions.schema?.body && request.body;
+  for (const values of [request.params, request.query, validatedBody]) {
+    const name = values && Object.keys(values).find((key) => containsNul(values[key]));
+    if (name) return done(createParameterError(`${name}: must not contain a NUL character`));
+  }
+  done();
+}
+
+/** Returns a hook that counts a request against the per-minute limits of its install and its address. */
+export function createRateLimitHook(app, rateLimits) {
+  const { perInstall, perAddress } = { ...DEFAULT_RATE_LIMITS, ...rateLimits };
+  // An install that exceeds its own limit does not use up the limit of its address.
+  const limiters = Object.entries({
+    install: app.createRateLimit({
+      max: perInstall,
+      timeWindow: MINUTE_MS,
+      keyGenerator: ({ installId }) => installId,
+    }),
+    address: app.createRateLimit({ max: perAddress, timeWindow: MINUTE_MS }),
+  });
+  return async function limitRate(request, reply) {
+    for (const [scope, countRequest] of limiters) {
+      const { isExceeded, max, ttlInSeconds } = await countRequest(request);
+      if (!isExceeded) continue;
+      reply.header('retry-after', ttlInSeconds);
+      throw new ApiError(429, 'RATE_LIMITED', `More than ${max} requests per minute from this ${scope}`);
+    }
+  };
+}

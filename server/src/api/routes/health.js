@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { ApiError } from '../errors.js';
+import { ERROR_RESPONSES } from '../schemas/common.js';
+
+const HEALTH_SCHEMA = {
+  summary: 'Check readiness',
+  security: [],
+  response: {
+    200: z.object({ status: z.literal('ok') }).describe('The database answers and the notices are loaded.'),
+    ...ERROR_RESPONSES,
+  },
+};
+
+const PING_SCHEMA = {
+  summary: 'Check reachability',
+  security: [],
+  response: { 204: z.undefined().describe('The process answers. The database is not queried.') },
+};
+
+export async function healthRoutes(app, { catalog }) {
+  app.get('/health', { schema: HEALTH_SCHEMA }, async (request) => {
+    await catalog.getSnapshot().catch((error) => {
+      request.log.error({ err: error }, 'Readiness check failed');
+      throw new ApiError(503, 'DATABASE_UNAVAILABLE', 'The database is unavailable');
+    });
+    return { status: 'ok' };
+  });
+
+  app.head('/ping', { schema: PING_SCHEMA }, async (_request, reply) => reply.code(204).send());
+}
