@@ -5,7 +5,7 @@ import { createSalePrograms } from './salePrograms.js';
 import { RULE_SOURCES } from './sources.js';
 import { UNRESTRICTED_PROGRAMS } from './unrestrictedPrograms.js';
 
-// Matched against the title without its spaces.
+// Matched against the title and the programme name, whatever their spacing.
 const NON_STANDARD_KEYWORDS = [
   ...['잔여세대', '추가모집', '추가입주자', '무순위', '선착순', '부도매입'],
   ...['산업단지', '산단', '일자리연계', '지역전략산업', '창업지원', '중소기업', '근로자', '기숙사'],

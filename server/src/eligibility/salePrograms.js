@@ -187,7 +187,14 @@ export const createSalePrograms = (limits) => [
   {
     id: 'NEWLYWED_HOPE_SALE',
     label: { ko: '신혼희망타운 분양', en: 'Newlywed hope sale' },
-    matchers: [{ housingType: 'NEWLYWED_HOPE', excludedTenure: 'RENTAL', excludedKeywords: ['임대'] }],
+    matchers: [
+      {
+        housingType: 'NEWLYWED_HOPE',
+        excludedTenure: 'RENTAL',
+        excludedKeywords: ['임대'],
+        defaultGroups: ['NEWLYWED'],
+      },
+    ],
     categories: createNewlywedHopeCategories(limits),
   },
 ];

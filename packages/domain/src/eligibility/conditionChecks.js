@@ -1,0 +1,68 @@
+// Each check returns `{ value, isSatisfied }`, where null means unknown, and a `cause` when the result is uncertain.
+import { addDays, addMonths, countDaysBetween } from '../dates.js';
+import { getAge } from './applicant.js';
+
+const testValue = (value, predicate) =>
+  value == null ? { value: null, isSatisfied: null } : { value, isSatisfied: predicate(value) };
+
+const checkAge = ({ limit: { min = 0, max = Infinity } }, { applicant: { birthDate }, postedAt }) =>
+  testValue(birthDate ? getAge(birthDate, postedAt) : null, (age) => age >= min && age <= max);
+
+const checkMaritalStatus = ({ limit }, { applicant }) =>
+  testValue(applicant.maritalStatus, (status) => limit.statuses.includes(status));
+
+function checkMarriageLength({ limit }, { applicant: { maritalStatus, marriageDate }, postedAt }) {
+  const earliestDate = addMonths(postedAt, -12 * limit.maxYears);
+  const datedLimit = { ...limit, earliestDate };
+  if (maritalStatus && maritalStatus !== 'MARRIED') return { value: null, limit: datedLimit, isSatisfied: false };
+  const isNearBoundary = marriageDate && Math.abs(countDaysBetween(earliestDate, marriageDate)) <= limit.marginDays;
+  return {
+    ...testValue(marriageDate, (date) => date >= earliestDate),
+    limit: datedLimit,
+    cause: isNearBoundary ? 'NEAR_BOUNDARY' : undefined,
+  };
+}
+
+function checkChildren({ limit: { minCount, maxAge = Infinity, includesNextBirthday } }, { applicant, postedAt }) {
+  const date = includesNextBirthday ? addDays(postedAt, -1) : postedAt;
+  const childCount = applicant.childBirthDates?.filter((birthDate) => getAge(birthDate, date) <= maxAge).length;
+  return testValue(childCount, (count) => count >= minCount);
+}
+
+const checkAnswer = ({ limit }, { applicant }) =>
+  testValue(applicant[limit.field], (answer) => answer === limit.expected);
+
+/** `value` names the owner: APPLICANT, HOUSEHOLD or NONE. */
+function checkOwnership({ limit: { scope } }, { applicant }) {
+  if (scope !== 'APPLICANT' && scope !== 'HOUSEHOLD') return null;
+  const hasOtherOwner = scope === 'HOUSEHOLD' && applicant.hasHomeownerInHousehold;
+  if (applicant.isHomeowner) return { value: 'APPLICANT', isSatisfied: false };
+  if (hasOtherOwner) {
+    // An engaged couple is tested as the household that it will form, which leaves out the parents' homes.
+    const cause = applicant.maritalStatus === 'ENGAGED' ? 'HAS_EXCEPTIONS' : undefined;
+    return { value: 'HOUSEHOLD', isSatisfied: false, cause };
+  }
+  return testValue(applicant.isHomeowner === false && hasOtherOwner === false ? 'NONE' : null, () => true);
+}
+
+function checkResidence({ limit }, { applicant, regionCodes }) {
+  const getArea = (regionCode) => limit.sharedAreas.find((area) => area.includes(regionCode)) ?? regionCode;
+  const areaLimit = { regionCodes: [...new Set(regionCodes.flatMap(getArea))] };
+  const result = testValue(applicant.residenceRegionCode, (regionCode) => areaLimit.regionCodes.includes(regionCode));
+  if (regionCodes.length > 0) return { ...result, limit: areaLimit };
+  return { value: result.value, limit: areaLimit, isSatisfied: null };
+}
+
+const checkSubscription = ({ limit }, { applicant }) =>
+  testValue(applicant.subscriptionPaymentCount, (paymentCount) => paymentCount >= limit.minPaymentCount);
+
+export const CONDITION_CHECKS = {
+  AGE: checkAge,
+  MARITAL_STATUS: checkMaritalStatus,
+  MARRIAGE_LENGTH: checkMarriageLength,
+  CHILDREN: checkChildren,
+  ANSWER: checkAnswer,
+  OWNERSHIP: checkOwnership,
+  RESIDENCE: checkResidence,
+  SUBSCRIPTION: checkSubscription,
+};

@@ -1,0 +1,62 @@
+import { APPLICANT_GROUPS } from '../enums.js';
+import { listTraits } from '../traits.js';
+import { includesKeyword } from './keywords.js';
+
+function isMatchingProgram(matcher, notice, text) {
+  const { housingType, tenure, excludedTenure, issuers, keywords, excludedKeywords } = matcher;
+  return (
+    housingType === notice.housingType &&
+    (!tenure || tenure === notice.tenure) &&
+    (!excludedTenure || excludedTenure !== notice.tenure) &&
+    (!issuers || includesKeyword(notice.issuer ?? notice.source ?? '', issuers)) &&
+    (!keywords || includesKeyword(text, keywords)) &&
+    !includesKeyword(text, excludedKeywords)
+  );
+}
+
+// A category without `applicantGroups` is open to everyone; one with an empty list is a group that no source reports.
+const coversGroup = ({ applicantGroups = APPLICANT_GROUPS }, group) => applicantGroups.includes(group);
+
+/** Whether the notice's `groups` show that it recruits this category. */
+export const isCategoryAnnounced = (category, groups) =>
+  !category.applicantGroups || groups.some((group) => coversGroup(category, group));
+
+const mayRecruit = (category, groups) =>
+  groups.length === 0 || category.applicantGroups?.length === 0 || isCategoryAnnounced(category, groups);
+
+// Without areas only the stricter category of small units applies.
+const matchesArea = ({ areaUpToM2, areaOverM2 }, { areaMinM2, areaMaxM2 }) =>
+  !(areaMinM2 > areaUpToM2) && (areaOverM2 === undefined || areaMaxM2 > areaOverM2);
+
+function getVariant(notice, ruleSet, text) {
+  if (listTraits({ title: text }).includes('RELAXED')) return 'RELAXED';
+  return includesKeyword(text, ruleSet.nonStandardKeywords) ? 'NON_STANDARD' : 'STANDARD';
+}
+
+export const findRuleSet = (postedAt, ruleSets) =>
+  ruleSets.find(({ effectiveFrom, effectiveUntil }) => effectiveFrom <= postedAt && postedAt <= effectiveUntil);
+
+/**
+ * Returns the standard rules of a notice's programme on its posting date, or null when none is known.
+ * `variant` is STANDARD, RELAXED or NON_STANDARD. `coversAllGroups` is false when the notice may recruit
+ * applicants whom none of `categories` describes.
+ */
+export function findNoticeRules(notice, ruleSets) {
+  const ruleSet = findRuleSet(notice.postedAt, ruleSets);
+  const text = `${notice.title ?? ''}|${notice.programName ?? ''}`;
+  for (const program of ruleSet?.programs ?? []) {
+    const matcher = program.matchers.find((candidate) => isMatchingProgram(candidate, notice, text));
+    if (!matcher) continue;
+    const groups = notice.applicantGroups?.length ? notice.applicantGroups : (matcher.defaultGroups ?? []);
+    const categories = program.categories.filter(
+      (category) => mayRecruit(category, groups) && matchesArea(category, notice),
+    );
+    const coversAllGroups =
+      !program.hasUnlistedCategories &&
+      (groups.length > 0 ? groups : APPLICANT_GROUPS).every((group) =>
+        categories.some((category) => coversGroup(category, group)),
+      );
+    return { ruleSet, program, groups, categories, coversAllGroups, variant: getVariant(notice, ruleSet, text) };
+  }
+  return null;
+}

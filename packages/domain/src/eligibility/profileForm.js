@@ -1,0 +1,64 @@
+// A draft holds the form's state: text for typed answers, a list of texts for dates, and null for "not sure".
+import { addDays, addMonths } from '../dates.js';
+import { formatInteger, formatKrw } from '../formatting.js';
+import { parseAmountInput } from './amountInput.js';
+import { parseDateInput } from './dateInput.js';
+import { PROFILE_QUESTIONS } from './profileQuestions.js';
+
+function parseCountInput(input, max) {
+  const count = Number(/^(\d+)\s*(명|인|인\s*가구|people)?$/.exec(input.normalize('NFKC').trim())?.[1]);
+  return count >= 1 && count <= max ? { value: count } : { error: 'COUNT_RANGE' };
+}
+
+/** Reads the text of one field. Returns `{ value }`, `{ error }`, or `{}` for a blank field. */
+export function parseAnswerText({ type, max, maxYearsAgo, maxDaysAhead = 0 }, text, today) {
+  if (text.trim() === '') return type === 'DATE_LIST' ? { error: 'DATE_BLANK' } : {};
+  if (type === 'AMOUNT') return parseAmountInput(text);
+  if (type === 'COUNT') return parseCountInput(text, max);
+  return parseDateInput(text, { minDate: addMonths(today, -12 * maxYearsAgo), maxDate: addDays(today, maxDaysAhead) });
+}
+
+function parseAnswer(question, answer, today) {
+  if (question.type === 'CHOICE' || answer === null) return { value: answer };
+  if (question.type !== 'DATE_LIST') return parseAnswerText(question, answer, today);
+  const results = answer.map((text) => parseAnswerText(question, text, today));
+  const index = results.findIndex(({ error }) => error);
+  return index < 0 ? { value: results.map(({ value }) => value) } : { ...results[index], index };
+}
+
+/**
+ * Returns `{ profile, questions, errors }`: the readable answers, the questions that matter given the earlier
+ * answers, and `{ field, error, index }` for each unreadable one. Answers to other questions are left out.
+ */
+export function parseProfileDraft(draft, today) {
+  const profile = {};
+  const questions = [];
+  const errors = [];
+  for (const question of PROFILE_QUESTIONS) {
+    if (question.isRelevant && !question.isRelevant(profile, today)) continue;
+    const { field } = question;
+    const { value, error, index = 0 } = parseAnswer(question, draft[field], today);
+    questions.push(question);
+    if (error) errors.push({ field, error, index });
+    else if (value != null) profile[field] = value;
+  }
+  return { profile, questions, errors };
+}
+
+const formatDateInput = (date) => date.replace(/-/g, '.');
+
+function formatAnswer({ type }, value, locale) {
+  if (type === 'CHOICE') return value ?? null;
+  if (type === 'DATE_LIST') return value?.map(formatDateInput) ?? null;
+  if (value == null) return '';
+  if (type === 'DATE') return formatDateInput(value);
+  // Whole 만 amounts drop the final 원, so that typing can continue where the text ends.
+  const usesKoreanUnits = type === 'AMOUNT' && locale === 'ko' && value % 1e4 === 0;
+  return usesKoreanUnits ? formatKrw(value, locale).replace(/ ?원$/, '') : formatInteger(value);
+}
+
+/** Returns the draft that shows a saved profile, or an empty draft for null. */
+export const createProfileDraft = (profile, locale) =>
+  Object.fromEntries(
+    PROFILE_QUESTIONS.map((question) => [question.field, formatAnswer(question, profile?.[question.field], locale)]),
+  );

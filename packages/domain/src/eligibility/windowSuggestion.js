@@ -1,0 +1,38 @@
+import { FINAL_WINDOW_ID, hasDeadlinePassed, listDeadlines } from '../deadlines.js';
+import { evaluateEligibility } from './evaluation.js';
+import { includesKeyword } from './keywords.js';
+import { findRuleSet } from './noticeRules.js';
+
+// A label such as "신혼부부 특별공급" names its own category; a bare "특별공급" is shared by every special category.
+function findWindowCategories({ label, applicantGroups }, results) {
+  const predicates = [
+    (category) => includesKeyword(label ?? '', category.windowKeywords),
+    (category) => includesKeyword(label ?? '', category.sharedWindowKeywords),
+    (category) => category.applicantGroups?.some((group) => applicantGroups.includes(group)),
+  ];
+  const matches = predicates.map((predicate) => results.filter(({ category }) => predicate(category)));
+  return matches.find((categories) => categories.length > 0) ?? [];
+}
+
+/** Returns whether a window is the applicant's, or null when the profile does not tell. */
+function isOwnWindow(deadline, results) {
+  const categories = findWindowCategories(deadline, results);
+  if (categories.some(({ isMember }) => isMember)) return true;
+  return categories.length > 0 && categories.every(({ isMember }) => isMember === false) ? false : null;
+}
+
+/**
+ * Returns the id of the earliest open window of a category that the applicant belongs to, or null.
+ * It never skips an earlier window that could be theirs, so amounts, which are estimates, play no part.
+ */
+export function suggestWindowId(notice, profile, ruleSets, now) {
+  const { categories } = evaluateEligibility(notice, profile, ruleSets);
+  if (categories.length === 0) return null;
+  const { invitationWindowKeywords } = findRuleSet(notice.postedAt, ruleSets);
+  const candidates = listDeadlines(notice)
+    .filter((deadline) => deadline.windowId !== FINAL_WINDOW_ID && !hasDeadlinePassed(deadline, now))
+    .filter(({ label }) => !includesKeyword(label ?? '', invitationWindowKeywords))
+    .map((deadline) => ({ ...deadline, isOwn: isOwnWindow(deadline, categories) }))
+    .filter(({ isOwn }) => isOwn !== false);
+  return candidates.find(({ isOwn, date }) => isOwn && date === candidates[0].date)?.windowId ?? null;
+}
