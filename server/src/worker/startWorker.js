@@ -1,0 +1,14 @@
+import { createIngestionJobs } from '../ingestion/jobs.js';
+import { createReminderJobs } from '../reminders/jobs.js';
+import { startJobRunner } from './jobRunner.js';
+
+/** Starts scheduled ingestion and reminder delivery. Resolves to `{ stop }`. */
+export const startWorker = ({ db, pool, config, clock, logger, pushGateway }) =>
+  startJobRunner({
+    pool,
+    logger,
+    jobGroups: [
+      createIngestionJobs({ db, pool, config, clock, logger }),
+      createReminderJobs({ db, pool, clock, logger, pushGateway }),
+    ],
+  });
