@@ -67,9 +67,10 @@ const environmentSchema = z.object({
 export const VARIABLE_NAMES = Object.keys(environmentSchema.shape);
 
 /** Validates `env`, in which a blank value is unset. The ConfigError names each invalid variable, never its value. */
-export function loadConfig(env) {
+export function loadConfig(env, { requiresDatabase = true } = {}) {
   const values = Object.fromEntries(VARIABLE_NAMES.map((name) => [name, String(env[name] ?? '').trim() || undefined]));
-  const { data, error } = environmentSchema.safeParse(values);
+  const schema = requiresDatabase ? environmentSchema : environmentSchema.partial({ DATABASE_URL: true });
+  const { data, error } = schema.safeParse(values);
   if (error) {
     const lines = error.issues.map(({ path, message }) => `  ${path[0]} ${message}`);
     throw new ConfigError(['Invalid configuration (see .env.example):', ...lines].join('\n'));

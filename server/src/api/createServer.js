@@ -56,9 +56,10 @@ async function apiRoutes(app, options) {
 /**
  * Returns the API as a Fastify instance, independent of storage. `repository` has the interface of
  * `createNoticeRepository`, and `registerInstallDataRoutes(app)` adds the device and reminder routes.
+ * The optional `registerPlugins(app)` runs before any route is added.
  * Further options: `clock`, `ruleSets`, `isPushAvailable`, `pageSize` and `rateLimits`.
  */
-export function createServer({ repository, logger, webRoot, trustProxy = false, ...options }) {
+export function createServer({ repository, logger, webRoot, trustProxy = false, registerPlugins, ...options }) {
   const app = Fastify({
     loggerInstance: logger,
     logController: new RouteLogController(),
@@ -83,6 +84,7 @@ export function createServer({ repository, logger, webRoot, trustProxy = false, 
   });
   app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
   app.register(fastifyRateLimit, { global: false });
+  registerPlugins?.(app);
   if (webRoot) serveWebApp(app, webRoot);
   app.register(apiRoutes, { ...options, catalog: createNoticeCatalog(repository) });
   return app;

@@ -13,12 +13,10 @@ const DATASET_QUERY = sql`
 
 /** Returns the API's read access to published notices. Instants are epoch milliseconds. */
 export function createNoticeRepository(db) {
-  const datasetQuery = DATASET_QUERY.compile(db);
-
   return {
     /** `syncedAt` is 0 before the first publication. */
     async readDataset() {
-      const { rows } = await db.executeQuery(datasetQuery);
+      const { rows } = await DATASET_QUERY.execute(db);
       const [{ datasetId, syncedAt, lastIngestAt, sources }] = rows;
       return {
         datasetId,

@@ -16,15 +16,17 @@ async function checkDatabase(pool, requiresSchema) {
  * Runs a production entry point: awaits `main({ config, logger, clock, db, pool })`, then closes the pool.
  * A ConfigError is printed as a plain message and any other error is logged; both set exit code 1.
  */
-export async function runCommand(main, { requiresSchema = true, ...databaseOptions } = {}) {
+export async function runCommand(main, { requiresDatabase = true, requiresSchema = true, ...databaseOptions } = {}) {
   const logger = createLogger();
   let database;
   try {
-    const config = loadConfig(process.env);
+    const config = loadConfig(process.env, { requiresDatabase });
     logger.level = config.logLevel;
-    database = createDatabase({ databaseUrl: config.databaseUrl, logger, ...databaseOptions });
-    await checkDatabase(database.pool, requiresSchema);
-    await main({ config, logger, clock: { now: () => Date.now() }, db: database.db, pool: database.pool });
+    if (requiresDatabase) {
+      database = createDatabase({ databaseUrl: config.databaseUrl, logger, ...databaseOptions });
+      await checkDatabase(database.pool, requiresSchema);
+    }
+    await main({ config, logger, clock: { now: () => Date.now() }, db: database?.db, pool: database?.pool });
   } catch (error) {
     if (error instanceof ConfigError) console.error(error.message);
     else logger.fatal({ err: error }, 'Command failed');
