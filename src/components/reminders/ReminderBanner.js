@@ -1,0 +1,22 @@
+import { useReminderStore } from '../../hooks/stores';
+import useI18n from '../../hooks/useI18n';
+import useNotificationBlock from '../../hooks/useNotificationBlock';
+import { listPendingReminders } from '../../stores/reminders/selectors';
+import Banner from '../common/Banner';
+import FailureHint from './FailureHint';
+import NotificationHint from './NotificationHint';
+
+/** Shows the most serious reminder problem: a revoked permission, a failure, or changes that wait for the server. */
+export default function ReminderBanner() {
+  const { t } = useI18n();
+  const block = useNotificationBlock();
+  const hasPendingReminder = useReminderStore((state) => listPendingReminders(state).length > 0);
+  const hasSchedulingError = useReminderStore((state) => state.hasSchedulingError);
+  const hasRefusal = useReminderStore((state) => Object.keys(state.refusals).length > 0);
+  const delayedCount = useReminderStore((state) => (state.isUploadDelayed ? state.queuedCount : 0));
+
+  if (hasPendingReminder && block && block !== 'SWITCHED_OFF') return <NotificationHint />;
+  if (hasRefusal || (hasPendingReminder && hasSchedulingError)) return <FailureHint hasRefusal={hasRefusal} />;
+  if (delayedCount === 0) return null;
+  return <Banner icon="cloud-upload-outline" message={t('reminders.queued', { count: delayedCount })} />;
+}

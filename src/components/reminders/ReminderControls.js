@@ -1,0 +1,91 @@
+import { formatCountdown, getEffectiveDeadline, hasMultipleDeadlines, isOffsetTooLate } from '@munpae/domain';
+import { useState } from 'react';
+import { useClockStore, useReminderStore, useSettingsStore, useStores } from '../../hooks/stores';
+import useBookmark from '../../hooks/useBookmark';
+import useI18n from '../../hooks/useI18n';
+import { isReminderPending, selectNoticeReminders } from '../../stores/reminders/selectors';
+import Card from '../common/Card';
+import Chip from '../common/Chip';
+import WrapRow from '../common/WrapRow';
+import { listChipStates } from './chipStates';
+import FailureHint from './FailureHint';
+import InlineBanner from './InlineBanner';
+import NotificationHint from './NotificationHint';
+import ReminderSchedule from './ReminderSchedule';
+import WindowButton from './WindowButton';
+import WindowSheet from './WindowSheet';
+
+/** The reminder card of Notice Detail. */
+export default function ReminderControls({ notice }) {
+  const { t } = useI18n();
+  const { requestPermission, setReminder, chooseWindow } = useStores().reminders.getState();
+  const bookmark = useBookmark(notice.id);
+  const reminders = useReminderStore((state) => selectNoticeReminders(state, notice.id));
+  const reminderTime = useSettingsStore((state) => state.reminderTime);
+  const notificationsEnabled = useSettingsStore((state) => state.notificationsEnabled);
+  const now = useClockStore((state) => state.now);
+  const [wasRefused, setWasRefused] = useState(false);
+  // `offsetDays` is the chip that raised the question, if one did.
+  const [windowQuestion, setWindowQuestion] = useState(null);
+
+  const isActive = !notice.withdrawn && !bookmark?.isApplied;
+  const hasWindows = isActive && hasMultipleDeadlines(notice);
+  const pendingReminders = reminders.filter(isReminderPending);
+  const chips = listChipStates({ notice, bookmark, reminders, reminderTime, now });
+
+  async function toggleChip({ offsetDays, isSelected, hint }) {
+    if (isSelected) return setReminder(notice, offsetDays, false);
+    const isAllowed = notificationsEnabled && (await requestPermission());
+    setWasRefused(!isAllowed);
+    if (!isAllowed) return;
+    // Saved before the question, so that leaving it unanswered keeps the reminder, for the earliest deadline.
+    if (hint !== 'OTHER_WINDOW') setReminder(notice, offsetDays, true);
+    const isFirstChip = !bookmark?.isWindowConfirmed && !bookmark?.offsets.length;
+    if (hasWindows && (isFirstChip || hint === 'OTHER_WINDOW')) setWindowQuestion({ offsetDays });
+  }
+
+  function answerWindowQuestion(deadline) {
+    const { offsetDays } = windowQuestion;
+    setWindowQuestion(null);
+    chooseWindow(notice, deadline.windowId);
+    if (offsetDays) setReminder(notice, offsetDays, !isOffsetTooLate(deadline, offsetDays, reminderTime, now));
+  }
+
+  return (
+    <Card title={t('reminders.title')}>
+      {hasWindows && (
+        <WindowButton
+          deadline={getEffectiveDeadline(notice, bookmark?.windowId, now)}
+          bookmark={bookmark}
+          onPress={() => setWindowQuestion({})}
+        />
+      )}
+      <WrapRow role="group" aria-label={t('reminders.title')}>
+        {chips.map((chip) => (
+          <Chip
+            key={chip.offsetDays}
+            label={formatCountdown(chip.offsetDays)}
+            hint={isActive && chip.hint ? t(`reminders.chip.${chip.hint}`) : null}
+            isSelected={chip.isSelected}
+            disabled={!chip.isSelected && (!isActive || chip.hint === 'TOO_LATE')}
+            onPress={() => toggleChip(chip)}
+          />
+        ))}
+      </WrapRow>
+      {(wasRefused || pendingReminders.length > 0) && <NotificationHint Container={InlineBanner} />}
+      {pendingReminders.length > 0 && (
+        <FailureHint Container={InlineBanner} hasRefusal={reminders.some(({ state }) => state === 'FAILED')} />
+      )}
+      <ReminderSchedule notice={notice} bookmark={bookmark} chips={chips} pendingReminders={pendingReminders} />
+      {windowQuestion && (
+        <WindowSheet
+          notice={notice}
+          selectedWindowId={bookmark?.isWindowConfirmed ? bookmark.windowId : null}
+          offsetDays={windowQuestion.offsetDays}
+          onSelect={answerWindowQuestion}
+          onClose={() => setWindowQuestion(null)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { formatCountdown, hasDeadlinePassed, isOffsetTooLate, listDeadlines } from '@munpae/domain';
+import { StyleSheet, View } from 'react-native';
+import { useClockStore, useSettingsStore } from '../../hooks/stores';
+import useI18n from '../../hooks/useI18n';
+import useSuggestedWindow from '../../hooks/useSuggestedWindow';
+import { formatPeriod } from '../../i18n/scheduleText';
+import { colors, radius, spacing, tones } from '../../theme';
+import Badge from '../common/Badge';
+import BottomSheet from '../common/BottomSheet';
+import Icon from '../common/Icon';
+import StyledText from '../common/StyledText';
+import Touchable from '../common/Touchable';
+import WrapRow from '../common/WrapRow';
+
+/** Asks which application window is the user's. `offsetDays` is the chip that raised the question, if one did. */
+export default function WindowSheet({ notice, selectedWindowId, offsetDays, onSelect, onClose }) {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const { now, today } = useClockStore();
+  const reminderTime = useSettingsStore((state) => state.reminderTime);
+  const suggestedWindowId = useSuggestedWindow()(notice);
+
+  function getWarning(deadline) {
+    if (hasDeadlinePassed(deadline, now)) return t('reminders.window.closed');
+    if (!offsetDays || !isOffsetTooLate(deadline, offsetDays, reminderTime, now)) return null;
+    return t('reminders.window.tooLate', { offset: formatCountdown(offsetDays) });
+  }
+
+  function renderOption(deadline) {
+    const { windowId, label, date, time } = deadline;
+    const isSelected = windowId === selectedWindowId;
+    const warning = getWarning(deadline);
+    return (
+      <Touchable
+        key={windowId}
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => onSelect(deadline)}
+        style={[styles.option, isSelected && styles.selected]}
+      >
+        <Icon
+          name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+          color={isSelected ? colors.primary : undefined}
+        />
+        <View style={styles.text}>
+          <WrapRow>
+            <StyledText variant="bodyStrong">{label ?? t('schedule.finalDeadline')}</StyledText>
+            {windowId === suggestedWindowId && <Badge tone={tones.positive} label={t('reminders.window.suggested')} />}
+            {warning && <Badge tone={tones.muted} label={warning} />}
+          </WrapRow>
+          <StyledText variant="detail">{formatPeriod(i18n, { endDate: date, endTime: time }, today)}</StyledText>
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <BottomSheet title={t('reminders.window.question')} onClose={onClose}>
+      <StyledText>{t('reminders.window.explanation')}</StyledText>
+      <View role="radiogroup" aria-label={t('reminders.window.question')} style={styles.options}>
+        {listDeadlines(notice).map(renderOption)}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radius.medium,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  text: { flex: 1, gap: spacing.xs / 2 },
+});

@@ -1,0 +1,65 @@
+import { createReminderNotification, getReminderNotificationId, HOUR_MS } from '@munpae/domain';
+import { createDelivery, listExpectedReminders } from './expectedReminders.js';
+
+// iOS keeps 64 pending notifications.
+const MAX_SCHEDULED_COUNT = 60;
+
+// Android delivers an inexact alarm within an hour. One that is pending for longer was lost, as after a force stop.
+const MAX_ALARM_DELAY_MS = HOUR_MS;
+
+const isSameNotification = (first, second) => ['fireAt', 'title', 'body'].every((key) => first[key] === second?.[key]);
+
+/**
+ * Makes the system's pending notifications, `scheduledById`, match the reminders that the device owns, and presents
+ * the overdue ones if `canPresent`. Each step is recorded in `deliveries` as it completes, so a failure loses none.
+ */
+export async function deliverLocally({ notifications, inputs, deliveries, scheduledById, canPresent }) {
+  const { settings, missingNoticeIds, isEnabled, now } = inputs;
+  const createNotification = (reminder, displayedAt) =>
+    createReminderNotification({ ...reminder, locale: settings.locale, now: displayedAt });
+  const isAlarmImminent = ({ id }) => {
+    const delayMs = now - scheduledById.get(id)?.fireAt;
+    return delayMs >= 0 && delayMs < MAX_ALARM_DELAY_MS;
+  };
+
+  const owed = listExpectedReminders(inputs, deliveries)
+    .filter(({ state }) => isEnabled && state === 'SCHEDULED')
+    .map((reminder) => ({ ...reminder, id: getReminderNotificationId(reminder) }));
+  const local = owed.filter(({ channel }) => channel === 'LOCAL');
+  const upcoming = local
+    .filter(({ fireAt }) => fireAt > now)
+    .slice(0, notifications.canSchedule ? MAX_SCHEDULED_COUNT : 0);
+  const due = local.filter(({ fireAt }) => fireAt <= now);
+
+  const owedIds = new Set(owed.map(({ id }) => id));
+  for (const [id, { state, noticeId }] of Object.entries(deliveries)) {
+    if (state === 'SCHEDULED' && !owedIds.has(id) && !missingNoticeIds.includes(noticeId)) delete deliveries[id];
+  }
+  for (const reminder of owed) {
+    deliveries[reminder.id] = createDelivery(reminder, 'SCHEDULED', scheduledById.get(reminder.id)?.fireAt);
+  }
+
+  const retainedIds = new Set([...upcoming, ...due.filter(isAlarmImminent)].map(({ id }) => id));
+  for (const { id, noticeId } of scheduledById.values()) {
+    if (retainedIds.has(id) || (isEnabled && missingNoticeIds.includes(noticeId))) continue;
+    await notifications.cancelNotification(id);
+    if (deliveries[id]) deliveries[id] = { ...deliveries[id], localFireAt: null };
+  }
+
+  for (const reminder of upcoming) {
+    const notification = { ...createNotification(reminder, reminder.fireAt), fireAt: reminder.fireAt };
+    if (isSameNotification(notification, scheduledById.get(reminder.id))) continue;
+    await notifications.scheduleNotification(notification);
+    deliveries[reminder.id] = createDelivery(reminder, 'SCHEDULED', reminder.fireAt);
+  }
+
+  // A notice's overdue reminders have the same text, so one stands for all.
+  const presentedNoticeIds = new Set();
+  for (const reminder of due.filter((candidate) => canPresent && !isAlarmImminent(candidate))) {
+    if (!presentedNoticeIds.has(reminder.noticeId)) {
+      await notifications.presentNotification(createNotification(reminder, now));
+    }
+    presentedNoticeIds.add(reminder.noticeId);
+    deliveries[reminder.id] = createDelivery(reminder, 'SENT');
+  }
+}

@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+import { deadlineSnapshotSchema, serverReminderSchema } from '../../services/api/reminders.js';
+
+export const schema = v.object({
+  // By notification id: the reminders that are owed to the user (SCHEDULED) or were delivered (SENT).
+  // `localFireAt` is set while the system's scheduler holds the notification.
+  deliveries: v.record(
+    v.string(),
+    v.object({
+      noticeId: v.string(),
+      offsetDays: v.number(),
+      deadlineDate: v.string(),
+      state: v.picklist(['SCHEDULED', 'SENT']),
+      localFireAt: v.nullable(v.number()),
+    }),
+  ),
+  // By notice id: the deadline that the user last saw or was told.
+  knownDeadlines: v.record(v.string(), deadlineSnapshotSchema),
+  // By reminder key: the server's last answer. `isUncertain` marks a later write that got no answer.
+  serverReminders: v.record(v.string(), v.object({ ...serverReminderSchema.entries, isUncertain: v.boolean() })),
+  // By reminder key, or `device`: the signature of the write that the server refused.
+  refusals: v.record(v.string(), v.string()),
+  // Null until the first upload. `device` is the last acknowledged body of PUT /devices.
+  registration: v.nullable(
+    v.object({
+      installHash: v.string(),
+      datasetId: v.nullable(v.string()),
+      device: v.nullable(v.looseObject({ pushToken: v.nullable(v.string()) })),
+      isUncertain: v.boolean(),
+      isPushPossible: v.boolean(),
+    }),
+  ),
+  // Set when the user deletes the server's data, until the next reminder is chosen.
+  isUploadPaused: v.boolean(),
+});
+
+export const defaults = {
+  deliveries: {},
+  knownDeadlines: {},
+  serverReminders: {},
+  refusals: {},
+  registration: null,
+  isUploadPaused: false,
+};

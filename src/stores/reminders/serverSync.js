@@ -1,0 +1,174 @@
+import { getReminderId, hashInstallId, HOUR_MS } from '@munpae/domain';
+import { isAwaitingServer } from './changeAnnouncements.js';
+import { indexByReminderKey, readInputs } from './inputs.js';
+import { listPendingReminders } from './selectors.js';
+import { createDevice, DEVICE_KEY, isDeviceOutdated, listWrites } from './uploadQueue.js';
+
+const RETRYABLE_STATUSES = [408, 429];
+const MAX_REPORT_AGE_MS = HOUR_MS;
+const UNREGISTERED_STATE = { registration: null, serverReminders: {}, refusals: {} };
+
+const isRefusal = ({ response }) =>
+  response?.status >= 400 && response.status < 500 && !RETRYABLE_STATUSES.includes(response.status);
+
+const createUnsentReminder = ({ noticeId, offsetDays, windowId, deadlineDate }) => ({
+  noticeId,
+  offsetDays,
+  windowId,
+  deadlineDate,
+  state: 'CANCELLED',
+  channel: 'LOCAL',
+  isSelected: false,
+  pushedDeadlines: [],
+  noticeUpdatedAt: null,
+  notifiedSnapshot: null,
+  isChangePending: false,
+  isUncertain: false,
+});
+
+/**
+ * Returns the operations that talk to the server. Each rejects if a request should be repeated later.
+ * Before a write, the reminders that it affects are saved as uncertain. If no answer arrives, the device delivers
+ * them too: a duplicate is better than a loss.
+ */
+export function createServerSync(context, reconcile) {
+  const { services, stores } = context;
+  const { api, clock, identity, pushGateway } = services;
+  const getState = () => stores.reminders.getState();
+  const setState = (patch) => stores.reminders.setState(patch);
+  let lastReportAt = -Infinity;
+
+  function requireInputs() {
+    const inputs = readInputs(context);
+    if (!inputs) throw new Error('A store that reminders depend on is not loaded');
+    return inputs;
+  }
+
+  const listQueuedWrites = () => listWrites(requireInputs()).filter(({ isRefused }) => !isRefused);
+
+  const markReminders = (reminders, isUncertain) =>
+    indexByReminderKey(reminders.map((reminder) => ({ ...reminder, isUncertain })));
+
+  const saveRefusal = (key, signature) => setState({ refusals: { ...getState().refusals, [key]: signature } });
+
+  async function saveReport(reminders, patch) {
+    lastReportAt = clock.now();
+    setState({ ...patch, serverReminders: markReminders(reminders, false) });
+    await reconcile();
+  }
+
+  /** Forgets the acknowledgements of another install or dataset, so that everything is uploaded again. */
+  function dropForeignState({ installHash, datasetId }) {
+    const { registration } = getState();
+    if (!registration) return;
+    if (registration.installHash !== installHash) setState(UNREGISTERED_STATE);
+    else if (datasetId !== null && registration.datasetId !== datasetId) {
+      // The install stays registered, because a restored database can hold reminders that the user has removed.
+      setState({ ...UNREGISTERED_STATE, registration: { ...registration, datasetId, isUncertain: true } });
+    }
+  }
+
+  /** Whether the server may have pushed, or failed to push, something since its last report. */
+  function isReportOutdated() {
+    const inputs = requireInputs();
+    const { state, choices, now } = inputs;
+    const pushReminders = listPendingReminders(state).filter(({ channel }) => channel === 'PUSH');
+    return (
+      pushReminders.some(({ fireAt }) => fireAt <= now || Math.abs(now - lastReportAt) > MAX_REPORT_AGE_MS) ||
+      choices.some(({ notice }) => isAwaitingServer(inputs, notice))
+    );
+  }
+
+  async function createCurrentDevice(installId) {
+    // Without a connection the system may withhold a token that is still valid.
+    if (stores.sync.getState().isOffline) return createDevice(requireInputs());
+    const canPush = requireInputs().isEnabled && stores.notices.getState().meta?.isPushAvailable;
+    const pushToken = canPush ? await pushGateway.register(installId) : null;
+    return createDevice(requireInputs(), pushToken);
+  }
+
+  async function uploadDevice({ installId, scope, device }) {
+    const { registration, serverReminders } = getState();
+    const keepsChannel = ['pushToken', 'notificationsEnabled'].every(
+      (key) => device[key] === registration?.device?.[key],
+    );
+    const isPushPossible = Boolean(registration?.isPushPossible || device.pushToken);
+    setState({
+      registration: { ...scope, device: registration?.device ?? null, isUncertain: true, isPushPossible },
+      serverReminders: keepsChannel ? serverReminders : markReminders(Object.values(serverReminders), true),
+    });
+    await getState().flush();
+    try {
+      const { channel, reminders } = await api.devices.putDevice(installId, device);
+      await saveReport(reminders, {
+        registration: { ...scope, device, isUncertain: false, isPushPossible: channel === 'PUSH' },
+      });
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      saveRefusal(DEVICE_KEY, JSON.stringify(device));
+    }
+  }
+
+  async function uploadWrite(installId, { key, method, reminder, signature }) {
+    const { noticeId, offsetDays } = reminder;
+    const previous = requireInputs().serverReminders[key] ?? createUnsentReminder(reminder);
+    const saveReminder = (value) => setState({ serverReminders: { ...requireInputs().serverReminders, [key]: value } });
+    saveReminder({ ...previous, isUncertain: true });
+    await getState().flush();
+    try {
+      if (method === 'PUT') {
+        // The answer names the surviving notice after a merge that the device has not seen yet.
+        saveReminder({ ...(await api.reminders.putReminder(reminder)), noticeId, isUncertain: false });
+      } else {
+        await api.reminders.deleteReminder(getReminderId({ installId, noticeId, offsetDays }));
+        saveReminder({ ...previous, state: 'CANCELLED', isSelected: false, isUncertain: false });
+      }
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      saveReminder(previous);
+      saveRefusal(key, signature);
+      // The usual cause is a notice that changed after the last sync.
+      await stores.notices.getState().fetchNotice(noticeId);
+    }
+  }
+
+  async function uploadChanges() {
+    if (!getState().registration && listQueuedWrites().length === 0) return;
+    const installId = await identity.getInstallId();
+    const scope = {
+      installHash: hashInstallId(installId),
+      datasetId: stores.notices.getState().meta?.datasetId ?? null,
+    };
+    dropForeignState(scope);
+    if (getState().isUploadPaused) return;
+
+    const device = await createCurrentDevice(installId);
+    const hasWrites = listQueuedWrites().length > 0 || isDeviceOutdated(getState(), device);
+    // Reading first also keeps an offline device from marking the server's reminders as uncertain.
+    if (getState().registration?.isPushPossible && (hasWrites || isReportOutdated())) {
+      await saveReport(await api.reminders.listReminders());
+    }
+    // The device precedes every new reminder, because the server purges idle installs.
+    const needsDevice =
+      isDeviceOutdated(getState(), device) || listQueuedWrites().some(({ method }) => method === 'PUT');
+    if (needsDevice && getState().refusals[DEVICE_KEY] !== JSON.stringify(device)) {
+      await uploadDevice({ installId, scope, device });
+    }
+    for (const write of listQueuedWrites()) await uploadWrite(installId, write);
+  }
+
+  async function deleteServerData() {
+    const installId = await identity.getInstallId();
+    if (getState().registration?.isPushPossible) await saveReport(await api.reminders.listReminders());
+    const { registration, serverReminders } = getState();
+    setState({
+      registration: registration && { ...registration, isUncertain: true },
+      serverReminders: markReminders(Object.values(serverReminders), true),
+    });
+    await getState().flush();
+    await api.devices.deleteDevice(installId);
+    setState(UNREGISTERED_STATE);
+  }
+
+  return { uploadChanges, deleteServerData };
+}

@@ -1,0 +1,31 @@
+import { REQUIRED_STORES } from './inputs.js';
+import { listPendingReminders } from './selectors.js';
+
+const SETTINGS_FIELDS = ['reminderTime', 'notificationsEnabled', 'defaultOffsets', 'locale'];
+
+const watchFields = (store, fields, listener) =>
+  store.subscribe((state, previous) => fields.some((field) => state[field] !== previous[field]) && listener());
+
+/** Reconciles whenever an input changes while the app is mounted. Returns a function that unsubscribes. */
+export function subscribeToTriggers({ services, stores }, { reconcile, syncReminders }) {
+  function reconcileDueReminders({ now }) {
+    const state = stores.reminders.getState();
+    if (state.hasSchedulingError || listPendingReminders(state).some(({ fireAt }) => fireAt <= now)) reconcile();
+  }
+
+  // A running sync uploads when it ends, with current notices.
+  const handleChange = () => (stores.sync.getState().isSyncing ? reconcile() : syncReminders());
+
+  const cleanups = [
+    ...REQUIRED_STORES.map((name) => watchFields(stores[name], ['loadStatus'], reconcile)),
+    watchFields(stores.bookmarks, ['bookmarksById'], handleChange),
+    watchFields(stores.settings, SETTINGS_FIELDS, handleChange),
+    watchFields(stores.notices, ['noticesById'], handleChange),
+    stores.clock.subscribe(reconcileDueReminders),
+    services.appState.subscribe((isActive) => isActive && reconcile()),
+    watchFields(stores.reminders, ['permission'], handleChange),
+    services.pushGateway.onReceive(() => stores.sync.getState().syncNow({ isForced: true })),
+  ];
+  reconcile();
+  return () => cleanups.forEach((cleanup) => cleanup());
+}
