@@ -3,7 +3,8 @@ import { lockDevice } from './devices.js';
 import { loadNoticesByAlias } from './notices.js';
 import { planRequestedReminder } from './requests.js';
 
-function toReminder({ notified, changeAttemptAt, ...row }, hasGateway) {
+/** Returns the API's Reminder for a row of `selectReminders`. */
+export function toReminder({ notified, changeAttemptAt, ...row }, hasGateway) {
   const channel = hasGateway ? row.channel : 'LOCAL';
   return {
     ...row,

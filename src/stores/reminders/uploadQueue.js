@@ -2,7 +2,7 @@
 // persisted, so it survives restarts, and any number of toggles leaves at most one write per reminder.
 import isEqual from 'fast-deep-equal';
 import { listExpectedReminders } from './expectedReminders.js';
-import { getReminderKey, indexByReminderKey } from './inputs.js';
+import { indexByReminderKey } from './inputs.js';
 
 export const DEVICE_KEY = 'device';
 
