@@ -1,0 +1,16 @@
+export const PERIOD_FIELDS = ['applyStart', 'applyEnd', 'applyEndTime'];
+export const FOLLOW_UP_FIELDS = [
+  'shortlistAt',
+  'documentStart',
+  'documentEnd',
+  'winnersAt',
+  'contractStart',
+  'contractEnd',
+];
+export const DATE_FIELDS = [...PERIOD_FIELDS, ...FOLLOW_UP_FIELDS];
+
+export const pickFields = (record, fields) =>
+  Object.fromEntries(fields.map((field) => [field, record?.[field] ?? null]));
+
+/** Returns a record's dates, closing time and application windows. */
+export const pickSchedule = (record) => pickFields(record, [...DATE_FIELDS, 'applicationWindows']);
