@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { readEnvironment } from './environment.js';
 import { SetupError } from './setupError.js';
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
@@ -8,8 +9,9 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const EXAMPLE_URL = 'postgresql://USER:PASSWORD@localhost:5432/postgres';
 
 /** Returns `DATABASE_URL`, or the address that `psql postgres` would use. */
-export function getServerUrl(env = process.env) {
-  if (env.DATABASE_URL) return env.DATABASE_URL;
+export function getServerUrl(env = readEnvironment()) {
+  // pg accepts a user without a host, as in postgresql://user@/postgres?host=/tmp; the URL class does not.
+  if (env.DATABASE_URL) return env.DATABASE_URL.replace('@/', '@localhost/');
   const port = env.PGPORT ?? '5432';
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) => existsSync(`${directory}/.s.PGSQL.${port}`));
   const query = new URLSearchParams({ host: env.PGHOST ?? socketDirectory ?? 'localhost' });
@@ -45,4 +47,12 @@ export async function checkDatabaseServer(serverUrl) {
     const role = pg.escapeIdentifier(rows[0].rolname);
     throw new SetupError(`Role ${role} may not create databases. As a superuser, run: ALTER ROLE ${role} CREATEDB;`);
   }
+}
+
+/** Creates a database unless it exists. `shouldReset` drops it first. */
+export async function ensureDatabase(serverUrl, databaseName, { shouldReset }) {
+  const identifier = pg.escapeIdentifier(databaseName);
+  if (shouldReset) await executeSql(serverUrl, `DROP DATABASE IF EXISTS ${identifier}`);
+  const { rowCount } = await executeSql(serverUrl, 'SELECT FROM pg_database WHERE datname = $1', [databaseName]);
+  if (rowCount === 0) await executeSql(serverUrl, `CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`);
 }

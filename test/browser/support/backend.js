@@ -10,8 +10,7 @@ import { createScratchDatabase } from '../../support/scratchDatabase.js';
 /** Starts the real API on a scratch database, serving the export at `webRoot`. fixtures.js documents the result. */
 export async function startBackend({ webRoot, startTime, pushGateway }) {
   const { db, drop } = await createScratchDatabase();
-  const clock = createAdjustableClock();
-  clock.setTime(startTime);
+  const clock = createAdjustableClock(startTime);
   const dependencies = { db, clock, pushGateway, logger: createLogger({ level: 'silent' }) };
 
   async function setSourceStatuses(statuses = {}) {
@@ -30,7 +29,7 @@ export async function startBackend({ webRoot, startTime, pushGateway }) {
 
   await setSourceStatuses();
   const server = await startHttpServer({
-    api: await buildApi({ ...dependencies, webRoot }),
+    api: buildApi({ ...dependencies, webRoot }),
     devRoutes: pushGateway ? [pushGateway.routes] : [],
   });
 
