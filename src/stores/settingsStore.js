@@ -1,4 +1,4 @@
-import { isValidTime, LOCALES, REMINDER_OFFSETS } from '@munpae/domain';
+import { DEFAULT_REMINDER_TIME, isValidTime, LOCALES, REMINDER_OFFSETS } from '@munpae/domain';
 import * as v from 'valibot';
 import { createPersistedStore } from './persistence.js';
 
@@ -14,7 +14,7 @@ const schema = v.object({
 
 const defaults = {
   language: 'SYSTEM',
-  reminderTime: '09:00',
+  reminderTime: DEFAULT_REMINDER_TIME,
   defaultOffsets: [],
   notificationsEnabled: true,
   hasRequestedLocation: false,

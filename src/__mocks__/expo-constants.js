@@ -1,0 +1,7 @@
+// A store build that has a Google Maps key.
+export const ExecutionEnvironment = { Bare: 'bare', Standalone: 'standalone', StoreClient: 'storeClient' };
+
+export default {
+  executionEnvironment: ExecutionEnvironment.Bare,
+  expoConfig: { scheme: 'munpae', version: '1.2.3', extra: { hasAndroidMapsKey: true } },
+};

@@ -1,0 +1,2 @@
+/* global jest */
+export const getLocales = jest.fn(() => [{ languageCode: 'en' }]);

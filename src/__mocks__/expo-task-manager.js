@@ -1,0 +1,2 @@
+/* global jest */
+export const defineTask = jest.fn();
