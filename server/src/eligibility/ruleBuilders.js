@@ -29,6 +29,7 @@ export const createNewlywedCategory = ({ citation, engagedCitation = citation, r
   label: { ko: '신혼부부', en: 'Newlyweds' },
   applicantGroups: ['NEWLYWED'],
   windowKeywords: ['신혼'],
+  minHouseholdSize: 2,
   membershipRules: [
     createRule('MARITAL_STATUS', { statuses: ['MARRIED', 'ENGAGED'] }, citation),
     createAlternatives(
@@ -46,6 +47,7 @@ export const createSingleParentCategory = ({ citation, childCitation = citation,
   label: { ko: '한부모가족', en: 'Single parents' },
   applicantGroups: ['NEWLYWED'],
   windowKeywords: ['한부모'],
+  minHouseholdSize: 2,
   membershipRules: [
     createRule('MARITAL_STATUS', { statuses: UNMARRIED_STATUSES }, citation),
     createYoungChildRule(childCitation),

@@ -16,6 +16,7 @@ function createRuleSet(fields) {
   const serializedFields = JSON.stringify(fields);
   const citedSources = Object.entries(RULE_SOURCES).filter(([sourceId]) => serializedFields.includes(`"${sourceId}"`));
   return {
+    formatVersion: 1,
     childBonusFrom: '2023-03-28',
     nonStandardKeywords: NON_STANDARD_KEYWORDS,
     invitationWindowKeywords: ['사전청약', '기관추천', '협의양도', '국가유공자', '철거민'],

@@ -61,6 +61,7 @@ function createPublicSaleCategories({ realEstateKrw, carKrw }) {
       label: { ko: '신생아', en: 'Newborn' },
       applicantGroups: [],
       windowKeywords: ['신생아'],
+      minHouseholdSize: 2,
       membershipRules: [createRule('CHILDREN', { minCount: 1, maxAge: 1, includesNextBirthday: true }, DRAFT_CITATION)],
       rules: createSpecialRules(140, 6),
     },
@@ -69,6 +70,7 @@ function createPublicSaleCategories({ realEstateKrw, carKrw }) {
       label: { ko: '다자녀', en: 'Multi-child' },
       applicantGroups: ['MULTICHILD'],
       windowKeywords: ['다자녀'],
+      minHouseholdSize: 3,
       membershipRules: [createRule('CHILDREN', { minCount: 2, maxAge: 18 }, DRAFT_CITATION)],
       rules: createSpecialRules(120, 6),
     },
@@ -77,6 +79,7 @@ function createPublicSaleCategories({ realEstateKrw, carKrw }) {
       label: { ko: '생애최초', en: 'First home' },
       applicantGroups: [],
       windowKeywords: ['생애최초'],
+      minHouseholdSize: 2,
       membershipRules: [
         createAnswerRule('hasOwnedHome', false, DRAFT_CITATION),
         createAlternatives(
@@ -99,6 +102,7 @@ function createPublicSaleCategories({ realEstateKrw, carKrw }) {
       label: { ko: '노부모 부양', en: 'Supporting a parent' },
       applicantGroups: [],
       windowKeywords: ['노부모'],
+      minHouseholdSize: 2,
       membershipRules: [createAnswerRule('isSupportingParent', true, DRAFT_CITATION)],
       rules: [...createSpecialRules(120, 1), FIRST_RANK_RULE],
     },

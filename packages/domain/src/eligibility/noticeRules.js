@@ -2,6 +2,8 @@ import { APPLICANT_GROUPS } from '../enums.js';
 import { listTraits } from '../traits.js';
 import { includesKeyword } from './keywords.js';
 
+const FORMAT_VERSION = 1;
+
 function isMatchingProgram(matcher, notice, text) {
   const { housingType, tenure, excludedTenure, issuers, keywords, excludedKeywords } = matcher;
   return (
@@ -33,8 +35,12 @@ function getVariant(notice, ruleSet, text) {
   return includesKeyword(text, ruleSet.nonStandardKeywords) ? 'NON_STANDARD' : 'STANDARD';
 }
 
+/** Returns the rule set in force on a posting date. One in a newer format counts as unknown. */
 export const findRuleSet = (postedAt, ruleSets) =>
-  ruleSets.find(({ effectiveFrom, effectiveUntil }) => effectiveFrom <= postedAt && postedAt <= effectiveUntil);
+  ruleSets.find(
+    ({ formatVersion, effectiveFrom, effectiveUntil }) =>
+      formatVersion === FORMAT_VERSION && effectiveFrom <= postedAt && postedAt <= effectiveUntil,
+  );
 
 /**
  * Returns the standard rules of a notice's programme on its posting date, or null when none is known.

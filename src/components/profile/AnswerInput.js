@@ -1,0 +1,125 @@
+import { formatKrw, formatLongDate, parseAnswerText } from '@munpae/domain';
+import { useEffect, useId, useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useClockStore } from '../../hooks/stores';
+import useI18n from '../../hooks/useI18n';
+import { colors, radius, sizes, spacing, textVariants, tones } from '../../theme';
+import Chip from '../common/Chip';
+import IconRow from '../common/IconRow';
+import WrapRow from '../common/WrapRow';
+
+// Above every income limit of a small household, so a larger "monthly" amount is probably a yearly salary.
+const UNUSUAL_MONTHLY_AMOUNT_KRW = 20_000_000;
+const MAX_TEXT_LENGTH = 40;
+
+const FEEDBACK_STYLES = {
+  error: { icon: 'alert-circle', color: tones.danger.text },
+  warning: { icon: 'alert-circle-outline', color: tones.caution.text },
+  echo: { icon: 'checkmark', color: colors.primary },
+};
+
+function describeValue({ t, locale }, { type, isMonthly }, value, today) {
+  if (type === 'COUNT')
+    return { ...FEEDBACK_STYLES.echo, text: t('eligibility.limits.householdSize', { size: value }) };
+  if (type !== 'AMOUNT') {
+    const date = formatLongDate(value, locale);
+    return { ...FEEDBACK_STYLES.echo, text: value > today ? t('profile.dueOn', { date }) : date };
+  }
+  const amount = formatKrw(value, locale);
+  if (isMonthly && value >= UNUSUAL_MONTHLY_AMOUNT_KRW) {
+    return { ...FEEDBACK_STYLES.warning, text: t('profile.yearlyWarning', { amount }) };
+  }
+  return { ...FEEDBACK_STYLES.echo, text: isMonthly ? t('profile.perMonth', { amount }) : amount };
+}
+
+/**
+ * A text field that repeats its value as understood. An error shows once the user leaves the field, or when
+ * `focusRequest` is set; each new request also moves the focus here.
+ */
+export default function AnswerInput({ question, label, text, focusRequest, autoFocus, onChange, children }) {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const today = useClockStore((state) => state.today);
+  const inputRef = useRef(null);
+  const feedbackId = useId();
+  const [isEditing, setIsEditing] = useState(Boolean(autoFocus));
+  const { value, error } = parseAnswerText(question, text, today);
+  const showsError = Boolean(error) && (!isEditing || Boolean(focusRequest));
+  const isAmount = question.type === 'AMOUNT';
+
+  useEffect(() => {
+    if (focusRequest) inputRef.current.focus();
+  }, [focusRequest]);
+
+  function handleChange(newText) {
+    setIsEditing(true);
+    onChange(newText);
+  }
+
+  // A numeric keypad has no 만 or 억, so these buttons type them.
+  function appendUnit(unit) {
+    if (/[\d천백십]$/.test(text.normalize('NFKC').trim()))
+      handleChange(`${text.trim()}${t(`profile.unit.${unit}.suffix`)}`);
+    inputRef.current.focus();
+  }
+
+  return (
+    <View style={styles.field}>
+      <WrapRow>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={showsError}
+          aria-describedby={feedbackId}
+          value={text}
+          onChangeText={handleChange}
+          onBlur={() => setIsEditing(false)}
+          placeholder={t(`profile.${question.field}.placeholder`)}
+          placeholderTextColor={colors.textMuted}
+          inputMode={question.type === 'COUNT' ? 'numeric' : 'decimal'}
+          enterKeyHint="done"
+          autoComplete="off"
+          autoCorrect={false}
+          autoFocus={autoFocus}
+          maxLength={MAX_TEXT_LENGTH}
+          style={[styles.input, showsError && styles.invalid]}
+        />
+        {isAmount &&
+          ['small', 'large'].map((unit) => (
+            <Chip
+              key={unit}
+              role="button"
+              label={t(`profile.unit.${unit}.label`)}
+              aria-label={t(`profile.unit.${unit}.description`)}
+              onPress={() => appendUnit(unit)}
+              style={styles.unit}
+            />
+          ))}
+        {children}
+      </WrapRow>
+      <View id={feedbackId} aria-live="polite">
+        {showsError && <IconRow {...FEEDBACK_STYLES.error} text={t(`profile.error.${error}`, { text: text.trim() })} />}
+        {value !== undefined && <IconRow variant="label" {...describeValue(i18n, question, value, today)} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  input: {
+    ...textVariants.input,
+    flexGrow: 1,
+    flexBasis: '45%',
+    minWidth: 0,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.small,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.card,
+  },
+  invalid: { borderColor: colors.danger },
+  unit: { minWidth: sizes.button, minHeight: sizes.button, borderRadius: radius.small },
+});

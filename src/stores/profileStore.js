@@ -1,0 +1,33 @@
+import { isValidDate, PROFILE_QUESTIONS } from '@munpae/domain';
+import * as v from 'valibot';
+import { createPersistedStore } from './persistence.js';
+
+const ANSWER_SCHEMAS = {
+  DATE: v.custom(isValidDate),
+  DATE_LIST: v.array(v.custom(isValidDate)),
+  COUNT: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  AMOUNT: v.pipe(v.number(), v.integer(), v.minValue(0)),
+};
+
+const profileEntries = PROFILE_QUESTIONS.map(({ field, type, options }) => [
+  field,
+  v.optional(type === 'CHOICE' ? v.union(options.map((option) => v.literal(option))) : ANSWER_SCHEMAS[type]),
+]);
+
+const schema = v.object({ profile: v.nullable(v.object(Object.fromEntries(profileEntries))) });
+
+/** Holds the answers behind "Can I apply?". No other store reads them, so they reach no request. */
+export const createProfileStore = ({ services, stores }) =>
+  createPersistedStore({ services, name: 'profile', schema, defaults: { profile: null } }, (set, _get, { flush }) => ({
+    /** Resolves to whether the profile reached device storage. */
+    saveProfile(profile) {
+      set({ profile });
+      return flush();
+    },
+    /** Resolves to whether the profile left device storage. */
+    deleteProfile() {
+      set({ profile: null });
+      stores.filters.getState().updateFilters({ hideIneligible: false });
+      return flush();
+    },
+  }));
