@@ -1,0 +1,90 @@
+import { isValidDate, isValidTime } from '@munpae/domain';
+import { normalizeField } from './text.js';
+
+// Years outside this range, such as 0001, 2099 and 9999, are placeholders for an undecided date.
+const MIN_YEAR = 2000;
+const MAX_YEAR = 2089;
+
+const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)(?: ?(\d\d)(\d\d)(?:\d\d)?)?(?!\d)/;
+const DATE_PATTERN = /^['‘’`]?(\d{4}|\d\d(?= ?[.년])) ?[-./년] ?(\d\d?) ?[-./월] ?(\d\d?)(?![\d:시])[일. ]*T?(.*)$/;
+const MONTH_DAY_PATTERN = /^(\d\d?) ?[-./월] ?(\d\d?)(?![\d:시])[일. ]*(.*)$/;
+const TIME_PATTERN = /^(오전|오후)? ?(\d\d?) ?(?:: ?(\d\d)(?::\d\d(?:\.\d+)?)?(?:\+09:?00)?|시(?: ?(\d\d?)분)?)$/;
+const RANGE_SEPARATOR_PATTERN = /부터(?: ?~)?|[~∼〜–]| - /;
+
+const UNKNOWN_DATE_TIME = { date: null, time: null };
+
+const padNumber = (value) => String(value).padStart(2, '0');
+
+// Parentheses hold weekdays and remarks such as a lunch break.
+const removeRemarks = (value) =>
+  normalizeField(value)
+    .replace(/\([^)]*\)/g, ' ')
+    .replace(/[※*].*/, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+const removeSuffix = (value) => removeRemarks(value).replace(/ ?(까지|이후|예정|마감)$/, '');
+
+/** Returns `HH:mm` for `17:00`, `17:00:00`, `17시 30분` or `오후 5시`, otherwise null. */
+function parseTime(value) {
+  const [, meridiem, hour, minute, spelledMinute] = removeSuffix(value).match(TIME_PATTERN) ?? [];
+  if (!hour) return null;
+  const hourOfDay = meridiem === '오후' && hour < 12 ? Number(hour) + 12 : hour;
+  const time = `${padNumber(hourOfDay)}:${padNumber(minute ?? spelledMinute ?? 0)}`;
+  if (time === '24:00') return '23:59';
+  // Sources fill an unset time with zeros.
+  return isValidTime(time) && time !== '00:00' ? time : null;
+}
+
+function createDateTime(year, month, day, timeText) {
+  const date = `${year}-${padNumber(month)}-${padNumber(day)}`;
+  // Other trailing text, such as a second date or a foreign time zone, changes what the date means.
+  const hasUnknownSuffix = timeText !== '' && !TIME_PATTERN.test(timeText);
+  if (hasUnknownSuffix || year < MIN_YEAR || year > MAX_YEAR || !isValidDate(date)) return UNKNOWN_DATE_TIME;
+  return { date, time: parseTime(timeText) };
+}
+
+/** Reads a year-first date with an optional time. Both are null for an impossible or placeholder date. */
+export function parseDateTime(value) {
+  const text = removeSuffix(value).replace(
+    COMPACT_PATTERN,
+    (_match, year, month, day, hour, minute) => `${year}-${month}-${day}${hour ? ` ${hour}:${minute}` : ''}`,
+  );
+  const [, year, month, day, timeText] = text.match(DATE_PATTERN) ?? [];
+  return year ? createDateTime(year.padStart(4, '20'), month, day, timeText) : UNKNOWN_DATE_TIME;
+}
+
+export const parseDate = (value) => parseDateTime(value).date;
+
+function createPeriod(start, end) {
+  const { date, time } = start.date > end.date ? UNKNOWN_DATE_TIME : start;
+  return { startDate: date, startTime: time, endDate: end.date, endTime: end.time };
+}
+
+/** Returns `{ startDate, startTime, endDate, endTime }` for two fields. A start after the end is unknown. */
+export const parsePeriodFields = (startValue, endValue) =>
+  createPeriod(parseDateTime(startValue), parseDateTime(endValue));
+
+function parsePeriodEnd(text, start) {
+  const end = parseDateTime(text);
+  if (end.date || !start.date) return end;
+  if (parseTime(text)) return { date: start.date, time: parseTime(text) };
+  const [, month, day, timeText] = removeSuffix(text).match(MONTH_DAY_PATTERN) ?? [];
+  if (!month) return UNKNOWN_DATE_TIME;
+  const [startYear, startMonth] = start.date.split('-').map(Number);
+  return createDateTime(month < startMonth ? startYear + 1 : startYear, month, day, timeText);
+}
+
+/** Reads a period such as `2026.11.16 10:00 ~ 11.17 17:00` or `26.12.09.(수) 10:00~17:00`. A lone date is one day. */
+export function parsePeriod(value) {
+  const [startText, endText, closingTimeText] = removeRemarks(value).split(RANGE_SEPARATOR_PATTERN);
+  const start = parseDateTime(startText);
+  if (endText === undefined) {
+    if (/(까지|마감)$/.test(startText)) return createPeriod(UNKNOWN_DATE_TIME, start);
+    return createPeriod(start, start.time || startText.endsWith('이후') ? UNKNOWN_DATE_TIME : start);
+  }
+  const end = parsePeriodEnd(endText, start);
+  if (closingTimeText === undefined || !end.date) return createPeriod(start, end);
+  // In `12.09 ~ 12.11 10:00~17:00` the times are the opening hours of each day.
+  return createPeriod({ ...start, time: start.date && end.time }, { ...end, time: parseTime(closingTimeText) });
+}

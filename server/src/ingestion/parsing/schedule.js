@@ -1,0 +1,53 @@
+import { formatDate } from '@munpae/domain';
+import { findMaximum, findMinimum, listUnique } from './values.js';
+import { buildWindows } from './windows.js';
+
+const FOLLOW_UP_FIELDS = ['shortlistAt', 'documentStart', 'documentEnd', 'winnersAt', 'contractStart', 'contractEnd'];
+
+const formatKoreanDate = (date) => formatDate(date, 'ko');
+
+const describeLaterDeadlines = (dates) =>
+  `기관 자료에는 ${dates.map(formatKoreanDate).join(', ')} 마감으로 적힌 곳도 있어요. 더 빠른 날짜로 안내하니 공고문을 확인해 주세요.`;
+
+const describeEarlierClosing = (time) => `마지막 날 ${time}에 먼저 끝나는 접수가 있어요. 접수별 시간을 확인해 주세요.`;
+
+const VARYING_FOLLOW_UP_CAUTION = '발표·서류·계약 일정이 단지나 대상마다 달라요. 가장 빠른 날짜로 안내해요.';
+
+function resolveApplication(entries, otherDeadlines) {
+  const scheduleEnd = findMaximum(entries.map(({ endDate }) => endDate));
+  const [applyEnd = null, ...laterDeadlines] = listUnique([scheduleEnd, ...otherDeadlines]).sort();
+  const firstStart = findMinimum(entries.map(({ startDate }) => startDate));
+  const finalEntries = entries.filter(({ endDate }) => endDate === applyEnd);
+  const closingTimes = listUnique(finalEntries.map(({ endTime }) => endTime)).sort();
+  return {
+    applyStart: firstStart > applyEnd ? null : firstStart,
+    applyEnd,
+    applyEndTime: closingTimes.at(-1) ?? null,
+    applicationWindows: buildWindows(entries),
+    scheduleCautions: [
+      ...(laterDeadlines.length > 0 ? [describeLaterDeadlines(laterDeadlines)] : []),
+      ...(closingTimes.length > 1 ? [describeEarlierClosing(closingTimes[0])] : []),
+    ],
+  };
+}
+
+/**
+ * Returns a record's dates, windows and `scheduleCautions`. Where the source disagrees with itself the earliest date
+ * wins, because arriving early costs nothing.
+ *
+ * @param entries application periods, as `buildWindows` takes them
+ * @param otherDeadlines the last application day according to the source's other fields
+ * @param followUps one object of FOLLOW_UP_FIELDS per complex or applicant group
+ */
+export function resolveSchedule({ entries, otherDeadlines = [], followUps = [], cautions = [] }) {
+  const { scheduleCautions, ...application } = resolveApplication(entries, otherDeadlines);
+  // A stage that precedes the first application day is left over from an earlier schedule.
+  const listDates = (field) =>
+    listUnique(followUps.map((followUp) => followUp[field])).filter((date) => !(date < application.applyStart));
+  const hasVaryingFollowUps = FOLLOW_UP_FIELDS.some((field) => listDates(field).length > 1);
+  return {
+    ...application,
+    ...Object.fromEntries(FOLLOW_UP_FIELDS.map((field) => [field, findMinimum(listDates(field))])),
+    scheduleCautions: [...cautions, ...scheduleCautions, ...(hasVaryingFollowUps ? [VARYING_FOLLOW_UP_CAUTION] : [])],
+  };
+}

@@ -1,0 +1,52 @@
+import { createResultCodeError, readApiDocument } from '../../http/responses.js';
+import { SourceError } from '../../http/sourceError.js';
+import { groupBy, removeDuplicates, sortByContent } from '../../parsing/values.js';
+import { DATA_GO_KR_CREDENTIAL } from '../adapter.js';
+import { fetchAllPages, PAGE_SIZE, readTotalCount } from '../paging.js';
+import { saveValidPayloads } from '../validation.js';
+import { getSourceId, parseMyhomePayload } from './parse.js';
+
+const DATASET = { name: 'MYHOME', dailyQuota: 1_000 };
+const PATHS = { rental: '/1613000/HWSPR02/rsdtRcritNtcList', sale: '/1613000/HWSPR02/ltRsdtRcritNtcList' };
+const NO_DATA_CODE = 3;
+
+function readPage(response) {
+  const document = readApiDocument(response);
+  // The published schema has no `response` wrapper and a single object as `item`; the service sends both otherwise.
+  const { header, body } = document.response ?? document;
+  if (header?.resultCode === undefined) throw new SourceError('FORMAT', 'the response has no resultCode');
+  if (Number(header.resultCode) === NO_DATA_CODE) return { rows: [], totalCount: 0 };
+  if (Number(header.resultCode) !== 0) throw createResultCodeError(header.resultCode);
+  return { rows: [body?.item ?? []].flat(), totalCount: readTotalCount(body?.totalCount, 'totalCount') };
+}
+
+const fetchPage = (client, kind, pageNo) =>
+  client.sendRequest({
+    dataset: DATASET,
+    path: PATHS[kind],
+    query: { pageNo, numOfRows: PAGE_SIZE },
+    readResponse: readPage,
+  });
+
+async function collectKind(run, kind) {
+  const { rows, isComplete } = await fetchAllPages(run, DATASET, (pageNo) => fetchPage(run.client, kind, pageNo));
+  run.counts.rows += rows.length;
+  const getRowSourceId = (row) => getSourceId(kind, row?.pblancId);
+  // A notice posted between two page requests repeats a row on the next page.
+  const rowsBySourceId = groupBy(removeDuplicates(rows), getRowSourceId);
+  // A notice's rows are adjacent, so only the last notice can continue on a page that was not read.
+  if (!isComplete) rowsBySourceId.delete(getRowSourceId(rows.at(-1)));
+  const payloads = [...rowsBySourceId.values()].map((noticeRows) => ({ kind, rows: sortByContent(noticeRows) }));
+  await saveValidPayloads(run, DATASET, payloads);
+}
+
+export const myhomeSource = {
+  source: 'MYHOME',
+  origin: 'https://apis.data.go.kr',
+  credential: DATA_GO_KR_CREDENTIAL,
+  parsePayload: parseMyhomePayload,
+  async collect(run) {
+    for (const kind of Object.keys(PATHS)) await collectKind(run, kind);
+  },
+  checkAccess: ({ client, checkDataset }) => checkDataset(DATASET, fetchPage(client, 'rental', 1)),
+};

@@ -1,0 +1,55 @@
+import { SourceError } from '../http/sourceError.js';
+
+/** Parses a list payload together with the details stored for it, and returns `{ record }` or `{ skipReason }`. */
+async function parseListPayload(run, payload) {
+  const listResult = run.parsePayload(payload);
+  const storedPayload = listResult.record && (await run.getStoredPayload(listResult.record.sourceId));
+  if (!storedPayload) return listResult;
+
+  const { record = listResult.record } = run.parsePayload({ ...storedPayload, ...payload });
+  // An impossible or placeholder date must not replace a deadline that applicants already rely on.
+  const losesDeadline =
+    !record.applyEnd && record.revisionKind !== 'CANCELLATION' && run.parsePayload(storedPayload).record?.applyEnd;
+  return losesDeadline ? { skipReason: 'INVALID_DEADLINE' } : { record };
+}
+
+// Two years of stored details would not fit in memory, so an entry keeps only what decides on a refresh.
+const createEntry = (payload, { sourceId, postedAt, applyEnd, documentEnd, winnersAt }) => ({
+  payload,
+  sourceId,
+  postedAt,
+  applyEnd,
+  documentEnd,
+  winnersAt,
+});
+
+/**
+ * Returns an entry for each list payload to store, one per source id, and counts the others.
+ * A list in which no notice is usable has changed its format, which is reported instead of passing as empty.
+ */
+export async function selectValidPayloads(run, dataset, payloads) {
+  const entriesById = new Map();
+  const invalidReasons = [];
+  for (const payload of payloads) {
+    const { record, skipReason } = await parseListPayload(run, payload);
+    if (record) entriesById.set(record.sourceId, createEntry(payload, record));
+    else if (skipReason.startsWith('EXCLUDED')) run.counts.excludedRows += 1;
+    else invalidReasons.push(skipReason);
+  }
+  run.counts.invalidRows += invalidReasons.length;
+
+  const entries = [...entriesById.values()];
+  const noticeCount = entries.length + invalidReasons.length;
+  if (noticeCount > 0 && !entries.some(({ applyEnd }) => applyEnd)) {
+    const reason = invalidReasons[0] ?? 'INVALID_DEADLINE';
+    run.reportError(dataset, new SourceError('FORMAT', `none of ${noticeCount} notices is usable (${reason})`));
+  }
+  return entries;
+}
+
+/** Saves the valid payloads of a source whose list rows are complete records. */
+export async function saveValidPayloads(run, dataset, payloads) {
+  for (const { sourceId, payload } of await selectValidPayloads(run, dataset, payloads)) {
+    await run.savePayload(sourceId, payload);
+  }
+}
