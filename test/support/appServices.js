@@ -1,5 +1,6 @@
 import { createHttpClient } from '../../src/services/api/httpClient.js';
 import { createApi } from '../../src/services/api/index.js';
+import { createFakeNotifications } from './fakeNotifications.js';
 import { createMemoryStorage } from './memoryStorage.js';
 import { NOW } from './notices.js';
 
@@ -36,23 +37,6 @@ export function createFakeAppState(isActive = true) {
   return { subscribe, isActive: () => isActive, setActive: (value) => emit((isActive = value)) };
 }
 
-function createFakeNotifications() {
-  const notifications = {
-    canSchedule: true,
-    permission: 'GRANTED',
-    scheduledById: new Map(),
-    presented: [],
-    getPermissionStatus: async () => notifications.permission,
-    requestPermission: async () => notifications.permission,
-    listScheduled: async () => [...notifications.scheduledById.values()],
-    scheduleNotification: async (notification) => notifications.scheduledById.set(notification.id, notification),
-    cancelNotification: async (id) => notifications.scheduledById.delete(id),
-    presentNotification: async (notification) => notifications.presented.push(notification),
-    subscribeToTaps: createEmitter().subscribe,
-  };
-  return notifications;
-}
-
 /**
  * Returns the services that the stores need, without a platform. Requests go through the app's real HTTP client to
  * `overrides.config.apiUrl`. Tests drive the fakes with `clock.setTime`, `clock.advanceTime`, `appState.setActive`
@@ -66,11 +50,11 @@ export function createTestServices(overrides = {}) {
     network: createFakeNetwork(),
     appState: createFakeAppState(),
     locale: { getDeviceLocale: () => 'en' },
-    notifications: createFakeNotifications(),
     pushGateway: { register: async () => null, onReceive: createEmitter().subscribe },
     ...overrides,
     config: { ...overrides.config },
   };
+  services.notifications ??= createFakeNotifications({ clock: services.clock, permission: 'GRANTED' });
   services.httpClient ??= createHttpClient(services);
   services.api ??= createApi(services.httpClient);
   return services;
