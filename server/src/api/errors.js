@@ -44,7 +44,7 @@ export function sendError(error, request, reply) {
   const apiError = toApiError(error);
   if (!apiError) request.log.error({ err: error }, 'Request failed');
   const { statusCode, code, message } = apiError ?? new ApiError(500, 'INTERNAL_ERROR', 'Internal server error');
-  reply.code(statusCode).send({ code, message });
+  reply.code(statusCode).header('cache-control', 'no-store').send({ code, message });
 }
 
 export function sendRouteNotFound(request, reply) {
