@@ -1,10 +1,10 @@
-const { defineConfig } = require('@playwright/test');
-const { getLaunchOptions } = require('./scripts/chromium.mjs');
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './scripts/chromium.mjs';
 
 // Workers load this file again and inherit the value. Concurrent runs would otherwise clear each other's output.
 process.env.TEST_RUN_ID ??= String(process.pid);
 
-module.exports = defineConfig({
+export default defineConfig({
   testDir: 'test/browser',
   outputDir: `test-results/${process.env.TEST_RUN_ID}`,
   globalSetup: './test/browser/support/globalSetup.js',
