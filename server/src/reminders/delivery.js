@@ -5,7 +5,7 @@ import { loadNoticesByAlias } from './notices.js';
 import { changeQueue, reminderQueue } from './queues.js';
 import { lockRows, runReminderTransaction } from './transactions.js';
 
-const BATCH_SIZE = 200;
+export const BATCH_SIZE = 200;
 const CONCURRENT_BATCH_COUNT = 4;
 const MAX_RETRY_DELAY_MS = HOUR_MS;
 

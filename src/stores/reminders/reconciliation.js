@@ -29,6 +29,7 @@ function summarizeReminders(inputs) {
   const refusedKeys = writes.filter(({ isRefused }) => isRefused).map(({ key }) => key);
   const isDeviceQueued = isDeviceOutdated(state, createDevice(inputs));
   if (isDeviceQueued && state.refusals[DEVICE_KEY]) refusedKeys.push(DEVICE_KEY);
+  const hasQueuedSettings = isDeviceQueued && state.registration.device !== null;
 
   const remindersByNoticeId = {};
   for (const { notice, ...reminder } of listExpectedReminders(inputs, state.deliveries)) {
@@ -41,7 +42,7 @@ function summarizeReminders(inputs) {
   }
   return {
     remindersByNoticeId,
-    queuedCount: writes.length + Number(isDeviceQueued) - refusedKeys.length,
+    queuedCount: writes.filter(({ isRefused }) => !isRefused).length + Number(hasQueuedSettings),
     refusals: Object.fromEntries(refusedKeys.map((key) => [key, state.refusals[key]])),
   };
 }

@@ -8,8 +8,12 @@ const RETRYABLE_STATUSES = [408, 429];
 const MAX_REPORT_AGE_MS = HOUR_MS;
 const UNREGISTERED_STATE = { registration: null, serverReminders: {}, refusals: {} };
 
-const isRefusal = ({ response }) =>
-  response?.status >= 400 && response.status < 500 && !RETRYABLE_STATUSES.includes(response.status);
+const isClientError = ({ response }) => response?.status >= 400 && response.status < 500;
+
+const isRefusal = (error) => isClientError(error) && !RETRYABLE_STATUSES.includes(error.response.status);
+
+// Any other 5xx can follow a commit, as when a proxy times out.
+const wasNotApplied = (error) => isClientError(error) || error.response?.status === 503;
 
 const createUnsentReminder = ({ noticeId, offsetDays, windowId, deadlineDate }) => ({
   noticeId,
@@ -104,6 +108,7 @@ export function createServerSync(context, reconcile) {
         registration: { ...scope, device, isUncertain: false, isPushPossible: channel === 'PUSH' },
       });
     } catch (error) {
+      if (wasNotApplied(error) && registration) setState({ registration, serverReminders });
       if (!isRefusal(error)) throw error;
       saveRefusal(DEVICE_KEY, JSON.stringify(device));
     }
@@ -124,8 +129,8 @@ export function createServerSync(context, reconcile) {
         saveReminder({ ...previous, state: 'CANCELLED', isSelected: false, isUncertain: false });
       }
     } catch (error) {
+      if (wasNotApplied(error)) saveReminder(previous);
       if (!isRefusal(error)) throw error;
-      saveReminder(previous);
       saveRefusal(key, signature);
       // The usual cause is a notice that changed after the last sync.
       await stores.notices.getState().fetchNotice(noticeId);

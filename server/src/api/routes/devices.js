@@ -5,7 +5,7 @@ import { ApiError } from '../errors.js';
 import { deleteDeviceSchema, putDeviceSchema } from '../schemas/reminders.js';
 
 export async function requireOwnDevice({ installId, params }) {
-  if (params.installId !== installId.toLowerCase()) {
+  if (params.installId !== installId) {
     throw new ApiError(403, 'INSTALL_ID_MISMATCH', 'installId: must equal the X-Install-Id header');
   }
 }

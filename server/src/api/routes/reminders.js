@@ -6,10 +6,9 @@ import { deleteReminderSchema, listRemindersSchema, putReminderSchema } from '..
 export async function reminderRoutes(api, { db, clock, pushGateway }) {
   const hasGateway = Boolean(pushGateway);
 
-  api.get('/reminders', { schema: listRemindersSchema }, async ({ installId }, reply) => {
-    reply.header('Cache-Control', 'no-store');
-    return { reminders: await listReminders(db, { installId, hasGateway }) };
-  });
+  api.get('/reminders', { schema: listRemindersSchema }, async ({ installId }) => ({
+    reminders: await listReminders(db, { installId, hasGateway }),
+  }));
 
   api.put('/reminders', { schema: putReminderSchema }, ({ installId, body: request }) =>
     runReminderTransaction(db, (trx) => saveReminder(trx, { installId, request, hasGateway, now: clock.now() })),

@@ -1,5 +1,6 @@
 import { isValidTime, LOCALES, REMINDER_CHANNELS, REMINDER_OFFSETS, REMINDER_STATES } from '@munpae/domain';
 import { z } from 'zod';
+import { ERROR_RESPONSES, timestampSchema } from './common.js';
 
 // PostgreSQL cannot store NUL, and a lone surrogate would not survive the round trip.
 const createTextSchema = (maxLength) =>
@@ -24,7 +25,7 @@ const deadlineSnapshotSchema = z.object({
   date: z.iso.date(),
   time: z.string().nullable(),
   isWithdrawn: z.boolean(),
-  noticeUpdatedAt: z.iso.datetime(),
+  noticeUpdatedAt: timestampSchema,
 });
 
 const reminderSchema = z.object({
@@ -34,12 +35,12 @@ const reminderSchema = z.object({
   offsetDays: offsetSchema,
   windowId: z.string().nullable(),
   deadlineDate: z.iso.date(),
-  fireAt: z.iso.datetime(),
+  fireAt: timestampSchema,
   state: z.enum(REMINDER_STATES),
   channel: z.enum(REMINDER_CHANNELS).describe('PUSH if the server delivers it, LOCAL if the device does'),
   isSelected: z.boolean().describe('False once the install has deleted it'),
   pushedDeadlines: z.array(z.iso.date()).describe('The deadline dates for which it was pushed'),
-  noticeUpdatedAt: z.iso.datetime().describe('The version of the notice that it reflects'),
+  noticeUpdatedAt: timestampSchema.describe('The version of the notice that it reflects'),
   notifiedDeadline: z.iso.date().nullable().describe('The deadline in the last pushed change notification'),
   notifiedSnapshot: deadlineSnapshotSchema.nullable().describe('Everything that this notification announced'),
   isChangePending: z.boolean().describe('Whether a change notification is waiting to be pushed'),
@@ -53,6 +54,7 @@ export const putDeviceSchema = {
   params: deviceParamsSchema,
   body: deviceSettingsSchema.partial(),
   response: {
+    ...ERROR_RESPONSES,
     200: deviceSettingsSchema.extend({
       installId: z.string(),
       channel: z.enum(REMINDER_CHANNELS),
@@ -64,7 +66,7 @@ export const putDeviceSchema = {
 export const deleteDeviceSchema = {
   summary: 'Delete everything stored for an install',
   params: deviceParamsSchema,
-  response: { 204: emptyResponseSchema },
+  response: { ...ERROR_RESPONSES, 204: emptyResponseSchema },
 };
 
 export const putReminderSchema = {
@@ -74,16 +76,16 @@ export const putReminderSchema = {
     offsetDays: offsetSchema,
     windowId: createTextSchema(500).nullish().describe('A window id or FINAL; by default the earliest deadline ahead'),
   }),
-  response: { 200: reminderSchema },
+  response: { ...ERROR_RESPONSES, 200: reminderSchema },
 };
 
 export const listRemindersSchema = {
   summary: "List the install's reminders in every state",
-  response: { 200: z.object({ reminders: z.array(reminderSchema) }) },
+  response: { ...ERROR_RESPONSES, 200: z.object({ reminders: z.array(reminderSchema) }) },
 };
 
 export const deleteReminderSchema = {
   summary: 'Cancel a reminder, idempotently',
   params: z.object({ id: createTextSchema(220) }),
-  response: { 204: emptyResponseSchema },
+  response: { ...ERROR_RESPONSES, 204: emptyResponseSchema },
 };
