@@ -20,7 +20,7 @@ const createIncomeRule = (percents, citation, options) =>
 
 function createHouseholdRules({ householdAssetsKrw, carKrw }, incomeRule, citation) {
   return [
-    createRule('OWNERSHIP', { scope: 'HOUSEHOLD' }, citation),
+    createRule('OWNERSHIP', { scope: 'HOUSEHOLD', admitsFutureHousehold: true }, citation),
     incomeRule,
     createRule('TOTAL_ASSETS', { amountsKrw: householdAssetsKrw }, citation),
     createRule('CAR', { amountsKrw: carKrw }, citation),
@@ -121,12 +121,10 @@ function createNationalCategories(limits, citation = citeConfirmed('GH_DASAN', '
  * `citation` replaces the evidence of 2026 for a year that rests on other sources.
  */
 export function createRentalPrograms(limits, citation) {
-  const happyLabel = { ko: '행복주택', en: 'Happy housing' };
-  const happyCategories = createHappyCategories(limits, citation);
   return [
     {
       id: 'HAPPY',
-      label: happyLabel,
+      label: { ko: '행복주택', en: 'Happy housing' },
       matchers: [
         { housingType: 'HAPPY', keywords: ['신혼희망'], defaultGroups: ['NEWLYWED'] },
         { housingType: 'HAPPY' },
@@ -138,7 +136,8 @@ export function createRentalPrograms(limits, citation) {
           defaultGroups: ['NEWLYWED'],
         },
       ],
-      categories: happyCategories,
+      presumedGroups: ['YOUTH', 'NEWLYWED', 'STUDENT', 'ELDERLY', 'LOW_INCOME'],
+      categories: createHappyCategories(limits, citation),
     },
     {
       id: 'NATIONAL_RENTAL',

@@ -161,7 +161,12 @@ function createNewlywedHopeCategories({ newlywedHopeAssetsKrw }) {
   ];
   return [
     createNewlywedCategory({ citation: SALE_CITATION, engagedCitation: DRAFT_CITATION, rules }),
-    createSingleParentCategory({ citation: SALE_CITATION, childCitation: DRAFT_CITATION, rules }),
+    // One source gives the age limit of a single parent's child; both exclude a single person without children.
+    createSingleParentCategory({
+      citation: SALE_CITATION,
+      childCitation: { ...DRAFT_CITATION, childlessEvidence: 'CONFIRMED' },
+      rules,
+    }),
   ];
 }
 
@@ -184,6 +189,7 @@ export const createSalePrograms = (limits) => [
         excludedKeywords: ['지분적립', '토지임대', '선택형', '분양전환', '매각'],
       },
     ],
+    presumedGroups: ['GENERAL'],
     // Institution-recommended supply, for example, has rules of its own.
     hasUnlistedCategories: true,
     categories: createPublicSaleCategories(limits),

@@ -4,9 +4,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useClockStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import { colors, radius, sizes, spacing, textVariants, tones } from '../../theme';
-import Chip from '../common/Chip';
 import IconRow from '../common/IconRow';
 import WrapRow from '../common/WrapRow';
+import UnitButtons from './UnitButtons';
 
 // Above every income limit of a small household, so a larger "monthly" amount is probably a yearly salary.
 const UNUSUAL_MONTHLY_AMOUNT_KRW = 20_000_000;
@@ -45,7 +45,6 @@ export default function AnswerInput({ question, label, text, focusRequest, autoF
   const [isEditing, setIsEditing] = useState(Boolean(autoFocus));
   const { value, error } = parseAnswerText(question, text, today);
   const showsError = Boolean(error) && (!isEditing || Boolean(focusRequest));
-  const isAmount = question.type === 'AMOUNT';
 
   useEffect(() => {
     if (focusRequest) inputRef.current.focus();
@@ -56,10 +55,8 @@ export default function AnswerInput({ question, label, text, focusRequest, autoF
     onChange(newText);
   }
 
-  // A numeric keypad has no 만 or 억, so these buttons type them.
-  function appendUnit(unit) {
-    if (/[\d천백십]$/.test(text.normalize('NFKC').trim()))
-      handleChange(`${text.trim()}${t(`profile.unit.${unit}.suffix`)}`);
+  function handleUnitPress(suffix) {
+    if (/[\d천백십]$/.test(text.normalize('NFKC').trim())) handleChange(text.trim() + suffix);
     inputRef.current.focus();
   }
 
@@ -84,17 +81,7 @@ export default function AnswerInput({ question, label, text, focusRequest, autoF
           maxLength={MAX_TEXT_LENGTH}
           style={[styles.input, showsError && styles.invalid]}
         />
-        {isAmount &&
-          ['small', 'large'].map((unit) => (
-            <Chip
-              key={unit}
-              role="button"
-              label={t(`profile.unit.${unit}.label`)}
-              aria-label={t(`profile.unit.${unit}.description`)}
-              onPress={() => appendUnit(unit)}
-              style={styles.unit}
-            />
-          ))}
+        {question.type === 'AMOUNT' && <UnitButtons onPress={handleUnitPress} />}
         {children}
       </WrapRow>
       <View id={feedbackId} aria-live="polite">

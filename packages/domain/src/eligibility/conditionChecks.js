@@ -23,23 +23,26 @@ function checkMarriageLength({ limit }, { applicant: { maritalStatus, marriageDa
   };
 }
 
-function checkChildren({ limit: { minCount, maxAge = Infinity, includesNextBirthday } }, { applicant, postedAt }) {
+function checkChildren({ limit, childlessEvidence }, { applicant: { childBirthDates }, postedAt }) {
+  const { minCount, maxAge = Infinity, includesNextBirthday } = limit;
   const date = includesNextBirthday ? addDays(postedAt, -1) : postedAt;
-  const childCount = applicant.childBirthDates?.filter((birthDate) => getAge(birthDate, date) <= maxAge).length;
-  return testValue(childCount, (count) => count >= minCount);
+  const childCount = childBirthDates?.filter((birthDate) => getAge(birthDate, date) <= maxAge).length;
+  const evidence = childBirthDates?.length === 0 ? childlessEvidence : undefined;
+  return { ...testValue(childCount, (count) => count >= minCount), evidence };
 }
 
 const checkAnswer = ({ limit }, { applicant }) =>
   testValue(applicant[limit.field], (answer) => answer === limit.expected);
 
 /** `value` names the owner: APPLICANT, HOUSEHOLD or NONE. */
-function checkOwnership({ limit: { scope } }, { applicant }) {
+function checkOwnership({ limit: { scope, admitsFutureHousehold } }, { applicant }) {
   if (scope !== 'APPLICANT' && scope !== 'HOUSEHOLD') return null;
   const hasOtherOwner = scope === 'HOUSEHOLD' && applicant.hasHomeownerInHousehold;
   if (applicant.isHomeowner) return { value: 'APPLICANT', isSatisfied: false };
   if (hasOtherOwner) {
     // An engaged couple is tested as the household that it will form, which leaves out the parents' homes.
-    const cause = applicant.maritalStatus === 'ENGAGED' ? 'HAS_EXCEPTIONS' : undefined;
+    const mayBeEngaged = (applicant.maritalStatus ?? 'ENGAGED') === 'ENGAGED';
+    const cause = admitsFutureHousehold && mayBeEngaged ? 'HAS_EXCEPTIONS' : undefined;
     return { value: 'HOUSEHOLD', isSatisfied: false, cause };
   }
   return testValue(applicant.isHomeowner === false && hasOtherOwner === false ? 'NONE' : null, () => true);

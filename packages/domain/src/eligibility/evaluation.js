@@ -87,9 +87,9 @@ export function evaluateEligibility(notice, profile, ruleSets) {
   if (!ruleSets || !findRuleSet(notice.postedAt, ruleSets)) return UNKNOWN_YEAR_RESULT;
   const noticeRules = findNoticeRules(notice, ruleSets);
   if (!noticeRules) return UNKNOWN_PROGRAM_RESULT;
-  const { program, variant, groups, categories } = noticeRules;
-  const categoryIds = categories.map(({ id }) => id);
-  const resultKey = `${notice.postedAt} ${program.id} ${variant} ${groups} ${categoryIds} ${notice.regionCodes}`;
+  const { program, variant, groups, categories, coversAllGroups } = noticeRules;
+  const rulesKey = `${program.id} ${variant} ${groups} ${categories.map(({ id }) => id)} ${coversAllGroups}`;
+  const resultKey = `${notice.postedAt} ${notice.regionCodes} ${rulesKey}`;
   const results = getResultCache(profile, ruleSets);
   if (!results.has(resultKey)) results.set(resultKey, evaluateNoticeRules(noticeRules, notice, profile ?? {}));
   return results.get(resultKey);

@@ -1,8 +1,6 @@
-export * from './amountInput.js';
-export * from './dateInput.js';
 export * from './evaluation.js';
 export * from './limits.js';
-export * from './noticeRules.js';
+export { findNoticeRules } from './noticeRules.js';
 export * from './profileForm.js';
 export * from './profileQuestions.js';
 export * from './windowSuggestion.js';

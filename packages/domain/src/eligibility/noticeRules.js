@@ -26,6 +26,10 @@ export const isCategoryAnnounced = (category, groups) =>
 const mayRecruit = (category, groups) =>
   groups.length === 0 || category.applicantGroups?.length === 0 || isCategoryAnnounced(category, groups);
 
+// Ingestion lists a programme's usual groups when the source names none, so that list announces nothing.
+const arePresumedGroups = (groups, { presumedGroups = [] }) =>
+  groups.length === presumedGroups.length && presumedGroups.every((group) => groups.includes(group));
+
 // Without areas only the stricter category of small units applies.
 const matchesArea = ({ areaUpToM2, areaOverM2 }, { areaMinM2, areaMaxM2 }) =>
   !(areaMinM2 > areaUpToM2) && (areaOverM2 === undefined || areaMaxM2 > areaOverM2);
@@ -44,8 +48,8 @@ export const findRuleSet = (postedAt, ruleSets) =>
 
 /**
  * Returns the standard rules of a notice's programme on its posting date, or null when none is known.
- * `variant` is STANDARD, RELAXED or NON_STANDARD. `coversAllGroups` is false when the notice may recruit
- * applicants whom none of `categories` describes.
+ * `variant` is STANDARD, RELAXED or NON_STANDARD, and `groups` are those that the notice is known to recruit.
+ * `coversAllGroups` is false when it may recruit applicants whom none of `categories` describes.
  */
 export function findNoticeRules(notice, ruleSets) {
   const ruleSet = findRuleSet(notice.postedAt, ruleSets);
@@ -53,13 +57,14 @@ export function findNoticeRules(notice, ruleSets) {
   for (const program of ruleSet?.programs ?? []) {
     const matcher = program.matchers.find((candidate) => isMatchingProgram(candidate, notice, text));
     if (!matcher) continue;
-    const groups = notice.applicantGroups?.length ? notice.applicantGroups : (matcher.defaultGroups ?? []);
+    const listedGroups = notice.applicantGroups?.length ? notice.applicantGroups : (matcher.defaultGroups ?? []);
+    const groups = arePresumedGroups(listedGroups, program) ? [] : listedGroups;
     const categories = program.categories.filter(
       (category) => mayRecruit(category, groups) && matchesArea(category, notice),
     );
     const coversAllGroups =
       !program.hasUnlistedCategories &&
-      (groups.length > 0 ? groups : APPLICANT_GROUPS).every((group) =>
+      (listedGroups.length > 0 ? listedGroups : APPLICANT_GROUPS).every((group) =>
         categories.some((category) => coversGroup(category, group)),
       );
     return { ruleSet, program, groups, categories, coversAllGroups, variant: getVariant(notice, ruleSet, text) };

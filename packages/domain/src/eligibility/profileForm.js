@@ -1,6 +1,6 @@
 // A draft holds the form's state: text for typed answers, a list of texts for dates, and null for "not sure".
 import { addDays, addMonths } from '../dates.js';
-import { formatInteger, formatKrw } from '../formatting.js';
+import { formatKrw } from '../formatting.js';
 import { parseAmountInput } from './amountInput.js';
 import { parseDateInput } from './dateInput.js';
 import { PROFILE_QUESTIONS } from './profileQuestions.js';
@@ -52,9 +52,7 @@ function formatAnswer({ type }, value, locale) {
   if (type === 'DATE_LIST') return value?.map(formatDateInput) ?? null;
   if (value == null) return '';
   if (type === 'DATE') return formatDateInput(value);
-  // Whole 만 amounts drop the final 원, so that typing can continue where the text ends.
-  const usesKoreanUnits = type === 'AMOUNT' && locale === 'ko' && value % 1e4 === 0;
-  return usesKoreanUnits ? formatKrw(value, locale).replace(/ ?원$/, '') : formatInteger(value);
+  return type === 'AMOUNT' ? formatKrw(value, locale) : String(value);
 }
 
 /** Returns the draft that shows a saved profile, or an empty draft for null. */

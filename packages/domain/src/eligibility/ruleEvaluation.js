@@ -27,9 +27,13 @@ function evaluateAlternatives({ kind, rules }, context) {
   if (passed) return passed;
   const undecided = alternatives.find(({ isSatisfied, cause }) => isSatisfied !== false || cause === 'NEAR_BOUNDARY');
   if (undecided) return createReason(kind, 'REVIEW', { cause: undecided.cause, alternatives });
-  // The first alternative is the main rule. Whether or not a further way in exists, the applicant does not meet it.
-  const [{ outcome, cause }] = alternatives;
-  return createReason(kind, outcome, { cause, isSatisfied: false, alternatives });
+  // Being engaged has no threshold that a single source could have wrong.
+  const doubted = alternatives.find((reason) => reason.outcome !== 'FAIL' && reason.kind !== 'MARITAL_STATUS');
+  return createReason(kind, doubted ? 'REVIEW' : 'FAIL', {
+    cause: doubted?.cause ?? null,
+    isSatisfied: false,
+    alternatives,
+  });
 }
 
 /**

@@ -1,7 +1,7 @@
 import { FINAL_WINDOW_ID, hasDeadlinePassed, listDeadlines } from '../deadlines.js';
 import { evaluateEligibility } from './evaluation.js';
 import { includesKeyword } from './keywords.js';
-import { findRuleSet } from './noticeRules.js';
+import { findNoticeRules, isCategoryAnnounced } from './noticeRules.js';
 
 // A label such as "신혼부부 특별공급" names its own category; a bare "특별공급" is shared by every special category.
 function findWindowCategories({ label, applicantGroups }, results) {
@@ -15,10 +15,14 @@ function findWindowCategories({ label, applicantGroups }, results) {
 }
 
 /** Returns whether a window is the applicant's, or null when the profile does not tell. */
-function isOwnWindow(deadline, results) {
+function isOwnWindow(deadline, results, variant) {
   const categories = findWindowCategories(deadline, results);
   if (categories.some(({ isMember }) => isMember)) return true;
-  return categories.length > 0 && categories.every(({ isMember }) => isMember === false) ? false : null;
+  const isFullyDescribed =
+    categories.length > 0 &&
+    deadline.applicantGroups.every((group) => results.some(({ category }) => isCategoryAnnounced(category, [group])));
+  const isRuledOut = variant === 'STANDARD' && categories.every(({ isMember }) => isMember === false);
+  return isFullyDescribed && isRuledOut ? false : null;
 }
 
 /**
@@ -26,13 +30,15 @@ function isOwnWindow(deadline, results) {
  * It never skips an earlier window that could be theirs, so amounts, which are estimates, play no part.
  */
 export function suggestWindowId(notice, profile, ruleSets, now) {
-  const { categories } = evaluateEligibility(notice, profile, ruleSets);
-  if (categories.length === 0) return null;
-  const { invitationWindowKeywords } = findRuleSet(notice.postedAt, ruleSets);
+  // The notice's groups can be incomplete, so every category of the programme takes part.
+  const openNotice = { ...notice, applicantGroups: [] };
+  const noticeRules = findNoticeRules(openNotice, ruleSets);
+  if (!noticeRules) return null;
+  const { categories } = evaluateEligibility(openNotice, profile, ruleSets);
   const candidates = listDeadlines(notice)
     .filter((deadline) => deadline.windowId !== FINAL_WINDOW_ID && !hasDeadlinePassed(deadline, now))
-    .filter(({ label }) => !includesKeyword(label ?? '', invitationWindowKeywords))
-    .map((deadline) => ({ ...deadline, isOwn: isOwnWindow(deadline, categories) }))
+    .filter(({ label }) => !includesKeyword(label ?? '', noticeRules.ruleSet.invitationWindowKeywords))
+    .map((deadline) => ({ ...deadline, isOwn: isOwnWindow(deadline, categories, noticeRules.variant) }))
     .filter(({ isOwn }) => isOwn !== false);
   return candidates.find(({ isOwn, date }) => isOwn && date === candidates[0].date)?.windowId ?? null;
 }

@@ -1,0 +1,286 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { APPLICANT_GROUPS, evaluateEligibility } from '@munpae/domain';
+import fc from 'fast-check';
+import { createCoupleProfile, createSeniorProfile, createSingleProfile } from '../../../test/support/profiles.js';
+import {
+  ELIGIBLE,
+  evaluateNotice,
+  findReason,
+  getStatus,
+  HOPE_NOTICE,
+  INELIGIBLE,
+  JEONSE_NOTICE,
+  NATIONAL_NOTICE,
+  NEWLYWED_NOTICE,
+  REVIEW,
+  SALE_NOTICE,
+  SERVED_RULE_SETS,
+  YOUTH_NOTICE,
+} from './fixtures.js';
+
+const HIGH_EARNER = createSingleProfile({ monthlyIncomeKrw: 9_000_000 });
+const HOMEOWNER = createSingleProfile({ isHomeowner: true });
+const BUYER_ANSWERS = { residenceRegionCode: '11', subscriptionPaymentCount: 24, realEstateKrw: 0, hasOwnedHome: true };
+
+describe('a notice needs review whatever the profile', () => {
+  const cases = [
+    ['RELAXED', { title: '새빛 행복주택 입주자격완화 예비입주자 모집' }],
+    ...['잔여세대', '추가모집', '추가 입주자 모집', '산업단지형', '일자리 연계형', '주거약자용'].map((marker) => [
+      'NON_STANDARD',
+      { title: `새빛 행복주택 (${marker})` },
+    ]),
+    ['UNKNOWN_YEAR', { postedAt: '2099-05-01' }],
+    ['UNKNOWN_PROGRAM', { housingType: 'OTHER_RENTAL' }],
+    ['UNKNOWN_PROGRAM', { housingType: 'PUBLIC_SALE', title: '솔내 지분적립형 공공분양' }],
+    ['UNKNOWN_PROGRAM', { housingType: 'SECURE_JEONSE', issuer: 'GH' }],
+    ['UNKNOWN_PROGRAM', { housingType: 'OFFICETEL', tenure: 'RENTAL' }],
+    ['UNKNOWN_GROUP', { applicantGroups: ['MULTICHILD'] }],
+  ];
+  for (const [cause, fields] of cases) {
+    test(`${cause}: ${JSON.stringify(fields)}`, () => {
+      for (const profile of [createSingleProfile(), HIGH_EARNER, HOMEOWNER]) {
+        const { eligibilityStatus, reasons } = evaluateNotice({ ...YOUTH_NOTICE, ...fields }, profile);
+        assert.deepEqual([eligibilityStatus, reasons[0].cause], [REVIEW, cause]);
+        assert.ok(reasons.every(({ outcome }) => outcome !== 'FAIL'));
+      }
+    });
+  }
+});
+
+describe('groups', () => {
+  test('the result is the best among the groups, with the reasons of the applicant’s own group', () => {
+    const notice = { ...YOUTH_NOTICE, applicantGroups: ['YOUTH', 'NEWLYWED', 'ELDERLY', 'LOW_INCOME'] };
+    const getBest = (profile) => [
+      getStatus(notice, profile),
+      evaluateNotice(notice, profile).categories[0].category.id,
+    ];
+    assert.deepEqual(getBest(createSeniorProfile()), [ELIGIBLE, 'ELDERLY']);
+    assert.deepEqual(getBest(createSeniorProfile({ carValueKrw: 9e7, totalAssetsKrw: 9e8 })), [INELIGIBLE, 'ELDERLY']);
+  });
+
+  test('unknown or uncovered groups never give a no', () => {
+    assert.equal(getStatus({ ...YOUTH_NOTICE, applicantGroups: [] }, HIGH_EARNER), REVIEW);
+    assert.equal(getStatus({ ...YOUTH_NOTICE, applicantGroups: ['YOUTH', 'GENERAL'] }, HIGH_EARNER), REVIEW);
+    assert.equal(getStatus({ ...NATIONAL_NOTICE, applicantGroups: ['VETERAN'] }, HIGH_EARNER), REVIEW);
+  });
+
+  test('국민임대 has the same limits for every group', () => {
+    for (const applicantGroups of [[], ['ELDERLY'], ['GENERAL', 'LOW_INCOME']]) {
+      assert.equal(getStatus({ ...NATIONAL_NOTICE, applicantGroups }, HIGH_EARNER), INELIGIBLE);
+    }
+  });
+
+  test('a yes says when the notice may not recruit the group', () => {
+    const findCaveat = (applicantGroups) =>
+      findReason({ ...YOUTH_NOTICE, applicantGroups }, createSingleProfile(), 'RECRUITMENT');
+    assert.equal(findCaveat([]).outcome, 'NOT_CHECKED');
+    assert.equal(findCaveat(['ELDERLY', 'LOW_INCOME', 'NEWLYWED', 'STUDENT', 'YOUTH']).outcome, 'NOT_CHECKED');
+    assert.equal(findCaveat(['YOUTH']), undefined);
+  });
+});
+
+describe('households', () => {
+  const livesWithParents = createSingleProfile({
+    householdSize: 3,
+    hasHomeownerInHousehold: true,
+    monthlyIncomeKrw: 12_000_000,
+    totalAssetsKrw: 900_000_000,
+  });
+
+  test('a youth who is not head of household is tested alone', () => {
+    const ownAmounts = { isHouseholdHead: false, personalIncomeKrw: 4_576_036, personalAssetsKrw: 1e7 };
+    assert.equal(getStatus(YOUTH_NOTICE, livesWithParents), REVIEW);
+    assert.equal(getStatus(YOUTH_NOTICE, { ...livesWithParents, ...ownAmounts }), ELIGIBLE);
+    assert.equal(
+      getStatus(YOUTH_NOTICE, { ...livesWithParents, ...ownAmounts, personalIncomeKrw: 4_576_037 }),
+      INELIGIBLE,
+    );
+    assert.equal(getStatus(YOUTH_NOTICE, { ...livesWithParents, isHouseholdHead: true }), INELIGIBLE);
+  });
+
+  test("a parent's home rules out 국민임대, but not an engaged couple", () => {
+    assert.equal(findReason(NATIONAL_NOTICE, livesWithParents, 'OWNERSHIP').outcome, 'FAIL');
+    const engaged = createCoupleProfile({ maritalStatus: 'ENGAGED', marriageDate: undefined });
+    assert.equal(getStatus(NEWLYWED_NOTICE, engaged), ELIGIBLE);
+    assert.equal(getStatus(NEWLYWED_NOTICE, { ...engaged, hasHomeownerInHousehold: true }), REVIEW);
+  });
+
+  test('someone who married after the posting date was unmarried on it', () => {
+    const profile = createCoupleProfile({ marriageDate: '2026-07-02', monthlyIncomeKrw: 4_000_000 });
+    assert.equal(getStatus(YOUTH_NOTICE, profile), ELIGIBLE);
+    assert.equal(getStatus(YOUTH_NOTICE, { ...profile, marriageDate: '2026-07-01' }), INELIGIBLE);
+  });
+
+  test('a household size that leaves out an unborn child gives no false no', () => {
+    const profile = createCoupleProfile({ childBirthDates: ['2026-11-01'], monthlyIncomeKrw: 10_000_000 });
+    assert.equal(getStatus(NEWLYWED_NOTICE, profile), REVIEW);
+    assert.equal(getStatus(NEWLYWED_NOTICE, { ...profile, householdSize: 3 }), ELIGIBLE);
+  });
+});
+
+describe('programmes', () => {
+  test('a 신혼희망타운 rental follows the 행복주택 limits', () => {
+    for (const fields of [{ tenure: 'RENTAL' }, { tenure: undefined, title: '한들 신혼희망타운 행복주택' }]) {
+      assert.equal(findReason({ ...HOPE_NOTICE, ...fields }, createCoupleProfile(), 'INCOME').limit, 7_626_151);
+    }
+  });
+
+  test('든든전세 follows its issuer', () => {
+    const hugNotice = { ...JEONSE_NOTICE, source: 'HUG' };
+    const lhNotice = { ...JEONSE_NOTICE, source: 'MYHOME', issuer: 'LH' };
+    assert.deepEqual([getStatus(hugNotice, HIGH_EARNER), getStatus(hugNotice, HOMEOWNER)], [ELIGIBLE, INELIGIBLE]);
+    assert.equal(getStatus(lhNotice, { ...HIGH_EARNER, residenceRegionCode: '41' }), ELIGIBLE);
+    assert.equal(getStatus(lhNotice, { ...HIGH_EARNER, residenceRegionCode: '26' }), REVIEW);
+    assert.equal(findReason(lhNotice, HOMEOWNER, 'OWNERSHIP').cause, 'SINGLE_SOURCE');
+  });
+
+  test('a homeowner may apply for an officetel', () => {
+    assert.equal(getStatus({ ...NATIONAL_NOTICE, housingType: 'OFFICETEL', title: '가람 타워' }, HOMEOWNER), ELIGIBLE);
+  });
+
+  test('국민임대 units over 60 m² have a higher, single-source limit', () => {
+    const notice = { ...NATIONAL_NOTICE, areaMinM2: 46, areaMaxM2: 74 };
+    assert.equal(getStatus(notice, createSingleProfile({ monthlyIncomeKrw: 3_800_000 })), ELIGIBLE);
+    assert.equal(getStatus(notice, HIGH_EARNER), REVIEW);
+  });
+
+  test('a public sale tests income only up to 60 m², and never gives a no', () => {
+    const buyer = { ...HIGH_EARNER, ...BUYER_ANSWERS };
+    assert.equal(getStatus({ ...SALE_NOTICE, areaMaxM2: 84 }, buyer), ELIGIBLE);
+    assert.equal(getStatus({ ...SALE_NOTICE, areaMaxM2: 59 }, buyer), REVIEW);
+    assert.equal(getStatus({ ...SALE_NOTICE, areaMaxM2: 84 }, { ...buyer, isHomeowner: true }), REVIEW);
+    assert.equal(getStatus(SALE_NOTICE, createCoupleProfile(BUYER_ANSWERS)), ELIGIBLE);
+    assert.equal(getStatus(SALE_NOTICE, createCoupleProfile()), REVIEW);
+  });
+
+  test('the single-source child increase of a sale gives no no', () => {
+    const profile = createCoupleProfile({ childBirthDates: ['2025-01-01'], householdSize: 3, totalAssetsKrw: 4e8 });
+    assert.equal(findReason(HOPE_NOTICE, profile, 'TOTAL_ASSETS').cause, 'SINGLE_SOURCE');
+  });
+
+  test('an advisory rule is listed while unanswered, and needs review when unmet', () => {
+    assert.equal(findReason(HOPE_NOTICE, createCoupleProfile(), 'SUBSCRIPTION').outcome, 'NOT_CHECKED');
+    assert.equal(getStatus(HOPE_NOTICE, createCoupleProfile({ subscriptionPaymentCount: 1 })), REVIEW);
+  });
+
+  test('신혼희망타운 rules out a single person only when they have no child', () => {
+    assert.equal(getStatus(HOPE_NOTICE, createSingleProfile()), INELIGIBLE);
+    assert.equal(getStatus(HOPE_NOTICE, createSingleProfile({ childBirthDates: ['2015-01-01'] })), REVIEW);
+  });
+});
+
+describe('rule data from a newer server', () => {
+  const changes = {
+    'rule kind': (ruleSet) => ruleSet.programs[0].categories[0].rules.push({ kind: 'CREDIT_SCORE' }),
+    'amount scope': (ruleSet) => Object.assign(ruleSet.programs[0].categories[0].rules[1].limit, { scope: 'SIBLINGS' }),
+    'format version': (ruleSet) => Object.assign(ruleSet, { formatVersion: 2, programs: {} }),
+  };
+  for (const [name, applyChange] of Object.entries(changes)) {
+    test(`an unknown ${name} needs review`, () => {
+      const ruleSets = structuredClone(SERVED_RULE_SETS);
+      ruleSets.forEach(applyChange);
+      for (const profile of [createSingleProfile(), HOMEOWNER]) {
+        assert.equal(evaluateEligibility(YOUTH_NOTICE, profile, ruleSets).eligibilityStatus, REVIEW);
+      }
+    });
+  }
+
+  test("a later year's table applies as data alone", () => {
+    const ruleSet = {
+      ...structuredClone(SERVED_RULE_SETS.at(-1)),
+      effectiveFrom: '2035-03-01',
+      effectiveUntil: '2036-02-14',
+    };
+    ruleSet.incomeTables.RENTAL.amountsKrw[0] = 7_500_000;
+    const result = evaluateEligibility({ ...YOUTH_NOTICE, postedAt: '2035-03-01' }, HIGH_EARNER, [
+      ...SERVED_RULE_SETS,
+      ruleSet,
+    ]);
+    assert.equal(result.eligibilityStatus, ELIGIBLE);
+  });
+});
+
+describe('missing answers', () => {
+  const notices = [
+    YOUTH_NOTICE,
+    NEWLYWED_NOTICE,
+    NATIONAL_NOTICE,
+    HOPE_NOTICE,
+    SALE_NOTICE,
+    { ...JEONSE_NOTICE, issuer: 'HUG' },
+  ];
+
+  test('an empty profile needs review', () => {
+    for (const notice of notices) assert.deepEqual([getStatus(notice, {}), getStatus(notice, null)], [REVIEW, REVIEW]);
+  });
+
+  test('each answer that decides the result needs review when missing', () => {
+    for (const field of [
+      'maritalStatus',
+      'marriageDate',
+      'householdSize',
+      'isDualIncome',
+      'isHomeowner',
+      'hasHomeownerInHousehold',
+      'monthlyIncomeKrw',
+      'totalAssetsKrw',
+      'carValueKrw',
+    ]) {
+      for (const answer of [undefined, null]) {
+        assert.equal(getStatus(NEWLYWED_NOTICE, createCoupleProfile({ [field]: answer })), REVIEW, field);
+      }
+    }
+  });
+
+  test('removing answers keeps a result or turns it into review', () => {
+    const answers = fc.record({
+      birthDate: fc.constantFrom('2009-01-01', '1998-03-05', '1980-01-01', '1958-02-10'),
+      maritalStatus: fc.constantFrom('SINGLE', 'ENGAGED', 'MARRIED'),
+      marriageDate: fc.constantFrom('2010-01-01', '2019-06-30', '2024-05-20'),
+      childBirthDates: fc.subarray(['2012-01-01', '2021-01-01', '2024-01-01', '2026-10-01']),
+      otherMemberCount: fc.constantFrom(0, 0, 2),
+      ...Object.fromEntries(
+        ['isDualIncome', 'isStudent', 'isEarlyCareer', 'isHouseholdHead'].map((field) => [field, fc.boolean()]),
+      ),
+      isHousingBenefitRecipient: fc.constantFrom(false, false, true),
+      isHomeowner: fc.constantFrom(false, false, false, true),
+      hasHomeownerInHousehold: fc.constantFrom(false, false, true),
+      monthlyIncomeKrw: fc.nat(160).map((count) => count * 1e5),
+      totalAssetsKrw: fc.nat(45).map((count) => count * 1e7),
+      carValueKrw: fc.constantFrom(0, 2e7, 48e6, 6e7),
+    });
+    const profiles = answers.map(({ otherMemberCount, ...profile }) => {
+      const householdSize =
+        (profile.maritalStatus === 'SINGLE' ? 1 : 2) + profile.childBirthDates.length + otherMemberCount;
+      return {
+        ...profile,
+        householdSize,
+        hasHomeownerInHousehold: householdSize > 1 && profile.hasHomeownerInHousehold,
+      };
+    });
+    const removedFields = fc.subarray([...Object.keys(createCoupleProfile()), 'isHouseholdHead'], { maxLength: 4 });
+    const property = fc.property(
+      fc.constantFrom(...notices),
+      fc.subarray(APPLICANT_GROUPS, { maxLength: 2 }),
+      profiles,
+      removedFields,
+      (baseNotice, groups, profile, fields) => {
+        const notice = { ...baseNotice, applicantGroups: [...baseNotice.applicantGroups, ...groups] };
+        const partialProfile = Object.fromEntries(Object.entries(profile).filter(([field]) => !fields.includes(field)));
+        return [REVIEW, getStatus(notice, profile)].includes(getStatus(notice, partialProfile));
+      },
+    );
+    fc.assert(property, { seed: 5, numRuns: 3000 });
+  });
+});
+
+test('equivalent notices share a result, and a changed profile gets a new one', () => {
+  const profile = createSingleProfile();
+  assert.equal(
+    evaluateNotice(YOUTH_NOTICE, profile),
+    evaluateNotice({ ...YOUTH_NOTICE, title: '다른 행복주택' }, profile),
+  );
+  profile.isHomeowner = true;
+  assert.equal(getStatus(YOUTH_NOTICE, profile), INELIGIBLE);
+});
