@@ -37,10 +37,11 @@ export function createStorageStore({ services, stores }) {
     },
 
     start() {
-      const { retryFailures } = get();
+      // The cache is retried after each sync instead, because an attempt can write megabytes.
+      const retryUserData = () => ['UNREADABLE', 'SAVE_FAILED'].includes(get().problem) && flushAll();
       const cleanups = [
-        stores.clock.subscribe(retryFailures),
-        services.appState.subscribe(retryFailures),
+        stores.clock.subscribe(retryUserData),
+        services.appState.subscribe(retryUserData),
         services.storage.subscribe((key) =>
           listStates()
             .find(({ storageKey }) => storageKey === key)

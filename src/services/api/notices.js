@@ -33,6 +33,7 @@ export function createNoticesApi(httpClient) {
         bounds: joinValues([south, west, north, east]),
         types: joinValues(filters.types),
         regions: joinValues(filters.regions),
+        districts: joinValues(filters.districts),
         statuses: joinValues(filters.statuses),
         groups: joinValues(filters.groups),
         query: filters.query || undefined,

@@ -32,11 +32,16 @@ export async function removeOldestChunk(storage) {
 export function createNoticeCache(storage) {
   const readManifest = async () => decodeStoredText(await storage.getItem(MANIFEST_KEY), MANIFEST_FORMAT);
   let storedChunks = new Map();
+  let storedCursor = null;
+
+  const isAdvancedByOtherTab = (manifest, { datasetId, cursor }) =>
+    manifest.datasetId === datasetId && manifest.cursor !== storedCursor && manifest.cursor > cursor;
 
   return {
     /** Returns `{ notices, datasetId, cursor }`. The last two are null unless the cache is complete. */
     async read() {
       const [{ data: manifest, error }, keys] = await Promise.all([readManifest(), listChunkKeys(storage)]);
+      storedCursor = manifest?.cursor;
       const entries = manifest && keys.length > 0 ? await storage.multiGet(keys) : [];
       const chunks = entries.map(([key, text]) => ({ ...manifest.chunks[key], ...decodeChunk(key, text) }));
       storedChunks = indexChunks(chunks.filter(({ key, revision }) => revision === manifest.chunks[key]?.revision));
@@ -46,10 +51,10 @@ export function createNoticeCache(storage) {
       return { notices: chunks.flatMap(({ notices }) => notices), datasetId, cursor };
     },
 
-    /** Writes the chunks that differ from storage. A cache in a newer format is left as it is. */
+    /** Writes the chunks that differ from storage. A cache with a newer format or newer data is left as it is. */
     async write({ notices, datasetId, cursor, pinnedIds }) {
       const [{ data: manifest }, keys] = await Promise.all([readManifest(), listChunkKeys(storage)]);
-      if (!manifest) return;
+      if (!manifest || isAdvancedByOtherTab(manifest, { datasetId, cursor })) return;
       const { chunks, evictedNotices } = planChunks(notices, pinnedIds, storedChunks);
       const summaries = Object.fromEntries(
         chunks.map(({ key, revision, byteCount }) => [key, { revision, byteCount }]),
@@ -78,6 +83,7 @@ export function createNoticeCache(storage) {
       );
       if (manifestText !== encodeStoredText(manifest, MANIFEST_FORMAT))
         await storage.setItem(MANIFEST_KEY, manifestText);
+      storedCursor = cursor;
     },
   };
 }
