@@ -6,6 +6,7 @@ import { createRelayGateway } from '../src/reminders/relayGateway.js';
 
 // Requests share the dataset query, so one stalled connection would block them all. The app waits no longer either.
 const SOCKET_TIMEOUT_MS = 15_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 async function serveApi({ config, logger, clock, db }) {
   const { host, port, webRoot, trustProxy, pushRelayUrl } = config;
@@ -17,6 +18,8 @@ async function serveApi({ config, logger, clock, db }) {
     throw new ConfigError(`Cannot listen on HOST=${host} PORT=${port}: ${error.message}`);
   });
   await shutdownSignal;
+  // `close` ends only the connections that are idle now, and would wait out the keep-alive time of the others.
+  setInterval(() => api.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
   await api.close();
 }
 

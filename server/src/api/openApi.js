@@ -1,6 +1,7 @@
 import fastifySwagger from '@fastify/swagger';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { buildApi } from './buildApi.js';
+import { ERROR_RESPONSES } from './schemas/common.js';
 
 export const OPENAPI_FILE_URL = new URL('../../../docs/openapi.json', import.meta.url);
 
@@ -20,7 +21,8 @@ const SWAGGER_OPTIONS = {
     },
     security: [{ installId: [] }],
   },
-  transform: jsonSchemaTransform,
+  transform: ({ schema, ...route }) =>
+    jsonSchemaTransform({ ...route, schema: { ...schema, response: { ...schema.response, ...ERROR_RESPONSES } } }),
   transformObject: jsonSchemaTransformObject,
 };
 

@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
+import { sendJson } from '../sendJson.js';
 
 const MAX_CACHE_BYTES = 24 * 1024 * 1024;
 const MAX_ENTRY_COUNT = 2000;
@@ -15,9 +16,6 @@ const COMPRESSORS = {
   gzip: (body) => promisify(zlib.gzip)(body, { level: zlib.constants.Z_BEST_COMPRESSION }),
 };
 const ENCODINGS = Object.keys(COMPRESSORS);
-
-/** Sends a Buffer that already holds JSON. */
-export const sendJson = (reply, body) => reply.type('application/json; charset=utf-8').send(body);
 
 /**
  * Returns `sendCachedJson(reply, key, createBody)`. The Buffer from `createBody` is compressed once per key and

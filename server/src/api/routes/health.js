@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { ApiError } from '../errors.js';
-import { ERROR_RESPONSES } from '../schemas/common.js';
 
 const HEALTH_SCHEMA = {
   summary: 'Check readiness',
   security: [],
   response: {
     200: z.object({ status: z.literal('ok') }).describe('The database answers and the notices are loaded.'),
-    ...ERROR_RESPONSES,
   },
 };
 
@@ -26,5 +24,6 @@ export async function healthRoutes(app, { catalog }) {
     return { status: 'ok' };
   });
 
-  app.head('/ping', { schema: PING_SCHEMA }, async (_request, reply) => reply.code(204).send());
+  const config = { swagger: { exposeHeadRoute: true } };
+  app.head('/ping', { schema: PING_SCHEMA, config }, async (_request, reply) => reply.code(204).send());
 }

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { SOURCES } from '@munpae/domain';
 import { z } from 'zod';
-import { ERROR_RESPONSES, timestampSchema } from '../schemas/common.js';
+import { sendJson } from '../sendJson.js';
+import { timestampSchema } from '../schemas/common.js';
 
 const META_SCHEMA = {
   summary: 'Get data freshness and server capabilities',
@@ -16,7 +17,6 @@ const META_SCHEMA = {
         rulesVersion: z.string().describe('When it changes, fetch `/eligibility-rules` again.'),
       })
       .describe('The Meta record.'),
-    ...ERROR_RESPONSES,
   },
 };
 
@@ -26,7 +26,6 @@ const RULES_SCHEMA = {
     200: z
       .object({ ruleSets: z.array(z.looseObject({ effectiveFrom: z.iso.date(), effectiveUntil: z.iso.date() })) })
       .describe('Dated rule sets; docs/eligibility.md describes their fields.'),
-    ...ERROR_RESPONSES,
   },
 };
 
@@ -38,9 +37,9 @@ const mapBySource = (sources, getValue) =>
 export async function metaRoutes(app, { catalog, isPushAvailable, ruleSets }) {
   const rulesVersion = createHash('sha256').update(JSON.stringify(ruleSets)).digest('hex').slice(0, 12);
 
-  app.get('/meta', { schema: META_SCHEMA }, async () => {
+  app.get('/meta', { schema: META_SCHEMA }, async (_request, reply) => {
     const { datasetId, lastIngestAt, sources } = await catalog.readDataset();
-    return {
+    const meta = {
       lastIngestAt: formatTimestamp(lastIngestAt),
       sourceErrors: mapBySource(sources, ({ error }) => error),
       sourceUpdatedAt: mapBySource(sources, ({ updatedAt }) => formatTimestamp(updatedAt)),
@@ -48,6 +47,7 @@ export async function metaRoutes(app, { catalog, isPushAvailable, ruleSets }) {
       datasetId,
       rulesVersion,
     };
+    return sendJson(reply, JSON.stringify(meta));
   });
 
   app.get('/eligibility-rules', { schema: RULES_SCHEMA, onRequest: app.limitRate }, async () => ({ ruleSets }));

@@ -2,10 +2,10 @@ import { toKoreaDate } from '@munpae/domain';
 import { z } from 'zod';
 import { ApiError } from '../errors.js';
 import { DEFAULT_PAGE_SIZE, selectSearchPage, selectSyncPage, serializePage } from '../notices/noticePages.js';
-import { createResponseCache, sendJson } from '../notices/responseCache.js';
-import { ERROR_RESPONSES } from '../schemas/common.js';
+import { createResponseCache } from '../notices/responseCache.js';
 import { noticePageSchema, noticeSchema } from '../schemas/notice.js';
 import { isSearchQuery, noticeQuerySchema } from '../schemas/noticeQuery.js';
+import { sendJson } from '../sendJson.js';
 
 const LIST_SCHEMA = {
   summary: 'Sync or search notices',
@@ -13,13 +13,13 @@ const LIST_SCHEMA = {
     'Without a filter, `bounds` or `sort`, lists the notices whose `applyEnd` is within the last 12 months or later, ' +
     'withdrawn and merged ones included. With one, searches the notices of that period that are neither.',
   querystring: noticeQuerySchema,
-  response: { 200: noticePageSchema, ...ERROR_RESPONSES },
+  response: { 200: noticePageSchema },
 };
 
 const GET_SCHEMA = {
   summary: 'Get one notice',
   params: z.object({ id: z.string().describe('An id or alias. The id of a merged notice gives the surviving one.') }),
-  response: { 200: noticeSchema, ...ERROR_RESPONSES },
+  response: { 200: noticeSchema },
 };
 
 export async function noticeRoutes(app, { catalog, clock, pageSize = DEFAULT_PAGE_SIZE }) {

@@ -6,5 +6,4 @@ const errorSchema = z
   .object({ code: z.string(), message: z.string() })
   .meta({ id: 'Error', description: 'The message names the parameter or the cause.' });
 
-/** Spread into the `response` schemas of a route. */
 export const ERROR_RESPONSES = { '4xx': errorSchema, '5xx': errorSchema };
