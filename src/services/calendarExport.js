@@ -8,7 +8,8 @@ export const createCalendarExportService = () => ({
     // ical-generator calls the global `crypto.randomUUID` for every event, and Hermes has no such global.
     globalThis.crypto ??= {};
     globalThis.crypto.randomUUID ??= randomUUID;
-    const { buildCalendarFile } = await import('./calendarFile/buildCalendarFile');
+    // A native bundle is one file, so an inline `require` is what keeps the library from running at launch.
+    const { buildCalendarFile } = require('./calendarFile/buildCalendarFile');
     const { name, mimeType, text } = buildCalendarFile(options);
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
