@@ -58,7 +58,9 @@ export const parseDate = (value) => parseDateTime(value).date;
 
 function createPeriod(start, end) {
   const { date, time } = start.date > end.date ? UNKNOWN_DATE_TIME : start;
-  return { startDate: date, startTime: time, endDate: end.date, endTime: end.time };
+  // `10시~5시` means the afternoon, but does not say so.
+  const closesBeforeOpening = date === end.date && end.time < time;
+  return { startDate: date, startTime: time, endDate: end.date, endTime: closesBeforeOpening ? null : end.time };
 }
 
 /** Returns `{ startDate, startTime, endDate, endTime }` for two fields. A start after the end is unknown. */
@@ -72,6 +74,8 @@ function parsePeriodEnd(text, start) {
   const [, month, day, timeText] = removeSuffix(text).match(MONTH_DAY_PATTERN) ?? [];
   if (!month) return UNKNOWN_DATE_TIME;
   const [startYear, startMonth] = start.date.split('-').map(Number);
+  // An earlier month means the next year only across a year's end. Otherwise it is a typing error.
+  if (month < startMonth && startMonth - month < 6) return UNKNOWN_DATE_TIME;
   return createDateTime(month < startMonth ? startYear + 1 : startYear, month, day, timeText);
 }
 

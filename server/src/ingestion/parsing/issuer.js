@@ -1,4 +1,4 @@
-import { parseText } from './text.js';
+import { normalizeField, parseText } from './text.js';
 
 const AGENCY_PATTERNS = {
   LH: /한국토지주택공사|^LH(?![A-Z])/,
@@ -8,9 +8,9 @@ const AGENCY_PATTERNS = {
 
 /** Returns `LH`, `GH` or `HUG` for those agencies and their branches, otherwise the first member of a consortium. */
 export function parseIssuer(value) {
-  const name = parseText(value);
-  const agency = Object.keys(AGENCY_PATTERNS).find((key) => AGENCY_PATTERNS[key].test(name));
-  return agency ?? name?.replace(/ ?,.+/, ' 외') ?? null;
+  const normalizedName = normalizeField(value).toUpperCase();
+  const agency = Object.keys(AGENCY_PATTERNS).find((key) => AGENCY_PATTERNS[key].test(normalizedName));
+  return agency ?? parseText(value)?.replace(/ ?,.+/, ' 외') ?? null;
 }
 
 export const isPublicIssuer = (value) =>

@@ -7,20 +7,21 @@ const DEPOSIT_RANGE_KRW = [500_000, 5_000_000_000];
 const MONTHLY_RENT_RANGE_KRW = [10_000, 10_000_000];
 const AREA_RANGE_M2 = [5, 500];
 
-const MULTIPLIERS = { 억: 100_000_000, 천만: 10_000_000, 백만: 1_000_000, 만: 10_000, 천: 1_000, '': 1 };
-const AMOUNT_PATTERN = /^(?:\d+(?:\.\d+)?(?:억|천만|백만|만|천))*(?:\d+(?:\.\d+)?)?원?$/;
-const AMOUNT_TERM_PATTERN = /([\d.]+)(억|천만|백만|만|천|)/g;
+const MULTIPLIERS = { 천: 1_000, 백: 100, '': 1 };
+const AMOUNT_PATTERN = /^(?:([\d.천백]+)억)?(?:([\d.천백]+)만)?([\d.천백]*)원?$/;
 
 const removeSeparators = (value) => normalizeField(value).replace(/,(?=\d{3})/g, '');
 const restrictToRange = (value, [minimum, maximum]) => (value >= minimum && value <= maximum ? value : null);
 
+const sumTerms = (text = '') =>
+  [...text.matchAll(/([\d.]+)([천백]?)/g)].reduce((sum, [, number, unit]) => sum + number * MULTIPLIERS[unit], 0);
+
 /** Reads `125,000`, `3,544천원` or `1억 2,000만원` as won. `unitKrw` applies to a number without a unit of its own. */
 function parseAmount(value, unitKrw = 1) {
   const text = removeSeparators(value).replaceAll(' ', '');
-  if (!AMOUNT_PATTERN.test(text)) return null;
   if (/^[\d.]+$/.test(text)) return Math.round(text * unitKrw);
-  const terms = [...text.matchAll(AMOUNT_TERM_PATTERN)];
-  return Math.round(terms.reduce((sum, [, number, unit]) => sum + number * MULTIPLIERS[unit], 0));
+  const [, hundredMillions, tenThousands, ones] = text.match(AMOUNT_PATTERN) ?? [];
+  return Math.round(sumTerms(hundredMillions) * 100_000_000 + sumTerms(tenThousands) * 10_000 + sumTerms(ones));
 }
 
 export const parsePrice = (value, unitKrw) => restrictToRange(parseAmount(value, unitKrw), PRICE_RANGE_KRW);

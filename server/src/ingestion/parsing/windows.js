@@ -54,9 +54,9 @@ function buildKindWindows(entries) {
     return [createWindow(kind.id, kind.label ?? (listValues(entries, 'label').join('·') || UNNAMED_LABEL), entries)];
   }
   const getFullLabel = ({ siteName, label }) => listUnique([siteName, label]).join(' ') || UNNAMED_LABEL;
-  return [...groupBy(entries, getFullLabel)].flatMap(([label, labelEntries]) =>
-    splitByPeriod(labelEntries).map((periodEntries, index) =>
-      createWindow(`${kind.id}-${hashLabel(label)}${index > 0 ? `-${index + 1}` : ''}`, label, periodEntries),
+  return [...groupBy(entries, (entry) => `${kind.id}-${hashLabel(getFullLabel(entry))}`)].flatMap(([id, members]) =>
+    splitByPeriod(members).map((periodEntries, index) =>
+      createWindow(index > 0 ? `${id}-${index + 1}` : id, getFullLabel(periodEntries[0]), periodEntries),
     ),
   );
 }

@@ -47,15 +47,15 @@ async function refreshDetail(run, entry, { name, dataset, fetchContent }, outcom
     run.counts[run.client.getStopError(dataset) ? 'deferredDetails' : 'missingDetails'] += 1;
     return storedDetail;
   }
-  outcome.hasSucceeded = true;
+  outcome.hasContent ||= Boolean(content);
   if (content) return { rowHash, content, listDeadline: entry.listDeadline };
   run.counts.missingDetails += 1;
   return { ...storedDetail, rowHash };
 }
 
-// One notice's failure is only counted. A dataset is reported when it was stopped or never answered.
-function reportDatasetFailure(run, dataset, { errors, hasSucceeded }) {
-  const hasAlwaysFailed = !hasSucceeded && errors.length >= MIN_REPORTED_FAILURE_COUNT;
+// One notice's failure is only counted. A dataset is reported when it was stopped, or failed and gave nothing.
+function reportDatasetFailure(run, dataset, { errors, hasContent }) {
+  const hasAlwaysFailed = !hasContent && errors.length >= MIN_REPORTED_FAILURE_COUNT;
   const error = run.client.getStopError(dataset) ?? (hasAlwaysFailed ? errors[0] : null);
   if (error) run.reportError(dataset, error);
 }
@@ -68,7 +68,7 @@ function reportDatasetFailure(run, dataset, { errors, hasSucceeded }) {
  * @param details `{ name, dataset, fetchContent(client, row) }`; the content is null when the source has none
  */
 export async function saveWithDetails(run, entries, { details, getListDeadline }) {
-  const outcomes = details.map(() => ({ errors: [], hasSucceeded: false }));
+  const outcomes = details.map(() => ({ errors: [], hasContent: false }));
   const queue = entries
     .map((entry) => ({ ...entry, listDeadline: getListDeadline(entry.payload.row) }))
     .map((entry) => ({ ...entry, isActive: canStillApply(entry, run.today) }))

@@ -13,8 +13,9 @@ export function readTotalCount(value, fieldName) {
  * Reads a list through `fetchPage(pageNumber)`, which resolves to `{ rows, totalCount, isLastPage? }`.
  * A failure is reported to the run, and the rows read before it are still returned.
  */
-export async function fetchAllPages(run, dataset, fetchPage) {
+export async function fetchAllPages(run, dataset, fetchPage, { canRestart = true } = {}) {
   const rows = [];
+  let firstTotalCount;
   for (let pageNumber = 1; pageNumber <= run.limits.maxPageCount; pageNumber += 1) {
     const { value: page, error } = await catchSourceError(fetchPage(pageNumber));
     if (error) {
@@ -28,6 +29,11 @@ export async function fetchAllPages(run, dataset, fetchPage) {
     if (page.rows.length === 0 && page.totalCount > 0) {
       run.reportError(dataset, new SourceError('FORMAT', `page 1 has none of the ${page.totalCount} rows`));
       return { rows, isComplete: false };
+    }
+    firstTotalCount ??= page.totalCount;
+    // A notice added or removed between two requests shifts the pages, which repeats or skips rows.
+    if (canRestart && page.totalCount !== firstTotalCount) {
+      return fetchAllPages(run, dataset, fetchPage, { canRestart: false });
     }
     rows.push(...page.rows);
     if (page.isLastPage || rows.length >= page.totalCount) return { rows, isComplete: true };

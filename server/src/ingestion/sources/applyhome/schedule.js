@@ -51,8 +51,9 @@ function parseWindowEntries(row, { housingType, isPublicHousingAct, specialSuppl
 export function parseApplyhomeSchedule(row, options) {
   const wholePeriod = parseWholePeriod(row);
   const { entries, cautions } = parseWindowEntries(row, options);
+  const isCoveredByWindows = entries.some(({ endDate }) => endDate >= wholePeriod.endDate);
   return resolveSchedule({
-    entries: [...entries, entries.length > 0 ? { startDate: wholePeriod.startDate } : wholePeriod],
+    entries: [...entries, isCoveredByWindows ? { startDate: wholePeriod.startDate } : wholePeriod],
     otherDeadlines: [wholePeriod.endDate],
     followUps: [
       {

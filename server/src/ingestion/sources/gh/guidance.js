@@ -14,7 +14,8 @@ export function splitLabel(line) {
  */
 export function listSectionLines(guidance, headingPattern) {
   const lines = listLines(guidance);
-  const parseHeading = (line) => splitLabel(`${removeBullet(line)}${line.includes(':') ? '' : ':'}`);
+  const parseHeading = (line) =>
+    splitLabel(`${removeBullet(line).replace(/^\d+\. /, '')}${line.includes(':') ? '' : ':'}`);
   const headingIndex = lines.findIndex((line) => headingPattern.test(parseHeading(line).label?.replaceAll(' ', '')));
   if (headingIndex < 0) return [];
 

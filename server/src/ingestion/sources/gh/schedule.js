@@ -5,7 +5,7 @@ import { listSectionLines, splitLabel } from './guidance.js';
 
 const APPLICATION_LABELS = { 온라인접수기간: '온라인 접수', 현장접수기간: '현장 접수' };
 const PERIOD_HEADING_PATTERN = /^(청약|신청)?(접수|신청)(기간|일정|일시)$/;
-const DATE_LIKE_PATTERN = /\d ?[./월] ?\d/;
+const DATE_LIKE_PATTERN = /['‘’]?\d+ ?[./년월] ?\d|\d{4}-\d\d-\d\d/;
 const OTHER_STAGE_PATTERN = /서류|발표|계약|개방|열람/;
 
 const UNREADABLE_PERIOD_CAUTION = '접수일이 순위나 대상마다 다를 수 있어요. 내 접수일을 공고문에서 확인해 주세요.';
@@ -33,10 +33,20 @@ function parseFollowUp(complex) {
   };
 }
 
+// The label is whatever precedes the first date: `1순위 : `, `(1순위) ` or `1순위 `.
+function splitPeriodLine(line) {
+  const dateIndex = Math.max(line.search(DATE_LIKE_PATTERN), 0);
+  const label = line
+    .slice(0, dateIndex)
+    .replace(/[ :]+$/, '')
+    .replace(/^[[(](.*)[\])]$/, '$1');
+  return { label: parseText(label), value: line.slice(dateIndex) };
+}
+
 /** Reads periods written as prose. If one line is unreadable none is used, since its rank would get a wrong day. */
 function parseGuidancePeriods(guidance, postedAt) {
   const entries = listSectionLines(guidance, PERIOD_HEADING_PATTERN)
-    .map(splitLabel)
+    .map(splitPeriodLine)
     .filter(({ label, value }) => DATE_LIKE_PATTERN.test(value) && !OTHER_STAGE_PATTERN.test(label))
     .map(({ label, value }) => ({ label, ...parsePeriod(value) }));
   // A period that ends before the posting date has a mistyped year.

@@ -14,6 +14,7 @@ const HISTORY_MONTHS = 24;
 
 const LIST_DATASET = { name: 'LH list', dailyQuota: 10_000, maxConsecutiveFailures: 2 };
 const LIST_PATH = '/B552555/lhLeaseNoticeInfo1/lhLeaseNoticeInfo1';
+const PERIOD_FIELDS = ['ACP_DTTM', 'SBSC_ACP_CLSG_DT', 'UST_ACP_CLSG_DTTM'];
 const DETAIL_PARAMETERS = ['PAN_ID', 'SPL_INF_TP_CD', 'CCR_CNNT_SYS_DS_CD', 'UPP_AIS_TP_CD', 'AIS_TP_CD'];
 
 /** Returns the member of LH's top-level array that holds the datasets. The other member echoes the request. */
@@ -26,6 +27,13 @@ function readBody(response) {
 // Checked outside the client: SS_CODE N persists for single notices, so it must neither retry nor stop the dataset.
 function assertAgencySuccess({ resHeader }) {
   if (listRows(resHeader)[0]?.SS_CODE !== 'Y') throw new SourceError('UNAVAILABLE', 'SS_CODE is not Y');
+}
+
+// A schedule in an unknown layout would replace the stored windows with none.
+function assertKnownSchedule({ dsSplScdl }) {
+  const hasPeriodField = (row) => PERIOD_FIELDS.some((field) => field in row);
+  const rows = listRows(dsSplScdl);
+  if (rows.length > 0 && !rows.some(hasPeriodField)) throw new SourceError('FORMAT', 'dsSplScdl has no period field');
 }
 
 async function fetchListPage({ client, today }, upperType, pageNumber) {
@@ -50,6 +58,7 @@ function defineDetail(name, path, datasetNamePattern) {
     const query = Object.fromEntries(DETAIL_PARAMETERS.map((field) => [field, parseText(row[field]) ?? '']));
     const body = await client.sendRequest({ dataset, path, query, readResponse: readBody });
     assertAgencySuccess(body);
+    assertKnownSchedule(body);
     const datasets = Object.entries(body).filter(
       ([datasetName, rows]) => datasetNamePattern.test(datasetName) && listRows(rows).length > 0,
     );

@@ -53,8 +53,8 @@ export function parseMyhomePayload({ kind, rows: storedRows }) {
   const rows = storedRows
     .filter((storedRow) => hasFields(storedRow, REQUIRED_FIELDS[kind]))
     .sort((first, second) => parseCount(first.houseSn) - parseCount(second.houseSn));
-  const [row] = rows;
-  if (!row) return { skipReason: 'INVALID_FIELDS' };
+  if (rows.length === 0) return { skipReason: 'INVALID_FIELDS' };
+  const row = rows.find(({ pblancNm, rcritPblancDe }) => parseText(pblancNm) && parseDate(rcritPblancDe)) ?? rows[0];
   if (/민간임대/.test(parseText(row.suplyTyNm))) return { skipReason: 'EXCLUDED_PRIVATE' };
 
   const titleFields = parseTitle(row.pblancNm);

@@ -1,6 +1,6 @@
 import { createResultCodeError, readApiDocument } from '../../http/responses.js';
 import { SourceError } from '../../http/sourceError.js';
-import { groupBy, removeDuplicates, sortByContent } from '../../parsing/values.js';
+import { groupBy, sortByContent } from '../../parsing/values.js';
 import { DATA_GO_KR_CREDENTIAL } from '../adapter.js';
 import { fetchAllPages, PAGE_SIZE, readTotalCount } from '../paging.js';
 import { saveValidPayloads } from '../validation.js';
@@ -32,8 +32,7 @@ async function collectKind(run, kind) {
   const { rows, isComplete } = await fetchAllPages(run, DATASET, (pageNo) => fetchPage(run.client, kind, pageNo));
   run.counts.rows += rows.length;
   const getRowSourceId = (row) => getSourceId(kind, row?.pblancId);
-  // A notice posted between two page requests repeats a row on the next page.
-  const rowsBySourceId = groupBy(removeDuplicates(rows), getRowSourceId);
+  const rowsBySourceId = groupBy(rows, getRowSourceId);
   // A notice's rows are adjacent, so only the last notice can continue on a page that was not read.
   if (!isComplete) rowsBySourceId.delete(getRowSourceId(rows.at(-1)));
   const payloads = [...rowsBySourceId.values()].map((noticeRows) => ({ kind, rows: sortByContent(noticeRows) }));
