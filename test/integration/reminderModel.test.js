@@ -85,6 +85,7 @@ async function runSequence(hasToken, actions, displayedKinds) {
   async function publishNotice(index, notice) {
     model.notices[index] = notice;
     model.unsyncedNoticeIds.add(notice.id);
+    model.wasCacheStale = true;
     await server.publish(notice);
   }
 
@@ -96,7 +97,7 @@ async function runSequence(hasToken, actions, displayedKinds) {
     await verifyModel();
     await device.sync();
     await verifyModel({ isSynced: true });
-    model.hasUnsentChoice = model.hasLostAcknowledgement = false;
+    model.wasCacheStale = model.hasUnsentChoice = model.hasLostAcknowledgement = false;
     model.hasUnreportedInvalidToken = server.pushGateway.invalidTokens.has(device.pushToken) && (await isPushOwned());
   }
 

@@ -2,8 +2,8 @@ import { useReminderStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useNotificationBlock from '../../hooks/useNotificationBlock';
 import { listPendingReminders } from '../../stores/reminders/selectors';
+import { tones } from '../../theme';
 import Banner from '../common/Banner';
-import FailureHint from './FailureHint';
 import NotificationHint from './NotificationHint';
 
 /** Shows the most serious reminder problem: a revoked permission, a failure, or changes that wait for the server. */
@@ -14,9 +14,13 @@ export default function ReminderBanner() {
   const hasSchedulingError = useReminderStore((state) => state.hasSchedulingError);
   const hasRefusal = useReminderStore((state) => Object.keys(state.refusals).length > 0);
   const delayedCount = useReminderStore((state) => (state.isUploadDelayed ? state.queuedCount : 0));
+  const retryFailures = useReminderStore((state) => state.retryFailures);
 
   if (hasPendingReminder && block && block !== 'SWITCHED_OFF') return <NotificationHint />;
-  if (hasRefusal || (hasPendingReminder && hasSchedulingError)) return <FailureHint hasRefusal={hasRefusal} />;
+  if (hasRefusal || (hasPendingReminder && hasSchedulingError)) {
+    const message = t(hasSchedulingError ? 'reminders.schedulingFailed' : 'reminders.uploadFailed');
+    return <Banner icon="alert-circle-outline" tone={tones.danger} message={message} onPress={retryFailures} />;
+  }
   if (delayedCount === 0) return null;
   return <Banner icon="cloud-upload-outline" message={t('reminders.queued', { count: delayedCount })} />;
 }

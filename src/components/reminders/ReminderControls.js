@@ -8,7 +8,6 @@ import Card from '../common/Card';
 import Chip from '../common/Chip';
 import WrapRow from '../common/WrapRow';
 import { listChipStates } from './chipStates';
-import FailureHint from './FailureHint';
 import InlineBanner from './InlineBanner';
 import NotificationHint from './NotificationHint';
 import ReminderSchedule from './ReminderSchedule';
@@ -32,6 +31,8 @@ export default function ReminderControls({ notice }) {
   const hasWindows = isActive && hasMultipleDeadlines(notice);
   const pendingReminders = reminders.filter(isReminderPending);
   const chips = listChipStates({ notice, bookmark, reminders, reminderTime, now });
+  // The screen's banner already reports a revoked permission, but not the master switch.
+  const hasHint = wasRefused || (!notificationsEnabled && pendingReminders.length > 0);
 
   async function toggleChip({ offsetDays, isSelected, hint }) {
     if (isSelected) return setReminder(notice, offsetDays, false);
@@ -72,10 +73,7 @@ export default function ReminderControls({ notice }) {
           />
         ))}
       </WrapRow>
-      {(wasRefused || pendingReminders.length > 0) && <NotificationHint Container={InlineBanner} />}
-      {pendingReminders.length > 0 && (
-        <FailureHint Container={InlineBanner} hasRefusal={reminders.some(({ state }) => state === 'FAILED')} />
-      )}
+      {hasHint && <NotificationHint Container={InlineBanner} />}
       <ReminderSchedule notice={notice} bookmark={bookmark} chips={chips} pendingReminders={pendingReminders} />
       {windowQuestion && (
         <WindowSheet

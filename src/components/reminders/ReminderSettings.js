@@ -2,6 +2,7 @@ import { formatCountdown, REMINDER_OFFSETS } from '@munpae/domain';
 import { useState } from 'react';
 import { useReminderStore, useServices, useSettingsStore, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import { listPendingReminders } from '../../stores/reminders/selectors';
 import Chip from '../common/Chip';
 import Section from '../common/Section';
 import SettingRow from '../common/SettingRow';
@@ -21,6 +22,7 @@ export default function ReminderSettings() {
   const isPermissionRelevant = useReminderStore(
     (state) => state.permission !== 'UNDETERMINED' || state.hasPrompted || defaultOffsets.length > 0,
   );
+  const hasScreenBanner = useReminderStore((state) => listPendingReminders(state).length > 0);
   const [isChoosingTime, setIsChoosingTime] = useState(false);
 
   async function toggleDefaultOffset(offsetDays) {
@@ -35,7 +37,9 @@ export default function ReminderSettings() {
 
   return (
     <Section title={t('reminders.title')}>
-      {notificationsEnabled && isPermissionRelevant && <NotificationHint Container={InlineBanner} />}
+      {notificationsEnabled && isPermissionRelevant && !hasScreenBanner && (
+        <NotificationHint Container={InlineBanner} />
+      )}
       <SettingRow
         title={t('reminders.switch.title')}
         subtitle={t(notifications.canSchedule ? 'reminders.switch.subtitle' : 'reminders.pageMustBeOpen')}

@@ -1,6 +1,6 @@
 import { isValidTime, LOCALES, REMINDER_CHANNELS, REMINDER_OFFSETS, REMINDER_STATES } from '@munpae/domain';
 import { z } from 'zod';
-import { ERROR_RESPONSES, timestampSchema } from './common.js';
+import { timestampSchema } from './common.js';
 
 // PostgreSQL cannot store NUL, and a lone surrogate would not survive the round trip.
 const createTextSchema = (maxLength) =>
@@ -54,7 +54,6 @@ export const putDeviceSchema = {
   params: deviceParamsSchema,
   body: deviceSettingsSchema.partial(),
   response: {
-    ...ERROR_RESPONSES,
     200: deviceSettingsSchema.extend({
       installId: z.string(),
       channel: z.enum(REMINDER_CHANNELS),
@@ -66,7 +65,7 @@ export const putDeviceSchema = {
 export const deleteDeviceSchema = {
   summary: 'Delete everything stored for an install',
   params: deviceParamsSchema,
-  response: { ...ERROR_RESPONSES, 204: emptyResponseSchema },
+  response: { 204: emptyResponseSchema },
 };
 
 export const putReminderSchema = {
@@ -76,16 +75,16 @@ export const putReminderSchema = {
     offsetDays: offsetSchema,
     windowId: createTextSchema(500).nullish().describe('A window id or FINAL; by default the earliest deadline ahead'),
   }),
-  response: { ...ERROR_RESPONSES, 200: reminderSchema },
+  response: { 200: reminderSchema },
 };
 
 export const listRemindersSchema = {
   summary: "List the install's reminders in every state",
-  response: { ...ERROR_RESPONSES, 200: z.object({ reminders: z.array(reminderSchema) }) },
+  response: { 200: z.object({ reminders: z.array(reminderSchema) }) },
 };
 
 export const deleteReminderSchema = {
   summary: 'Cancel a reminder, idempotently',
   params: z.object({ id: createTextSchema(220) }),
-  response: { ...ERROR_RESPONSES, 204: emptyResponseSchema },
+  response: { 204: emptyResponseSchema },
 };
