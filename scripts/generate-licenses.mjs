@@ -37,9 +37,10 @@ function readLicenseText(directory) {
   return fileName ? readFileSync(join(directory, fileName), 'utf8').replaceAll('\r', '') : '';
 }
 
-/** Joins hard-wrapped lines, which would wrap twice on a phone. */
+/** Drops horizontal rules and joins hard-wrapped lines, which would wrap twice on a phone. */
 const reflowText = (text) =>
   text
+    .replace(/^[-=]{3,}$/gm, '')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean)

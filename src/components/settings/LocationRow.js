@@ -3,9 +3,8 @@ import { useServices, useSettingsStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import { tones } from '../../theme';
 import ActionButton from '../common/ActionButton';
-import Badge from '../common/Badge';
-import SettingRow from '../common/SettingRow';
 import StyledText from '../common/StyledText';
+import StatusCard from './StatusCard';
 
 export default function LocationRow() {
   const { t } = useI18n();
@@ -43,12 +42,13 @@ export default function LocationRow() {
 
   const tone = status === 'GRANTED' ? tones.positive : tones.muted;
   return (
-    <SettingRow
+    <StatusCard
       title={t('settings.location.title')}
       subtitle={t('settings.location.purpose')}
-      control={status && <Badge label={t(`settings.location.${status}`)} tone={tone} />}
+      statusLabel={status && t(`settings.location.${status}`)}
+      statusTone={tone}
     >
       {renderAction()}
-    </SettingRow>
+    </StatusCard>
   );
 }

@@ -3,9 +3,8 @@ import { useClockStore, useNoticeStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import { getSourceHealth } from '../../stores/freshness';
 import { tones } from '../../theme';
-import Badge from '../common/Badge';
 import IconRow from '../common/IconRow';
-import SettingRow from '../common/SettingRow';
+import StatusCard from './StatusCard';
 
 const STATUS_TONES = { CURRENT: tones.positive, STALE: tones.banner, FAILING: tones.danger };
 
@@ -16,14 +15,15 @@ export default function SourceRow({ source }) {
   const today = useClockStore((state) => state.today);
   const { status, updatedAt, errorCode } = getSourceHealth(meta, source, now);
   return (
-    <SettingRow
+    <StatusCard
       title={t(`source.${source}`)}
       subtitle={
         updatedAt === null
           ? t('settings.sources.neverUpdated')
           : t('settings.sources.updated', { time: formatInstant(updatedAt, locale, today) })
       }
-      control={status && <Badge label={t(`settings.sources.${status}`)} tone={STATUS_TONES[status]} />}
+      statusLabel={status && t(`settings.sources.${status}`)}
+      statusTone={STATUS_TONES[status]}
     >
       {errorCode && (
         <IconRow
@@ -32,6 +32,6 @@ export default function SourceRow({ source }) {
           text={t(`settings.sources.error.${errorCode}`)}
         />
       )}
-    </SettingRow>
+    </StatusCard>
   );
 }
