@@ -1,0 +1,2 @@
+export { resolveProvince } from './provinces.js';
+export { findDistrictSites, locateSite } from './sites.js';
