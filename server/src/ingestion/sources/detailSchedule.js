@@ -10,7 +10,8 @@ const STALE_DETAIL_CAUTION = '마감일이 바뀐 공고예요. 세부 일정은
 export function resolveDetailSchedule({ detail, listDeadline, entries, otherDeadlines = [], followUps, cautions }) {
   const isStale = entries.length > 0 && detail?.content && listDeadline && listDeadline !== detail.listDeadline;
   if (!isStale) {
-    return resolveSchedule({ entries, otherDeadlines: [...otherDeadlines, listDeadline], followUps, cautions });
+    const deadlines = [...otherDeadlines, listDeadline];
+    return { listDeadline, ...resolveSchedule({ entries, otherDeadlines: deadlines, followUps, cautions }) };
   }
 
   const staleDeadline = findMaximum(entries.map(({ endDate }) => endDate));
@@ -21,9 +22,10 @@ export function resolveDetailSchedule({ detail, listDeadline, entries, otherDead
     endTime: entry.endDate === listDeadline ? entry.endTime : null,
   });
   const isMoved = ({ endDate }) => endDate === staleDeadline || endDate > listDeadline;
-  return resolveSchedule({
+  const schedule = resolveSchedule({
     entries: entries.map((entry) => (isMoved(entry) ? moveEnd(entry) : entry)),
     followUps: followUps.filter((followUp) => !Object.values(followUp).some((date) => date < listDeadline)),
     cautions: [STALE_DETAIL_CAUTION],
   });
+  return { listDeadline, ...schedule };
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { addMonths, compareStrings, getWeekday } from '@munpae/domain';
 import { catchSourceError } from '../http/sourceError.js';
 import { findMaximum } from '../parsing/values.js';
+import { losesDeadline } from './validation.js';
 
 const UNDATED_REFRESH_MONTHS = 3;
 const MIN_REPORTED_FAILURE_COUNT = 2;
@@ -74,16 +75,23 @@ export async function saveWithDetails(run, entries, { details, getListDeadline }
     .map((entry) => ({ ...entry, isActive: canStillApply(entry, run.today) }))
     .sort(compareUrgency);
 
+  async function processEntry(entry) {
+    const storedPayload = await run.getStoredPayload(entry.sourceId);
+    const payload = { ...storedPayload, ...entry.payload };
+    for (const [index, detail] of details.entries()) {
+      payload[detail.name] = await refreshDetail(run, { ...entry, payload }, detail, outcomes[index]);
+    }
+    // Without a date in the list, the deadline depends on the detail that was just refreshed.
+    if (!entry.listDeadline && losesDeadline(run, run.parsePayload(payload).record, storedPayload)) {
+      run.counts.invalidRows += 1;
+    } else {
+      await run.savePayload(entry.sourceId, payload);
+    }
+  }
+
   async function processQueue() {
     try {
-      while (queue.length > 0) {
-        const entry = queue.shift();
-        const payload = { ...(await run.getStoredPayload(entry.sourceId)), ...entry.payload };
-        for (const [index, detail] of details.entries()) {
-          payload[detail.name] = await refreshDetail(run, { ...entry, payload }, detail, outcomes[index]);
-        }
-        await run.savePayload(entry.sourceId, payload);
-      }
+      while (queue.length > 0) await processEntry(queue.shift());
     } finally {
       // After an abort or a database failure, the other workers stop too.
       queue.length = 0;

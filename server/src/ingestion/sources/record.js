@@ -23,6 +23,7 @@ export function createRecord({ groupLabels = [], isClosedEarly, ...fields }) {
     revisedAt: fields.postedAt,
     originalPostedAt: null,
     correctionReason: null,
+    listDeadline: null,
     linkedAliases: [],
     hasDetail: false,
     units: null,

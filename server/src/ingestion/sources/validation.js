@@ -1,5 +1,11 @@
 import { SourceError } from '../http/sourceError.js';
 
+/** Whether `record` has an impossible or placeholder date where applicants already rely on a stored deadline. */
+export const losesDeadline = (run, record, storedPayload) =>
+  !record?.applyEnd &&
+  record?.revisionKind !== 'CANCELLATION' &&
+  Boolean(storedPayload && run.parsePayload(storedPayload).record?.applyEnd);
+
 /** Parses a list payload together with the details stored for it, and returns `{ record }` or `{ skipReason }`. */
 async function parseListPayload(run, payload) {
   const listResult = run.parsePayload(payload);
@@ -7,10 +13,7 @@ async function parseListPayload(run, payload) {
   if (!storedPayload) return listResult;
 
   const { record = listResult.record } = run.parsePayload({ ...storedPayload, ...payload });
-  // An impossible or placeholder date must not replace a deadline that applicants already rely on.
-  const losesDeadline =
-    !record.applyEnd && record.revisionKind !== 'CANCELLATION' && run.parsePayload(storedPayload).record?.applyEnd;
-  return losesDeadline ? { skipReason: 'INVALID_DEADLINE' } : { record };
+  return losesDeadline(run, record, storedPayload) ? { skipReason: 'INVALID_DEADLINE' } : { record };
 }
 
 // Two years of stored details would not fit in memory, so an entry keeps only what decides on a refresh.

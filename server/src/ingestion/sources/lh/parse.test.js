@@ -67,6 +67,7 @@ describe('schedule', () => {
   test('the posting date is never the start, and a closed status does not end the period', () => {
     assertFields(parseNotice({ row: { PAN_SS: '접수마감' } }), {
       applyStart: null,
+      listDeadline: '2027-01-20',
       applyEnd: '2027-01-20',
       applyEndTime: null,
       units: null,

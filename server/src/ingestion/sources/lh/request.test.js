@@ -107,8 +107,9 @@ describe('list', () => {
   }
 
   test('a placeholder deadline is stored for a new notice, but never over a real one', async (t) => {
-    const lh = await startLh(t, { rows: createRows([1, 2]), detail: {} });
+    const lh = await startLh(t, { rows: createRows([1, 2]) });
     await lh.collect();
+    lh.state.detail = { dsSplScdl: [{ SBSC_ACP_CLSG_DT: '9999.12.31' }] };
     lh.state.rows = [
       ...createRows([1]),
       ...['2', '3'].map((id) => createListRow({ PAN_ID: id, CLSG_DT: '9999.12.31' })),
