@@ -7,6 +7,7 @@ import {
   createNewlywedCategory,
   createRule,
   createSingleParentCategory,
+  DRAFT_CITATION,
   UNMARRIED_STATUSES,
 } from './ruleBuilders.js';
 
@@ -17,6 +18,14 @@ const createIncomeRule = (percents, citation, options) =>
     citation,
     options,
   );
+
+const LOCAL_PRIORITY_RULE = createManualRule(
+  '거주지·직장 위치에 따른 순위와 신청 제한',
+  'Rank and restrictions by where you live or work',
+  DRAFT_CITATION,
+);
+
+const addLocalPriority = (category) => ({ ...category, rules: [...category.rules, LOCAL_PRIORITY_RULE] });
 
 function createHouseholdRules({ householdAssetsKrw, carKrw }, incomeRule, citation) {
   return [
@@ -137,13 +146,13 @@ export function createRentalPrograms(limits, citation) {
         },
       ],
       presumedGroups: ['YOUTH', 'NEWLYWED', 'STUDENT', 'ELDERLY', 'LOW_INCOME'],
-      categories: createHappyCategories(limits, citation),
+      categories: createHappyCategories(limits, citation).map(addLocalPriority),
     },
     {
       id: 'NATIONAL_RENTAL',
       label: { ko: '국민임대', en: 'National rental' },
       matchers: [{ housingType: 'NATIONAL_RENTAL' }],
-      categories: createNationalCategories(limits, citation),
+      categories: createNationalCategories(limits, citation).map(addLocalPriority),
     },
   ];
 }

@@ -7,9 +7,9 @@ import { UNRESTRICTED_PROGRAMS } from './unrestrictedPrograms.js';
 
 // Matched against the title and the programme name, whatever their spacing.
 const NON_STANDARD_KEYWORDS = [
-  ...['잔여세대', '추가모집', '추가입주자', '무순위', '선착순', '부도매입'],
+  ...['잔여세대', '추가', '무순위', '선착순', '부도매입'],
   ...['산업단지', '산단', '일자리연계', '지역전략산업', '창업지원', '중소기업', '근로자', '기숙사'],
-  ...['주거약자', '고령자복지', '배제', '대상확대', '유주택'],
+  ...['주거약자', '고령자복지', '배제', '대상확대', '유주택', '주민', '이주자'],
 ];
 
 function createRuleSet(fields) {

@@ -2,7 +2,7 @@ import { getAssetLimit, getIncomeLimit } from '@munpae/domain';
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
 import { colors, radius, spacing } from '../../theme';
-import StyledText from '../common/StyledText';
+import BulletList from '../common/BulletList';
 import ValueRow from '../common/ValueRow';
 import HouseholdSizeStepper from './HouseholdSizeStepper';
 import { formatChildBonus, formatMaxAmount, formatRuleLabel, formatRuleLimit } from './ruleText';
@@ -11,11 +11,10 @@ const resolveAmount = (rule) => (rule.limit?.amountsKrw ? { ...rule, limit: getA
 
 function listNotes(i18n, rules, ruleSet) {
   const { t, locale } = i18n;
-  const scopes = new Set(rules.filter(({ kind }) => kind !== 'OWNERSHIP').map(({ limit }) => limit?.scope));
   const ownAmountRules = rules.filter(({ kind, limit }) => kind !== 'OWNERSHIP' && limit?.scope === 'APPLICANT');
   const ownAmountLabels = ownAmountRules.map((rule) => formatRuleLabel(i18n, rule)).join(', ');
   const notes = [
-    scopes.has('HOUSEHOLD_IF_HEAD') && t('eligibility.limits.testedAlone'),
+    rules.some(({ limit }) => limit?.scope === 'HOUSEHOLD_IF_HEAD') && t('eligibility.limits.testedAlone'),
     ownAmountLabels && t('eligibility.limits.ownAmounts', { labels: ownAmountLabels }),
     rules.some(({ limit }) => limit?.childBonusPercents) && formatChildBonus(i18n, ruleSet),
     ...rules.filter(({ kind }) => kind === 'MANUAL').map(({ limit }) => limit.text[locale]),
@@ -32,17 +31,13 @@ export default function CategoryLimits({ category, ruleSet, householdSize, onHou
   const incomeLimit = rules.find(({ kind }) => kind === 'INCOME')?.limit;
   const dependsOnSize = incomeLimit?.scope !== 'APPLICANT';
   const size = dependsOnSize ? Math.max(householdSize, minHouseholdSize) : 1;
+  const notes = listNotes(i18n, rules, ruleSet);
   const renderRow = (label, value, key) => <ValueRow key={key} label={label} value={value} valueVariant="bodyStrong" />;
   const formatIncome = (isDualIncome) =>
     formatMaxAmount(i18n, getIncomeLimit(incomeLimit, ruleSet, { householdSize: size, isDualIncome }));
 
   return (
     <>
-      {rules
-        .filter(({ kind }) => kind !== 'INCOME' && kind !== 'MANUAL')
-        .map((rule, index) =>
-          renderRow(formatRuleLabel(i18n, rule), formatRuleLimit(i18n, resolveAmount(rule)), index),
-        )}
       {incomeLimit ? (
         <View style={styles.income}>
           {dependsOnSize && (
@@ -54,13 +49,12 @@ export default function CategoryLimits({ category, ruleSet, householdSize, onHou
       ) : (
         renderRow(t('eligibility.limits.incomeAndAssets'), t('eligibility.limits.noLimit'))
       )}
-      <View>
-        {listNotes(i18n, rules, ruleSet).map((note) => (
-          <StyledText key={note} variant="detail">
-            · {note}
-          </StyledText>
-        ))}
-      </View>
+      {rules
+        .filter(({ kind }) => kind !== 'INCOME' && kind !== 'MANUAL')
+        .map((rule, index) =>
+          renderRow(formatRuleLabel(i18n, rule), formatRuleLimit(i18n, resolveAmount(rule)), index),
+        )}
+      {notes.length > 0 && <BulletList lines={notes} color={colors.textMuted} />}
     </>
   );
 }

@@ -29,15 +29,22 @@ export default function EligibilityCheck({ notice }) {
   }
 
   const { eligibilityStatus, reasons, categories } = evaluateEligibility(notice, profile, ruleSets);
+  // The best result can be that of a group whose question is merely unanswered, so the user's own group shows too.
+  const ownResult = categories.find(({ isMember }) => isMember) ?? categories[0];
+  const mainResults = categories.filter((result, index) => index === 0 || result === ownResult);
   const noticeReason = reasons.find(({ kind }) => kind === 'NOTICE');
   return (
     <Card title={t('eligibility.title')} role="group" aria-label={t('eligibility.title')}>
       <StyledText variant="amount">{t(`eligibility.summary.${eligibilityStatus}`)}</StyledText>
       {noticeReason ? <StyledText>{t(`eligibility.cause.${noticeReason.cause}`)}</StyledText> : null}
-      {(showsAllCategories ? categories : categories.slice(0, 1)).map((result, index) => (
-        <CategoryResult key={`${index} ${result.category.id}`} result={result} isInitiallyOpen={index === 0} />
+      {(showsAllCategories ? categories : mainResults).map((result) => (
+        <CategoryResult
+          key={`${result.category.id} ${result === ownResult}`}
+          result={result}
+          isInitiallyOpen={result === ownResult}
+        />
       ))}
-      {categories.length > 1 && (
+      {categories.length > mainResults.length && (
         <ActionButton
           variant="text"
           aria-expanded={showsAllCategories}

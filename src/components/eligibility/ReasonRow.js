@@ -16,6 +16,9 @@ const OUTCOME_ICONS = {
 export default function ReasonRow({ reason }) {
   const i18n = useI18n();
   const { t } = i18n;
+  // "Not answered" in place of the value already explains a missing answer.
+  const needsExplanation =
+    reason.cause === 'MISSING_ANSWER' ? reason.value !== null || reason.alternatives : reason.cause;
   return (
     <View role="listitem" style={styles.row}>
       <View accessible role="img" aria-label={t(`eligibility.outcome.${reason.outcome}`)}>
@@ -28,7 +31,7 @@ export default function ReasonRow({ reason }) {
           valueVariant="bodyStrong"
         />
         <StyledText variant="detail">{t('eligibility.limitLine', { limit: formatRuleLimit(i18n, reason) })}</StyledText>
-        {reason.cause ? (
+        {needsExplanation ? (
           <StyledText variant="detail" color={tones.caution.text}>
             {t(`eligibility.cause.${reason.cause}`)}
           </StyledText>

@@ -21,10 +21,9 @@ export default function StandardLimits({ notice }) {
   if (!noticeRules?.categories.length) return null;
 
   const { ruleSet, program, categories, variant } = noticeRules;
-  const defaultCategory = profile
-    ? evaluateEligibility(notice, profile, ruleSets).categories[0].category
-    : categories[0];
-  const category = categories.find(({ id }) => id === selectedId) ?? defaultCategory;
+  const ownResult =
+    profile && evaluateEligibility(notice, profile, ruleSets).categories.find(({ isMember }) => isMember);
+  const category = categories.find(({ id }) => id === selectedId) ?? ownResult?.category ?? categories[0];
   return (
     <Card title={t('eligibility.limits.title')} role="group" aria-label={t('eligibility.limits.title')}>
       <StyledText variant="detail">

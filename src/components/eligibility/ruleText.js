@@ -4,6 +4,9 @@ import { formatRegion } from '../../i18n/noticeText';
 
 const formatNumericDate = (date) => date.split('-').map(Number).join('.');
 
+const joinAlternatives = ({ t }, texts) =>
+  texts.map((text, index) => (index === 0 ? text : text[0].toLowerCase() + text.slice(1))).join(t('eligibility.or'));
+
 export const formatMaxAmount = ({ t, locale }, amountKrw) =>
   amountKrw === null
     ? t('eligibility.limit.unknown')
@@ -42,7 +45,10 @@ const RULE_FORMATS = {
     formatLimit: ({ t }, { statuses }) =>
       statuses.includes('SINGLE')
         ? t('eligibility.limit.unmarried')
-        : statuses.map((status) => t(`profile.maritalStatus.options.${status}`)).join(t('eligibility.or')),
+        : joinAlternatives(
+            { t },
+            statuses.map((status) => t(`profile.maritalStatus.options.${status}`)),
+          ),
     formatValue: ({ t }, status) => t(`profile.maritalStatus.options.${status}`),
   },
   MARRIAGE_LENGTH: {
@@ -82,7 +88,10 @@ export function formatRuleLabel(i18n, { kind, limit, rules, alternatives = rules
 
 /** Takes a reason, or a rule whose amount is already resolved. */
 export function formatRuleLimit(i18n, { kind, limit, rules, alternatives = rules }) {
-  if (kind === 'ANY_OF') return alternatives.map((rule) => formatRuleLimit(i18n, rule)).join(i18n.t('eligibility.or'));
+  if (kind === 'ANY_OF') {
+    const texts = alternatives.map((rule) => formatRuleLimit(i18n, rule));
+    return joinAlternatives(i18n, texts);
+  }
   return RULE_FORMATS[kind]?.formatLimit(i18n, limit) ?? i18n.t('eligibility.limit.unknown');
 }
 

@@ -108,5 +108,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   invalid: { borderColor: colors.danger },
-  unit: { minWidth: sizes.button, minHeight: sizes.button, borderRadius: radius.small },
 });

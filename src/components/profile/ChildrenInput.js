@@ -11,7 +11,7 @@ export default function ChildrenInput({ question, label, texts, focusRequest, on
   // Typed dates come back if the user taps another answer by mistake.
   const [hiddenTexts, setHiddenTexts] = useState(['']);
   const hasChildren = texts && texts.length > 0;
-  const options = [false, true].map((value) => ({ value, label: t(`profile.childBirthDates.options.${value}`) }));
+  const options = [true, false].map((value) => ({ value, label: t(`profile.childBirthDates.options.${value}`) }));
 
   function handleChoice(choice) {
     if (choice === hasChildren) return;

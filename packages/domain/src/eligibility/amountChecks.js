@@ -1,5 +1,4 @@
 // An unanswered question leaves several households possible. An amount passes or fails only if it does so in each.
-import { countFamilyMembers } from './applicant.js';
 import { getAssetLimit, getIncomeLimit } from './limits.js';
 
 const MAX_BONUS_CHILD_COUNT = 2;
@@ -12,27 +11,26 @@ const SCOPES = {
 };
 
 /** One child born from `childBonusFrom` on raises the limits, and any second child raises them again. */
-function listBonusChildCounts({ childBirthDates, householdSize, isCouple }, { childBonusFrom }) {
-  if (!childBirthDates) {
+function listBonusChildCounts({ children, householdSize, isCouple }, { childBonusFrom }) {
+  if (!children) {
     const maxChildCount = Math.max(0, (householdSize ?? Infinity) - (isCouple ? 2 : 1));
     return [0, Math.min(maxChildCount, MAX_BONUS_CHILD_COUNT)];
   }
-  const hasRecentChild = childBirthDates.some((birthDate) => birthDate >= childBonusFrom);
-  return [hasRecentChild ? Math.min(childBirthDates.length, MAX_BONUS_CHILD_COUNT) : 0];
+  const hasRecentChild = children.some(({ birthDate }) => birthDate >= childBonusFrom);
+  return [hasRecentChild ? Math.min(children.length, MAX_BONUS_CHILD_COUNT) : 0];
 }
 
 // A spouse at another address and an unborn child count, and people often leave them out of the size.
-function listHouseholdSizes(applicant, postedAt) {
-  const { householdSize, isCouple } = applicant;
+function listHouseholdSizes({ householdSize, familySize, isCouple }) {
   if (householdSize == null) return [isCouple ? 2 : 1, null];
-  return [householdSize, Math.max(householdSize, countFamilyMembers(applicant, postedAt))];
+  return [householdSize, Math.max(householdSize, familySize)];
 }
 
-function listScenarios({ scope = 'HOUSEHOLD' }, { applicant, postedAt, ruleSet }) {
+function listScenarios({ scope = 'HOUSEHOLD' }, { applicant, ruleSet }) {
   const dualIncomeOptions = applicant.isDualIncome == null ? [false, true] : [applicant.isDualIncome];
   const bonusChildCounts = listBonusChildCounts(applicant, ruleSet);
   return SCOPES[scope](applicant).flatMap((isTestedAlone) =>
-    (isTestedAlone ? [1] : listHouseholdSizes(applicant, postedAt)).flatMap((householdSize) =>
+    (isTestedAlone ? [1] : listHouseholdSizes(applicant)).flatMap((householdSize) =>
       dualIncomeOptions.flatMap((isDualIncome) =>
         bonusChildCounts.map((bonusChildCount) => ({ isTestedAlone, householdSize, isDualIncome, bonusChildCount })),
       ),

@@ -1,8 +1,11 @@
-import { addDays } from '../dates.js';
+import { addDays, addMonths, countDaysBetween } from '../dates.js';
 
 /** The longest time from conception to birth. Unborn children count as children. */
 export const MAX_PREGNANCY_DAYS = 300;
 const ADULT_AGE = 19;
+const DAYS_PER_YEAR = 365.25;
+// Dates further from an anniversary than this are alike for every rule. A wider margin would only add reviews.
+const MAX_ANNIVERSARY_DISTANCE_DAYS = 8;
 
 /** Returns the age in completed years (만 나이). Someone born on 29 February ages on 1 March in a common year. */
 export const getAge = (birthDate, date) =>
@@ -11,7 +14,7 @@ export const getAge = (birthDate, date) =>
 export const isCouple = ({ maritalStatus }) => maritalStatus === 'MARRIED' || maritalStatus === 'ENGAGED';
 
 /** Counts the applicant, the partner and the minor or unborn children. */
-export const countFamilyMembers = (profile, date) =>
+const countFamilyMembers = (profile, date) =>
   (isCouple(profile) ? 2 : 1) +
   (profile.childBirthDates ?? []).filter((birthDate) => getAge(birthDate, date) < ADULT_AGE).length;
 
@@ -19,22 +22,46 @@ export const countFamilyMembers = (profile, date) =>
 export const mayLiveWithParent = (profile, date) =>
   profile.householdSize == null || profile.householdSize > countFamilyMembers(profile, date);
 
-/** Returns the profile as it stood on `postedAt`, with the answers that other answers imply. */
-export function deriveApplicant(profile, postedAt) {
-  const { maritalStatus, marriageDate, householdSize } = profile;
-  const isAlone = householdSize === 1 && !isCouple(profile);
-  const wasEngaged = maritalStatus === 'MARRIED' && marriageDate > postedAt;
-  const lastBirthDate = addDays(postedAt, MAX_PREGNANCY_DAYS);
+/** Returns the length of a marriage as its nearest whole `yearCount` plus a signed `dayCount`. */
+function getMarriageLength(marriageDate, date) {
+  const yearCount = Math.round(countDaysBetween(marriageDate, date) / DAYS_PER_YEAR);
+  const dayCount = countDaysBetween(marriageDate, addMonths(date, -12 * yearCount));
+  return { yearCount, dayCount: Math.sign(dayCount) * Math.min(Math.abs(dayCount), MAX_ANNIVERSARY_DISTANCE_DAYS) };
+}
+
+/** Returns the profile with the answers that its other answers imply. */
+export function addImpliedAnswers(profile) {
+  const isAlone = profile.householdSize === 1 && !isCouple(profile);
   return {
     ...profile,
     isAlone,
     isCouple: isCouple(profile),
-    maritalStatus: wasEngaged ? 'ENGAGED' : maritalStatus,
-    childBirthDates: profile.childBirthDates?.filter((birthDate) => birthDate <= lastBirthDate),
-    isDualIncome: maritalStatus === 'SINGLE' ? false : profile.isDualIncome,
+    isDualIncome: profile.maritalStatus === 'SINGLE' ? false : profile.isDualIncome,
     isHouseholdHead: isAlone || profile.isHouseholdHead,
     hasHomeownerInHousehold: profile.hasHomeownerInHousehold ?? (isAlone ? false : null),
     hasOwnedHome: profile.isHomeowner || profile.hasOwnedHome,
+  };
+}
+
+/**
+ * Returns everything about the applicant that depends on the posting date.
+ * Checks see these facts and not the date, so dates with equal facts share their results.
+ */
+export function deriveDatedFacts(profile, postedAt) {
+  const { birthDate, maritalStatus, marriageDate } = profile;
+  const children = profile.childBirthDates
+    ?.filter((date) => countDaysBetween(postedAt, date) <= MAX_PREGNANCY_DAYS)
+    .map((date) => ({
+      birthDate: date,
+      age: getAge(date, postedAt),
+      previousDayAge: getAge(date, addDays(postedAt, -1)),
+    }));
+  return {
+    age: birthDate ? getAge(birthDate, postedAt) : null,
+    maritalStatus: maritalStatus === 'MARRIED' && marriageDate > postedAt ? 'ENGAGED' : maritalStatus,
+    marriageLength: marriageDate ? getMarriageLength(marriageDate, postedAt) : null,
+    children,
+    familySize: countFamilyMembers(profile, postedAt),
     isSupportingParent: profile.isSupportingParent ?? (mayLiveWithParent(profile, postedAt) ? null : false),
   };
 }

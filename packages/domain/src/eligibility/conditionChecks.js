@@ -1,33 +1,29 @@
 // Each check returns `{ value, isSatisfied }`, where null means unknown, and a `cause` when the result is uncertain.
-import { addDays, addMonths, countDaysBetween } from '../dates.js';
-import { getAge } from './applicant.js';
 
 const testValue = (value, predicate) =>
   value == null ? { value: null, isSatisfied: null } : { value, isSatisfied: predicate(value) };
 
-const checkAge = ({ limit: { min = 0, max = Infinity } }, { applicant: { birthDate }, postedAt }) =>
-  testValue(birthDate ? getAge(birthDate, postedAt) : null, (age) => age >= min && age <= max);
+const checkAge = ({ limit: { min = 0, max = Infinity } }, { applicant }) =>
+  testValue(applicant.age, (age) => age >= min && age <= max);
 
 const checkMaritalStatus = ({ limit }, { applicant }) =>
   testValue(applicant.maritalStatus, (status) => limit.statuses.includes(status));
 
-function checkMarriageLength({ limit }, { applicant: { maritalStatus, marriageDate }, postedAt }) {
-  const earliestDate = addMonths(postedAt, -12 * limit.maxYears);
-  const datedLimit = { ...limit, earliestDate };
-  if (maritalStatus && maritalStatus !== 'MARRIED') return { value: null, limit: datedLimit, isSatisfied: false };
-  const isNearBoundary = marriageDate && Math.abs(countDaysBetween(earliestDate, marriageDate)) <= limit.marginDays;
-  return {
-    ...testValue(marriageDate, (date) => date >= earliestDate),
-    limit: datedLimit,
-    cause: isNearBoundary ? 'NEAR_BOUNDARY' : undefined,
-  };
+function checkMarriageLength({ limit }, { applicant: { maritalStatus, marriageDate, marriageLength } }) {
+  if (maritalStatus && maritalStatus !== 'MARRIED') return { value: null, isSatisfied: false };
+  if (!marriageLength) return { value: null, isSatisfied: null };
+  const { yearCount, dayCount } = marriageLength;
+  if (yearCount !== limit.maxYears) return { value: marriageDate, isSatisfied: yearCount < limit.maxYears };
+  const cause = Math.abs(dayCount) <= limit.marginDays ? 'NEAR_BOUNDARY' : undefined;
+  return { value: marriageDate, isSatisfied: dayCount <= 0, cause };
 }
 
-function checkChildren({ limit, childlessEvidence }, { applicant: { childBirthDates }, postedAt }) {
+function checkChildren({ limit, childlessEvidence }, { applicant: { children } }) {
   const { minCount, maxAge = Infinity, includesNextBirthday } = limit;
-  const date = includesNextBirthday ? addDays(postedAt, -1) : postedAt;
-  const childCount = childBirthDates?.filter((birthDate) => getAge(birthDate, date) <= maxAge).length;
-  const evidence = childBirthDates?.length === 0 ? childlessEvidence : undefined;
+  const childCount = children?.filter(
+    (child) => (includesNextBirthday ? child.previousDayAge : child.age) <= maxAge,
+  ).length;
+  const evidence = children?.length === 0 ? childlessEvidence : undefined;
   return { ...testValue(childCount, (count) => count >= minCount), evidence };
 }
 

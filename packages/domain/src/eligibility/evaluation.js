@@ -1,4 +1,5 @@
-import { deriveApplicant } from './applicant.js';
+import { addImpliedAnswers, deriveDatedFacts } from './applicant.js';
+import { getOrCreate } from './cache.js';
 import { findNoticeRules, findRuleSet, isCategoryAnnounced } from './noticeRules.js';
 import { evaluateRule } from './ruleEvaluation.js';
 
@@ -47,13 +48,11 @@ const MEMBERSHIP_ORDER = [true, null, false];
 const compareCategories = (first, second) =>
   STATUS_ORDER.indexOf(first.eligibilityStatus) - STATUS_ORDER.indexOf(second.eligibilityStatus) ||
   MEMBERSHIP_ORDER.indexOf(first.isMember) - MEMBERSHIP_ORDER.indexOf(second.isMember) ||
-  countUnmet(first.reasons) - countUnmet(second.reasons);
+  (first.isMember === false ? 0 : countUnmet(first.reasons) - countUnmet(second.reasons));
 
-function evaluateNoticeRules({ ruleSet, groups, categories, coversAllGroups, variant }, notice, profile) {
-  const { postedAt } = notice;
+function evaluateNoticeRules({ ruleSet, groups, categories, coversAllGroups, variant }, applicant, regionCodes) {
   const isStandard = variant === 'STANDARD';
-  const regionCodes = notice.regionCodes ?? [];
-  const context = { applicant: deriveApplicant(profile, postedAt), postedAt, regionCodes, ruleSet, isStandard };
+  const context = { applicant, regionCodes, ruleSet, isStandard };
   const results = categories.map((category) => evaluateCategory(category, groups, context)).sort(compareCategories);
   const { eligibilityStatus = 'LIKELY_INELIGIBLE', reasons = [] } = results[0] ?? {};
   if (isStandard && (eligibilityStatus !== 'LIKELY_INELIGIBLE' || coversAllGroups)) {
@@ -66,15 +65,48 @@ function evaluateNoticeRules({ ruleSet, groups, categories, coversAllGroups, var
   };
 }
 
-// Holds the results of the latest profile for each list of rule sets.
-const resultCaches = new WeakMap();
+const hasResidenceRule = (rules) =>
+  rules.some((rule) => rule.kind === 'RESIDENCE' || hasResidenceRule(rule.rules ?? []));
 
-function getResultCache(profile, ruleSets) {
-  const profileKey = JSON.stringify(profile);
-  if (resultCaches.get(ruleSets)?.profileKey !== profileKey) {
-    resultCaches.set(ruleSets, { profileKey, results: new Map() });
+/** Returns `evaluate(notice, noticeRules)`, which computes one result for each distinct input of the rules. */
+function createEvaluator(profile) {
+  const answers = addImpliedAnswers(profile);
+  const applicantsByDate = new Map();
+  const applicantsByFacts = new Map();
+  const cachesByRules = new Map();
+
+  function createApplicant(postedAt) {
+    const facts = deriveDatedFacts(profile, postedAt);
+    return getOrCreate(applicantsByFacts, JSON.stringify(facts), () => ({ ...answers, ...facts }));
   }
-  return resultCaches.get(ruleSets).results;
+
+  const createResultCache = ({ categories }) => ({
+    readsRegion: categories.some(({ membershipRules, rules }) => hasResidenceRule([...membershipRules, ...rules])),
+    resultsByApplicant: new Map(),
+  });
+
+  return (notice, noticeRules) => {
+    const applicant = getOrCreate(applicantsByDate, notice.postedAt, () => createApplicant(notice.postedAt));
+    const { readsRegion, resultsByApplicant } = getOrCreate(cachesByRules, noticeRules, () =>
+      createResultCache(noticeRules),
+    );
+    const regionCodes = (readsRegion && notice.regionCodes) || [];
+    const resultsByRegion = getOrCreate(resultsByApplicant, applicant, () => new Map());
+    return getOrCreate(resultsByRegion, regionCodes.join(), () =>
+      evaluateNoticeRules(noticeRules, applicant, regionCodes),
+    );
+  };
+}
+
+// A device has one profile, so only the latest one's results are kept.
+let latestEvaluator = null;
+
+function getEvaluator(profile) {
+  const profileJson = JSON.stringify(profile ?? {});
+  if (latestEvaluator?.profileJson !== profileJson) {
+    latestEvaluator = { profileJson, evaluate: createEvaluator(JSON.parse(profileJson)) };
+  }
+  return latestEvaluator.evaluate;
 }
 
 /**
@@ -84,13 +116,7 @@ function getResultCache(profile, ruleSets) {
  * Notices that agree in everything that the rules read share one result object.
  */
 export function evaluateEligibility(notice, profile, ruleSets) {
-  if (!ruleSets || !findRuleSet(notice.postedAt, ruleSets)) return UNKNOWN_YEAR_RESULT;
-  const noticeRules = findNoticeRules(notice, ruleSets);
-  if (!noticeRules) return UNKNOWN_PROGRAM_RESULT;
-  const { program, variant, groups, categories, coversAllGroups } = noticeRules;
-  const rulesKey = `${program.id} ${variant} ${groups} ${categories.map(({ id }) => id)} ${coversAllGroups}`;
-  const resultKey = `${notice.postedAt} ${notice.regionCodes} ${rulesKey}`;
-  const results = getResultCache(profile, ruleSets);
-  if (!results.has(resultKey)) results.set(resultKey, evaluateNoticeRules(noticeRules, notice, profile ?? {}));
-  return results.get(resultKey);
+  const noticeRules = findNoticeRules(notice, ruleSets ?? []);
+  if (noticeRules) return getEvaluator(profile)(notice, noticeRules);
+  return findRuleSet(notice.postedAt, ruleSets ?? []) ? UNKNOWN_PROGRAM_RESULT : UNKNOWN_YEAR_RESULT;
 }

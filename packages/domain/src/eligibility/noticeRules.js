@@ -1,8 +1,11 @@
 import { APPLICANT_GROUPS } from '../enums.js';
 import { listTraits } from '../traits.js';
+import { getOrCreate } from './cache.js';
 import { includesKeyword } from './keywords.js';
 
 const FORMAT_VERSION = 1;
+
+const rulesByRuleSet = new WeakMap();
 
 function isMatchingProgram(matcher, notice, text) {
   const { housingType, tenure, excludedTenure, issuers, keywords, excludedKeywords } = matcher;
@@ -34,9 +37,22 @@ const arePresumedGroups = (groups, { presumedGroups = [] }) =>
 const matchesArea = ({ areaUpToM2, areaOverM2 }, { areaMinM2, areaMaxM2 }) =>
   !(areaMinM2 > areaUpToM2) && (areaOverM2 === undefined || areaMaxM2 > areaOverM2);
 
-function getVariant(notice, ruleSet, text) {
+function getVariant(ruleSet, text) {
   if (listTraits({ title: text }).includes('RELAXED')) return 'RELAXED';
   return includesKeyword(text, ruleSet.nonStandardKeywords) ? 'NON_STANDARD' : 'STANDARD';
+}
+
+function selectRules({ ruleSet, program, variant }, listedGroups, excludedCategories) {
+  const groups = arePresumedGroups(listedGroups, program) ? [] : listedGroups;
+  const categories = program.categories.filter(
+    (category) => mayRecruit(category, groups) && !excludedCategories.includes(category),
+  );
+  const coversAllGroups =
+    !program.hasUnlistedCategories &&
+    (listedGroups.length > 0 ? listedGroups : APPLICANT_GROUPS).every((group) =>
+      categories.some((category) => coversGroup(category, group)),
+    );
+  return { ruleSet, program, variant, groups, categories, coversAllGroups };
 }
 
 /** Returns the rule set in force on a posting date. One in a newer format counts as unknown. */
@@ -58,16 +74,13 @@ export function findNoticeRules(notice, ruleSets) {
     const matcher = program.matchers.find((candidate) => isMatchingProgram(candidate, notice, text));
     if (!matcher) continue;
     const listedGroups = notice.applicantGroups?.length ? notice.applicantGroups : (matcher.defaultGroups ?? []);
-    const groups = arePresumedGroups(listedGroups, program) ? [] : listedGroups;
-    const categories = program.categories.filter(
-      (category) => mayRecruit(category, groups) && matchesArea(category, notice),
+    const variant = getVariant(ruleSet, text);
+    const excludedCategories = program.categories.filter((category) => !matchesArea(category, notice));
+    const key = `${program.id} ${variant} ${listedGroups.join()} ${excludedCategories.map(({ id }) => id).join()}`;
+    const cachedRules = getOrCreate(rulesByRuleSet, ruleSet, () => new Map());
+    return getOrCreate(cachedRules, key, () =>
+      selectRules({ ruleSet, program, variant }, listedGroups, excludedCategories),
     );
-    const coversAllGroups =
-      !program.hasUnlistedCategories &&
-      (listedGroups.length > 0 ? listedGroups : APPLICANT_GROUPS).every((group) =>
-        categories.some((category) => coversGroup(category, group)),
-      );
-    return { ruleSet, program, groups, categories, coversAllGroups, variant: getVariant(notice, ruleSet, text) };
   }
   return null;
 }
