@@ -20,6 +20,10 @@ export const hasMovedDate = (previous, current) =>
     ({ getValue }) => getValue(previous) && getValue(current) && getValue(previous) !== getValue(current),
   );
 
+// A detail can give an earlier deadline than the list row, which has not moved.
+const lacksOnlyDetail = (earlier, latest) =>
+  latest.hasDetail && earlier.hasDetail === false && earlier.applyEnd === latest.listDeadline;
+
 // Each source is compared with its own history, because two sources that disagree are not a change.
 function findPreviousValue(records, getValue, currentValue) {
   // Other sources matter only where they may hold an earlier revision that the preferred source lacks.
@@ -29,7 +33,10 @@ function findPreviousValue(records, getValue, currentValue) {
       .filter((record) => record.source === source)
       .flatMap((record) => [record, ...record.earlierSchedules]);
     if (!latest.isSuperseded && (getValue(latest) ?? currentValue) !== currentValue) continue;
-    const earlierValues = (latest.isSuperseded ? [latest, ...earlier] : earlier).map(getValue).filter(Boolean);
+    const earlierValues = (latest.isSuperseded ? [latest, ...earlier] : earlier)
+      .filter((version) => !lacksOnlyDetail(version, latest))
+      .map(getValue)
+      .filter(Boolean);
     if (earlierValues.length > 0) return earlierValues.find((value) => value !== currentValue);
   }
   return undefined;

@@ -1,12 +1,13 @@
-import { formatDate, hasMultipleDeadlines } from '@munpae/domain';
+import { isDeepStrictEqual } from 'node:util';
+import { formatLongDate, hasMultipleDeadlines } from '@munpae/domain';
 import { repairSchedule } from './repairSchedule.js';
-import { FOLLOW_UP_FIELDS, PERIOD_FIELDS, pickSchedule } from './scheduleFields.js';
+import { DATE_FIELDS, FOLLOW_UP_FIELDS, PERIOD_FIELDS, pickSchedule } from './scheduleFields.js';
 
-const INCONSISTENT_CAUTION = '기관이 제공한 일정에 서로 맞지 않는 날짜가 있어요. 원문 공고에서 일정을 꼭 확인하세요.';
-const UNKNOWN_WINDOWS_CAUTION = '신청 대상에 따라 접수가 더 일찍 끝날 수 있어요. 원문 공고에서 내 접수일을 확인하세요.';
+const INCONSISTENT_CAUTION = '기관이 제공한 일정에 서로 맞지 않는 날짜가 있어요. 공고문에서 일정을 꼭 확인해 주세요.';
+const UNKNOWN_WINDOWS_CAUTION = '신청 대상에 따라 접수가 더 일찍 끝날 수 있어요. 공고문에서 내 접수일을 확인해 주세요.';
 
 const formatLaterRevisionCaution = (applyEnd) =>
-  `마이홈포털에 올라온 정정공고의 접수 마감일은 ${formatDate(applyEnd, 'ko')}이에요. 원문 공고를 꼭 확인하세요.`;
+  `마이홈포털에 올라온 정정공고의 마감일은 ${formatLongDate(applyEnd, 'ko')}이에요. 공고문을 꼭 확인해 주세요.`;
 
 const agreesOn = (fields, first, second) =>
   fields.every((field) => !first[field] || !second[field] || first[field] === second[field]);
@@ -33,21 +34,34 @@ function fillFromDonor(schedule, donor, primary) {
   }
 }
 
+// A list's deadline can be later than the detail's. Until a correction's detail arrives, the same list date is no move.
+function applyKnownDeadline(record, donors) {
+  const detailed = donors.find(({ source, hasDetail }) => source === record.source && hasDetail);
+  if (record.hasDetail || detailed?.listDeadline !== record.applyEnd) return record;
+  if (detailed.applyEnd === record.applyEnd) return record;
+  return { ...record, applyEnd: detailed.applyEnd, scheduleCautions: detailed.scheduleCautions };
+}
+
 /**
- * Returns `{ schedule, cautions }`: the dates of `primary`, with gaps filled from those `donors`, in order of
+ * Returns `{ schedule, cautions }`: the dates of `record`, with gaps filled from those `donors`, in order of
  * preference, that agree with every date already known.
  */
-export function mergeSchedule(primary, donors) {
+export function mergeSchedule(record, donors) {
+  const primary = applyKnownDeadline(record, donors);
   const filledSchedule = pickSchedule(primary);
   // A date that a revision's full schedule leaves out was withdrawn, so its earlier value is stale.
   const hasFullSchedule = primary.hasDetail && Boolean(primary.applyStart);
   for (const donor of donors) {
     if (!hasFullSchedule || !donor.isSuperseded) fillFromDonor(filledSchedule, donor, primary);
   }
-  const { schedule, isRepaired } = repairSchedule(filledSchedule);
+  const schedule = repairSchedule(filledSchedule);
 
   const cautions = [...primary.scheduleCautions];
-  if (isRepaired && cautions.length === 0) cautions.push(INCONSISTENT_CAUTION);
+  const isRepaired = (field) => !isDeepStrictEqual(schedule[field], filledSchedule[field]);
+  // A window past the deadline needs no second caution beside the source's own, which names the later date.
+  if (DATE_FIELDS.some(isRepaired) || (cautions.length === 0 && isRepaired('applicationWindows'))) {
+    cautions.push(INCONSISTENT_CAUTION);
+  }
   if (!hasFullSchedule && !hasMultipleDeadlines(schedule) && donors.some(hasMultipleDeadlines)) {
     cautions.push(UNKNOWN_WINDOWS_CAUTION);
   }

@@ -33,6 +33,15 @@ describe('gaps', () => {
     });
   });
 
+  test("a correction without a detail that repeats the list's later deadline moves nothing", () => {
+    const original = { ...ORIGINAL, listDeadline: '2027-01-22', scheduleCautions: ['목록의 마감일은 다릅니다.'] };
+    assertFields(mergeGroup(original, createCorrection({ applyEnd: '2027-01-22' })), {
+      ...pickSchedule(original),
+      dateChanges: null,
+      cautions: original.scheduleCautions,
+    });
+  });
+
   test('a moved deadline inherits no closing time, window or later stage, and warns of earlier windows', () => {
     const result = mergeGroup(ORIGINAL, createCorrection({ applyEnd: '2027-01-27' }));
     assertFields(result, { applyStart: null, applyEndTime: null, applicationWindows: [], winnersAt: null });
@@ -73,7 +82,7 @@ describe('gaps', () => {
   test('a correction that only the portal has is a caution', () => {
     const result = mergeGroup(ORIGINAL, createPortalRecord({ linkedAliases: ['LH:2'], applyEnd: '2027-01-19' }));
     assertFields(result, { applyEnd: '2027-01-20' });
-    assert.match(result.content.cautions[0], /2027\.1\.19/);
+    assert.match(result.content.cautions[0], /2027년 1월 19일/);
   });
 });
 
@@ -140,6 +149,11 @@ describe('date changes', () => {
         { ...createChange('windowEnd', '2027-01-18', '2027-01-19'), label: '특별공급' },
       ],
     });
+  });
+
+  test("a detail's earlier deadline under an unchanged list row is not a change", () => {
+    const correction = createCorrection({ ...DETAIL, listDeadline: '2027-01-22' });
+    assertFields(mergeGroup(createRecord('LH:1', { applyEnd: '2027-01-22' }), correction), { dateChanges: null });
   });
 
   test('the latest move of a date outlasts a correction that leaves it alone', () => {

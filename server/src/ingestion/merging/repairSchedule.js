@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { FOLLOW_UP_FIELDS } from './scheduleFields.js';
 
 const FOLLOW_UP_RANGES = [
@@ -15,7 +14,7 @@ function repairWindow(window, applyEnd) {
 }
 
 /**
- * Returns `{ schedule, isRepaired }`. In that schedule no range ends before it starts, every window lies inside the
+ * Returns a schedule in which no range ends before it starts, every window lies inside the
  * application period and no later stage precedes its start. `applyEnd` is never changed.
  */
 export function repairSchedule(original) {
@@ -36,5 +35,5 @@ export function repairSchedule(original) {
       schedule[endField] = null;
     }
   }
-  return { schedule, isRepaired: !isDeepStrictEqual(schedule, original) };
+  return schedule;
 }
