@@ -1,0 +1,53 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import useI18n from '../../hooks/useI18n';
+import useOpenNotice from '../../hooks/useOpenNotice';
+import { colors, radius, shadows, sizes, spacing } from '../../theme';
+import ActionButton from '../common/ActionButton';
+import IconButton from '../common/IconButton';
+import NoticeSummary from '../notices/NoticeSummary';
+import useSheetFocus from './useSheetFocus';
+
+/** The selected pin's summary. It is not modal, so the map and its other pins stay usable. */
+export default function PinSheet({ pin: { notice, site }, onClose }) {
+  const { t } = useI18n();
+  const openNotice = useOpenNotice();
+  const summaryRef = useRef(null);
+  const closeSheet = useSheetFocus(summaryRef, onClose);
+  return (
+    <View role="dialog" aria-label={notice.title} style={styles.sheet}>
+      <ScrollView>
+        <View ref={summaryRef} accessible tabIndex={0} style={styles.summary}>
+          <NoticeSummary notice={notice} site={site} badgeRowStyle={styles.badgeRow} />
+        </View>
+      </ScrollView>
+      <ActionButton label={t('map.open')} onPress={() => openNotice(notice.id)} style={styles.openButton} />
+      <IconButton
+        variant="outline"
+        icon="close"
+        label={t('common.close')}
+        onPress={closeSheet}
+        style={styles.closeButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    position: 'absolute',
+    zIndex: 2,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    maxHeight: '100%',
+    borderTopLeftRadius: radius.large,
+    borderTopRightRadius: radius.large,
+    backgroundColor: colors.card,
+    ...shadows.floating,
+  },
+  summary: { margin: spacing.md, borderRadius: radius.small },
+  badgeRow: { minHeight: sizes.touchTarget - spacing.sm, paddingRight: sizes.touchTarget },
+  openButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+  closeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});

@@ -1,0 +1,65 @@
+import L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { COUNTRY_BOUNDS, scaleBounds } from '../geometry';
+import { MAX_ZOOM } from '../markerIndex';
+import { createOutlineLayer } from './outlineLayer';
+
+const MIN_ZOOM = 5;
+
+const toLatLngBounds = ({ south, west, north, east }) => L.latLngBounds([south, west], [north, east]);
+
+function getViewport(map) {
+  const bounds = map.getBounds();
+  return {
+    bounds: { south: bounds.getSouth(), west: bounds.getWest(), north: bounds.getNorth(), east: bounds.getEast() },
+    zoom: map.getZoom(),
+  };
+}
+
+/** Returns `{ containerRef, map }`. `map` is null until an element has taken the ref. */
+export default function useLeafletMap({ tileUrl, cameraBounds, onViewportChange, onMapPress }) {
+  const [map, setMap] = useState(null);
+
+  const containerRef = useCallback(
+    (container) => {
+      const newMap = L.map(container, {
+        minZoom: MIN_ZOOM,
+        maxZoom: MAX_ZOOM,
+        zoomSnap: 0.25,
+        maxBounds: toLatLngBounds(scaleBounds(COUNTRY_BOUNDS, 2)),
+        zoomControl: false,
+        attributionControl: false,
+        trackResize: false,
+      });
+      (tileUrl ? L.tileLayer(tileUrl) : createOutlineLayer()).addTo(newMap);
+      // Banners resize the container too. Its size is zero while another screen covers the tabs.
+      const resizeObserver = new ResizeObserver(() => container.clientHeight > 0 && newMap.invalidateSize());
+      resizeObserver.observe(container);
+      setMap(newMap);
+      return () => {
+        resizeObserver.disconnect();
+        newMap.remove();
+      };
+    },
+    [tileUrl],
+  );
+
+  const handleMoveEnd = useEffectEvent(() => onViewportChange(getViewport(map)));
+  const handleClick = useEffectEvent(() => onMapPress());
+  useEffect(() => {
+    const handlers = { moveend: () => handleMoveEnd(), click: () => handleClick() };
+    map?.on(handlers);
+    return () => map?.off(handlers);
+  }, [map]);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const moveCamera = () => map.fitBounds(toLatLngBounds(cameraBounds));
+    if (map.getSize().y > 0) moveCamera();
+    else map.once('resize', moveCamera);
+    return () => map.off('resize', moveCamera);
+  }, [cameraBounds, map]);
+
+  return { containerRef, map };
+}

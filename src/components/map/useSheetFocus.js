@@ -1,0 +1,22 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { AccessibilityInfo, BackHandler } from 'react-native';
+
+/** Moves the screen reader to a sheet's `contentRef`, closes the sheet on Android's back button, and returns its close handler. */
+export default function useSheetFocus(contentRef, onClose) {
+  useEffect(() => {
+    AccessibilityInfo.sendAccessibilityEvent(contentRef.current, 'focus');
+  }, [contentRef]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return onClose;
+}
