@@ -8,6 +8,7 @@ import { createShiftedNotifications } from './app/shiftedNotifications';
 import { watchScenarios } from './app/watchScenarios';
 import { createFakePushClient } from './push/fakePushClient';
 import { createAdjustableClock } from './server/adjustableClock';
+import { replaceAgencyLinks } from './server/samples/sampleLinks';
 
 const apiUrl = getApiOrigin();
 const clock = createAdjustableClock();
@@ -21,6 +22,7 @@ const services = createServices({
     pushGateway: createFakePushClient({ origin: apiUrl, presentNotification: notifications.presentNotification }),
   }),
 });
+if (isSampleData) services.httpClient.interceptors.response.use(replaceAgencyLinks);
 
 registerBackgroundSync(services);
 registerRootComponent(() => <App services={services} />);

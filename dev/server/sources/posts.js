@@ -1,0 +1,57 @@
+// A post is one revision of a sample notice, as a source shows it on a given day.
+import { SAMPLE_URL } from '../samples/sampleLinks.js';
+
+const TITLE_MARKERS = { ORIGINAL: '', CORRECTION: '[정정공고]', CANCELLATION: '[취소공고]' };
+const MAX_REVISION_COUNT = 10;
+
+export const SAMPLE_CAUTIONS = [
+  '※ 개발용 예시 공고이므로 실제 신청은 불가합니다.',
+  '※ 1세대 1주택만 신청할 수 있으며, 중복 신청하면 모두 무효 처리됩니다.',
+];
+
+export const createSampleUrl = (query) => `${SAMPLE_URL}&${new URLSearchParams(query)}`;
+
+export const formatCompactDate = (date = '') => date.replaceAll('-', '');
+export const formatDottedDate = (date = '') => date.replaceAll('-', '.');
+
+export const formatPeriod = (startDate, endDate, closingTime) =>
+  `${formatDottedDate(startDate)} 10:00 ~ ${formatDottedDate(endDate)} ${closingTime ?? '17:00'}`;
+
+export const formatAreaRange = ({ unitTypes }) => `${unitTypes[0].area} ~ ${unitTypes.at(-1).area}`;
+
+export const countUnits = ({ unitTypes }) => unitTypes.reduce((sum, { unitCount }) => sum + unitCount, 0);
+
+export const slicePage = (rows, page, pageSize) => rows.slice((page - 1) * pageSize, page * pageSize);
+
+/** Indexes sample notices. Posts are derived on each call, so edits to a notice's `revisions` show at once. */
+export function createPostIndex(notices, getToday) {
+  const noticesBySerialNumber = new Map(notices.map((notice) => [notice.serialNumber, notice]));
+
+  const listNoticePosts = (notice, today) =>
+    notice.revisions
+      .map((revision, index) => ({
+        ...revision,
+        notice,
+        id: String(notice.serialNumber * MAX_REVISION_COUNT + index),
+        marker: TITLE_MARKERS[revision.kind],
+        isSuperseded: notice.revisions[index + 1]?.postedAt <= today,
+        hasOpened: revision.schedule.applyStart <= today,
+        hasClosed: revision.schedule.applyEnd < today,
+      }))
+      .filter(({ postedAt }) => postedAt <= today);
+
+  return {
+    /** Returns a source's posts, newest first. */
+    listPosts(source) {
+      const today = getToday();
+      return notices
+        .filter(({ sources }) => sources.includes(source))
+        .flatMap((notice) => listNoticePosts(notice, today))
+        .sort((first, second) => second.postedAt.localeCompare(first.postedAt) || second.id - first.id);
+    },
+    findPost(id) {
+      const notice = noticesBySerialNumber.get(Math.floor(id / MAX_REVISION_COUNT));
+      return notice && listNoticePosts(notice, getToday()).find((post) => Number(post.id) === Number(id));
+    },
+  };
+}
