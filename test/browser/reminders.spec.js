@@ -100,6 +100,21 @@ for (const hasFakePush of [false, true]) {
   });
 }
 
+test('a page that was closed presents its missed reminders as one, with the true days left', async ({
+  page,
+  backend,
+}) => {
+  const titles = await openNotice({ page, backend });
+  await getChip(page, 'D-7').click();
+  await getChip(page, 'D-3').click();
+  await expectScheduled(backend, ['2027-01-10', '2027-01-14']);
+  await page.goto('about:blank');
+  await backend.setTime(Date.parse('2027-01-15T12:00:00+09:00'));
+  await page.goto(`/notices/${notice.id}`);
+  await expect(getChip(page, 'D-3')).toContainText('Sent');
+  expect(titles).toEqual([`D-2 · ${notice.title}`]);
+});
+
 test('an offline change is queued behind a banner until the connection returns', async ({ page, backend, context }) => {
   await openNotice({ page, backend });
   await expect(getChip(page, 'D-3')).toBeVisible();

@@ -111,6 +111,30 @@ for (const pushToken of [null, 'token']) {
   });
 }
 
+describe('handover', () => {
+  test('after a lost acknowledgement both channels deliver, under one id', async () => {
+    const getFault = (method, path) => (method === 'PUT' && path === '/reminders' ? 'LOST_RESPONSE' : null);
+    const device = await followNotice(notice, [], { pushToken: 'token' });
+    device.getFault = (method, path) =>
+      device.requests.includes('PUT /reminders') ? 'OFFLINE' : getFault(method, path);
+    await device.setReminders(notice, [7]);
+    await device.advanceTo(D7_FIRE_AT);
+    assert.deepEqual(
+      device.notifications.displayed.map(({ id }) => id),
+      Array(2).fill('reminder:LH:1001:7:2027-01-17'),
+    );
+  });
+
+  test('after an invalid token the device presents the failed push and schedules the rest', async () => {
+    const device = await followNotice(notice, [7, 1], { pushToken: 'token' });
+    server.pushGateway.invalidTokens.add('token');
+    await device.advanceTo(D7_FIRE_AT);
+    await device.sync();
+    await device.setReminders(notice, [3]);
+    assert.deepEqual([listDisplayedKinds(device), listScheduled(device).length], [['REMINDER'], 2]);
+  });
+});
+
 describe('upload queue', () => {
   test('survives a restart, collapses toggles and drops a reminder that fired locally', async () => {
     const device = await followNotice(notice, []);
@@ -205,6 +229,16 @@ describe('local delivery', () => {
     mock.restore();
     await getState(device).retryFailures();
     assert.deepEqual([getState(device).hasSchedulingError, listScheduled(device).length], [false, 1]);
+  });
+
+  test('corrupt bookmarks cancel nothing until the user has seen the error', async () => {
+    const device = await followNotice(notice, [7, 1]);
+    const { storage } = device.services;
+    await device.restart(() => storage.setItem('munpae:bookmarks', '{'));
+    assert.deepEqual([listScheduled(device).length, await listServerOffsets(device)], [2, [7, 1]]);
+    await device.stores.storage.getState().acknowledgeCorruption();
+    await device.sync();
+    assert.deepEqual([listScheduled(device).length, await listServerOffsets(device)], [0, []]);
   });
 
   for (const name of ['bookmarks', 'settings', 'serverData', 'reminders']) {

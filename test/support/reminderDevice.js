@@ -41,9 +41,11 @@ export async function startDevice(server, overrides) {
       await device.stores.sync.getState().syncNow({ isForced: true });
     },
 
-    async restart() {
+    /** `onStopped` runs while the app is closed. */
+    async restart(onStopped) {
       stopTriggers?.();
       await device.stores?.storage.getState().flushAll();
+      await onStopped?.();
       device.stores = createStores(services);
       stopTriggers = device.stores.reminders.getState().start();
       await Promise.all([loadStores(device.stores), device.sync()]);

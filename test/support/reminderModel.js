@@ -31,6 +31,8 @@ export function createReminderModel(notices) {
     hasUnreportedInvalidToken: false,
   };
   const pendingIds = new Set();
+  // The server takes a choice only while its time is ahead.
+  let uploadedKeys = [];
   const expectedById = new Map();
   const displayedIds = new Set();
   const uncertainIds = new Set();
@@ -42,6 +44,7 @@ export function createReminderModel(notices) {
       const date = getOwnDate(notice, windowId);
       return (model.isEnabled && !notice.withdrawn ? offsets : []).map((offsetDays) => ({
         id: `reminder:${notice.id}:${offsetDays}:${date}`,
+        key: `${notice.id}:${offsetDays}:${windowId}`,
         noticeId: notice.id,
         fireAt: computeFireAt(date, offsetDays, model.reminderTime),
         closesAt: parseKoreaTime(`${date} 17:00`),
@@ -53,16 +56,21 @@ export function createReminderModel(notices) {
     const isCurrent = (id) => reminders.some((reminder) => reminder.id === id && reminder.closesAt > now);
     for (const id of pendingIds) if (!isCurrent(id)) pendingIds.delete(id);
     for (const [id, expected] of expectedById) if (!isCurrent(id)) expected.guarantee = 'NONE';
-    for (const { id, noticeId, fireAt } of reminders) {
+    const isUploaded = !model.hasUnsentChoice && !model.wasCacheStale;
+    uploadedKeys = reminders
+      .filter(({ key, fireAt }) => uploadedKeys.includes(key) || (isUploaded && fireAt > now))
+      .map(({ key }) => key);
+    for (const { id, key, noticeId, fireAt } of reminders) {
       if (fireAt > now) pendingIds.add(id);
       else if (pendingIds.delete(id))
-        expectedById.set(id, { noticeId, guarantee: getGuarantee(noticeId, isPushOwned) });
+        expectedById.set(id, { noticeId, guarantee: getGuarantee({ key, noticeId }, isPushOwned) });
     }
   }
 
-  function getGuarantee(noticeId, isPushOwned) {
+  function getGuarantee({ key, noticeId }, isPushOwned) {
     const isServerReliable = !model.hasUnsentChoice && !model.hasUnreportedInvalidToken;
-    if (model.unsyncedNoticeIds.has(noticeId)) return isPushOwned && isServerReliable ? 'ON_TIME' : 'NONE';
+    const isFollowedByServer = isPushOwned && isServerReliable && uploadedKeys.includes(key);
+    if (model.unsyncedNoticeIds.has(noticeId)) return isFollowedByServer ? 'ON_TIME' : 'NONE';
     const reliesOnServer = isPushOwned || model.hasUnreportedInvalidToken;
     return reliesOnServer && !isServerReliable ? 'AFTER_SYNC' : 'ON_TIME';
   }

@@ -80,7 +80,7 @@ async function deliverBatch({ db, clock, pushGateway }, queue) {
 
 /**
  * Delivers every due change notification, then every due reminder. Any number of processes can run it at once.
- * `signal` stops it after the batches in progress; `onBacklog` is awaited after each full batch.
+ * `signal` stops it after the batches in progress; `onBacklog` is called repeatedly while batches are full.
  * Returns `{ pushedCount, retriedCount, failedCount }`.
  */
 export async function deliverDueNotifications({ db, clock, logger, pushGateway, signal, onBacklog }) {
@@ -99,14 +99,15 @@ export async function deliverDueNotifications({ db, clock, logger, pushGateway, 
     return outcomes.length === BATCH_SIZE;
   }
 
-  async function drainQueue(queue) {
-    do await onBacklog?.();
+  async function drainQueue(queue, onBatch) {
+    do await onBatch?.();
     while (await deliverNextBatch(queue));
   }
 
   for (const queue of [changeQueue, reminderQueue]) {
     if (!(await deliverNextBatch(queue))) continue;
-    const results = await Promise.allSettled(Array.from({ length: CONCURRENT_BATCH_COUNT }, () => drainQueue(queue)));
+    const otherLoops = Array.from({ length: CONCURRENT_BATCH_COUNT - 1 }, () => drainQueue(queue));
+    const results = await Promise.allSettled([drainQueue(queue, onBacklog), ...otherLoops]);
     const rejection = results.find(({ status }) => status === 'rejected');
     if (rejection) throw rejection.reason;
   }

@@ -1,9 +1,11 @@
 import { formatCountdown, getEffectiveDeadline, hasMultipleDeadlines, isOffsetTooLate } from '@munpae/domain';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useClockStore, useReminderStore, useSettingsStore, useStores } from '../../hooks/stores';
 import useBookmark from '../../hooks/useBookmark';
 import useI18n from '../../hooks/useI18n';
 import { isReminderPending, selectNoticeReminders } from '../../stores/reminders/selectors';
+import { sizes } from '../../theme';
 import Card from '../common/Card';
 import Chip from '../common/Chip';
 import WrapRow from '../common/WrapRow';
@@ -29,6 +31,7 @@ export default function ReminderControls({ notice }) {
 
   const isActive = !notice.withdrawn && !bookmark?.isApplied;
   const hasWindows = isActive && hasMultipleDeadlines(notice);
+  const currentDeadline = getEffectiveDeadline(notice, bookmark?.windowId, now);
   const pendingReminders = reminders.filter(isReminderPending);
   const chips = listChipStates({ notice, bookmark, reminders, reminderTime, now });
   // The screen's banner already reports a revoked permission, but not the master switch.
@@ -55,11 +58,7 @@ export default function ReminderControls({ notice }) {
   return (
     <Card title={t('reminders.title')}>
       {hasWindows && (
-        <WindowButton
-          deadline={getEffectiveDeadline(notice, bookmark?.windowId, now)}
-          bookmark={bookmark}
-          onPress={() => setWindowQuestion({})}
-        />
+        <WindowButton deadline={currentDeadline} bookmark={bookmark} onPress={() => setWindowQuestion({})} />
       )}
       <WrapRow role="group" aria-label={t('reminders.title')}>
         {chips.map((chip) => (
@@ -70,6 +69,7 @@ export default function ReminderControls({ notice }) {
             isSelected={chip.isSelected}
             disabled={!chip.isSelected && (!isActive || chip.hint === 'TOO_LATE')}
             onPress={() => toggleChip(chip)}
+            style={styles.chip}
           />
         ))}
       </WrapRow>
@@ -78,7 +78,8 @@ export default function ReminderControls({ notice }) {
       {windowQuestion && (
         <WindowSheet
           notice={notice}
-          selectedWindowId={bookmark?.isWindowConfirmed ? bookmark.windowId : null}
+          currentDeadline={currentDeadline}
+          isConfirmed={bookmark?.isWindowConfirmed ?? false}
           offsetDays={windowQuestion.offsetDays}
           onSelect={answerWindowQuestion}
           onClose={() => setWindowQuestion(null)}
@@ -87,3 +88,8 @@ export default function ReminderControls({ notice }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // A full pill would cut through the hint at large text sizes.
+  chip: { borderRadius: sizes.touchTarget / 2 },
+});

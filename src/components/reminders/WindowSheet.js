@@ -13,12 +13,14 @@ import Touchable from '../common/Touchable';
 import WrapRow from '../common/WrapRow';
 
 /** Asks which application window is the user's. `offsetDays` is the chip that raised the question, if one did. */
-export default function WindowSheet({ notice, selectedWindowId, offsetDays, onSelect, onClose }) {
+export default function WindowSheet({ notice, currentDeadline, isConfirmed, offsetDays, onSelect, onClose }) {
   const i18n = useI18n();
   const { t } = i18n;
   const { now, today } = useClockStore();
   const reminderTime = useSettingsStore((state) => state.reminderTime);
   const suggestedWindowId = useSuggestedWindow()(notice);
+
+  const getLabel = ({ label }) => label ?? t('schedule.finalDeadline');
 
   function getWarning(deadline) {
     if (hasDeadlinePassed(deadline, now)) return t('reminders.window.closed');
@@ -27,8 +29,8 @@ export default function WindowSheet({ notice, selectedWindowId, offsetDays, onSe
   }
 
   function renderOption(deadline) {
-    const { windowId, label, date, time } = deadline;
-    const isSelected = windowId === selectedWindowId;
+    const { windowId, date, time } = deadline;
+    const isSelected = isConfirmed && windowId === currentDeadline.windowId;
     const warning = getWarning(deadline);
     return (
       <Touchable
@@ -44,7 +46,7 @@ export default function WindowSheet({ notice, selectedWindowId, offsetDays, onSe
         />
         <View style={styles.text}>
           <WrapRow>
-            <StyledText variant="bodyStrong">{label ?? t('schedule.finalDeadline')}</StyledText>
+            <StyledText variant="bodyStrong">{getLabel(deadline)}</StyledText>
             {windowId === suggestedWindowId && <Badge tone={tones.positive} label={t('reminders.window.suggested')} />}
             {warning && <Badge tone={tones.muted} label={warning} />}
           </WrapRow>
@@ -56,7 +58,7 @@ export default function WindowSheet({ notice, selectedWindowId, offsetDays, onSe
 
   return (
     <BottomSheet title={t('reminders.window.question')} onClose={onClose}>
-      <StyledText>{t('reminders.window.explanation')}</StyledText>
+      <StyledText>{t('reminders.window.explanation', { label: getLabel(currentDeadline) })}</StyledText>
       <View role="radiogroup" aria-label={t('reminders.window.question')} style={styles.options}>
         {listDeadlines(notice).map(renderOption)}
       </View>

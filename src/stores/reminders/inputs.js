@@ -11,12 +11,14 @@ export const indexByReminderKey = (reminders) =>
 export function readInputs({ services, stores }) {
   const states = REQUIRED_STORES.map((name) => stores[name].getState());
   if (states.some(({ loadStatus }) => loadStatus !== 'LOADED')) return null;
-  const [settings, notices, { bookmarksById }, state] = states;
+  const [settings, notices, { bookmarksById, loadError }, state] = states;
 
   const resolveNoticeId = (noticeId) => findNotice(notices, noticeId)?.id ?? noticeId;
   const entries = Object.values(bookmarksById)
     .filter(({ offsets }) => offsets.length > 0)
     .map((bookmark) => ({ bookmark, notice: findNotice(notices, bookmark.noticeId) }));
+  const uncachedIds = entries.filter(({ notice }) => !notice).map(({ bookmark }) => bookmark.noticeId);
+  const lostIds = loadError === 'CORRUPT' ? Object.keys(state.knownDeadlines).filter((id) => !bookmarksById[id]) : [];
   // The server moves the reminders of a merged notice, and prefers a selected one.
   const serverReminders = Object.values(state.serverReminders)
     .map((reminder) => ({ ...reminder, noticeId: resolveNoticeId(reminder.noticeId) }))
@@ -28,8 +30,8 @@ export function readInputs({ services, stores }) {
     now: services.clock.now(),
     isEnabled: settings.notificationsEnabled && state.permission === 'GRANTED',
     choices: entries.filter(({ notice }) => notice),
-    /** Chosen notices that are not on the device. What is already scheduled for them is left alone. */
-    missingNoticeIds: entries.filter(({ notice }) => !notice).map(({ bookmark }) => bookmark.noticeId),
+    /** Choices whose notice or bookmark could not be read. What is scheduled for them is left alone. */
+    missingNoticeIds: [...uncachedIds, ...lostIds],
     serverReminders: indexByReminderKey(serverReminders),
     resolveNoticeId,
   };

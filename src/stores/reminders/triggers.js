@@ -10,7 +10,10 @@ const watchFields = (store, fields, listener) =>
 export function subscribeToTriggers({ services, stores }, { reconcile, syncReminders }) {
   function reconcileDueReminders({ now }) {
     const state = stores.reminders.getState();
-    if (state.hasSchedulingError || listPendingReminders(state).some(({ fireAt }) => fireAt <= now)) reconcile();
+    const hasDueReminder = listPendingReminders(state).some(({ fireAt }) => fireAt <= now);
+    // A hidden browser tab does not sync, so its dates can be days old.
+    if (hasDueReminder && !services.notifications.canSchedule) stores.sync.getState().syncNow();
+    if (hasDueReminder || state.hasSchedulingError) reconcile();
   }
 
   // A running sync uploads when it ends, with current notices.
