@@ -43,6 +43,7 @@ for (const ruleSet of SERVED_RULE_SETS) {
 
   test(`${effectiveFrom}: the profile can answer every rule`, () => {
     for (const { kind, limit } of listRules(ruleSet)) {
+      if (kind === 'MARRIAGE_LENGTH') assert.ok(limit.marginDays <= 7);
       if (kind === 'ANSWER') assert.ok(findQuestion(limit.field), limit.field);
       if (kind === 'SUBSCRIPTION')
         assert.ok(findQuestion('subscriptionPaymentCount').options.includes(limit.minPaymentCount));

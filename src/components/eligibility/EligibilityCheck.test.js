@@ -42,6 +42,15 @@ test("shows the user's value beside the limit, and opens the limits on their gro
   expect(limits.getByText('Household of 3')).toBeOnTheScreen();
 });
 
+test("shows the user's own group when another is best only because its question is unanswered", async () => {
+  const profile = createSingleProfile({ totalAssetsKrw: 260_000_000, isHousingBenefitRecipient: undefined });
+  await openNotice({ applicantGroups: ['YOUTH', 'LOW_INCOME'] }, profile);
+  const check = await findCard('Can I apply?');
+  for (const text of ['This needs a closer look', 'Housing benefit recipients', 'Rule: Up to ₩251,000,000']) {
+    expect(check.getByText(text)).toBeOnTheScreen();
+  }
+});
+
 test('a relaxed notice says that its limits differ and gives no no', async () => {
   await openNotice({ title: '새빛 행복주택 입주자격 완화' }, createSingleProfile({ monthlyIncomeKrw: 9_000_000 }));
   expect(await screen.findByText('This is a relaxed notice: its limits differ from those below.')).toBeOnTheScreen();

@@ -52,10 +52,7 @@ const RULE_FORMATS = {
     formatValue: ({ t }, status) => t(`profile.maritalStatus.options.${status}`),
   },
   MARRIAGE_LENGTH: {
-    formatLimit: ({ t }, { maxYears, earliestDate }) =>
-      earliestDate
-        ? t('eligibility.limit.marriedSince', { maxYears, date: formatNumericDate(earliestDate) })
-        : t('eligibility.limit.marriageLength', { maxYears }),
+    formatLimit: ({ t }, { maxYears }) => t('eligibility.limit.marriageLength', { maxYears }),
     formatValue: ({ t }, date) => t('eligibility.marriedOn', { date: formatNumericDate(date) }),
   },
   CHILDREN: {

@@ -1,4 +1,5 @@
 // An unanswered question leaves several households possible. An amount passes or fails only if it does so in each.
+import { getOrCreate } from './cache.js';
 import { getAssetLimit, getIncomeLimit } from './limits.js';
 
 const MAX_BONUS_CHILD_COUNT = 2;
@@ -57,24 +58,30 @@ function listEvidence(rule, ruleSet, scenarios) {
   return evidenceLevels.filter(Boolean);
 }
 
-function createAmountCheck(fields, getLimit) {
-  return (rule, context) => {
-    if (rule.limit.scope && !SCOPES[rule.limit.scope]) return null;
-    const { applicant, ruleSet } = context;
-    const scenarios = listScenarios(rule.limit, context);
-    const comparisons = scenarios
-      .map((scenario) => compareAmount(applicant, fields, scenario, getLimit(rule.limit, ruleSet, scenario)))
-      .sort((first, second) => (first.limit ?? Infinity) - (second.limit ?? Infinity));
-    if (comparisons.every(({ isSatisfied }) => isSatisfied)) return comparisons[0];
-    if (comparisons.every(({ isSatisfied }) => isSatisfied === false)) {
-      const evidence = listEvidence(rule, ruleSet, scenarios).find((level) => level !== 'CONFIRMED');
-      return { ...comparisons[comparisons.length - 1], evidence };
-    }
-    const { value, limit } = comparisons.find(({ isSatisfied }) => !isSatisfied);
-    const hasUnknownLimit = limit === null && applicant.householdSize != null;
-    return { value, limit, isSatisfied: null, cause: hasUnknownLimit ? 'UNKNOWN_LIMIT' : undefined };
-  };
+function checkAmount(rule, context, fields, getLimit) {
+  if (rule.limit.scope && !SCOPES[rule.limit.scope]) return null;
+  const { applicant, ruleSet } = context;
+  const scenarios = listScenarios(rule.limit, context);
+  const comparisons = scenarios
+    .map((scenario) => compareAmount(applicant, fields, scenario, getLimit(rule.limit, ruleSet, scenario)))
+    .sort((first, second) => (first.limit ?? Infinity) - (second.limit ?? Infinity));
+  if (comparisons.every(({ isSatisfied }) => isSatisfied)) return comparisons[0];
+  if (comparisons.every(({ isSatisfied }) => isSatisfied === false)) {
+    const evidence = listEvidence(rule, ruleSet, scenarios).find((level) => level !== 'CONFIRMED');
+    return { ...comparisons[comparisons.length - 1], evidence };
+  }
+  const { value, limit } = comparisons.find(({ isSatisfied }) => !isSatisfied);
+  const hasUnknownLimit = limit === null && applicant.householdSize != null;
+  return { value, limit, isSatisfied: null, cause: hasUnknownLimit ? 'UNKNOWN_LIMIT' : undefined };
 }
+
+// These are the costly checks, and they read neither the notice's region nor its variant.
+const resultsByApplicant = new WeakMap();
+
+const createAmountCheck = (fields, getLimit) => (rule, context) => {
+  const resultsByRule = getOrCreate(resultsByApplicant, context.applicant, () => new Map());
+  return getOrCreate(resultsByRule, rule, () => checkAmount(rule, context, fields, getLimit));
+};
 
 const createAssetCheck = (fields) =>
   createAmountCheck(fields, (limit, _ruleSet, { bonusChildCount }) => getAssetLimit(limit, bonusChildCount));

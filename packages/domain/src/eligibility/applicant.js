@@ -4,7 +4,7 @@ import { addDays, addMonths, countDaysBetween } from '../dates.js';
 export const MAX_PREGNANCY_DAYS = 300;
 const ADULT_AGE = 19;
 const DAYS_PER_YEAR = 365.25;
-// Dates further from an anniversary than this are alike for every rule. A wider margin would only add reviews.
+// Dates further from an anniversary than this are alike for every rule. A `marginDays` must be smaller.
 const MAX_ANNIVERSARY_DISTANCE_DAYS = 8;
 
 /** Returns the age in completed years (만 나이). Someone born on 29 February ages on 1 March in a common year. */

@@ -1,5 +1,9 @@
 /** Returns the entry of a Map or WeakMap, after storing the result of `createValue()` if there is none. */
 export function getOrCreate(cache, key, createValue) {
-  if (!cache.has(key)) cache.set(key, createValue());
-  return cache.get(key);
+  let value = cache.get(key);
+  if (value === undefined) {
+    value = createValue();
+    cache.set(key, value);
+  }
+  return value;
 }

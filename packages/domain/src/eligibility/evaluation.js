@@ -1,6 +1,7 @@
 import { addImpliedAnswers, deriveDatedFacts } from './applicant.js';
 import { getOrCreate } from './cache.js';
 import { findNoticeRules, findRuleSet, isCategoryAnnounced } from './noticeRules.js';
+import { PROFILE_QUESTIONS } from './profileQuestions.js';
 import { evaluateRule } from './ruleEvaluation.js';
 
 const STATUS_ORDER = ['LIKELY_ELIGIBLE', 'NEEDS_REVIEW', 'LIKELY_INELIGIBLE'];
@@ -101,10 +102,16 @@ function createEvaluator(profile) {
 // A device has one profile, so only the latest one's results are kept.
 let latestEvaluator = null;
 
+// Comparing answers, not identity, keeps the results right for a profile that was edited in place.
+const hasSameAnswers = (first, second) =>
+  PROFILE_QUESTIONS.every(({ field, type }) =>
+    type === 'DATE_LIST' ? first[field]?.join() === second[field]?.join() : first[field] === second[field],
+  );
+
 function getEvaluator(profile) {
-  const profileJson = JSON.stringify(profile ?? {});
-  if (latestEvaluator?.profileJson !== profileJson) {
-    latestEvaluator = { profileJson, evaluate: createEvaluator(JSON.parse(profileJson)) };
+  if (!latestEvaluator || !hasSameAnswers(latestEvaluator.profile, profile)) {
+    const snapshot = { ...profile, childBirthDates: profile.childBirthDates?.slice() };
+    latestEvaluator = { profile: snapshot, evaluate: createEvaluator(snapshot) };
   }
   return latestEvaluator.evaluate;
 }
@@ -117,6 +124,6 @@ function getEvaluator(profile) {
  */
 export function evaluateEligibility(notice, profile, ruleSets) {
   const noticeRules = findNoticeRules(notice, ruleSets ?? []);
-  if (noticeRules) return getEvaluator(profile)(notice, noticeRules);
+  if (noticeRules) return getEvaluator(profile ?? {})(notice, noticeRules);
   return findRuleSet(notice.postedAt, ruleSets ?? []) ? UNKNOWN_PROGRAM_RESULT : UNKNOWN_YEAR_RESULT;
 }
