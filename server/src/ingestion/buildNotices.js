@@ -28,7 +28,7 @@ async function loadGroups(db, onSkip) {
   const matchKeys = [];
   for await (const { source, record, skipReason } of iterateStoredRecords(db)) {
     if (record) matchKeys.push(createMatchKey(record));
-    else onSkip(source, skipReason);
+    else onSkip({ source, skipReason });
   }
   const publishedNotices = await listPublishedNotices(db);
   const noticeIdsByAlias = new Map(
@@ -37,12 +37,21 @@ async function loadGroups(db, onSkip) {
   return assignIds(groupRecords(matchKeys, noticeIdsByAlias).map(rankRecords), publishedNotices);
 }
 
+// One group that cannot be merged would otherwise stop every later publication.
+function mergeSafely(records) {
+  try {
+    return mergeRecords(records);
+  } catch (error) {
+    return { skipReason: 'MERGE_ERROR', error };
+  }
+}
+
 async function* buildGroupNotices(db, { id, aliases, mergedIds }, records, onSkip) {
-  const { content, skipReason } = mergeRecords(records);
+  const { content, skipReason, error } = mergeSafely(records);
   if (content) {
     yield { id, aliases, ...content };
   } else {
-    onSkip(records[0].source, skipReason);
+    onSkip({ source: records[0].source, skipReason, noticeId: id, error });
     const publishedContent = await findPublishedContent(db, id);
     if (publishedContent) yield { ...publishedContent, withdrawn: isWithdrawn(records) };
     return;
@@ -53,7 +62,7 @@ async function* buildGroupNotices(db, { id, aliases, mergedIds }, records, onSki
 }
 
 /**
- * Yields every Notice that the stored records make, and calls `onSkip(source, skipReason)` for what it leaves out.
+ * Yields every Notice of the stored records, and calls `onSkip({ source, skipReason, noticeId?, error? })` for the rest.
  * Records are read twice, to group and then to merge, so that memory holds only their match keys and one batch.
  */
 export async function* buildNotices(db, onSkip) {

@@ -40,7 +40,8 @@ async function collectAndPublish({ db, config, clock, logger, limits }, signal) 
   const collectEntry = async (adapter) => [adapter.source, await collectSource({ db, clock, logger }, adapter, signal)];
   const sources = Object.fromEntries(await Promise.all(adapters.map(collectEntry)));
 
-  const notices = buildNotices(db, (source, skipReason) => {
+  const notices = buildNotices(db, ({ source, skipReason, noticeId, error }) => {
+    if (error) logger.error({ noticeId, err: error }, 'Merging threw');
     const { skipCounts } = sources[source];
     skipCounts[skipReason] = (skipCounts[skipReason] ?? 0) + 1;
   });

@@ -138,6 +138,22 @@ test("a placeholder that overwrites a deadline does not hand the notice to the p
   assert.deepEqual([publishedCount, sources.LH.counts.invalidRows], [0, 1]);
 });
 
+test('an unreadable stored record keeps its notice and stops no other', async (context) => {
+  const { db, ingest, state, logLines } = await setUpIngestion(context, createHealthyState());
+  await ingest();
+  const notices = await readNotices();
+  await db.updateTable('sourceRecords').set({ earlierSchedules: '[null]' }).where('source', '=', 'LH').execute();
+  await db.updateTable('sourceRecords').set({ payload: '{}' }).where('source', '=', 'HUG').execute();
+  addNewRows(state);
+  const { publishedCount, sources } = await ingest();
+  assert.deepEqual(
+    [publishedCount, sources.LH.skipCounts, sources.HUG.skipCounts],
+    [5, { MERGE_ERROR: 1 }, { INVALID_PAYLOAD: 1 }],
+  );
+  assertFields(await readNotices(), notices);
+  assert.match(logLines.join(), /"noticeId":"LH:1"/);
+});
+
 test('a run that reaches the daily quota keeps its progress, and the next day completes it', async (context) => {
   const lhRows = [1, 2, 3].map((panId) => createLhRow(panId));
   const { db, clock, ingest, requests } = await setUpIngestion(context, { lhRows });

@@ -1,5 +1,6 @@
 import { getAlias, getRevisionAlias } from '../aliases.js';
 import { resolveProvince } from '../location/index.js';
+import { groupBy } from '../parsing/values.js';
 import { getBlockToken, getProjectName, normalizeTitle } from './titleKeys.js';
 
 const PUBLIC_AGENCY = /^(?:LH|GH|HUG|SH)$|[가-힣]+공사/;
@@ -33,14 +34,8 @@ export const hasCommonRegion = (first, second) => first.regionCodes.some((code) 
 
 /** Returns the lists of two or more keys for which `getFields` gives equal values, none of them missing. */
 export function listBuckets(keys, getFields) {
-  const buckets = new Map();
-  for (const key of keys) {
-    const fields = getFields(key);
-    if (!fields.every(Boolean)) continue;
-    const bucketId = fields.join('\n');
-    if (buckets.has(bucketId)) buckets.get(bucketId).push(key);
-    else buckets.set(bucketId, [key]);
-  }
+  const completeKeys = keys.filter((key) => getFields(key).every(Boolean));
+  const buckets = groupBy(completeKeys, (key) => getFields(key).join('\n'));
   return [...buckets.values()].filter((bucket) => bucket.length > 1);
 }
 

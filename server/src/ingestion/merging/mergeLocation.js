@@ -1,40 +1,51 @@
 import { findDistrictSites, locateSite, resolveProvince } from '../location/index.js';
 
-const countDistricts = (sites) =>
-  new Set(sites.filter(({ lat }) => lat != null).map(({ regionCode, district }) => `${regionCode}:${district}`)).size;
+const AND_OTHERS_PATTERN = /외/;
 
-/** Returns the sites of the one record that locates the most districts; sources name one complex differently. */
-function selectSites(records) {
-  const describedRecords = records.filter(({ sites }) => sites.some((site) => site.name || site.address || site.lat));
-  const hasCurrentPins = describedRecords.some(({ sites, isSuperseded }) => !isSuperseded && countDistricts(sites) > 0);
-  const candidates = describedRecords.filter(({ isSuperseded }) => !hasCurrentPins || !isSuperseded);
-  return candidates.sort((first, second) => countDistricts(second.sites) - countDistricts(first.sites))[0]?.sites ?? [];
+const countDistricts = (sites) =>
+  new Set(sites.filter(({ district, lat }) => district || lat).map(({ district }) => district)).size;
+
+/** Returns a region's sites from the one record with the most districts there; sources name one complex differently. */
+function selectSites(records, regionCode) {
+  const siteLists = records.map(({ sites, isSuperseded }) => {
+    const regionSites = sites.filter((site) => site.regionCode === regionCode);
+    const districtCount = countDistricts(regionSites);
+    return { regionSites, districtCount, isCurrent: districtCount > 0 && !isSuperseded };
+  });
+  const [best] = siteLists
+    .filter(({ regionSites }) => regionSites.length > 0)
+    .sort((first, second) => second.isCurrent - first.isCurrent || second.districtCount - first.districtCount);
+  return best?.regionSites ?? [];
 }
 
-/** Returns the union over the records. A name for several provinces expands only if none of them is named exactly. */
+/** Returns the union over the records. A name for several provinces expands only if exact ones do not account for it. */
 function listRegionCodes(records) {
-  const provinces = records.flatMap(({ provinceNames }) => provinceNames.map(resolveProvince));
+  const provinces = records.flatMap(({ provinceNames }) =>
+    provinceNames.map((name) => ({ name, ...resolveProvince(name) })),
+  );
   const exactCodes = new Set([
     ...records.flatMap(({ sites }) => sites.map(({ regionCode }) => regionCode)).filter(Boolean),
     ...provinces.filter(({ isExact }) => isExact).flatMap(({ regionCodes }) => regionCodes),
   ]);
-  const expandedCodes = provinces
-    .filter(({ regionCodes }) => !regionCodes.some((regionCode) => exactCodes.has(regionCode)))
-    .flatMap(({ regionCodes }) => regionCodes);
+  // `<province> 외` certainly includes that province, so exact locations that omit it are incomplete.
+  const isAccountedFor = ({ name, regionCodes }) =>
+    AND_OTHERS_PATTERN.test(name) ? exactCodes.has(regionCodes[0]) : regionCodes.some((code) => exactCodes.has(code));
+  const expandedCodes = provinces.flatMap((province) => (isAccountedFor(province) ? [] : province.regionCodes));
   return [...new Set([...exactCodes, ...expandedCodes])];
 }
 
-/** Returns a notice's `regionCodes` and `sites`, and the `regionCode`, `address`, `lat` and `lng` of its first pin. */
+/** Returns `complexName`, `regionCodes` and `sites`, and the `regionCode`, `address`, `lat` and `lng` of the first pin. */
 export function mergeLocation(records, title) {
-  const locatedRecords = records.map(({ sites, provinceNames, isSuperseded }) => ({
-    sites: sites.map((site) => locateSite(site, { provinceNames })),
-    provinceNames,
-    isSuperseded,
-  }));
+  // APPLYHOME has one field for the title and the complex, so its name is the last choice.
+  const isNamedByTitle = (record) => record.complexName === record.title;
+  const locatedRecords = records
+    .toSorted((first, second) => isNamedByTitle(first) - isNamedByTitle(second))
+    .map((record) => ({ ...record, sites: record.sites.map((site) => locateSite(site, record)) }));
+  const complexName = locatedRecords.map((record) => record.complexName).find(Boolean);
   const regionCodes = listRegionCodes(locatedRecords);
-  const recordSites = selectSites(locatedRecords);
+  const recordSites = [...regionCodes, null].flatMap((code) => selectSites(locatedRecords, code));
   const titleSites = countDistricts(recordSites) > 0 ? [] : findDistrictSites(title, regionCodes);
   const sites = titleSites.length > 0 ? titleSites : recordSites;
   const { regionCode, address, lat, lng } = sites.find((site) => site.lat != null) ?? sites[0] ?? {};
-  return { regionCode: regionCode ?? regionCodes[0], regionCodes, address, lat, lng, sites };
+  return { complexName, regionCode: regionCode ?? regionCodes[0], regionCodes, address, lat, lng, sites };
 }

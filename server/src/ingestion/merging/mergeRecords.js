@@ -8,7 +8,6 @@ import { pickFields } from './scheduleFields.js';
 const IDENTITY_FIELDS = ['source', 'sourceId', 'title', 'issuer', 'programName', 'housingType', 'tenure'];
 // The fields of one list come from one record, so that a range never mixes two sources.
 const DESCRIPTIVE_FIELD_LISTS = [
-  ['complexName'],
   ['units'],
   ['areaMinM2', 'areaMaxM2'],
   ['depositMinKrw', 'monthlyRentMinKrw'],
@@ -21,6 +20,8 @@ const DESCRIPTIVE_FIELD_LISTS = [
 
 const isKnown = (value) => (Array.isArray(value) ? value.length > 0 : value != null);
 const isCancellation = ({ revisionKind }) => revisionKind === 'CANCELLATION';
+// GH also corrects an original in place, and says so only in its text.
+const isCorrection = ({ revisionKind, correctionReason }) => revisionKind === 'CORRECTION' || Boolean(correctionReason);
 
 /** Whether the latest revision that any source gives is a cancellation. */
 export const isWithdrawn = (records) => records.some((record) => isCancellation(record) && !record.isSuperseded);
@@ -54,17 +55,17 @@ export function mergeRecords(records) {
   if (!originalUrl) return { skipReason: 'NO_URL' };
 
   const donors = offers.filter((record) => record !== datedRecord);
-  const { schedule, cautions } = mergeSchedule(datedRecord, donors);
+  const schedule = mergeSchedule(datedRecord, donors);
   const dateChanges = listDateChanges(schedule, offers);
   const description = mergeDescription([datedRecord, ...donors]);
-  const isCorrected = dateChanges.length > 0 || records.some(({ revisionKind }) => revisionKind === 'CORRECTION');
+  const isCorrected = dateChanges.length > 0 || offers.some(isCorrection);
   const content = compactValue({
     ...pickFields(preferred, IDENTITY_FIELDS),
     ...description,
     ...location,
     ...schedule,
     postedAt: getPostingDate(records),
-    cautions: [...cautions, ...description.cautions],
+    cautions: [...schedule.cautions, ...description.cautions],
     originalUrl,
     withdrawn: isWithdrawn(records),
     isCorrected: isCorrected || null,

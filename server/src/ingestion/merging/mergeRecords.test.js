@@ -33,6 +33,10 @@ describe('content', () => {
     assert.equal(mergeGroup(createRecord('GH:1'), correction).content.postedAt, '2027-01-04');
   });
 
+  test('a reason on an original marks it as corrected', () => {
+    assert.equal(mergeGroup(createRecord('GH:1', { correctionReason: '오타 정정' })).content.isCorrected, true);
+  });
+
   test('unknown values are omitted, and text is valid for jsonb', () => {
     const { content } = mergeGroup(createRecord('LH:1', { title: '새빛\0 모집\ud83c', units: null, contact: '' }));
     assert.doesNotMatch(JSON.stringify(content), /null|""/);
@@ -75,6 +79,32 @@ describe('location', () => {
     assert.deepEqual(getRegionCodes(createLhRecord('전국'), createPortalRecord()), ['41']);
   });
 
+  test('a portal that omits the province which LH names does not narrow the notice', () => {
+    assert.deepEqual(getRegionCodes(createLhRecord('인천광역시 외'), createPortalRecord()), ['28', '41']);
+    const portalRecord = createPortalRecord({ provinceNames: ['인천광역시'] });
+    assert.deepEqual(getRegionCodes(createLhRecord('인천광역시 외'), portalRecord), ['28']);
+  });
+
+  test('each region takes its sites from a record that has some there', () => {
+    const { content } = mergeGroup(
+      createRecord('LH:1', { sites: [createSite('경기도', '부천시')] }),
+      createPortalRecord({ sites: [createSite('인천광역시', '부평구')] }),
+    );
+    assert.deepEqual(
+      content.sites.map(({ district }) => district),
+      ['부천시', '부평구'],
+    );
+  });
+
+  test("a complex's own name wins over APPLYHOME's title", () => {
+    const createNamedFields = (name) => ({ complexName: name, sites: [{ ...createSite('경기도', '수원시'), name }] });
+    const title = '수원새빛 A-1블록 잔여세대 추가입주자모집공고';
+    const records = [createRecord('LH:1'), createRecord('APPLYHOME:1', { title, ...createNamedFields(title) })];
+    const { content } = mergeGroup(...records, createPortalRecord(createNamedFields('새빛마을')));
+    assert.deepEqual([content.complexName, content.sites[0].name], ['새빛마을', '새빛마을']);
+    assert.equal(mergeGroup(...records).content.complexName, title);
+  });
+
   test('the merged province is split by district, and expands beside other provinces', () => {
     const provinceName = '전남광주통합특별시';
     const portalRecord = createPortalRecord({
@@ -93,13 +123,13 @@ describe('location', () => {
     const bucheon = createSite('경기도', '부천시');
     const { content } = mergeGroup(
       createRecord('LH:1', { sites: [bucheon] }),
-      createPortalRecord({ sites: [createSite('인천광역시', '부평구'), bucheon] }),
+      createPortalRecord({ sites: [createSite('경기도', '김포시'), bucheon] }),
     );
     assert.deepEqual(
       content.sites.map(({ district }) => district),
-      ['부평구', '부천시'],
+      ['김포시', '부천시'],
     );
-    assert.deepEqual([content.regionCode, content.lat], ['28', content.sites[0].lat]);
+    assert.deepEqual([content.regionCode, content.lat], ['41', content.sites[0].lat]);
   });
 
   test("the agency's address wins over the portal's", () => {

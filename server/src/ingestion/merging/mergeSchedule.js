@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { formatLongDate, hasMultipleDeadlines } from '@munpae/domain';
+import { FOLLOW_UP_FIELDS } from '../parsing/schedule.js';
 import { repairSchedule } from './repairSchedule.js';
-import { DATE_FIELDS, FOLLOW_UP_FIELDS, PERIOD_FIELDS, pickSchedule } from './scheduleFields.js';
+import { DATE_FIELDS, PERIOD_FIELDS, pickSchedule } from './scheduleFields.js';
 
 const INCONSISTENT_CAUTION = '기관이 제공한 일정에 서로 맞지 않는 날짜가 있어요. 공고문에서 일정을 꼭 확인해 주세요.';
 const UNKNOWN_WINDOWS_CAUTION = '신청 대상에 따라 접수가 더 일찍 끝날 수 있어요. 공고문에서 내 접수일을 확인해 주세요.';
@@ -27,6 +28,7 @@ function fillFromDonor(schedule, donor, primary) {
   schedule.applyEndTime ??= donor.applyEndTime;
   if (!primary.applyStart && schedule.applicationWindows.length === 0) {
     schedule.applicationWindows = donor.applicationWindows;
+    if (schedule.cautions.length === 0) schedule.cautions = donor.scheduleCautions;
   }
   if (!agreesOn(FOLLOW_UP_FIELDS, schedule, donor)) return;
   for (const field of FOLLOW_UP_FIELDS) {
@@ -37,18 +39,17 @@ function fillFromDonor(schedule, donor, primary) {
 // A list's deadline can be later than the detail's. Until a correction's detail arrives, the same list date is no move.
 function applyKnownDeadline(record, donors) {
   const detailed = donors.find(({ source, hasDetail }) => source === record.source && hasDetail);
-  if (record.hasDetail || detailed?.listDeadline !== record.applyEnd) return record;
-  if (detailed.applyEnd === record.applyEnd) return record;
-  return { ...record, applyEnd: detailed.applyEnd, scheduleCautions: detailed.scheduleCautions };
+  const isUnmoved = !record.hasDetail && detailed?.listDeadline === record.applyEnd;
+  return isUnmoved ? { ...record, applyEnd: detailed.applyEnd } : record;
 }
 
 /**
- * Returns `{ schedule, cautions }`: the dates of `record`, with gaps filled from those `donors`, in order of
+ * Returns the dates of `record` and the `cautions` about them. Gaps are filled from those `donors`, in order of
  * preference, that agree with every date already known.
  */
 export function mergeSchedule(record, donors) {
   const primary = applyKnownDeadline(record, donors);
-  const filledSchedule = pickSchedule(primary);
+  const filledSchedule = { ...pickSchedule(primary), cautions: primary.scheduleCautions };
   // A date that a revision's full schedule leaves out was withdrawn, so its earlier value is stale.
   const hasFullSchedule = primary.hasDetail && Boolean(primary.applyStart);
   for (const donor of donors) {
@@ -56,7 +57,7 @@ export function mergeSchedule(record, donors) {
   }
   const schedule = repairSchedule(filledSchedule);
 
-  const cautions = [...primary.scheduleCautions];
+  const cautions = [...schedule.cautions];
   const isRepaired = (field) => !isDeepStrictEqual(schedule[field], filledSchedule[field]);
   // A window past the deadline needs no second caution beside the source's own, which names the later date.
   if (DATE_FIELDS.some(isRepaired) || (cautions.length === 0 && isRepaired('applicationWindows'))) {
@@ -69,5 +70,5 @@ export function mergeSchedule(record, donors) {
   if (laterRevision?.applyEnd && laterRevision.applyEnd !== schedule.applyEnd) {
     cautions.push(formatLaterRevisionCaution(laterRevision.applyEnd));
   }
-  return { schedule, cautions };
+  return { ...schedule, cautions };
 }

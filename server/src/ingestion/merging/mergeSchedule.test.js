@@ -4,7 +4,8 @@ import { addDays } from '@munpae/domain';
 import fc from 'fast-check';
 import { createWindow } from '../../../../test/support/notices.js';
 import { createRecord, mergeGroup } from '../fixtures.js';
-import { FOLLOW_UP_FIELDS, pickFields, pickSchedule } from './scheduleFields.js';
+import { FOLLOW_UP_FIELDS } from '../parsing/schedule.js';
+import { pickFields, pickSchedule } from './scheduleFields.js';
 
 const SPECIAL_WINDOW = createWindow('special', '특별공급', '2027-01-18', '2027-01-18');
 const GENERAL_WINDOW = createWindow('general', '일반공급', '2027-01-19', '2027-01-20');
@@ -74,9 +75,16 @@ describe('gaps', () => {
     assertFields(mergeGroup(createRecord('LH:1'), createPortalRecord({ winnersAt: '2027-01-19' })), expected);
   });
 
-  test("another record's cautions about its own dates are not inherited", () => {
+  test("another record's cautions about its dates come only with those dates", () => {
     const original = { ...ORIGINAL, scheduleCautions: ['목록의 마감일은 다릅니다.'], cautions: ['중복 신청 불가'] };
-    assertFields(mergeGroup(original, createCorrection()), { cautions: ['중복 신청 불가'] });
+    assertFields(mergeGroup(original, createCorrection()), {
+      cautions: ['목록의 마감일은 다릅니다.', '중복 신청 불가'],
+    });
+    for (const overrides of [DETAIL, { applyEnd: '2027-01-27' }]) {
+      assert.ok(
+        !mergeGroup(original, createCorrection(overrides)).content.cautions.includes(original.scheduleCautions[0]),
+      );
+    }
   });
 
   test('a correction that only the portal has is a caution', () => {

@@ -1,4 +1,4 @@
-import { FOLLOW_UP_FIELDS } from './scheduleFields.js';
+import { FOLLOW_UP_FIELDS } from '../parsing/schedule.js';
 
 const FOLLOW_UP_RANGES = [
   ['documentStart', 'documentEnd'],

@@ -1,12 +1,6 @@
+import { FOLLOW_UP_FIELDS } from '../parsing/schedule.js';
+
 export const PERIOD_FIELDS = ['applyStart', 'applyEnd', 'applyEndTime'];
-export const FOLLOW_UP_FIELDS = [
-  'shortlistAt',
-  'documentStart',
-  'documentEnd',
-  'winnersAt',
-  'contractStart',
-  'contractEnd',
-];
 export const DATE_FIELDS = [...PERIOD_FIELDS, ...FOLLOW_UP_FIELDS];
 
 export const pickFields = (record, fields) =>

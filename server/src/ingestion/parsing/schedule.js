@@ -2,7 +2,14 @@ import { formatDate } from '@munpae/domain';
 import { findMaximum, findMinimum, listUnique } from './values.js';
 import { buildWindows } from './windows.js';
 
-const FOLLOW_UP_FIELDS = ['shortlistAt', 'documentStart', 'documentEnd', 'winnersAt', 'contractStart', 'contractEnd'];
+export const FOLLOW_UP_FIELDS = [
+  'shortlistAt',
+  'documentStart',
+  'documentEnd',
+  'winnersAt',
+  'contractStart',
+  'contractEnd',
+];
 
 const formatKoreanDate = (date) => formatDate(date, 'ko');
 
