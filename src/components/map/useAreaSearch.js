@@ -8,15 +8,17 @@ import { expandBoundsToGrid } from './geometry';
  * `status` is SEARCHING, FRESH or CACHED, or null if these bounds have not been searched.
  */
 export default function useAreaSearch(notices, bounds) {
-  const { filters, notices, sync } = useStores();
+  const stores = useStores();
   const [search, setSearch] = useState(null);
   const areaNotices = useMemo(() => notices.filter((notice) => hasSiteInBounds(notice, bounds)), [notices, bounds]);
 
   async function searchArea() {
     // Offline, the cached result shows at once instead of after the request's timeout.
-    const pendingSearch = { bounds, status: sync.getState().isOffline ? 'CACHED' : 'SEARCHING' };
+    const pendingSearch = { bounds, status: stores.sync.getState().isOffline ? 'CACHED' : 'SEARCHING' };
     setSearch(pendingSearch);
-    const isFresh = await notices.getState().searchArea(expandBoundsToGrid(bounds), filters.getState().filters);
+    const isFresh = await stores.notices
+      .getState()
+      .searchArea(expandBoundsToGrid(bounds), stores.filters.getState().filters);
     setSearch((current) => (current === pendingSearch ? { bounds, status: isFresh ? 'FRESH' : 'CACHED' } : current));
   }
 
