@@ -38,12 +38,13 @@ export function parsePnu(pnu) {
 }
 
 const ANY_TEXT = /^/;
-const ANY_LOCALITY = /[가-힣]\d?동(\d가)?(?![가-힣])/;
+// A 동 is also a building of a complex: 101동, 상가동.
+const ANY_LOCALITY = /[가-힣]\d?(?<!상가|관리|제\d)동(\d가)?(?![가-힣])/;
 
 /** For each renamed or divided district, its successors with the localities that identify them. The first match wins. */
 const SUCCESSORS_BY_CODE = {
   28110: [
-    ['28155', /영종|용유|하늘|미단|운서|운남|운북|중산동|을왕|남북동|덕교|무의/],
+    ['28155', /영종|용유|하늘도시|미단|운서|운남|운북|중산동|을왕|남북동|덕교|무의/],
     ['28125', ANY_LOCALITY],
   ],
   28140: [['28125', ANY_TEXT]],

@@ -25,8 +25,9 @@ const PLACE_NAME_PATTERN = new RegExp(
 
 // Housing terms that contain the stem of 고령군, 무주군, 예산군, 부여군 or 강화군.
 const HOMONYM_PATTERN = /고령\s*(자|층|친화)|무주택|예산\s*(소진|범위)|(순번|순위|자격|가점|요건|기준)\s*(부여|강화)/g;
-// After these a name denotes a wider area, an office, a road, a mountain or a brand: 강남권, 세종대로, 금정산, 신안인스빌.
-const NON_PLACE_SUFFIX_PATTERN = /^(권(?!선)|지사|지역본부|(대?로|길|산)$|아파트|인스빌|아너스빌)/;
+// After these a name denotes a wider area, an office, a road, a mountain, a zone or a brand:
+// 강남권, 세종대로, 금정산, 수성구역, 신안인스빌.
+const NON_PLACE_SUFFIX_PATTERN = /^(권(?!선)|지사|지역본부|(대?로|길|산|역)$|아파트|인스빌|아너스빌)/;
 
 // 특례시 is a large city's title: 화성특례시 is 화성시.
 const splitWords = (text) =>

@@ -17,13 +17,18 @@ const createSite = ({ name, address, regionCode, district }) => ({
 
 function getAddressRegionCodes(address, declaredRegionCodes) {
   const [firstWord = ''] = address.match(/[가-힣]+/) ?? [];
-  // In a Gyeonggi notice, a bare 광주 is the city 광주시.
-  if (firstWord === '광주' && declaredRegionCodes.includes('41') && !declaredRegionCodes.includes('29')) return [];
+  // Either can be the metropolitan city or the city in Gyeonggi, so a borough or the notice's province decides.
+  if (firstWord === '광주' || firstWord === '광주시') {
+    const isDeclared = declaredRegionCodes.includes('29') && !declaredRegionCodes.includes('41');
+    return isDeclared || listNamedDistricts(address, ['29']).length > 0 ? ['29'] : [];
+  }
   const [regionCodes = []] = listNamedProvinces(firstWord);
   const isProvince =
     resolveProvince(firstWord).regionCodes.length > 0 || listNamedDistricts(firstWord, regionCodes).length > 0;
   return isProvince ? regionCodes : [];
 }
+
+const isUnambiguous = (district) => district?.name !== '광주시';
 
 /** Returns the first of `districts`, or one of its wards if that follows. */
 function selectDistrict(districts) {
@@ -56,7 +61,7 @@ export function locateSite({ name, address, provinceName, districtName, pnu }, {
   const district =
     selectDistrict([parcel.district, ...listFirstDistricts([addressText, districtText], scope)]) ??
     // A source can file a site under a neighbouring or former province: 경상북도 군위군 is now in Daegu.
-    selectDistrict(listFirstDistricts([addressText, districtText], REGION_CODES)) ??
+    selectDistrict(listFirstDistricts([addressText, districtText], REGION_CODES).filter(isUnambiguous)) ??
     selectDistrict(listFirstDistricts(texts, scope, { includeStems: scope.length <= MAX_STEM_REGION_COUNT })) ??
     (regionCode === SEJONG.regionCode ? SEJONG : null);
   return createSite({ name, address, regionCode, district: district && resolveSuccessor(district, texts.join(' ')) });
