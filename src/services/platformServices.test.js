@@ -1,10 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform, Share } from 'react-native';
 import { createNativeApp } from '../../test/jest/renderApp';
 import { createNotice } from '../../test/support/notices';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn(() => false) }));
 
 const createServices = () => createNativeApp().services;
 
@@ -91,9 +94,11 @@ test.each([
   expect(locale.getDeviceLocale()).toBe(expected);
 });
 
-test('only Android needs a maps key', () => {
+test('only an Android build outside Expo Go needs a maps key', () => {
   expect(createServices().config.hasNativeMap).toBe(true);
   const extra = jest.replaceProperty(Constants.expoConfig, 'extra', { hasAndroidMapsKey: false });
   expect(createServices().config.hasNativeMap).toBe(Platform.OS === 'ios');
+  isRunningInExpoGo.mockReturnValueOnce(true);
+  expect(createServices().config.hasNativeMap).toBe(true);
   extra.restore();
 });

@@ -8,6 +8,8 @@ import { createManualClock } from '../../../test/support/appServices';
 import { createMemoryStorage } from '../../../test/support/memoryStorage';
 import { createNotice, NOW } from '../../../test/support/notices';
 
+jest.useFakeTimers();
+
 const notice = createNotice();
 const toIsoString = (timestamp) => new Date(timestamp).toISOString();
 const renderSettings = (options) => renderApp({ notices: [notice], url: 'munpae://settings', ...options });
