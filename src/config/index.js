@@ -11,6 +11,7 @@ export function createConfig() {
     isSampleData: false,
     version,
     mapTileUrl: process.env.EXPO_PUBLIC_MAP_TILE_URL || null,
+    mapTileAttribution: process.env.EXPO_PUBLIC_MAP_TILE_ATTRIBUTION || null,
     // Google Maps crashes an Android build that has no key. Expo Go has its own.
     hasNativeMap: Platform.OS !== 'android' || isRunningInExpoGo() || extra?.hasAndroidMapsKey === true,
   };
