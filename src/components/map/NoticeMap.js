@@ -2,13 +2,16 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClockStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
-import { COUNTRY_BOUNDS } from './geometry';
+import { COUNTRY_BOUNDS, getCenter, scaleBounds } from './geometry';
 import MapControls from './MapControls';
 import { describeMarker, formatCount } from './mapText';
 import { createMarkerIndex } from './markerIndex';
 import PinListSheet from './PinListSheet';
 import PinSheet from './PinSheet';
 import PlatformMap from './PlatformMap';
+
+// Below 1, because a map zooms out for bounds that exceed its view by a pixel.
+const SAME_ZOOM_FACTOR = 0.98;
 
 /** The map with its markers, controls and sheets. `area` is the result of `useMapArea`. */
 export default function NoticeMap({ notices, area, userPosition, onLocate, onLoadError }) {
@@ -33,7 +36,11 @@ export default function NoticeMap({ notices, area, userPosition, onLocate, onLoa
 
   function handleMarkerPress(marker) {
     setSelectedPinId(marker.pin?.id ?? null);
-    if (marker.pin) return;
+    if (marker.pin) {
+      // The sheet would cover a pin in the lower half.
+      if (marker.lat < getCenter(bounds).lat) moveCamera(scaleBounds(bounds, SAME_ZOOM_FACTOR, marker));
+      return;
+    }
     const expansionBounds = markerIndex.getExpansionBounds(marker, viewport);
     if (expansionBounds) moveCamera(expansionBounds);
     else setClusterNoticeIds(new Set(markerIndex.listPins(marker).map(({ notice }) => notice.id)));

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadows.floating,
   },
-  summary: { margin: spacing.md, borderRadius: radius.small },
+  summary: { margin: spacing.xs, padding: spacing.md - spacing.xs, borderRadius: radius.medium },
   badgeRow: { minHeight: sizes.touchTarget - spacing.sm, paddingRight: sizes.touchTarget },
   openButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
   closeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },

@@ -1,22 +1,19 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { sizes } from '../../../theme';
+import { View } from 'react-native';
 import StyledText from '../../common/StyledText';
 import LeafletMarker from './LeafletMarker';
 
-function DistrictLabel({ name, ...markerProps }) {
+/** A name, `offset` pixels under its point. */
+function DistrictLabel({ name, offset, ...markerProps }) {
   return (
     <LeafletMarker {...markerProps}>
-      <StyledText variant="caption" maxScale={1.2} style={styles.name}>
-        {name}
-      </StyledText>
+      <View style={{ top: offset }}>
+        <StyledText variant="caption" maxScale={1.2}>
+          {name}
+        </StyledText>
+      </View>
     </LeafletMarker>
   );
 }
 
 export default memo(DistrictLabel);
-
-const styles = StyleSheet.create({
-  // The district's pins stand on the same point.
-  name: { display: 'flex', transform: [{ translateY: sizes.mapPin }] },
-});

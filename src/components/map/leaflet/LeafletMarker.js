@@ -2,6 +2,7 @@ import L from 'leaflet';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
 
+const FOCUS_PADDING_PX = [30, 90];
 const PRESSABLE_Z_INDEX_OFFSET = 10_000;
 
 function createMarkerElement(isPressable) {
@@ -35,8 +36,14 @@ export default function LeafletMarker({ map, lat, lng, label, onPress, children 
       originalEvent.preventDefault();
       handlePress();
     });
+    const revealMarker = () =>
+      element.matches(':focus-visible') && map.panInside([lat, lng], { padding: FOCUS_PADDING_PX });
+    element.addEventListener('focus', revealMarker);
     marker.addTo(map);
-    return () => marker.remove();
+    return () => {
+      element.removeEventListener('focus', revealMarker);
+      marker.remove();
+    };
   }, [element, isPressable, lat, lng, map]);
 
   useEffect(() => {
