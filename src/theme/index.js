@@ -19,6 +19,8 @@ export const colors = {
   textBody: '#33415C',
   textMuted: '#586A86',
   danger: '#D92D20',
+  mapWater: '#DBEAFE',
+  mapOutline: '#C3CEE0',
   transparent: 'transparent',
 };
 
@@ -56,9 +58,13 @@ export const sizes = {
   iconSmall: 16,
   icon: 22,
   dot: 7,
+  mapPin: 34,
   dayMarker: 30,
   captionLine: 18,
 };
+
+/** The most that text grows in a header, footer or toolbar, so that the content between them keeps its room. */
+export const BAR_TEXT_SCALE = 1.3;
 
 export const opacities = { pressed: 0.65, disabled: 0.5 };
 
@@ -111,3 +117,11 @@ export const textVariants = {
   caption: createTextStyle(13, 18, 'Regular', colors.textMuted),
   captionStrong: createTextStyle(13, 18, 'SemiBold', colors.textBody),
 };
+
+/** Returns the browser's equivalent of `maxFontSizeMultiplier`, which only phones apply. */
+export function getScaleLimitStyle(variant, maxScale) {
+  if (Platform.OS !== 'web') return null;
+  const limitSize = (remSize) => `min(${remSize}, ${parseFloat(remSize) * 16 * maxScale}px)`;
+  const { fontSize, lineHeight } = textVariants[variant];
+  return { fontSize: limitSize(fontSize), lineHeight: limitSize(lineHeight) };
+}

@@ -1,4 +1,3 @@
-import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import useI18n from '../../hooks/useI18n';
@@ -14,9 +13,6 @@ const REMOVAL_DISTANCE = 110;
 export default function SwipeToRemove({ notice }) {
   const { t } = useI18n();
   const toggleBookmark = useToggleBookmark();
-  // A mouse drag ends with a click on the card, which must not open it.
-  const isDraggingRef = useRef(false);
-  const canOpen = useCallback(() => !isDraggingRef.current, []);
 
   const renderAction = () => (
     <View aria-hidden style={styles.action}>
@@ -31,12 +27,10 @@ export default function SwipeToRemove({ notice }) {
     <Swipeable
       renderRightActions={renderAction}
       rightThreshold={REMOVAL_DISTANCE}
-      onSwipeableOpenStartDrag={() => (isDraggingRef.current = true)}
-      onSwipeableClose={() => (isDraggingRef.current = false)}
       onSwipeableOpen={() => toggleBookmark(notice)}
       containerStyle={styles.container}
     >
-      <NoticeCard notice={notice} onOpen={canOpen} />
+      <NoticeCard notice={notice} />
     </Swipeable>
   );
 }

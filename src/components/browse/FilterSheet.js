@@ -14,6 +14,7 @@ import { useNoticeStore, useProfileStore, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useMatchingNotices from '../../hooks/useMatchingNotices';
 import { formatRegion } from '../../i18n/noticeText';
+import { BAR_TEXT_SCALE } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import BottomSheet from '../common/BottomSheet';
 import SettingRow from '../common/SettingRow';
@@ -63,11 +64,13 @@ export default function FilterSheet({ onClose }) {
   const footer = (
     <>
       <ActionButton
+        maxScale={BAR_TEXT_SCALE}
         variant="text"
         label={t('common.reset')}
         onPress={() => setDraft({ ...DEFAULT_FILTERS, sort: draft.sort })}
       />
       <ActionButton
+        maxScale={BAR_TEXT_SCALE}
         label={t('filters.apply', { count, formattedCount: formatInteger(count) })}
         onPress={applyDraft}
         style={styles.apply}

@@ -2,7 +2,7 @@ import { MAX_QUERY_LENGTH } from '@munpae/domain';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useFilterStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
-import { colors, radius, sizes, spacing, textVariants } from '../../theme';
+import { BAR_TEXT_SCALE, colors, getScaleLimitStyle, radius, sizes, spacing, textVariants } from '../../theme';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 
@@ -21,6 +21,7 @@ export default function SearchField() {
         value={query}
         onChangeText={(text) => updateFilters({ query: text })}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -44,6 +45,7 @@ const styles = StyleSheet.create({
   },
   input: {
     ...textVariants.input,
+    ...getScaleLimitStyle('input', BAR_TEXT_SCALE),
     flex: 1,
     minWidth: 0,
     minHeight: sizes.searchField,

@@ -66,7 +66,7 @@ function DayCell({ t, locale, date, weekday, events = [], today, isInMonth, isSe
 export default memo(DayCell);
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, minHeight: sizes.button, alignItems: 'center', borderRadius: radius.small },
+  cell: { flex: 1, paddingBottom: spacing.xs, alignItems: 'center', borderRadius: radius.small },
   day: {
     minWidth: sizes.dayMarker,
     padding: spacing.xs - 1,
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   marks: {
     minHeight: sizes.captionLine,
+    marginTop: -spacing.xs / 2,
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,6 +2,7 @@ import { formatMonth } from '@munpae/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
+import { BAR_TEXT_SCALE } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import IconButton from '../common/IconButton';
 import StyledText from '../common/StyledText';
@@ -12,19 +13,26 @@ function MonthToolbar({ month, onShiftMonth, onShowToday }) {
     <View style={styles.toolbar}>
       <View style={styles.stepper}>
         <IconButton icon="chevron-back" label={t('calendar.previousMonth')} onPress={() => onShiftMonth(-1)} />
-        <StyledText role="heading" aria-level={2} aria-live="polite" variant="subheading" style={styles.month}>
+        <StyledText
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          variant="subheading"
+          maxScale={BAR_TEXT_SCALE}
+          style={styles.month}
+        >
           {formatMonth(month, locale)}
         </StyledText>
         <IconButton icon="chevron-forward" label={t('calendar.nextMonth')} onPress={() => onShiftMonth(1)} />
       </View>
-      <ActionButton variant="text" label={t('calendar.today')} onPress={onShowToday} />
+      <ActionButton variant="text" maxScale={BAR_TEXT_SCALE} label={t('calendar.today')} onPress={onShowToday} />
     </View>
   );
 }
 
 export default memo(MonthToolbar);
 
-const MIN_STEPPER_WIDTH = 200;
+const MIN_STEPPER_WIDTH = 190;
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },

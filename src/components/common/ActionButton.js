@@ -12,7 +12,16 @@ const LABEL_COLORS = {
 };
 
 /** `variant` is primary, outline, text or danger. */
-export default function ActionButton({ label, variant = 'primary', icon, isBusy, disabled, style, ...touchableProps }) {
+export default function ActionButton({
+  label,
+  variant = 'primary',
+  icon,
+  isBusy,
+  disabled,
+  maxScale,
+  style,
+  ...touchableProps
+}) {
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -23,7 +32,7 @@ export default function ActionButton({ label, variant = 'primary', icon, isBusy,
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} />}
       {!isBusy && icon ? <Icon name={icon} color={color} /> : null}
-      <StyledText variant="button" color={color} style={styles.label}>
+      <StyledText variant="button" color={color} maxScale={maxScale} style={styles.label}>
         {label}
       </StyledText>
     </Touchable>

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '../../theme';
+import { BAR_TEXT_SCALE, colors, sizes, spacing } from '../../theme';
 import StyledText from './StyledText';
 
 /** The navy header of a tab. `action` stands beside the title and `children` under it. */
@@ -15,11 +15,17 @@ export default function TabHeader({ title, eyebrow, action, children }) {
       <View style={styles.titleRow}>
         <View style={styles.titles}>
           {eyebrow ? (
-            <StyledText variant="captionStrong" color={colors.accent} maxScale={1.3}>
+            <StyledText variant="captionStrong" color={colors.accent} maxScale={BAR_TEXT_SCALE}>
               {eyebrow}
             </StyledText>
           ) : null}
-          <StyledText role="heading" aria-level={1} variant="screenTitle" color={colors.onHeader} maxScale={1.3}>
+          <StyledText
+            role="heading"
+            aria-level={1}
+            variant="screenTitle"
+            color={colors.onHeader}
+            maxScale={BAR_TEXT_SCALE}
+          >
             {title}
           </StyledText>
         </View>

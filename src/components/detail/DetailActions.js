@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/stores';
 import useDialNumber from '../../hooks/useDialNumber';
 import useI18n from '../../hooks/useI18n';
+import { BAR_TEXT_SCALE } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import IconButton from '../common/IconButton';
 import BookmarkButton from '../notices/BookmarkButton';
@@ -32,7 +33,12 @@ export default function DetailActions({ notice }) {
         />
       ) : null}
       {isWebUrl(originalUrl) && (
-        <ActionButton label={t('detail.viewOriginal')} onPress={openOriginal} style={styles.original} />
+        <ActionButton
+          label={t('detail.viewOriginal')}
+          maxScale={BAR_TEXT_SCALE}
+          onPress={openOriginal}
+          style={styles.original}
+        />
       )}
     </>
   );

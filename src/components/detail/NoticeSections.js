@@ -28,9 +28,9 @@ export default function NoticeSections({ notice }) {
     <>
       <NoticeHero notice={notice} bookmark={bookmark} deadline={deadline} />
       <FactStrip notice={notice} />
-      <ChangesCard notice={notice} today={deadline.today} />
       <ReminderControls notice={notice} />
       <ScheduleCard notice={notice} ownWindowId={bookmark && deadline.windowId} />
+      <ChangesCard notice={notice} today={deadline.today} />
       <CalendarExportButton notices={[notice]} />
       <ApplicationCard notice={notice} bookmark={bookmark} today={deadline.today} />
       <EligibilityCard notice={notice} />

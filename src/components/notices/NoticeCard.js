@@ -11,13 +11,14 @@ import ReminderSummary from '../reminders/ReminderSummary';
 import BookmarkButton from './BookmarkButton';
 import NoticeSummary from './NoticeSummary';
 
-/** `onOpen` runs before the detail opens, and cancels it by returning false. */
+/** `onOpen` runs before the detail opens. */
 function NoticeCard({ notice, onOpen }) {
   const i18n = useI18n();
   const openNotice = useOpenNotice();
   const amounts = formatAmounts(i18n, notice);
   const handlePress = () => {
-    if (onOpen?.() !== false) openNotice(notice.id);
+    onOpen?.();
+    openNotice(notice.id);
   };
   return (
     <Card testID="notice-card" style={styles.card}>

@@ -1,0 +1,62 @@
+import { createMultiWindowNotice, createNotice } from '../support/notices.js';
+import { expect, test } from './support/fixtures.js';
+import { getButton, getCard, getCards, getChip, openTab, swipeElement } from './support/screens.js';
+
+const RENTAL = createNotice({ applyEnd: '2027-01-19' });
+const SALE = createMultiWindowNotice();
+const CLOSED = createNotice({
+  id: 'GH:3',
+  title: '하남 가람 국민임대',
+  applyStart: '2026-12-29',
+  applyEnd: '2026-12-31',
+  documentStart: '2027-01-08',
+  documentEnd: '2027-01-11',
+});
+
+async function bookmarkNotices({ page, backend }, notices) {
+  await backend.publish(notices);
+  await page.goto('/browse');
+  for (const { title } of notices) await getChip(page, `Bookmark: ${title}`).click();
+  await openTab(page, 'Bookmarks');
+}
+
+test('a swipe removes a bookmark, and Undo restores it', async ({ page, backend }) => {
+  await bookmarkNotices({ page, backend }, [RENTAL]);
+  await swipeElement(getCard(page, RENTAL.title), -240);
+  await expect(page.getByText('No saved notices yet. Tap the bookmark on any notice.')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await expect(getCard(page, RENTAL.title)).toBeVisible();
+  await page.reload();
+  await expect(getCard(page, RENTAL.title)).toBeVisible();
+});
+
+test('bookmarks are ordered by the own deadline, with closed ones in a collapsed group', async ({ page, backend }) => {
+  await bookmarkNotices({ page, backend }, [RENTAL, SALE, CLOSED]);
+  await expect(getCards(page)).toHaveText([/D-11.*My window: 특별공급, until Mon, Jan 18 17:00/, /D-12.*수원/]);
+  await getButton(page, 'Past (1)').click();
+  await getChip(page, `Bookmark: ${CLOSED.title}`).click();
+  await expect(getButton(page, /^Past/)).toHaveCount(0);
+});
+
+test('"I applied" keeps a closed notice out of Past, with a countdown to its next stage', async ({ page, backend }) => {
+  await backend.publish([CLOSED]);
+  await page.goto('/notices/GH:3');
+  await page.getByRole('switch', { name: 'I applied' }).click();
+  await expect(page.getByText('missing the document deadline disqualifies you')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Bookmarks');
+  await expect(getCards(page)).toHaveText([/Documents D-4.*Applied · Documents Fri, Jan 8 – Mon, Jan 11/]);
+});
+
+test('a withdrawn notice stays only in Bookmarks, and a merged one moves', async ({ page, backend }) => {
+  await bookmarkNotices({ page, backend }, [RENTAL, SALE]);
+  await backend.publish([
+    { ...RENTAL, withdrawn: true },
+    { ...SALE, id: 'LH:2000', title: '안산 솔내 정정 공고', aliases: ['LH:2000', SALE.id] },
+    { ...SALE, mergedIntoId: 'LH:2000' },
+  ]);
+  await page.reload();
+  await expect(getCards(page)).toHaveText([/안산 솔내 정정 공고/, /Withdrawn.*수원/]);
+  await openTab(page, 'Browse');
+  await expect(getCards(page)).toHaveText([/안산 솔내 정정 공고/]);
+});

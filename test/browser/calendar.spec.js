@@ -1,0 +1,101 @@
+import { createMultiWindowNotice, createNotice, TODAY } from '../support/notices.js';
+import { expect, test } from './support/fixtures.js';
+import { applyFilters, getButton, getCards, getChip, openTab, swipeElement } from './support/screens.js';
+
+const CLOSING_TODAY = createNotice({ id: 'LH:1', title: '오늘 마감 행복주택', applyEnd: TODAY, applyEndTime: '16:00' });
+const NEWLYWED = createNotice({
+  id: 'LH:2',
+  title: '가람 신혼희망타운',
+  housingType: 'NEWLYWED_HOPE',
+  applyStart: TODAY,
+});
+
+const getMonthHeading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+test('a fresh install shows the current month with notices and asks for no permission', async ({ page, backend }) => {
+  await backend.publish([CLOSING_TODAY, NEWLYWED]);
+  await page.addInitScript(() => {
+    window.permissionRequests = [];
+    Notification.requestPermission = () => window.permissionRequests.push('notifications');
+    navigator.geolocation.getCurrentPosition = () => window.permissionRequests.push('location');
+  });
+  await page.goto('/');
+
+  await expect(getMonthHeading(page, 'January 2027')).toBeVisible();
+  const todayCell = getButton(page, 'Thursday, January 7, Today, 1 closing, 1 opening');
+  await expect(todayCell.getByTestId('dot-OPEN')).toHaveCount(1);
+  await expect(todayCell).toHaveText('7+1');
+  await expect(page.getByTestId('event-row')).toHaveText([
+    /Open.*Happy housing.*Closes at 16:00.*오늘 마감 행복주택.*Gyeonggi 수원시 영통구/,
+    /Newlywed hope.*Applications open.*가람 신혼희망타운/,
+  ]);
+  await expect(page.getByText(/^Updated 10:0\d$/)).toBeVisible();
+  expect(await page.evaluate(() => window.permissionRequests)).toEqual([]);
+});
+
+test('arrows and swipes change the month, and Today returns', async ({ page, backend }) => {
+  await backend.publish([CLOSING_TODAY]);
+  await page.goto('/');
+  await getButton(page, 'Next month').click();
+  await expect(getMonthHeading(page, 'February 2027')).toBeVisible();
+  await expect(getButton(page, 'Tuesday, February 9, Substitute holiday, no events')).toBeVisible();
+
+  await swipeElement(page.getByTestId('month-grid'), -160);
+  await expect(getMonthHeading(page, 'March 2027')).toBeVisible();
+  await expect(page.getByTestId('event-row')).toContainText('Winner announcement');
+  await swipeElement(page.getByTestId('month-grid'), 160);
+  await expect(getMonthHeading(page, 'February 2027')).toBeVisible();
+
+  await getButton(page, 'Today').click();
+  await getButton(page, 'Previous month').click();
+  await expect(getMonthHeading(page, 'December 2026')).toBeVisible();
+});
+
+test('an empty day offers the next day with events, whose row opens the notice', async ({ page, backend }) => {
+  await backend.publish([NEWLYWED]);
+  await page.goto('/');
+  await getButton(page, /^Friday, January 8/).click();
+  await expect(page.getByText('No events on this day')).toBeVisible();
+  await getButton(page, 'Next events: Sun, Jan 17').click();
+  await page.getByTestId('event-row').click();
+  await expect(page.getByRole('heading', { name: NEWLYWED.title })).toBeVisible();
+});
+
+test('a type chip leaves only that type on both Calendar and Browse', async ({ page, backend }) => {
+  await backend.publish([CLOSING_TODAY, NEWLYWED]);
+  await page.goto('/');
+  await getChip(page, 'Newlywed hope').click();
+  await expect(page.getByTestId('event-row')).toHaveText([/가람 신혼희망타운/]);
+  await expect(getButton(page, 'Wednesday, January 6, no events')).toBeVisible();
+  await openTab(page, 'Browse');
+  await expect(getCards(page)).toHaveText([/가람 신혼희망타운/]);
+});
+
+test('a region chosen in Browse applies to the Calendar as a removable chip', async ({ page, backend }) => {
+  await backend.publish([CLOSING_TODAY]);
+  await page.goto('/browse');
+  await applyFilters(page, ['Seoul']);
+  await openTab(page, 'Calendar');
+  await expect(getButton(page, 'Reset')).toBeVisible();
+  await getButton(page, 'Remove filter: Seoul').click();
+  await expect(page.getByTestId('event-row')).toHaveCount(1);
+});
+
+test('the own deadline of a bookmarked notice is an event', async ({ page, backend }) => {
+  await backend.publish([createMultiWindowNotice()]);
+  await page.goto('/browse');
+  await getChip(page, /^Bookmark/).click();
+  await openTab(page, 'Calendar');
+  await getButton(page, 'Monday, January 18, 1 closing for you').click();
+  await expect(page.getByTestId('event-row')).toHaveText([/My deadline, 17:00.*특별공급/]);
+});
+
+test('a failed first launch says so and recovers on retry', async ({ page, backend }) => {
+  await backend.publish([CLOSING_TODAY]);
+  await page.route('**/meta', (route) => route.abort());
+  await page.goto('/');
+  await expect(page.getByText('Could not load notices')).toBeVisible();
+  await page.unroute('**/meta');
+  await getButton(page, 'Refresh').click();
+  await expect(page.getByTestId('event-row')).toHaveCount(1);
+});
