@@ -157,7 +157,15 @@ test('groups come from unit types only when all of them name one, otherwise from
     (title) => resolveGroups({ title, housingType: 'OTHER_RENTAL', programName: '매입임대' }, []),
     [
       ['다자녀 매입임대', ['MULTICHILD']],
-      ['고령군 일반 매입임대', ['LOW_INCOME']],
+      ['고령군 청년 매입임대', ['YOUTH']],
+      ['일반 매입임대', ['ELDERLY', 'LOW_INCOME']],
     ],
   );
+});
+
+test('a notice that is open to everyone is not hidden from a senior or a newlywed', () => {
+  const sale = { title: '솔내 B-1블록', housingType: 'PUBLIC_SALE', programName: '분양주택' };
+  assert.deepEqual(resolveGroups(sale, ['일반공급']), []);
+  const groups = resolveGroups({ title: '솔내 3단지', housingType: 'NATIONAL_RENTAL', programName: '국민임대' }, []);
+  assert.deepEqual(groups, ['YOUTH', 'NEWLYWED', 'ELDERLY', 'GENERAL', 'MULTICHILD', 'LOW_INCOME']);
 });

@@ -14,9 +14,8 @@ const GROUP_PATTERNS = {
 
 const PROGRAM_GROUPS = [
   [/행복주택/, ['YOUTH', 'NEWLYWED', 'STUDENT', 'ELDERLY', 'LOW_INCOME']],
-  [/통합공공임대/, ['YOUTH', 'NEWLYWED', 'ELDERLY', 'GENERAL', 'MULTICHILD', 'LOW_INCOME']],
-  [/국민임대/, ['GENERAL', 'LOW_INCOME']],
-  [/영구임대|매입임대|전세임대/, ['LOW_INCOME']],
+  [/통합공공임대|국민임대/, ['YOUTH', 'NEWLYWED', 'ELDERLY', 'GENERAL', 'MULTICHILD', 'LOW_INCOME']],
+  [/영구임대|매입임대|전세임대/, ['ELDERLY', 'LOW_INCOME']],
 ];
 
 /** Returns the applicant groups that labels such as `16A(대학생,청년)` name. */
@@ -35,11 +34,13 @@ function getProgramGroups({ title, housingType, programName }) {
 /**
  * Returns who a notice is for: the groups that its unit types or windows name, and those of its title or programme.
  * Only 행복주택 assigns every unit type to groups, so only there can the labels replace the programme's groups.
+ * GENERAL alone excludes nobody and hides any special supply, so it is returned as unknown: an empty list.
  */
 export function resolveGroups(notice, labels) {
   if (notice.housingType === 'NEWLYWED_HOPE') return ['NEWLYWED'];
   const isExhaustive =
     notice.housingType === 'HAPPY' && labels.length > 0 && labels.every((label) => parseGroups([label]).length > 0);
   const groups = [...parseGroups(labels), ...(isExhaustive ? [] : getProgramGroups(notice))];
+  if (groups.every((group) => group === 'GENERAL')) return [];
   return APPLICANT_GROUPS.filter((group) => groups.includes(group));
 }

@@ -20,7 +20,7 @@ test('a round becomes one notice per province, and equal dwellings all count', a
   assertFields(record, {
     title: 'HUG 든든전세주택 입주자 모집 (서울, 2027.01.06 공고)',
     housingType: 'SECURE_JEONSE',
-    applicantGroups: ['GENERAL'],
+    applicantGroups: [],
     applyStart: '2027-01-06',
     applyEnd: '2027-01-18',
     applyEndTime: '17:00',
