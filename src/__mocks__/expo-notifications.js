@@ -1,3 +1,4 @@
+/* global beforeEach, jest */
 // A stateful stand-in for the native module. Tests read and set `mockDevice`, which is reset before each test.
 const { Platform } = require('react-native');
 

@@ -7,7 +7,8 @@ import { startDevice } from '../support/reminderDevice.js';
 import { computeFireAt, createReminderModel, getOwnDate } from '../support/reminderModel.js';
 import { parseKoreaTime, setUpReminderServer } from '../support/reminderServer.js';
 
-const { MODEL_SEED = '1', MODEL_RUN_COUNT = '12' } = process.env;
+const SEED = Number(process.env.MODEL_SEED ?? 1);
+const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 12);
 const REMINDER_TIMES = ['09:00', '21:00'];
 const TICK_MS = 12 * HOUR_MS;
 
@@ -161,7 +162,7 @@ test('no sequence of user actions, faults and notice changes loses or doubles a 
   const property = fc.asyncProperty(fc.boolean(), actionsArbitrary, (hasToken, actions) =>
     runSequence(hasToken, actions, displayedKinds),
   );
-  await fc.assert(property, { seed: Number(MODEL_SEED), numRuns: Number(MODEL_RUN_COUNT), unbiased: true });
+  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, unbiased: true });
   for (const kind of ['REMINDER LOCAL', 'REMINDER PUSH', 'DEADLINE_CHANGED LOCAL', 'DEADLINE_CHANGED PUSH']) {
     assert.ok(displayedKinds.includes(kind), `no sequence produced ${kind}`);
   }

@@ -32,10 +32,12 @@ async function claimBatch(db, queue, now) {
 }
 
 async function deliverRow({ queue, row, notice, pushGateway, now }) {
-  if (!pushGateway || row.channel === 'LOCAL') return { row, state: getLocalOutcome(row) };
+  if (row.channel === 'LOCAL') return { row, state: getLocalOutcome(row) };
   try {
     const message = queue.createMessage(row, notice, now);
     if (!message) return { row, state: 'CANCELLED' };
+    // The device has handed this row over, so it waits for a worker that can send it.
+    if (!pushGateway) throw new Error('PUSH_RELAY_URL is not set on this worker');
     const result = await pushGateway.send(row.pushToken, message.payload);
     if (result === 'INVALID_TOKEN') return { row, state: 'FAILED', isTokenInvalid: true };
     return { row, state: 'SENT', isPushed: true, snapshot: message.snapshot };

@@ -89,6 +89,13 @@ test('retries with a growing delay, then fails, and the report shows both', asyn
   assert.equal((await getReminderReport(server.db, server.now)).failedCount, 1);
 });
 
+test('a worker without a gateway leaves a push to one that has it', async () => {
+  await createDueReminder();
+  assert.equal((await server.deliver({ pushGateway: undefined })).retriedCount, 1);
+  server.now += MINUTE_MS;
+  assert.equal((await server.deliver()).pushedCount, 1);
+});
+
 test('clears an invalid token and accepts only a different one', async () => {
   const client = await createDueReminder();
   server.pushGateway.invalidTokens.add('token');
