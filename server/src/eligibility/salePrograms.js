@@ -189,7 +189,6 @@ export const createSalePrograms = (limits) => [
         excludedKeywords: ['지분적립', '토지임대', '선택형', '분양전환', '매각'],
       },
     ],
-    presumedGroups: ['GENERAL'],
     // Institution-recommended supply, for example, has rules of its own.
     hasUnlistedCategories: true,
     categories: createPublicSaleCategories(limits),
