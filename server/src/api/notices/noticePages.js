@@ -42,10 +42,9 @@ export function selectSearchPage(entries, { bounds, sort, page, ...filters }, { 
   };
 }
 
-/** Returns the JSON of `{ notices, nextPage, syncedAt }` as a Buffer. */
-export const serializePage = ({ entries, nextPage }, syncedAt) =>
-  Buffer.concat([
-    Buffer.from('{"notices":['),
-    ...entries.flatMap(({ json }) => [SEPARATOR, json]).slice(1),
-    Buffer.from(`],"nextPage":${nextPage},"syncedAt":"${new Date(syncedAt).toISOString()}"}`),
-  ]);
+/** Returns the JSON of `{ notices, nextPage, syncedAt }` as a list of Buffers. */
+export const serializePage = ({ entries, nextPage }, syncedAt) => [
+  Buffer.from('{"notices":['),
+  ...entries.flatMap(({ json }) => [SEPARATOR, json]).slice(1),
+  Buffer.from(`],"nextPage":${nextPage},"syncedAt":"${new Date(syncedAt).toISOString()}"}`),
+];

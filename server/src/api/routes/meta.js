@@ -37,17 +37,22 @@ const mapBySource = (sources, getValue) =>
 export async function metaRoutes(app, { catalog, isPushAvailable, ruleSets }) {
   const rulesVersion = createHash('sha256').update(JSON.stringify(ruleSets)).digest('hex').slice(0, 12);
 
-  app.get('/meta', { schema: META_SCHEMA }, async (_request, reply) => {
-    const { datasetId, lastIngestAt, sources } = await catalog.readDataset();
-    const meta = {
+  const serializeMeta = ({ datasetId, lastIngestAt, sources }) =>
+    JSON.stringify({
       lastIngestAt: formatTimestamp(lastIngestAt),
       sourceErrors: mapBySource(sources, ({ error }) => error),
       sourceUpdatedAt: mapBySource(sources, ({ updatedAt }) => formatTimestamp(updatedAt)),
       isPushAvailable,
       datasetId,
       rulesVersion,
-    };
-    return sendJson(reply, JSON.stringify(meta));
+    });
+  let latest = {};
+
+  app.get('/meta', { schema: META_SCHEMA }, async (_request, reply) => {
+    const dataset = await catalog.readDataset();
+    // Requests that shared a query also share its JSON.
+    if (latest.dataset !== dataset) latest = { dataset, json: serializeMeta(dataset) };
+    return sendJson(reply, latest.json);
   });
 
   app.get('/eligibility-rules', { schema: RULES_SCHEMA, onRequest: app.limitRate }, async () => ({ ruleSets }));

@@ -7,6 +7,9 @@ import { noticePageSchema, noticeSchema } from '../schemas/notice.js';
 import { isSearchQuery, noticeQuerySchema } from '../schemas/noticeQuery.js';
 import { sendJson } from '../sendJson.js';
 
+const SYNC_CACHE_BYTES = 16 * 1024 * 1024;
+const SEARCH_CACHE_BYTES = 4 * 1024 * 1024;
+
 const LIST_SCHEMA = {
   summary: 'Sync or search notices',
   description:
@@ -23,20 +26,20 @@ const GET_SCHEMA = {
 };
 
 export async function noticeRoutes(app, { catalog, clock, pageSize = DEFAULT_PAGE_SIZE }) {
-  const sendCachedJson = createResponseCache(app.limitRate);
+  // Separate caches, so that searches neither evict nor delay sync pages.
+  const sendSyncPage = createResponseCache({ maxBytes: SYNC_CACHE_BYTES, limitRate: app.limitRate });
+  const sendSearchPage = createResponseCache({ maxBytes: SEARCH_CACHE_BYTES, limitRate: app.limitRate });
 
   app.get('/notices', { schema: LIST_SCHEMA }, async (request, reply) => {
     const query = { ...request.query, page: request.query.page ?? 1 };
+    const [selectPage, sendPage] = isSearchQuery(query)
+      ? [selectSearchPage, sendSearchPage]
+      : [selectSyncPage, sendSyncPage];
     const { datasetId, syncedAt, entries } = await catalog.getSnapshot();
     const today = toKoreaDate(clock.now());
-    const createBody = (selectPage) => serializePage(selectPage(entries, query, { today, pageSize }), syncedAt);
-
-    if (isSearchQuery(query)) {
-      await app.limitRate(request, reply);
-      return sendJson(reply, createBody(selectSearchPage));
-    }
-    const cacheKey = `${datasetId}:${syncedAt}:${today}:${query.updatedAfter}:${query.page}`;
-    return sendCachedJson(reply, cacheKey, () => createBody(selectSyncPage));
+    return sendPage(reply, `${datasetId}:${syncedAt}:${today}:${JSON.stringify(query)}`, () =>
+      serializePage(selectPage(entries, query, { today, pageSize }), syncedAt),
+    );
   });
 
   app.get('/notices/:id', { schema: GET_SCHEMA, onRequest: app.limitRate }, async (request, reply) => {
