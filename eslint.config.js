@@ -18,6 +18,7 @@ module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'android/', 'ios/', 'test-results/']),
   expoConfig,
   {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],

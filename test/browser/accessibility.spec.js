@@ -1,7 +1,7 @@
 import { createMultiWindowNotice, createNotice, TODAY } from '../support/notices.js';
 import { expectNoAxeViolations } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getCards, getChip } from './support/screens.js';
+import { getButton, getCards, getChip, setTextScale } from './support/screens.js';
 
 const LONG_TITLE = '수원새빛마을A-12블록(산업단지형·일자리연계형)행복주택 입주자격완화 예비입주자 상시 모집 공고';
 const SALE = createMultiWindowNotice({
@@ -58,9 +58,7 @@ for (const locale of ['ko-KR', 'en-US']) {
     test.use({ locale, viewport: { width: 320, height: 640 } });
 
     test('no text is clipped at 320 px with 200% text', async ({ page }) => {
-      await page.addInitScript(() =>
-        window.addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
-      );
+      await setTextScale(page, 2);
       await visitScreens(page, async () => expect(await page.evaluate(findClippedText)).toEqual([]));
     });
   });

@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
 import ICAL from 'ical.js';
 import { createMultiWindowNotice, createNotice } from '../support/notices.js';
+import { expectNoAxeViolations } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
+import { fillProfile, getField, saveProfile } from './support/profileForm.js';
+import { getButton } from './support/screens.js';
 
 const HAPPY_NOTICE = createNotice();
 const SALE_NOTICE = createMultiWindowNotice();
@@ -14,34 +16,19 @@ test.use({ locale: 'ko-KR' });
 
 test.beforeEach(({ backend }) => backend.publish([HAPPY_NOTICE, SALE_NOTICE, NATIONAL_NOTICE, RELAXED_NOTICE]));
 
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getVisibleText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
-const chooseAnswer = (page, question, name) =>
-  page.getByRole('radiogroup', { name: question }).getByRole('radio', { name, exact: true }).click();
 
-async function fillSingleProfile(page) {
-  await getField(page, '생년월일').fill('1998년 3월 5일');
-  await chooseAnswer(page, '혼인 상태', '미혼');
-  await chooseAnswer(page, '자녀가 있나요?', '없어요');
-  await getField(page, '가구원 수').fill('1');
-  await chooseAnswer(page, '본인 명의의 집이 있나요?', '없어요');
-  await getField(page, '월 소득').fill('４２３만 7,891원');
-  await getField(page, '총자산').fill('73,519,246');
-  await getField(page, '자동차 가액').fill('0');
-}
-
-async function saveProfile(page) {
-  await getButton(page, '저장').click();
-  await expect(getField(page, '생년월일')).toHaveCount(0);
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
-    .analyze();
-  expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
-}
+const fillSingleProfile = (page) =>
+  fillProfile(page, {
+    생년월일: '1998년 3월 5일',
+    '혼인 상태': '미혼',
+    '자녀가 있나요?': '없어요',
+    '가구원 수': '1',
+    '본인 명의의 집이 있나요?': '없어요',
+    '월 소득': '４２３만 7,891원',
+    총자산: '73,519,246',
+    '자동차 가액': '0',
+  });
 
 test('a profile gives a result with reasons, marks the cards, and can be deleted', async ({ page }) => {
   await page.goto('/notices/LH:1001');
@@ -57,7 +44,7 @@ test('a profile gives a result with reasons, marks the cards, and can be deleted
 
   await page.reload();
   await getButton(page, '다른 대상 결과 보기').click();
-  await expectAccessible(page);
+  await expectNoAxeViolations(page);
 
   await page.goto('/browse');
   await expect(getVisibleText(page, '신청 어려움 예상')).toHaveCount(1);
@@ -117,7 +104,7 @@ test('an ambiguous amount blocks the save with its cause, and leaving asks first
   await expect(getField(page, '월 소득')).toBeFocused();
   await expect(getField(page, '월 소득')).toHaveAccessibleDescription(/‘420’의 단위를 알 수 없어요/);
   await expect(page.getByText('‘420’의 단위')).toBeInViewport();
-  await expectAccessible(page);
+  await expectNoAxeViolations(page);
 
   await getButton(page, '단위 만 붙이기').first().click();
   await expect(page.getByText('월 420만 원')).toBeVisible();

@@ -33,7 +33,8 @@ const buildOptions = (i18n) => ({
 export default function FilterSheet({ onClose }) {
   const { t, locale } = useI18n();
   const navigation = useNavigation();
-  const { filters, updateFilters } = useStores().filters.getState();
+  const stores = useStores();
+  const { filters, updateFilters } = stores.filters.getState();
   const [draft, setDraft] = useState(filters);
   const hasProfile = useProfileStore((state) => state.profile !== null);
   const notices = useNoticeStore((state) => state.listedNotices);
@@ -48,6 +49,10 @@ export default function FilterSheet({ onClose }) {
 
   function openProfile() {
     applyDraft();
+    const removeListener = navigation.addListener('focus', () => {
+      removeListener();
+      updateFilters({ hideIneligible: stores.profile.getState().profile !== null });
+    });
     navigation.navigate('Profile');
   }
 

@@ -26,3 +26,12 @@ export async function swipeElement(locator, distance) {
   await mouse.move(x + (width + distance) / 2, y + height / 2, { steps: 10 });
   await mouse.up();
 }
+
+/** Enlarges the text of pages opened afterwards, as the browser's font size setting does. */
+export const setTextScale = (page, scale) =>
+  page.addInitScript(
+    (fontSize) => {
+      window.addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = fontSize));
+    },
+    `${scale * 100}%`,
+  );
