@@ -40,7 +40,7 @@ export default function LeafletMap({ viewport, markers, selectedPinId, userPosit
         </View>
       )}
       <div ref={containerRef} role="region" aria-label={t('map.label')} style={CONTAINER_STYLE} />
-      {map && viewport && !mapTileUrl && <DistrictLabels map={map} viewport={viewport} />}
+      {map && viewport && !mapTileUrl && <DistrictLabels map={map} markers={markers} viewport={viewport} />}
       {map && userPosition && (
         <LeafletMarker map={map} {...userPosition}>
           <View style={styles.userPosition} />
