@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 100;
 
 // A dump restores `id` unchanged, but into a table with a new OID or into another cluster.
 const DATASET_QUERY = sql`

@@ -38,12 +38,15 @@ test('runs the start-up tasks of every group, and waits for a running job when i
   assert.equal(await countJobs(), 0);
 });
 
-test('resumes after an outage that begins while a job runs', async () => {
+test('resumes after an outage that begins while a job runs', async (context) => {
+  // graphile-worker prints a trace for each worker that the outage ends.
+  context.mock.method(console, 'trace', () => {});
   const events = new EventEmitter();
+  const restartFailure = once(events, 'Job runner failed to restart');
   const recovery = once(events, 'recovery');
   const { logger } = createCapturingLogger();
+  logger.error = (_fields, message) => events.emit(message);
   let endOutage;
-  logger.error = (_fields, message) => message === 'Job runner failed to restart' && endOutage();
   async function runTask() {
     if (endOutage) events.emit('recovery');
     else endOutage = await startOutage(databaseName);
@@ -51,6 +54,8 @@ test('resumes after an outage that begins while a job runs', async () => {
   const jobGroups = [{ taskList: { runTask }, cronItems: [], startupTasks: ['runTask'] }];
 
   const runner = await startJobRunner({ pool, logger, jobGroups, restartDelayMs: 20 });
+  await restartFailure;
+  await endOutage();
   await recovery;
   await runner.stop();
   // Only the job whose outcome was lost remains.
