@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { applyNoticeChanges } from '../reminders/noticeChanges.js';
+import { affectsReminders, applyNoticeChanges } from '../reminders/noticeChanges.js';
 import { iterateBatches } from './batches.js';
 
 const NOTICE_BATCH_SIZE = 200;
@@ -76,13 +76,14 @@ export function publishNotices({ db, clock }, notices) {
       for (const { id, aliases, mergedIntoId } of changedNotices) {
         for (const alias of mergedIntoId ? [id] : [id, ...aliases]) noticeIdsByAlias.set(alias, mergedIntoId ?? id);
       }
-      updates.push(...changes.filter(({ previous }) => previous));
+      // A parser fix can change every notice, so only the pairs that reminders need stay in memory.
+      updates.push(...changes.filter((change) => change.previous && affectsReminders(change)));
       publishedCount += changes.length;
     }
     if (publishedCount === 0) return 0;
 
     await upsertAliases(trx, noticeIdsByAlias);
-    if (updates.length > 0) await applyNoticeChanges(trx, updates, now);
+    await applyNoticeChanges(trx, updates, now);
     await trx.updateTable('dataset').set({ syncedAt: updatedAt }).execute();
     return publishedCount;
   });

@@ -7,7 +7,7 @@ import { lockAllReminders } from './transactions.js';
 
 const DEADLINE_FIELDS = ['applyEnd', 'applyEndTime', 'applicationWindows', 'withdrawn', 'mergedIntoId'];
 
-const affectsReminders = ({ previous, current }) =>
+export const affectsReminders = ({ previous, current }) =>
   DEADLINE_FIELDS.some((field) => !isDeepStrictEqual(previous[field], current[field]));
 
 const selectOwnReminders = (noticeId) =>

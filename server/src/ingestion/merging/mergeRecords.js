@@ -12,7 +12,6 @@ const DESCRIPTIVE_FIELD_LISTS = [
   ['areaMinM2', 'areaMaxM2'],
   ['depositMinKrw', 'monthlyRentMinKrw'],
   ['priceMinKrw', 'priceMaxKrw'],
-  ['applicantGroups'],
   ['eligibility'],
   ['cautions'],
   ['contact'],
@@ -31,7 +30,8 @@ function mergeDescription(records) {
   const candidates = records.toSorted((first, second) => second.hasDetail - first.hasDetail);
   const findRecord = (fields) => candidates.find((record) => fields.some((field) => isKnown(record[field])));
   const parts = DESCRIPTIVE_FIELD_LISTS.map((fields) => pickFields(findRecord(fields) ?? candidates[0], fields));
-  return Object.assign({}, ...parts);
+  // An empty list of groups excludes nobody, so it is not a gap that another record may narrow.
+  return Object.assign({ applicantGroups: candidates[0].applicantGroups }, ...parts);
 }
 
 function getPostingDate([preferred, ...others]) {

@@ -33,6 +33,14 @@ describe('content', () => {
     assert.equal(mergeGroup(createRecord('GH:1'), correction).content.postedAt, '2027-01-04');
   });
 
+  test("a portal's default groups do not narrow a notice that is open to everyone", () => {
+    const records = [
+      createRecord('LH:1', { applicantGroups: [] }),
+      createPortalRecord({ applicantGroups: ['ELDERLY'] }),
+    ];
+    assert.deepEqual(mergeGroup(...records).content.applicantGroups, []);
+  });
+
   test('a reason on an original marks it as corrected', () => {
     assert.equal(mergeGroup(createRecord('GH:1', { correctionReason: '오타 정정' })).content.isCorrected, true);
   });
