@@ -17,29 +17,36 @@ function getViewport(map) {
   };
 }
 
-/** Returns `{ containerRef, map }`. `map` is null until an element has taken the ref. */
+function createMap(container, tileUrl) {
+  return L.map(container, {
+    layers: [tileUrl ? L.tileLayer(tileUrl) : createOutlineLayer()],
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    zoomSnap: 0.25,
+    maxBounds: toLatLngBounds(scaleBounds(COUNTRY_BOUNDS, 2)),
+    zoomControl: false,
+    attributionControl: false,
+    trackResize: false,
+  });
+}
+
+/** Returns `{ containerRef, map }`. `map` is null until the element that takes the ref has a size. */
 export default function useLeafletMap({ tileUrl, cameraBounds, onViewportChange, onMapPress }) {
   const [map, setMap] = useState(null);
 
   const containerRef = useCallback(
     (container) => {
-      const newMap = L.map(container, {
-        minZoom: MIN_ZOOM,
-        maxZoom: MAX_ZOOM,
-        zoomSnap: 0.25,
-        maxBounds: toLatLngBounds(scaleBounds(COUNTRY_BOUNDS, 2)),
-        zoomControl: false,
-        attributionControl: false,
-        trackResize: false,
-      });
-      (tileUrl ? L.tileLayer(tileUrl) : createOutlineLayer()).addTo(newMap);
+      let newMap;
       // Banners resize the container too. Its size is zero while another screen covers the tabs.
-      const resizeObserver = new ResizeObserver(() => container.clientHeight > 0 && newMap.invalidateSize());
+      const resizeObserver = new ResizeObserver(() => {
+        if (container.clientHeight === 0) return;
+        newMap = newMap?.invalidateSize() ?? createMap(container, tileUrl);
+        setMap(newMap);
+      });
       resizeObserver.observe(container);
-      setMap(newMap);
       return () => {
         resizeObserver.disconnect();
-        newMap.remove();
+        newMap?.remove();
       };
     },
     [tileUrl],
@@ -54,11 +61,7 @@ export default function useLeafletMap({ tileUrl, cameraBounds, onViewportChange,
   }, [map]);
 
   useEffect(() => {
-    if (!map) return undefined;
-    const moveCamera = () => map.fitBounds(toLatLngBounds(cameraBounds));
-    if (map.getSize().y > 0) moveCamera();
-    else map.once('resize', moveCamera);
-    return () => map.off('resize', moveCamera);
+    map?.fitBounds(toLatLngBounds(cameraBounds));
   }, [cameraBounds, map]);
 
   return { containerRef, map };
