@@ -5,8 +5,8 @@ import StyledText from './StyledText';
 export default function LoadingPanel({ message }) {
   return (
     <View style={styles.panel}>
-      <ActivityIndicator aria-label={message} size="large" color={colors.primary} />
-      <StyledText aria-hidden color={colors.textMuted} style={styles.message}>
+      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      <StyledText color={colors.textMuted} style={styles.message}>
         {message}
       </StyledText>
     </View>

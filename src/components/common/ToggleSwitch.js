@@ -1,10 +1,11 @@
 import { StyleSheet, Switch } from 'react-native';
 import { colors, spacing } from '../../theme';
 
+/** The native Switch ignores `aria-label`, so `label` is passed as `accessibilityLabel`. */
 export default function ToggleSwitch({ label, value, onValueChange }) {
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={value}
       onValueChange={onValueChange}
       hitSlop={spacing.sm}
@@ -17,5 +18,5 @@ export default function ToggleSwitch({ label, value, onValueChange }) {
 }
 
 const styles = StyleSheet.create({
-  toggle: { height: spacing.xl },
+  toggle: { height: spacing.xl, alignSelf: 'center' },
 });
