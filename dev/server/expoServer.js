@@ -10,12 +10,10 @@ const findLanAddress = () =>
 
 /** Serves dev/index.js, passing it its settings. Returns the child process. */
 export function startExpo({ env, port, apiPort, isSampleData, hasFakePush }) {
-  // In a terminal Expo prints the QR code itself, above its key commands.
-  if (!process.stdout.isTTY || env.CI) {
-    const phoneUrl = `exp://${env.REACT_NATIVE_PACKAGER_HOSTNAME || findLanAddress()}:${port}`;
-    qrcode.generate(phoneUrl, { small: true });
-    console.log(`Phone:   ${phoneUrl}`);
-  }
+  // Expo prints no QR code in the headless mode that keeps it from broadcasting.
+  const phoneUrl = `exp://${env.REACT_NATIVE_PACKAGER_HOSTNAME || findLanAddress()}:${port}`;
+  qrcode.generate(phoneUrl, { small: true });
+  console.log(`Phone:   ${phoneUrl}`);
   console.log(`Browser: http://localhost:${port}\nAPI:     http://localhost:${apiPort}\n`);
 
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--port', port, 'dev'], {

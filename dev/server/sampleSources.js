@@ -30,7 +30,7 @@ export async function startSampleSources({ pool, clock }) {
       notice.serialNumber,
       JSON.stringify(revisions),
     ]);
-    notice.revisions = revisions;
+    posts.setRevisions(notice, revisions);
   }
 
   return {

@@ -39,7 +39,7 @@ async function runDevEnvironment() {
   console.log(`Reminders are delivered ${flags.push ? 'through the fake push gateway' : 'locally'}.\n`);
 
   const expo = startExpo({ env, port: expoPort, apiPort: backend.port, isSampleData, hasFakePush: flags.push });
-  // In a terminal Expo reads Ctrl-C as a key, so its exit is the one trigger of the shutdown.
+  // Expo can also end by itself, so its exit is the one trigger of the shutdown.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
   process.on('exit', () => expo.kill());
   const [exitCode] = await once(expo, 'exit');

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 export function createConfig() {
   const { version, extra } = Constants.expoConfig ?? {};
-  // The API can serve the web build. A phone build without an address fails in app.config.js.
+  // The API can serve the web build. A phone build without an address fails in metro.config.js.
   const apiUrl = process.env.EXPO_PUBLIC_API_URL || (Platform.OS === 'web' ? window.location.origin : '');
   return {
     apiUrl: apiUrl.replace(/\/+$/, ''),

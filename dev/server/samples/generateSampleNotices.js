@@ -51,16 +51,16 @@ function createTitle({ name, tenure }, sites, roundNumber) {
   return `${sites[0].name} ${name} ${tenure === 'SALE' ? '입주자모집공고' : '입주자 모집'}`;
 }
 
+// A revision has its original's date, so that it never changes a notice that an earlier run has published.
 function drawRevisions(random, program, postedAt) {
   const schedule = createSchedule(program, addBusinessDays(postedAt, random.drawInteger(5, 16)));
   const original = { kind: 'ORIGINAL', postedAt, schedule, reason: '' };
   if (program.sources[0] !== 'LH' || random.drawBoolean(0.85)) return [original];
-  const revisedAt = addBusinessDays(postedAt, 2);
   if (random.drawBoolean(0.25)) {
-    return [original, { kind: 'CANCELLATION', postedAt: revisedAt, schedule, reason: '공급 계획 변경으로 공고 취소' }];
+    return [original, { kind: 'CANCELLATION', postedAt, schedule, reason: '공급 계획 변경으로 공고 취소' }];
   }
-  const postponedSchedule = shiftSchedule(program, schedule, { dayCount: 2, today: revisedAt });
-  return [original, { kind: 'CORRECTION', postedAt: revisedAt, schedule: postponedSchedule, reason: '접수 일정 변경' }];
+  const postponedSchedule = shiftSchedule(program, schedule, { dayCount: 2, today: postedAt });
+  return [original, { kind: 'CORRECTION', postedAt, schedule: postponedSchedule, reason: '접수 일정 변경' }];
 }
 
 function createNotice(seed, postedAt, index) {

@@ -9,7 +9,7 @@ import { createScratchDatabase } from '../../support/scratchDatabase.js';
 
 /** Starts the real API on a scratch database, serving the export at `webRoot`. fixtures.js documents the result. */
 export async function startBackend({ webRoot, startTime, pushGateway }) {
-  const { db, drop } = await createScratchDatabase();
+  const { db, pool, drop } = await createScratchDatabase();
   const clock = createAdjustableClock(startTime);
   const dependencies = { db, clock, pushGateway, logger: createLogger({ level: 'silent' }) };
 
@@ -36,6 +36,7 @@ export async function startBackend({ webRoot, startTime, pushGateway }) {
   return {
     origin: `http://127.0.0.1:${server.port}`,
     db,
+    pool,
     clock,
     pushGateway,
     setSourceStatuses,

@@ -12,7 +12,7 @@
 //   advanceTime(durationMs)  the same, relative to now
 //   setSourceStatuses({ LH: { updatedAt, error } })   a source that is not named has just been ingested
 //   deliverNotifications()   sends the pushes that are due, as the worker does
-//   origin, db, clock, pushGateway
+//   origin, db, pool, clock, pushGateway
 import { join } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 import { createFakePushGateway } from '../../../dev/push/fakePushGateway.js';
