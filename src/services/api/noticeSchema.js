@@ -69,7 +69,7 @@ export const noticeSchema = v.looseObject({
   ...createOptionalEntries(['dateChanges'], createListSchema(dateChangeSchema)),
   ...createOptionalEntries(['tenure'], v.picklist(TENURES)),
   ...createOptionalEntries(OPTIONAL_DATE_FIELDS, dateSchema),
-  ...createOptionalEntries(['applyEndTime'], timeSchema),
+  ...createOptionalEntries(['applyEndTime', 'documentEndTime'], timeSchema),
   ...createOptionalEntries(['publishedAt'], timestampSchema),
   ...createOptionalEntries(
     ['mergedIntoId', 'complexName', 'issuer', 'programName', 'address', 'contact', 'correctionReason'],

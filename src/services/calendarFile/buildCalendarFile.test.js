@@ -103,3 +103,11 @@ test('hostile text stays text', () => {
   expect(lines.filter((line) => new TextEncoder().encode(line).length > 75 || !line.isWellFormed())).toEqual([]);
   expect(lines.slice(-2)).toEqual(['END:VCALENDAR', '']);
 });
+
+test('a document deadline with a closing time ends at that time', () => {
+  const { DOCUMENT_END } = parseEvents(buildText(createNotice({ ...FOLLOW_UP_DATES, documentEndTime: '16:00' })));
+  expect(DOCUMENT_END).toMatchObject({
+    end: '2027-01-31T07:00:00Z',
+    alarms: ['2027-01-30T00:00:00Z', '2027-01-31T06:00:00Z'],
+  });
+});
