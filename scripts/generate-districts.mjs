@@ -8,6 +8,8 @@ import { findCentralSample, findPopulationCenter, samplePopulation } from './gen
 const TABLE_URL = new URL('../server/src/ingestion/location/districts.generated.json', import.meta.url);
 const OUTLINES_URL = new URL('../src/components/map/leaflet/outlines.generated.json', import.meta.url);
 const WORLD_BOUNDS = { south: -90, west: -180, north: 90, east: 180 };
+// Just south of the islets, which the text would cover.
+const DOKDO_LABEL = { name: '독도', lat: 37.21, lng: 131.867 };
 
 const samples = samplePopulation(BOUNDARIES);
 const listSamples = (codePrefix) => samples.filter(({ code }) => code.startsWith(codePrefix));
@@ -45,7 +47,7 @@ const regionCodes = [...new Set(districts.map(({ code }) => code.slice(0, 2)))];
 const outlines = {
   topology: buildOutlineTopology(BOUNDARIES),
   regionLabels: regionCodes.map((code) => toLabel(createRow(code, code, findCentralSample(listSamples(code))))),
-  districtLabels: labelledDistricts.filter((district) => !isWard(district)).map(toLabel),
+  districtLabels: [...labelledDistricts.filter((district) => !isWard(district)), DOKDO_LABEL].map(toLabel),
   wardLabels: labelledDistricts.filter(isWard).map(toLabel),
 };
 
