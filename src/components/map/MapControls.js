@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
-import { radius, shadows, sizes, spacing } from '../../theme';
-import ActionButton from '../common/ActionButton';
+import { colors, shadows, sizes, spacing } from '../../theme';
 import Chip from '../common/Chip';
 import IconButton from '../common/IconButton';
 import EmptyAreaPanel from './EmptyAreaPanel';
@@ -29,8 +28,9 @@ export default function MapControls({ notices, bounds, isSheetOpen, onLocate, on
       </MapToolbar>
       {!isSheetOpen && (
         <View style={styles.bottomRow}>
-          <ActionButton
-            variant="outline"
+          <Chip
+            role="button"
+            isSelected
             icon="list"
             label={formatCount(t, 'map.list', count)}
             onPress={() => setIsListOpen(true)}
@@ -59,14 +59,17 @@ export default function MapControls({ notices, bounds, isSheetOpen, onLocate, on
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, zIndex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', inset: 0, zIndex: 1, pointerEvents: 'box-none' },
   // The bottom margin keeps the map provider's logo and legal link visible.
   bottomRow: {
+    position: 'absolute',
+    right: 0,
+    bottom: spacing.xl,
+    left: 0,
     alignItems: 'center',
-    marginBottom: spacing.xl,
     paddingHorizontal: sizes.touchTarget + spacing.lg,
     pointerEvents: 'box-none',
   },
-  listButton: { maxWidth: '100%', paddingHorizontal: spacing.lg, borderRadius: radius.pill, ...shadows.floating },
+  listButton: { backgroundColor: colors.card, ...shadows.floating },
   locateButton: { position: 'absolute', right: spacing.md, bottom: 0 },
 });

@@ -8,7 +8,7 @@ import StyledText from '../common/StyledText';
 import WrapRow from '../common/WrapRow';
 import UnlocatedButton from './UnlocatedButton';
 
-/** The row of chips, with `children` as further chips and a search's result `message` under it. */
+/** The row of chips, above a search's result `message` and an action passed as `children`. */
 export default function MapToolbar({ notices, message, onSearch, children }) {
   const { t } = useI18n();
   const query = useFilterStore((state) => state.filters.query.trim());
@@ -20,7 +20,6 @@ export default function MapToolbar({ notices, message, onSearch, children }) {
     <View style={styles.toolbar}>
       <WrapRow style={styles.chips}>
         <Chip role="button" isSelected icon="refresh" label={t('map.searchArea')} onPress={onSearch} />
-        {children}
         <UnlocatedButton notices={notices} />
         {/* Browse's query filters the pins too, and the filter sheet does not show it. */}
         {query ? (
@@ -41,6 +40,7 @@ export default function MapToolbar({ notices, message, onSearch, children }) {
           </StyledText>
         ) : null}
       </View>
+      {children ? <View style={styles.action}>{children}</View> : null}
     </View>
   );
 }
@@ -48,6 +48,7 @@ export default function MapToolbar({ notices, message, onSearch, children }) {
 const styles = StyleSheet.create({
   toolbar: { alignItems: 'center', paddingHorizontal: spacing.sm, paddingTop: spacing.md, pointerEvents: 'box-none' },
   chips: { alignSelf: 'stretch', justifyContent: 'center', pointerEvents: 'box-none' },
+  action: { maxWidth: '100%', marginTop: spacing.sm },
   status: { maxWidth: '100%' },
   message: {
     marginTop: spacing.sm,

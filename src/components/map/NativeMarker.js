@@ -13,12 +13,12 @@ export default function NativeMarker({ marker, isSelected, onPress }) {
     const timeoutId = setTimeout(() => setIsDrawn(true), DRAW_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, []);
+  // No zIndex: React Native mounts children in zIndex order, which would defeat useAppendOnlyMarkers.
   return (
     <Marker
       accessibilityLabel={marker.label}
       coordinate={{ latitude: marker.lat, longitude: marker.lng }}
       anchor={CENTER_ANCHOR}
-      zIndex={isSelected ? 1 : 0}
       tracksViewChanges={!isDrawn}
       onPress={() => onPress(marker)}
     >

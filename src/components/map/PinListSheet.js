@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import BottomSheet from '../common/BottomSheet';
 import StyledText from '../common/StyledText';
+import ToastHost from '../common/ToastHost';
 import PinList from './PinList';
 
 export default function PinListSheet({ title, hint, notices, emptyState, onClose }) {
@@ -18,6 +19,8 @@ export default function PinListSheet({ title, hint, notices, emptyState, onClose
         ListHeaderComponent={notices.length > 0 ? header : null}
         ListEmptyComponent={emptyState}
       />
+      {/* The app's own host is under the modal, where a card's Undo could not be pressed. */}
+      <ToastHost />
     </BottomSheet>
   );
 }

@@ -1,10 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import MapView from 'react-native-maps';
 import { sizes } from '../../theme';
 import { createBounds, getCenter } from './geometry';
 import { TILE_SIZE } from './markerIndex';
 import NativeMarker from './NativeMarker';
+import useAppendOnlyMarkers from './useAppendOnlyMarkers';
 
 function toRegion(bounds) {
   const { lat, lng } = getCenter(bounds);
@@ -21,15 +23,31 @@ function toRegion(bounds) {
  * and reports `{ bounds, zoom }` to `onViewportChange` after every move.
  */
 export default function PlatformMap(props) {
-  const { cameraBounds, markers, selectedPinId, userPosition, onViewportChange, onMarkerPress, onMapPress } = props;
+  const { cameraBounds, viewport, markers, selectedPinId, userPosition } = props;
+  const { onViewportChange, onMarkerPress, onMapPress } = props;
   const width = Math.min(useWindowDimensions().width, sizes.column);
   const mapRef = useRef(null);
-  const [initialRegion] = useState(() => toRegion(cameraBounds));
+  const appliedBoundsRef = useRef(null);
+  const [initialRegion, setInitialRegion] = useState(() => toRegion(cameraBounds));
   const [isReady, setIsReady] = useState(false);
+  const keyedMarkers = useMemo(
+    () => markers.map((marker) => ({ ...marker, key: [marker.id, marker.label, marker.id === selectedPinId].join() })),
+    [markers, selectedPinId],
+  );
+  const mountedMarkers = useAppendOnlyMarkers(keyedMarkers);
+
+  // Android's map ignores removals while its screen is hidden, so it is created again on return.
+  const isMounted = useIsFocused() || Platform.OS !== 'android';
+  if (isReady && !isMounted) {
+    setIsReady(false);
+    setInitialRegion(toRegion(viewport?.bounds ?? cameraBounds));
+  }
 
   // A map that is not ready ignores camera moves.
   useEffect(() => {
-    if (isReady) mapRef.current.animateToRegion(toRegion(cameraBounds));
+    if (!isReady || appliedBoundsRef.current === cameraBounds) return;
+    appliedBoundsRef.current = cameraBounds;
+    mapRef.current.animateToRegion(toRegion(cameraBounds));
   }, [cameraBounds, isReady]);
 
   const reportRegion = ({ latitude, longitude, latitudeDelta, longitudeDelta }) =>
@@ -43,6 +61,7 @@ export default function PlatformMap(props) {
     setIsReady(true);
   }
 
+  if (!isMounted) return null;
   return (
     <MapView
       ref={mapRef}
@@ -59,11 +78,14 @@ export default function PlatformMap(props) {
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onMapPress()}
       style={styles.map}
     >
-      {markers.map((marker) => {
-        const isSelected = marker.id === selectedPinId;
-        const key = [marker.id, marker.label, isSelected].join();
-        return <NativeMarker key={key} marker={marker} isSelected={isSelected} onPress={onMarkerPress} />;
-      })}
+      {mountedMarkers.map((marker) => (
+        <NativeMarker
+          key={marker.key}
+          marker={marker}
+          isSelected={marker.id === selectedPinId}
+          onPress={onMarkerPress}
+        />
+      ))}
     </MapView>
   );
 }

@@ -8,9 +8,9 @@ import outlines from './outlines.generated.json';
 
 const MIN_DISTRICT_ZOOM = 8;
 const MIN_WARD_ZOOM = 10.5;
-const MAX_LABEL_COUNT = 80;
+const MAX_LABEL_COUNT = 60;
 // In pixels, between centres.
-const LABEL_CLEARANCE = { x: 64, y: 48 };
+const LABEL_CLEARANCE = { x: 72, y: 60 };
 const MARKER_CLEARANCE = { x: 44, y: 31 };
 // A district's pins stand on its label's point, so the label moves under them.
 const LABEL_OFFSETS = [0, 34];

@@ -10,7 +10,15 @@ import LeafletMarker from './LeafletMarker';
 import useLeafletMap from './useLeafletMap';
 
 // A plain element, because Leaflet and react-native-web would both write a View's class attribute.
-const CONTAINER_STYLE = { position: 'absolute', inset: 0, zIndex: 0, outlineOffset: -2, background: colors.mapWater };
+const CONTAINER_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  zIndex: 0,
+  outlineOffset: -2,
+  background: colors.mapWater,
+  // Leaflet's change of cursor would restyle every outline and marker as a drag starts and ends.
+  cursor: 'grab',
+};
 
 /** The browser's PlatformMap: tiles from `config.mapTileUrl`, or else labelled district outlines. */
 export default function LeafletMap({ viewport, markers, selectedPinId, userPosition, onMarkerPress, ...mapOptions }) {

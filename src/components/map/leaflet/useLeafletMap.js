@@ -6,6 +6,7 @@ import { MAX_ZOOM } from '../markerIndex';
 import { createOutlineLayer } from './outlineLayer';
 
 const MIN_ZOOM = 5;
+const REMOVAL_DELAY_MS = 500;
 
 const toLatLngBounds = ({ south, west, north, east }) => L.latLngBounds([south, west], [north, east]);
 
@@ -46,7 +47,8 @@ export default function useLeafletMap({ tileUrl, cameraBounds, onViewportChange,
       resizeObserver.observe(container);
       return () => {
         resizeObserver.disconnect();
-        newMap?.remove();
+        // Leaflet 1.9 throws at the end of a zoom animation if the map was removed during it.
+        setTimeout(() => newMap?.remove(), REMOVAL_DELAY_MS);
       };
     },
     [tileUrl],
