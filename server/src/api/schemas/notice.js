@@ -61,6 +61,7 @@ export const noticeSchema = z
     shortlistAt: dateSchema.nullish(),
     documentStart: dateSchema.nullish(),
     documentEnd: dateSchema.nullish(),
+    documentEndTime: timeSchema.nullish(),
     winnersAt: dateSchema.nullish(),
     contractStart: dateSchema.nullish(),
     contractEnd: dateSchema.nullish(),

@@ -36,11 +36,16 @@ function listRegionCodes(records) {
 
 /** Returns `complexName`, `regionCodes` and `sites`, and the `regionCode`, `address`, `lat` and `lng` of the first pin. */
 export function mergeLocation(records, title) {
-  // APPLYHOME has one field for the title and the complex, so its name is the last choice.
+  // APPLYHOME has one field for the title and the complex, so its name is the last choice, and no site's name.
   const isNamedByTitle = (record) => record.complexName === record.title;
   const locatedRecords = records
     .toSorted((first, second) => isNamedByTitle(first) - isNamedByTitle(second))
-    .map((record) => ({ ...record, sites: record.sites.map((site) => locateSite(site, record)) }));
+    .map((record) => ({
+      ...record,
+      sites: record.sites.map((site) =>
+        locateSite({ ...site, name: site.name === record.title ? null : site.name }, record),
+      ),
+    }));
   const complexName = locatedRecords.map((record) => record.complexName).find(Boolean);
   const regionCodes = listRegionCodes(locatedRecords);
   const recordSites = [...regionCodes, null].flatMap((code) => selectSites(locatedRecords, code));

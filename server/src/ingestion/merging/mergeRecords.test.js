@@ -111,6 +111,7 @@ describe('location', () => {
     const { content } = mergeGroup(...records, createPortalRecord(createNamedFields('새빛마을')));
     assert.deepEqual([content.complexName, content.sites[0].name], ['새빛마을', '새빛마을']);
     assert.equal(mergeGroup(...records).content.complexName, title);
+    assert.equal(mergeGroup(...records).content.sites[0].name, undefined);
   });
 
   test('the merged province is split by district, and expands beside other provinces', () => {

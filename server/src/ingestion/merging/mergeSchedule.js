@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { formatLongDate, hasMultipleDeadlines } from '@munpae/domain';
-import { FOLLOW_UP_FIELDS } from '../parsing/schedule.js';
+import { findDocumentEndTime, FOLLOW_UP_FIELDS } from '../parsing/schedule.js';
 import { repairSchedule } from './repairSchedule.js';
 import { DATE_FIELDS, PERIOD_FIELDS, pickSchedule } from './scheduleFields.js';
 
@@ -52,9 +52,8 @@ export function mergeSchedule(record, donors) {
   const filledSchedule = { ...pickSchedule(primary), cautions: primary.scheduleCautions };
   // A date that a revision's full schedule leaves out was withdrawn, so its earlier value is stale.
   const hasFullSchedule = primary.hasDetail && Boolean(primary.applyStart);
-  for (const donor of donors) {
-    if (!hasFullSchedule || !donor.isSuperseded) fillFromDonor(filledSchedule, donor, primary);
-  }
+  const usableDonors = donors.filter((donor) => !hasFullSchedule || !donor.isSuperseded);
+  for (const donor of usableDonors) fillFromDonor(filledSchedule, donor, primary);
   const schedule = repairSchedule(filledSchedule);
 
   const cautions = [...schedule.cautions];
@@ -70,5 +69,5 @@ export function mergeSchedule(record, donors) {
   if (laterRevision?.applyEnd && laterRevision.applyEnd !== schedule.applyEnd) {
     cautions.push(formatLaterRevisionCaution(laterRevision.applyEnd));
   }
-  return { ...schedule, cautions };
+  return { ...schedule, documentEndTime: findDocumentEndTime([primary, ...usableDonors], schedule), cautions };
 }

@@ -38,6 +38,12 @@ function resolveApplication(entries, otherDeadlines) {
   };
 }
 
+/** Returns the earliest closing time that any of `schedules` gives for documents due on `documentEnd`. */
+export const findDocumentEndTime = (schedules, { documentEnd }) =>
+  findMinimum(
+    schedules.filter((schedule) => schedule.documentEnd === documentEnd).map(({ documentEndTime }) => documentEndTime),
+  );
+
 /**
  * Returns a record's dates, windows and `scheduleCautions`. Where the source disagrees with itself the earliest date
  * wins, because arriving early costs nothing.
@@ -52,9 +58,11 @@ export function resolveSchedule({ entries, otherDeadlines = [], followUps = [], 
   const listDates = (field) =>
     listUnique(followUps.map((followUp) => followUp[field])).filter((date) => !(date < application.applyStart));
   const hasVaryingFollowUps = FOLLOW_UP_FIELDS.some((field) => listDates(field).length > 1);
+  const followUpDates = Object.fromEntries(FOLLOW_UP_FIELDS.map((field) => [field, findMinimum(listDates(field))]));
   return {
     ...application,
-    ...Object.fromEntries(FOLLOW_UP_FIELDS.map((field) => [field, findMinimum(listDates(field))])),
+    ...followUpDates,
+    documentEndTime: findDocumentEndTime(followUps, followUpDates),
     scheduleCautions: [...cautions, ...scheduleCautions, ...(hasVaryingFollowUps ? [VARYING_FOLLOW_UP_CAUTION] : [])],
   };
 }

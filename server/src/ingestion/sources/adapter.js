@@ -13,7 +13,7 @@ const DEFAULT_LIMITS = {
   retryDelayMs: 500,
   maxConsecutiveFailures: 5,
   maxResponseBytes: 8 * 1024 * 1024,
-  maxPageCount: 100,
+  maxPageCount: 300,
 };
 
 export const DATA_GO_KR_CREDENTIAL = {

@@ -33,6 +33,7 @@ describe('notices', () => {
       shortlistAt: '2027-02-01',
       documentStart: '2027-02-02',
       documentEnd: '2027-02-05',
+      documentEndTime: '17:00',
       winnersAt: '2027-04-15',
       units: 1218,
       areaMinM2: 16.4,

@@ -29,6 +29,7 @@ function parseFollowUp(complex) {
     shortlistAt: parseDate(findScheduleValue(complex, '서류제출대상자발표일')),
     documentStart: documentPeriod.startDate,
     documentEnd: documentPeriod.endDate,
+    documentEndTime: documentPeriod.endTime,
     winnersAt: parseDate(findScheduleValue(complex, '당첨자발표일')),
   };
 }
