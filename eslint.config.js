@@ -29,7 +29,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['server/**', 'dev/**', 'test/**', 'scripts/**', 'benchmarks/**', '*.config.js'],
+    files: ['server/**', 'dev/**', 'test/**', 'scripts/**', 'benchmarks/**', '*.config.js', 'metro.shared.js'],
     languageOptions: { globals: globals.node },
   },
   { files: ['src/**/*.test.js', 'test/jest/**'], languageOptions: { globals: globals.jest } },
