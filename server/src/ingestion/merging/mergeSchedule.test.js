@@ -26,6 +26,12 @@ const createPortalRecord = (overrides, alias = 'MYHOME:rental-1') =>
 const assertFields = ({ content }, expected) => assert.deepEqual(pickFields(content, Object.keys(expected)), expected);
 
 describe('gaps', () => {
+  test('the closing time for documents stays only with its own date', () => {
+    const original = { ...ORIGINAL, documentEnd: '2027-02-05', documentEndTime: '17:00' };
+    assertFields(mergeGroup(original, createCorrection()), { documentEndTime: '17:00' });
+    assertFields(mergeGroup(original, createCorrection({ documentEnd: '2027-02-12' })), { documentEndTime: null });
+  });
+
   test('a correction without a detail keeps the schedule if its deadline is unchanged', () => {
     assertFields(mergeGroup(ORIGINAL, createCorrection()), {
       ...pickSchedule(ORIGINAL),

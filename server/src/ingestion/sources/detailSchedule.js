@@ -1,4 +1,4 @@
-import { resolveSchedule } from '../parsing/schedule.js';
+import { FOLLOW_UP_FIELDS, resolveSchedule } from '../parsing/schedule.js';
 import { findMaximum } from '../parsing/values.js';
 
 const STALE_DETAIL_CAUTION = '마감일이 바뀐 공고예요. 세부 일정은 공고문에서 다시 확인해 주세요.';
@@ -24,7 +24,7 @@ export function resolveDetailSchedule({ detail, listDeadline, entries, otherDead
   const isMoved = ({ endDate }) => endDate === staleDeadline || endDate > listDeadline;
   const schedule = resolveSchedule({
     entries: entries.map((entry) => (isMoved(entry) ? moveEnd(entry) : entry)),
-    followUps: followUps.filter((followUp) => !Object.values(followUp).some((date) => date < listDeadline)),
+    followUps: followUps.filter((followUp) => !FOLLOW_UP_FIELDS.some((field) => followUp[field] < listDeadline)),
     cautions: [STALE_DETAIL_CAUTION],
   });
   return { listDeadline, ...schedule };
