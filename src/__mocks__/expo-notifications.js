@@ -12,7 +12,10 @@ function resetMockDevice() {
     isChannelBlocked: false,
     pushToken: null,
     scheduledById: new Map(),
+    // Android keeps alarms apart from the listed requests, and a force stop clears only these.
+    alarmIds: new Set(),
     presented: [],
+    dismissedIds: new Set(),
     lastResponse: null,
     responseListeners: new Set(),
     receivedListeners: new Set(),
@@ -45,12 +48,23 @@ module.exports = {
     return mockDevice.permission;
   }),
   async scheduleNotificationAsync(request) {
-    if (request.trigger?.type) mockDevice.scheduledById.set(request.identifier, request);
-    else mockDevice.presented.push(request);
+    if (request.trigger?.type) {
+      mockDevice.scheduledById.set(request.identifier, request);
+      mockDevice.alarmIds.add(request.identifier);
+    } else {
+      mockDevice.presented.push(request);
+    }
     return request.identifier;
   },
   getAllScheduledNotificationsAsync: async () => [...mockDevice.scheduledById.values()],
-  cancelScheduledNotificationAsync: async (identifier) => mockDevice.scheduledById.delete(identifier),
+  getPresentedNotificationsAsync: async () =>
+    mockDevice.presented
+      .filter(({ identifier }) => !mockDevice.dismissedIds.has(identifier))
+      .map((request) => ({ request })),
+  async cancelScheduledNotificationAsync(identifier) {
+    mockDevice.scheduledById.delete(identifier);
+    mockDevice.alarmIds.delete(identifier);
+  },
   async getDevicePushTokenAsync() {
     if (!mockDevice.pushToken) throw new Error('No push configuration');
     return { type: Platform.OS, data: mockDevice.pushToken };

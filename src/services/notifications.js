@@ -1,3 +1,4 @@
+import { getUptimeAsync } from 'expo-device';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { getTranslator } from '../i18n';
@@ -5,8 +6,9 @@ import { getTranslator } from '../i18n';
 const CHANNEL_ID = 'deadlines';
 
 // Android reports `denied` before the first request too, so `canAskAgain` tells the two apart.
-function toPermissionStatus({ granted, canAskAgain }) {
-  if (granted) return 'GRANTED';
+// Its `granted` covers the runtime permission only, and `status` also whether notifications are enabled.
+function toPermissionStatus({ status, granted, canAskAgain }) {
+  if (granted) return status === 'granted' ? 'GRANTED' : 'DENIED';
   return canAskAgain ? 'UNDETERMINED' : 'DENIED';
 }
 
@@ -21,6 +23,7 @@ const submitNotification = ({ id, noticeId, title, body, fireAt }, trigger) =>
 /** Local notifications. Each is `{ id, noticeId, title, body }`, with `fireAt` (epoch milliseconds) when scheduled. */
 export function createNotificationService() {
   const isAndroid = Platform.OS === 'android';
+  const idsScheduledSinceLaunch = new Set();
   let lastTapKey = null;
 
   Notifications.setNotificationHandler({
@@ -48,10 +51,20 @@ export function createNotificationService() {
     /** Whether the system delivers notifications while the app is closed. */
     canSchedule: true,
 
+    /** Whether a notification that came due while the phone was off is discarded when it starts. */
+    dropsOverdueAtBoot: isAndroid,
+
+    /** Resolves to the milliseconds since boot, without deep sleep. */
+    getUptime: getUptimeAsync,
+
     getPermissionStatus: (locale) => readPermission(Notifications.getPermissionsAsync, locale),
 
     requestPermission: (locale) => readPermission(Notifications.requestPermissionsAsync, locale),
 
+    /**
+     * A force stop cancels Android's alarms, but expo-notifications keeps listing them. It also ends the process, so
+     * those of an earlier process have `isUnconfirmed`.
+     */
     async listScheduled() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.map(({ identifier, content: { title, body, data } }) => ({
@@ -59,16 +72,23 @@ export function createNotificationService() {
         id: identifier,
         title,
         body,
+        isUnconfirmed: isAndroid && !idsScheduledSinceLaunch.has(identifier),
       }));
     },
 
+    async listDisplayedIds() {
+      return (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier);
+    },
+
     /** Replaces a scheduled notification with the same id. */
-    scheduleNotification: (notification) =>
-      submitNotification(notification, {
+    async scheduleNotification(notification) {
+      await submitNotification(notification, {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: notification.fireAt,
         ...(isAndroid && { channelId: CHANNEL_ID }),
-      }),
+      });
+      idsScheduledSinceLaunch.add(notification.id);
+    },
 
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
 

@@ -18,12 +18,13 @@ export const createDelivery = ({ noticeId, offsetDays, deadlineDate }, state, lo
 /**
  * Returns the stored deliveries, with those that the system or the server has delivered marked SENT, those of merged
  * notices moved, and those of past deadlines dropped. `scheduledById` holds the system's pending notifications.
+ * One that is no longer pending stays owed if `mayBeDropped(id)`.
  */
-export function settleDeliveries({ state, serverReminders, resolveNoticeId, now }, scheduledById) {
+export function settleDeliveries({ state, serverReminders, resolveNoticeId, now }, scheduledById, mayBeDropped) {
   const stored = Object.entries(state.deliveries).map(([id, delivery]) => {
-    const hasFired = delivery.localFireAt !== null && delivery.localFireAt <= now && !scheduledById.has(id);
+    const hasElapsed = delivery.localFireAt !== null && delivery.localFireAt <= now && !scheduledById.has(id);
     const moved = { ...delivery, noticeId: resolveNoticeId(delivery.noticeId) };
-    return hasFired ? createDelivery(moved, 'SENT') : moved;
+    return hasElapsed ? createDelivery(moved, mayBeDropped(id) ? 'SCHEDULED' : 'SENT') : moved;
   });
   const pushed = Object.values(serverReminders).flatMap((reminder) =>
     reminder.pushedDeadlines.map((deadlineDate) => createDelivery({ ...reminder, deadlineDate }, 'SENT')),

@@ -1,4 +1,4 @@
-import { createReminderNotification, getReminderNotificationId, HOUR_MS } from '@munpae/domain';
+import { createReminderNotification, getReminderNotificationId, HOUR_MS, MINUTE_MS } from '@munpae/domain';
 import { createDelivery, listExpectedReminders } from './expectedReminders.js';
 
 // iOS keeps 64 pending notifications.
@@ -7,7 +7,12 @@ const MAX_SCHEDULED_COUNT = 60;
 // Android delivers an inexact alarm within an hour. One that is pending for longer was lost, as after a force stop.
 const MAX_ALARM_DELAY_MS = HOUR_MS;
 
-const isSameNotification = (first, second) => ['fireAt', 'title', 'body'].every((key) => first[key] === second?.[key]);
+// Android deletes a notification whose time passes while it is being scheduled again.
+const MIN_RESCHEDULE_LEAD_MS = MINUTE_MS;
+
+const needsScheduling = (notification, scheduled, now) =>
+  ['fireAt', 'title', 'body'].some((key) => notification[key] !== scheduled?.[key]) ||
+  (scheduled.isUnconfirmed && notification.fireAt - now > MIN_RESCHEDULE_LEAD_MS);
 
 /**
  * Makes the system's pending notifications, `scheduledById`, match the reminders that the device owns, and presents
@@ -48,7 +53,7 @@ export async function deliverLocally({ notifications, inputs, deliveries, schedu
 
   for (const reminder of upcoming) {
     const notification = { ...createNotification(reminder, reminder.fireAt), fireAt: reminder.fireAt };
-    if (isSameNotification(notification, scheduledById.get(reminder.id))) continue;
+    if (!needsScheduling(notification, scheduledById.get(reminder.id), now)) continue;
     await notifications.scheduleNotification(notification);
     deliveries[reminder.id] = createDelivery(reminder, 'SCHEDULED', reminder.fireAt);
   }

@@ -4,6 +4,7 @@ import { announceChanges, selectKnownDeadlines } from './changeAnnouncements.js'
 import { listExpectedReminders, settleDeliveries } from './expectedReminders.js';
 import { getReminderKey, readInputs } from './inputs.js';
 import { deliverLocally } from './localDelivery.js';
+import { detectReboot } from './rebootDetection.js';
 import { createDevice, DEVICE_KEY, isDeviceOutdated, listWrites } from './uploadQueue.js';
 
 /** Sets the fields of `patch` that differ in value, so that an idle reconciliation renders and writes nothing. */
@@ -52,13 +53,14 @@ async function updateNotifications(context) {
   const { notifications } = services;
   const permission = await notifications.getPermissionStatus(stores.settings.getState().locale);
   const scheduled = notifications.canSchedule ? await notifications.listScheduled() : [];
+  const { uptimeMinutes, mayBeDropped } = await detectReboot(notifications, stores.reminders.getState().uptimeMinutes);
   updateState(stores.reminders, { permission });
   if (!readInputs(context)) return;
   pinWindows(context);
 
   const inputs = readInputs(context);
   const scheduledById = new Map(scheduled.map((notification) => [notification.id, notification]));
-  const deliveries = settleDeliveries(inputs, scheduledById);
+  const deliveries = settleDeliveries(inputs, scheduledById, mayBeDropped);
   const knownDeadlines = selectKnownDeadlines(inputs);
   // A running sync may bring another date, and reconciles when it ends.
   const canPresent = !stores.sync.getState().isSyncing;
@@ -66,7 +68,7 @@ async function updateNotifications(context) {
     if (canPresent) await announceChanges({ notifications, inputs, knownDeadlines });
     await deliverLocally({ notifications, inputs, deliveries, scheduledById, canPresent });
   } finally {
-    updateState(stores.reminders, { deliveries, knownDeadlines });
+    updateState(stores.reminders, { deliveries, knownDeadlines, uptimeMinutes });
   }
 }
 

@@ -32,6 +32,8 @@ export const schema = v.object({
   ),
   // Set when the user deletes the server's data, until the next reminder is chosen.
   isUploadPaused: v.boolean(),
+  // On Android, the system's uptime at the last reconciliation.
+  uptimeMinutes: v.number(),
 });
 
 export const defaults = {
@@ -41,4 +43,5 @@ export const defaults = {
   refusals: {},
   registration: null,
   isUploadPaused: false,
+  uptimeMinutes: 0,
 };

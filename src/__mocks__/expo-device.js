@@ -1,0 +1,2 @@
+/* global jest */
+export const getUptimeAsync = jest.fn(async () => 0);
