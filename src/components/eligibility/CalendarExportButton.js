@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { useServices, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useSuggestedWindow from '../../hooks/useSuggestedWindow';
 import ActionButton from '../common/ActionButton';
 import IconButton from '../common/IconButton';
+import StyledText from '../common/StyledText';
 import { showToast } from '../common/ToastHost';
 
 /** Exports the dates of `notices` as a calendar file. `variant="header"` is an icon for a navy header. */
@@ -34,6 +36,9 @@ export default function CalendarExportButton({ notices, variant }) {
   return variant === 'header' ? (
     <IconButton variant="header" label={t('calendarExport.exportAll')} disabled={isExporting} {...buttonProps} />
   ) : (
-    <ActionButton variant="outline" label={t('calendarExport.export')} isBusy={isExporting} {...buttonProps} />
+    <>
+      <ActionButton variant="outline" label={t('calendarExport.export')} isBusy={isExporting} {...buttonProps} />
+      {Platform.OS === 'ios' && <StyledText variant="caption">{t('calendarExport.iosHint')}</StyledText>}
+    </>
   );
 }

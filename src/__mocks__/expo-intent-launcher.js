@@ -1,0 +1,2 @@
+/* global jest */
+export const startActivityAsync = jest.fn(async () => ({ resultCode: 0 }));
