@@ -1,9 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking, Share } from 'react-native';
+import { BackHandler, Linking, Share } from 'react-native';
 import { renderApp } from '../../../test/jest/renderApp';
 import { createNotice } from '../../../test/support/notices';
 
+const mockGoBack = jest.fn();
+
 jest.useFakeTimers();
+jest.mock('react-native-webview', () => {
+  const { createElement, useImperativeHandle } = require('react');
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ goBack: mockGoBack }));
+    return createElement('WebView', props);
+  }
+  return { WebView };
+});
 
 const NOTICE = createNotice();
 
@@ -45,4 +55,23 @@ test('the in-app browser loads only http and https, and recovers from an error',
   expect(screen.getByText('Could not open the page')).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Try again'));
   expect(screen.getByTestId('original-notice')).toBeOnTheScreen();
+});
+
+test('the in-app browser dials a phone link, and the back button follows the page history', async () => {
+  await openDetail();
+  fireEvent.press(screen.getByText('View original notice'));
+  const webView = await screen.findByTestId('original-notice');
+  Linking.openURL.mockClear();
+  const urls = ['tel:031-220%203000', 'tel:*%2306%23'];
+  expect(urls.filter((url) => webView.props.onShouldStartLoadWithRequest({ url }))).toEqual([]);
+  expect(Linking.openURL.mock.calls).toEqual([['tel:0312203000']]);
+
+  const subscription = { remove: jest.fn() };
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener').mockReturnValueOnce(subscription);
+  fireEvent(webView, 'navigationStateChange', { canGoBack: true });
+  const [, handleBack] = addBackListener.mock.lastCall;
+  expect(handleBack()).toBe(true);
+  expect(mockGoBack).toHaveBeenCalledTimes(1);
+  fireEvent(webView, 'error');
+  expect(subscription.remove).toHaveBeenCalledTimes(1);
 });

@@ -1,12 +1,14 @@
 import { isWebUrl } from '@munpae/domain';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import IconButton from '../../components/common/IconButton';
 import LoadingPanel from '../../components/common/LoadingPanel';
 import StackScreen from '../../components/common/StackScreen';
 import StatePanel from '../../components/common/StatePanel';
 import { useServices } from '../../hooks/stores';
+import useDialNumber from '../../hooks/useDialNumber';
 import useI18n from '../../hooks/useI18n';
 import useNotice from '../../hooks/useNotice';
 import { colors } from '../../theme';
@@ -16,6 +18,22 @@ import { colors } from '../../theme';
 const ALL_ORIGINS = ['*'];
 const isRequestAllowed = ({ url }) => isWebUrl(url) || url === 'about:blank';
 
+const PHONE_LINK = /^tel:\/*([\d+().-]+)$/i;
+
+/** Makes Android's back button return to the previous page while there is one. */
+function usePageHistory(webViewRef, canGoBack) {
+  useFocusEffect(
+    useCallback(() => {
+      if (!canGoBack) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        webViewRef.current.goBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [webViewRef, canGoBack]),
+  );
+}
+
 /** The agency's page in the in-app browser, on phones. */
 export default function OriginalNoticeScreen({ route }) {
   const { t } = useI18n();
@@ -24,7 +42,22 @@ export default function OriginalNoticeScreen({ route }) {
   // A sync may replace the notice while its page is open.
   const [url] = useState(notice?.originalUrl);
   const [hasFailed, setHasFailed] = useState(false);
+  const [canGoBack, setCanGoBack] = useState(false);
+  const webViewRef = useRef(null);
+  const dialNumber = useDialNumber();
+  usePageHistory(webViewRef, canGoBack && !hasFailed);
   const showFailure = () => setHasFailed(true);
+
+  function reloadPage() {
+    setCanGoBack(false);
+    setHasFailed(false);
+  }
+
+  function handleRequest(request) {
+    const [, phoneNumber] = PHONE_LINK.exec(request.url.replaceAll('%20', '')) ?? [];
+    if (phoneNumber) dialNumber(phoneNumber);
+    return isRequestAllowed(request);
+  }
 
   const renderLoading = () => (
     <View style={styles.loading}>
@@ -50,14 +83,19 @@ export default function OriginalNoticeScreen({ route }) {
           title={t('original.failed')}
           message={t('original.failedHint')}
           actionLabel={t('common.retry')}
-          onAction={() => setHasFailed(false)}
+          onAction={reloadPage}
         />
       ) : (
         <WebView
+          ref={webViewRef}
           testID="original-notice"
           source={{ uri: url }}
           originWhitelist={ALL_ORIGINS}
-          onShouldStartLoadWithRequest={isRequestAllowed}
+          onShouldStartLoadWithRequest={handleRequest}
+          onNavigationStateChange={(page) => setCanGoBack(page.canGoBack)}
+          allowsBackForwardNavigationGestures
+          downloadingMessage={t('original.downloading')}
+          lackPermissionToDownloadMessage={t('original.downloadInBrowser')}
           startInLoadingState
           renderLoading={renderLoading}
           onError={showFailure}
