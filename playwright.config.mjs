@@ -22,6 +22,8 @@ export default defineConfig({
     // Far from Korea, so that a date computed in device time fails a test.
     timezoneId: 'America/Los_Angeles',
     viewport: { width: 390, height: 844 },
+    // Requests that a service worker answers bypass `page.route`.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

@@ -4,7 +4,7 @@ import { createFakeNotifications } from './fakeNotifications.js';
 import { createMemoryStorage } from './memoryStorage.js';
 import { NOW } from './notices.js';
 
-export const TEST_INSTALL_ID = '5b0e7d3c-1f4a-4c2e-9a67-0d8f3b6c2e11';
+const TEST_INSTALL_ID = '5b0e7d3c-1f4a-4c2e-9a67-0d8f3b6c2e11';
 
 /** Returns a clock that moves only through `setTime` and `advanceTime`. */
 export function createManualClock(timestamp = NOW) {
@@ -32,7 +32,7 @@ function createFakeNetwork() {
   return { subscribe, setConnected: emit };
 }
 
-export function createFakeAppState(isActive = true) {
+function createFakeAppState(isActive = true) {
   const { subscribe, emit } = createEmitter();
   return { subscribe, isActive: () => isActive, setActive: (value) => emit((isActive = value)) };
 }

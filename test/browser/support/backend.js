@@ -42,6 +42,7 @@ export async function startBackend({ webRoot, startTime, pushGateway }) {
     setSourceStatuses,
     publish: (notices) => publishNotices({ db, clock }, notices),
     deliverNotifications: () => deliverDueNotifications(dependencies),
+    closeServer: server.close,
     async stop() {
       await server.close();
       await drop();

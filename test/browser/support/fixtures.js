@@ -12,6 +12,7 @@
 //   advanceTime(durationMs)  the same, relative to now
 //   setSourceStatuses({ LH: { updatedAt, error } })   a source that is not named has just been ingested
 //   deliverNotifications()   sends the pushes that are due, as the worker does
+//   closeServer()            stops answering, for a service worker too
 //   origin, db, pool, clock, pushGateway
 import { join } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';

@@ -9,7 +9,7 @@ import { createDwelling } from '../../../server/src/ingestion/sources/hug/fixtur
 import * as lh from '../../../server/src/ingestion/sources/lh/fixtures.js';
 import { createMyhomeHandler, createRow } from '../../../server/src/ingestion/sources/myhome/fixtures.js';
 
-export const TITLE = '수원 새빛마을 행복주택 입주자 모집';
+const TITLE = '수원 새빛마을 행복주택 입주자 모집';
 
 const PATH_PATTERNS = {
   APPLYHOME: /^\/api\//,

@@ -1,0 +1,4 @@
+/** Registers `public/service-worker.js`. Phones and plain-http pages have no service workers, and a browser may refuse. */
+export function registerServiceWorker() {
+  navigator.serviceWorker?.register('/service-worker.js').catch(() => {});
+}
