@@ -1,7 +1,10 @@
 import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 export const createLinking = () => ({
   prefixes: ['munpae://', createURL('/')],
+  // The default gives up after 150 ms, which a slow cold start exceeds.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // Puts the tabs under a screen opened from a link, so that Back has a destination.
     initialRouteName: 'Tabs',

@@ -1,8 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
 
 /** A modal layer over a scrim. A tap on the scrim, the Android back button and Escape call `onClose`. */
 export default function Overlay({ label, onClose, style, children }) {
+  const navigation = useNavigation();
+  // A notification or a link can open another screen. iOS would keep the modal above it, and Android would dismiss the
+  // dialog without telling React, so that it could not be opened again.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
   return (
     <Modal
       transparent
