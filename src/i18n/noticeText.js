@@ -1,6 +1,8 @@
 // Text that describes a notice. Each function takes the `{ t, locale }` of `useI18n` first.
 import { formatCompactKrw, formatInteger, getRegion, REGION_CODES } from '@munpae/domain';
 
+const MAX_LISTED_REGION_COUNT = 3;
+
 export function formatRegion({ locale }, regionCode) {
   const region = getRegion(regionCode);
   return (locale === 'ko' ? region?.shortName : region?.englishName) ?? '';
@@ -14,10 +16,13 @@ export const formatHousingType = ({ t }, { housingType, programName }) =>
 export const formatSiteLocation = (i18n, { regionCode, district }) =>
   [formatRegion(i18n, regionCode), district].filter(Boolean).join(' ');
 
-/** Returns the first district, and how many other districts or provinces the notice covers. */
+/** Returns a few provinces by name, or else the first location and how many others the notice covers. */
 export function formatLocation(i18n, { regionCodes, sites }) {
   if (regionCodes.length === REGION_CODES.length) return i18n.t('notice.nationwide');
   const districtSites = sites.filter(({ district }) => district);
+  if (districtSites.length === 0 && regionCodes.length <= MAX_LISTED_REGION_COUNT) {
+    return regionCodes.map((code) => formatRegion(i18n, code)).join('·');
+  }
   const otherRegionCodes = regionCodes.filter((code) => !districtSites.some(({ regionCode }) => regionCode === code));
   const [location, ...otherLocations] = new Set([
     ...districtSites.map((site) => formatSiteLocation(i18n, site)),

@@ -36,6 +36,7 @@ export function formatApplicationPeriod(i18n, notice, deadline, isBookmarked) {
   if (hasPassed) parts.push(t(date === today ? 'schedule.closingTimePassed' : 'schedule.deadlinePassed'));
   else if (!isOwnDeadline && hasMultipleDeadlines(notice)) parts.push(t('schedule.datesDiffer'));
   else if (!notice.applyStart) parts.push(t('schedule.startInOriginal'));
+  else if (notice.applyStart === notice.applyEnd) parts.push(t('schedule.singleDay'));
   return parts.join(' · ');
 }
 

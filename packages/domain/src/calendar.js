@@ -3,7 +3,7 @@ import { compareStrings, compareTimes } from './sorting.js';
 import { getStatus } from './status.js';
 
 /** In the order of a day's list: what can be missed comes first. */
-export const EVENT_KINDS = ['OWN_DEADLINE', 'APPLY_END', 'APPLY_START', 'WINNERS'];
+const EVENT_KINDS = ['OWN_DEADLINE', 'APPLY_END', 'APPLY_START', 'WINNERS'];
 
 const DOT_ORDER = ['OPEN', 'UPCOMING', 'ANNOUNCED', 'CLOSED'];
 const MAX_DOT_COUNT = 3;

@@ -46,7 +46,7 @@ export function listDeadlines(notice) {
 }
 
 /** Returns the deadline of a user who has not chosen a window: the earliest that is still ahead. */
-export function getDefaultDeadline(notice, now) {
+function getDefaultDeadline(notice, now) {
   const isCandidate = (deadline) =>
     !hasDeadlinePassed(deadline, now) && !PRE_SUBSCRIPTION_PATTERN.test(deadline.label ?? '');
   return listDeadlines(notice).find(isCandidate) ?? getFinalDeadline(notice);

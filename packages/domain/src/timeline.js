@@ -43,11 +43,11 @@ function listApplicationStages({ applicationWindows, applyStart, applyEnd, apply
 }
 
 /** Returns the stages that follow the application, in date order. */
-export const listFollowUpStages = (notice) =>
+const listFollowUpStages = (notice) =>
   sortStages([
     createStage('SHORTLIST', notice.shortlistAt, notice.shortlistAt),
     createStage('WINNERS', notice.winnersAt, notice.winnersAt),
-    createStage('DOCUMENTS', notice.documentStart, notice.documentEnd),
+    createStage('DOCUMENTS', notice.documentStart, notice.documentEnd, { endTime: notice.documentEndTime ?? null }),
     createStage('CONTRACT', notice.contractStart, notice.contractEnd),
   ]);
 

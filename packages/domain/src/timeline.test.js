@@ -44,3 +44,9 @@ test('the next stage lasts through its due date', () => {
     ['WINNERS', 'DOCUMENTS', 'DOCUMENTS', 'CONTRACT', undefined],
   );
 });
+
+test('the documents stage has its closing time where the notice gives one', () => {
+  const getEndTime = (notice) => buildTimeline(notice).find(({ kind }) => kind === 'DOCUMENTS').endTime;
+  assert.equal(getEndTime({ ...SALE, documentEndTime: '17:00' }), '17:00');
+  assert.equal(getEndTime(SALE), null);
+});
