@@ -15,10 +15,13 @@ import { colors, sizes } from './theme';
 
 export default function App({ services }) {
   const stores = getStores(services);
-  const context = useMemo(() => ({ services, stores }), [services, stores]);
   const areFontsReady = useAppFonts();
   const areSettingsReady = useStore(stores.settings, (state) => state.loadStatus !== 'LOADING');
   const locale = useStore(stores.settings, (state) => state.locale);
+  const context = useMemo(
+    () => ({ services, stores, i18n: { locale, t: getTranslator(locale) } }),
+    [services, stores, locale],
+  );
   useDocumentLanguage(locale);
 
   useEffect(() => {
@@ -31,7 +34,7 @@ export default function App({ services }) {
     <AppContext value={context}>
       <GestureHandlerRootView style={styles.window}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.column}>
-          <ErrorBoundary t={getTranslator(locale)}>
+          <ErrorBoundary t={context.i18n.t}>
             <RootNavigator />
           </ErrorBoundary>
           <ToastHost />

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-/** Holds `{ services, stores }`. */
+/** Holds `{ services, stores, i18n }`. */
 export const AppContext = createContext(null);
 
 export const useServices = () => useContext(AppContext).services;

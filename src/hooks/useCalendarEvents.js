@@ -1,24 +1,17 @@
 import { buildEventIndex, getEffectiveDeadline, toTimestamp } from '@munpae/domain';
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-import { useBookmarkStore, useClockStore, useFilterStore, useNoticeStore } from './stores';
+import { useClockStore, useNoticeStore, useStores } from './stores';
+import useDeferredFilters, { selectCalendarFilters } from './useDeferredFilters';
+import useDeferredStore from './useDeferredStore';
 import useMatchingNotices from './useMatchingNotices';
-import useValueWhileFocused from './useValueWhileFocused';
 
-// The query and the status filter belong to Browse and Map: the Calendar has no control that would show them.
-const selectCalendarFilters = ({ filters: { types, regions, districts, groups, hideIneligible } }) => ({
-  types,
-  regions,
-  districts,
-  groups,
-  hideIneligible,
-});
+const selectBookmarks = (state) => state.bookmarksById;
 
 /** Returns a Map from date to the events of the notices that match the Calendar's filters. */
 export default function useCalendarEvents() {
   const today = useClockStore((state) => state.today);
-  const filters = useValueWhileFocused(useFilterStore(useShallow(selectCalendarFilters)));
-  const bookmarksById = useValueWhileFocused(useBookmarkStore((state) => state.bookmarksById));
+  const filters = useDeferredFilters(selectCalendarFilters);
+  const bookmarksById = useDeferredStore(useStores().bookmarks, selectBookmarks);
   const notices = useMatchingNotices(
     useNoticeStore((state) => state.listedNotices),
     filters,

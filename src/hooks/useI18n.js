@@ -1,7 +1,7 @@
-import { getTranslator } from '../i18n';
-import { useSettingsStore } from './stores';
+import { useContext } from 'react';
+import { AppContext } from './stores';
 
+/** Returns `{ t, locale }`, which keeps its identity until the language changes. */
 export default function useI18n() {
-  const locale = useSettingsStore((state) => state.locale);
-  return { locale, t: getTranslator(locale) };
+  return useContext(AppContext).i18n;
 }

@@ -11,7 +11,23 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-const TRANSLATORS = { ko: i18n.getFixedT('ko'), en: i18n.getFixedT('en') };
+const MAX_CACHED_TEXT_COUNT = 5000;
+
+/** i18next resolves languages, plural forms and keys anew at each call, which a month grid makes a hundred times. */
+function createCachedTranslator(locale) {
+  const translate = i18n.getFixedT(locale);
+  const texts = new Map();
+  return (key, values) => {
+    const cacheKey = values ? `${key} ${JSON.stringify(values)}` : String(key);
+    if (!texts.has(cacheKey)) {
+      if (texts.size >= MAX_CACHED_TEXT_COUNT) texts.clear();
+      texts.set(cacheKey, translate(key, values));
+    }
+    return texts.get(cacheKey);
+  };
+}
+
+const TRANSLATORS = { ko: createCachedTranslator('ko'), en: createCachedTranslator('en') };
 
 /** Returns the `t` function of a locale. */
 export const getTranslator = (locale) => TRANSLATORS[locale];

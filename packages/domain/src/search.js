@@ -12,58 +12,60 @@ const normalizeText = (text) =>
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '');
 
-/** Applies a per-character conversion with a cache; es-hangul is too slow to run over every title. */
+/** Caches a conversion of one character; es-hangul is too slow to run over every title. */
 function createCharacterMapper(convertCharacter) {
   const cache = new Map();
-  return (text) => {
-    let result = '';
-    for (const character of text) {
-      let converted = cache.get(character);
-      if (converted === undefined) {
-        converted = HANGUL.test(character) ? convertCharacter(character) || character : character;
-        cache.set(character, converted);
-      }
-      result += converted;
+  return (character) => {
+    let converted = cache.get(character);
+    if (converted === undefined) {
+      converted = HANGUL.test(character) ? convertCharacter(character) || character : character;
+      cache.set(character, converted);
     }
-    return result;
+    return converted;
   };
 }
 
 const toJamo = createCharacterMapper(disassemble);
-const toInitials = createCharacterMapper(getChoseong);
+const toInitial = createCharacterMapper(getChoseong);
 
-const searchTextCache = new WeakMap();
+const searchEntries = new WeakMap();
 
-function getSearchText(notice) {
-  let text = searchTextCache.get(notice);
-  if (text === undefined) {
-    text = `${normalizeText(notice.title)}\n${normalizeText(notice.complexName ?? '')}`;
-    searchTextCache.set(notice, text);
+const getFirstJamo = (character) => toJamo(character)[0];
+
+/**
+ * Returns a notice's normalised `text`, and `firstJamo`, which has the first jamo of each of its characters at the same
+ * index. Both are computed once per notice.
+ */
+export function getSearchEntry(notice) {
+  if (!searchEntries.has(notice)) {
+    const text = `${normalizeText(notice.title)}\n${normalizeText(notice.complexName ?? '')}`;
+    searchEntries.set(notice, { text, firstJamo: text.split('').map(getFirstJamo).join('') });
   }
-  return text;
+  return searchEntries.get(notice);
 }
 
 function createTermMatcher(term) {
   // A keyboard joins consecutive initials such as ㅂㅅ into ㅄ.
   const characters = term.replace(/[ㄱ-ㅎ]/g, toJamo).split('');
+  const termFirstJamo = characters.map(getFirstJamo).join('');
   const lastJamo = toJamo(characters.pop());
   const isInitial = characters.map((character) => CONSONANT.test(character));
 
   const matchesAt = (text, start) => {
     for (let index = 0; index < characters.length; index += 1) {
       const actual = text[start + index];
-      if (actual !== characters[index] && !(isInitial[index] && toInitials(actual) === characters[index])) return false;
+      if (actual !== characters[index] && !(isInitial[index] && toInitial(actual) === characters[index])) return false;
     }
     // The last syllable may be half typed: it lacks its final, or holds the next syllable's initial.
     const lastIndex = start + characters.length;
-    return toJamo(text.slice(lastIndex, lastIndex + 2)).startsWith(lastJamo);
+    return (toJamo(text[lastIndex]) + toJamo(text.charAt(lastIndex + 1))).startsWith(lastJamo);
   };
 
-  return (text) => {
-    for (let start = 0; start < text.length - characters.length; start += 1) {
-      if (matchesAt(text, start)) return true;
-    }
-    return false;
+  // Every match agrees in its first jamo, so a native string search finds the few positions worth comparing.
+  return ({ text, firstJamo }) => {
+    let start = firstJamo.indexOf(termFirstJamo);
+    while (start >= 0 && !matchesAt(text, start)) start = firstJamo.indexOf(termFirstJamo, start + 1);
+    return start >= 0;
   };
 }
 
@@ -75,7 +77,7 @@ export function createQueryMatcher(query) {
   const termMatchers = query.split(/\s+/).map(normalizeText).filter(Boolean).map(createTermMatcher);
   if (termMatchers.length === 0) return () => true;
   return (notice) => {
-    const text = getSearchText(notice);
-    return termMatchers.every((matchesTerm) => matchesTerm(text));
+    const entry = getSearchEntry(notice);
+    return termMatchers.every((matchesTerm) => matchesTerm(entry));
   };
 }

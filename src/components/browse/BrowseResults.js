@@ -1,19 +1,24 @@
-import { sortNotices } from '@munpae/domain';
+import { getSearchEntry, sortNotices } from '@munpae/domain';
 import { useMemo } from 'react';
-import { useClockStore, useFilterStore } from '../../hooks/stores';
-import useFilteredNotices from '../../hooks/useFilteredNotices';
+import { useClockStore, useNoticeStore } from '../../hooks/stores';
+import useDeferredFilters from '../../hooks/useDeferredFilters';
 import useHasNotices from '../../hooks/useHasNotices';
+import useMatchingNotices from '../../hooks/useMatchingNotices';
+import usePrecomputation from '../../hooks/usePrecomputation';
 import ScrollPanel from '../common/ScrollPanel';
 import NoticeListState from '../notices/NoticeListState';
 import ResultList from './ResultList';
 
 export default function BrowseResults() {
   const hasNotices = useHasNotices();
-  const notices = useFilteredNotices();
-  const sort = useFilterStore((state) => state.filters.sort);
+  const notices = useNoticeStore((state) => state.listedNotices);
+  const filters = useDeferredFilters();
   const today = useClockStore((state) => state.today);
-  const sortedNotices = useMemo(() => sortNotices(notices, sort, today), [notices, sort, today]);
-  if (hasNotices) return <ResultList notices={sortedNotices} />;
+  // Sorting comes first, so that a keystroke only filters.
+  const sortedNotices = useMemo(() => sortNotices(notices, filters.sort, today), [notices, filters.sort, today]);
+  const matchingNotices = useMatchingNotices(sortedNotices, filters);
+  usePrecomputation(getSearchEntry);
+  if (hasNotices) return <ResultList notices={matchingNotices} />;
   return (
     <ScrollPanel>
       <NoticeListState />

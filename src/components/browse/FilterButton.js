@@ -1,5 +1,5 @@
 import { countActiveFilters } from '@munpae/domain';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useFilterStore, useProfileStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import IconButton from '../common/IconButton';
@@ -19,7 +19,7 @@ export default function FilterButton({ variant, style }) {
         variant={variant}
         label={count > 0 ? t('filters.openWithCount', { count }) : t('filters.title')}
         count={count}
-        onPress={() => setIsOpen(true)}
+        onPress={() => startTransition(() => setIsOpen(true))}
         style={style}
       />
       {isOpen && <FilterSheet onClose={() => setIsOpen(false)} />}

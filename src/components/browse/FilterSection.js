@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import Chip from '../common/Chip';
 import Section from '../common/Section';
 import WrapRow from '../common/WrapRow';
+import FilterChip from './FilterChip';
 
 /** `options` are `[value, label]` pairs of the filter list `name`. */
 function FilterSection({ title, name, options, selectedValues, onToggle }) {
@@ -9,11 +9,13 @@ function FilterSection({ title, name, options, selectedValues, onToggle }) {
     <Section title={title}>
       <WrapRow>
         {options.map(([value, label]) => (
-          <Chip
+          <FilterChip
             key={value}
+            name={name}
+            value={value}
             label={label}
             isSelected={selectedValues.includes(value)}
-            onPress={() => onToggle(name, value)}
+            onToggle={onToggle}
           />
         ))}
       </WrapRow>

@@ -8,11 +8,13 @@ import {
   toggleFilterValue,
 } from '@munpae/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNoticeStore, useProfileStore, useStores } from '../../hooks/stores';
+import useEligibilityStatus from '../../hooks/useEligibilityStatus';
 import useI18n from '../../hooks/useI18n';
 import useMatchingNotices from '../../hooks/useMatchingNotices';
+import usePrecomputation from '../../hooks/usePrecomputation';
 import { formatRegion } from '../../i18n/noticeText';
 import { BAR_TEXT_SCALE } from '../../theme';
 import ActionButton from '../common/ActionButton';
@@ -31,15 +33,18 @@ const buildOptions = (i18n) => ({
 
 /** Edits a draft of the shared filters, which takes effect on Apply. */
 export default function FilterSheet({ onClose }) {
-  const { t, locale } = useI18n();
+  const i18n = useI18n();
+  const { t } = i18n;
   const navigation = useNavigation();
   const stores = useStores();
   const { filters, updateFilters } = stores.filters.getState();
   const [draft, setDraft] = useState(filters);
   const hasProfile = useProfileStore((state) => state.profile !== null);
   const notices = useNoticeStore((state) => state.listedNotices);
-  const count = useMatchingNotices(notices, draft).length;
-  const options = useMemo(() => buildOptions({ t, locale }), [t, locale]);
+  const deferredDraft = useDeferredValue(draft);
+  const count = useMatchingNotices(notices, deferredDraft).length;
+  usePrecomputation(useEligibilityStatus());
+  const options = useMemo(() => buildOptions(i18n), [i18n]);
   const toggleValue = useCallback((name, value) => setDraft((current) => toggleFilterValue(current, name, value)), []);
 
   function applyDraft() {
@@ -87,7 +92,7 @@ export default function FilterSheet({ onClose }) {
     <BottomSheet title={t('filters.title')} footer={footer} onClose={onClose}>
       {renderSection('types')}
       {renderSection('regions')}
-      {draft.regions.map((regionCode) => (
+      {deferredDraft.regions.map((regionCode) => (
         <DistrictSection
           key={regionCode}
           regionCode={regionCode}

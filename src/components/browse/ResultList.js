@@ -72,7 +72,8 @@ function ResultList({ notices }) {
       onEndReached={showNextPage}
       onEndReachedThreshold={1}
       initialNumToRender={5}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={1}
+      updateCellsBatchingPeriod={10}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}

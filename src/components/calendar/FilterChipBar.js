@@ -1,9 +1,11 @@
 import { HOUSING_TYPES, parseDistrictKey } from '@munpae/domain';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFilterStore, useProfileStore, useStores } from '../../hooks/stores';
+import useDeferredFilters, { selectCalendarFilters } from '../../hooks/useDeferredFilters';
 import useI18n from '../../hooks/useI18n';
 import { formatRegion } from '../../i18n/noticeText';
 import { spacing } from '../../theme';
+import FilterChip from '../browse/FilterChip';
 import Chip from '../common/Chip';
 
 const ROW_PROPS = { horizontal: true, showsHorizontalScrollIndicator: false };
@@ -14,10 +16,7 @@ export default function FilterChipBar() {
   const { t } = i18n;
   const { toggleFilter, updateFilters } = useStores().filters.getState();
   const types = useFilterStore((state) => state.filters.types);
-  const regions = useFilterStore((state) => state.filters.regions);
-  const districts = useFilterStore((state) => state.filters.districts);
-  const groups = useFilterStore((state) => state.filters.groups);
-  const hideIneligible = useFilterStore((state) => state.filters.hideIneligible);
+  const { regions, districts, groups, hideIneligible } = useDeferredFilters(selectCalendarFilters);
   const hasProfile = useProfileStore((state) => state.profile !== null);
 
   const removableFilters = [
@@ -34,11 +33,13 @@ export default function FilterChipBar() {
       <ScrollView {...ROW_PROPS} style={styles.bar} contentContainerStyle={styles.chips}>
         <Chip label={t('filters.all')} isSelected={types.length === 0} onPress={() => updateFilters({ types: [] })} />
         {HOUSING_TYPES.map((type) => (
-          <Chip
+          <FilterChip
             key={type}
+            name="types"
+            value={type}
             label={t(`housingType.${type}`)}
             isSelected={types.includes(type)}
-            onPress={() => toggleFilter('types', type)}
+            onToggle={toggleFilter}
           />
         ))}
       </ScrollView>

@@ -1,9 +1,12 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, sizes, statusTones } from '../../theme';
 
-export default function StatusDot({ status }) {
+function StatusDot({ status }) {
   return <View testID={`dot-${status}`} style={styles[status]} />;
 }
+
+export default memo(StatusDot);
 
 const styles = StyleSheet.create(
   Object.fromEntries(

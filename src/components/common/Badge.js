@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, spacing, tones } from '../../theme';
 import StyledText from './StyledText';
 
 /** `tone` is an entry of the theme's `tones` or `statusTones`. */
-export default function Badge({ label, tone = tones.neutral }) {
+function Badge({ label, tone = tones.neutral }) {
   const toneStyle = { color: tone.text, backgroundColor: tone.background, borderColor: tone.border ?? tone.background };
   return (
     <StyledText variant="captionStrong" style={[styles.badge, toneStyle]}>
@@ -11,6 +12,8 @@ export default function Badge({ label, tone = tones.neutral }) {
     </StyledText>
   );
 }
+
+export default memo(Badge);
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,7 +1,10 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons';
+import { memo } from 'react';
 import { colors, sizes } from '../../theme';
 
 /** A decorative icon; its control or neighbouring text carries the label. */
-export default function Icon({ name, size = sizes.icon, color = colors.textMuted, style }) {
+function Icon({ name, size = sizes.icon, color = colors.textMuted, style }) {
   return <Ionicons aria-hidden name={name} size={size} color={color} style={[{ minWidth: size }, style]} />;
 }
+
+export default memo(Icon);

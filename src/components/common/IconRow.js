@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import Icon from './Icon';
 import StyledText from './StyledText';
 
-export default function IconRow({ icon, text, variant = 'detail', color }) {
+function IconRow({ icon, text, variant = 'detail', color }) {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={sizes.iconSmall} color={color} style={styles.icon} />
@@ -13,6 +14,8 @@ export default function IconRow({ icon, text, variant = 'detail', color }) {
     </View>
   );
 }
+
+export default memo(IconRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },

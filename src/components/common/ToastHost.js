@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -11,12 +12,14 @@ const ACTION_DURATION_MS = 8000;
 /** Shows one message above the tab bar, with an optional action such as Undo. */
 export function showToast({ message, actionLabel, onAction }) {
   AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({
-    type: 'message',
-    text1: message,
-    props: { actionLabel, onAction },
-    visibilityTime: onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
-  });
+  startTransition(() =>
+    Toast.show({
+      type: 'message',
+      text1: message,
+      props: { actionLabel, onAction },
+      visibilityTime: onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+    }),
+  );
 }
 
 function renderMessage({ isVisible, text1, props: { actionLabel, onAction }, hide }) {
