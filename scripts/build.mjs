@@ -3,15 +3,13 @@ import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:f
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { exitWithError, SetupError } from '../dev/server/setupError.js';
-import { EXPO_CLI_PATH, EXPO_OFFLINE_ENV, ROOT_DIRECTORY } from './expo.mjs';
+import { EXPO_CLI_PATH, EXPO_OFFLINE_ENV, NATIVE_EXPORT_ARGUMENTS, ROOT_DIRECTORY } from './expo.mjs';
 import { runNode } from './run-node.mjs';
 
 const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'dist');
-// The Hermes compiler has no Linux binary for Arm.
-const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
 
 const TARGETS = {
-  native: ['--platform', 'ios', '--platform', 'android', ...(hasHermesCompiler ? [] : ['--no-bytecode'])],
+  native: NATIVE_EXPORT_ARGUMENTS,
   web: ['--platform', 'web'],
 };
 

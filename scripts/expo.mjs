@@ -9,6 +9,17 @@ export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cl
 /** Turns off the Expo CLI's online checks, telemetry, and Bonjour and DHCP broadcasts. */
 export const EXPO_OFFLINE_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
+// The Hermes compiler has no Linux binary for Arm.
+const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+
+export const NATIVE_EXPORT_ARGUMENTS = [
+  '--platform',
+  'ios',
+  '--platform',
+  'android',
+  ...(hasHermesCompiler ? [] : ['--no-bytecode']),
+];
+
 /** Runs the Expo CLI without the app settings of the shell and of `.env`. Rejects with its output on failure. */
 export function runIsolatedExpo(args, env = {}) {
   const isAppSetting = (name) => name.startsWith('EXPO_PUBLIC_') || name === 'GOOGLE_MAPS_ANDROID_KEY';
