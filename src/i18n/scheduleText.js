@@ -1,6 +1,6 @@
 // Text for a notice's dates. Each function takes the `{ t, locale }` of `useI18n` first.
 // Without `today`, every date has its year and none is written as "today".
-import { buildTimeline, FINAL_WINDOW_ID, formatDate, hasMultipleDeadlines } from '@munpae/domain';
+import { buildTimeline, FINAL_WINDOW_ID, formatDate, formatWindowLabel, hasMultipleDeadlines } from '@munpae/domain';
 
 function formatMoment({ t, locale }, date, time, today) {
   const day = date === today ? t('schedule.today') : formatDate(date, locale, today);
@@ -20,29 +20,39 @@ export function formatPeriod(i18n, { startDate, startTime, endDate, endTime }, t
   return startTime ? t('schedule.from', { start }) : start;
 }
 
-/** Returns a card's application period; for a bookmarked notice with several deadlines, the user's own. */
-export function formatApplicationPeriod(i18n, notice, deadline, isBookmarked) {
-  const { t } = i18n;
-  const { date, time, hasPassed, today } = deadline;
-  const isOwnDeadline = isBookmarked && hasMultipleDeadlines(notice);
-  const startDate = isOwnDeadline ? null : notice.applyStart;
-  const period = formatPeriod(i18n, { startDate, endDate: date, endTime: time }, today);
-  const parts = [
-    isOwnDeadline
-      ? t('schedule.ownDeadline', { label: deadline.label ?? t('schedule.finalDeadline'), period })
-      : period,
-  ];
-  if (today > notice.applyEnd) return parts[0];
-  if (hasPassed) parts.push(t(date === today ? 'schedule.closingTimePassed' : 'schedule.deadlinePassed'));
-  else if (!isOwnDeadline && hasMultipleDeadlines(notice)) parts.push(t('schedule.datesDiffer'));
-  else if (!notice.applyStart) parts.push(t('schedule.startInOriginal'));
-  else if (notice.applyStart === notice.applyEnd) parts.push(t('schedule.singleDay'));
-  return parts.join(' · ');
+export const formatDeadlineLabel = ({ t, locale }, { label }) =>
+  formatWindowLabel(label, locale) ?? t('schedule.finalDeadline');
+
+function getPeriodNoteKey(notice, { date, hasPassed, today }, bookmark) {
+  if (hasPassed) return date === today ? 'closingTimePassed' : 'deadlinePassed';
+  if (bookmark && hasMultipleDeadlines(notice)) return bookmark.isWindowConfirmed ? null : 'datesDiffer';
+  if (!notice.applyStart) return 'startInOriginal';
+  return notice.applyStart === notice.applyEnd ? 'singleDay' : null;
 }
 
-export function formatStageLabel({ t }, notice, { kind, label, windowId }) {
+/**
+ * Returns a card's application period. Where deadlines differ by group, it names the earliest one ahead, or on a
+ * bookmarked notice only the stored window, which is called the user's own once they have confirmed it.
+ */
+export function formatApplicationPeriod(i18n, notice, deadline, bookmark) {
+  const { t } = i18n;
+  const { startDate, date, time, today } = deadline;
+  const { applyStart, applyEnd, applyEndTime } = notice;
+  let text = formatPeriod(i18n, { startDate: applyStart, endDate: applyEnd, endTime: applyEndTime }, today);
+  if (today > applyEnd) return text;
+  if (hasMultipleDeadlines(notice)) {
+    const period = formatPeriod(i18n, { startDate, endDate: date, endTime: time }, today);
+    const window = t('schedule.window', { label: formatDeadlineLabel(i18n, deadline), period });
+    if (!bookmark) text += `\n${t('schedule.datesDiffer')} · ${window}`;
+    else text = bookmark.isWindowConfirmed ? t('schedule.ownDeadline', { window }) : window;
+  }
+  const noteKey = getPeriodNoteKey(notice, deadline, bookmark);
+  return noteKey ? `${text} · ${t(`schedule.${noteKey}`)}` : text;
+}
+
+export function formatStageLabel({ t, locale }, notice, { kind, label, windowId }) {
   if (windowId === FINAL_WINDOW_ID && notice.applicationWindows.length > 0) return t('schedule.finalDeadline');
-  return label ?? t(`stage.${kind}`);
+  return formatWindowLabel(label, locale) ?? t(`stage.${kind}`);
 }
 
 /** Returns the title, every application window, the winners' date and the official link. */

@@ -32,7 +32,10 @@ test('a swipe removes a bookmark, and Undo restores it', async ({ page, backend 
 
 test('bookmarks are ordered by the own deadline, with closed ones in a collapsed group', async ({ page, backend }) => {
   await bookmarkNotices({ page, backend }, [RENTAL, SALE, CLOSED]);
-  await expect(getCards(page)).toHaveText([/D-11.*My window: 특별공급, until Mon, Jan 18 17:00/, /D-12.*수원/]);
+  await expect(getCards(page)).toHaveText([
+    /D-11.*units.Special supply \(특별공급\), until Mon, Jan 18 17:00 · Dates differ by group/,
+    /D-12.*수원/,
+  ]);
   await getButton(page, 'Past (1)').click();
   await getChip(page, `Bookmark: ${CLOSED.title}`).click();
   await expect(getButton(page, /^Past/)).toHaveCount(0);

@@ -18,9 +18,9 @@ test('the timeline has every window with its times', async ({ page, backend }) =
   await page.goto('/notices/LH%3A2001');
   await expect(page.getByTestId('timeline').getByRole('listitem')).toContainText([
     'PostedMon, Dec 28, 2026',
-    '사전청약당첨자Thu, Jan 14 10:00 – Fri, Jan 15 17:00',
-    '특별공급Mon, Jan 18 10:00–17:00',
-    '일반공급Tue, Jan 19 10:00 – Wed, Jan 20 17:00',
+    'Pre-subscription winners (사전청약당첨자)Thu, Jan 14 10:00 – Fri, Jan 15 17:00',
+    'Special supply (특별공급)Mon, Jan 18 10:00–17:00',
+    'General supply (일반공급)Tue, Jan 19 10:00 – Wed, Jan 20 17:00',
     'Winners announcedThu, Mar 4',
     'DocumentsMon, Mar 8 – Wed, Mar 10',
   ]);
@@ -97,4 +97,13 @@ test('a link opens a notice that sync does not list, by an alias too, and report
   await expect(page.getByText('Notice not found')).toBeVisible();
   await getButton(page, 'Browse notices').click();
   await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
+test('a window that closes today is named before the notice is bookmarked', async ({ page, backend }) => {
+  await backend.publish([createMultiWindowNotice()]);
+  await backend.setTime(toTimestamp('2027-01-18', '11:00'));
+  await page.goto('/notices/LH:2001');
+  await expect(page.getByTestId('notice-hero')).toContainText(
+    'Dates differ by group · Special supply (특별공급), until today 17:00',
+  );
 });

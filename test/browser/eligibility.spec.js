@@ -130,8 +130,8 @@ test("the downloaded calendar file holds the profile's window in Korea time", as
   const calendar = new ICAL.Component(ICAL.parse(await readFile(await download.path(), 'utf8')));
   const events = calendar.getAllSubcomponents('vevent').map((component) => new ICAL.Event(component));
   expect(events.map(({ summary, startDate, endDate }) => [summary, `${startDate}`, `${endDate}`])).toEqual([
-    [`접수 시작 10:00 (일반공급) · ${SALE_NOTICE.title}`, '2027-01-19', '2027-01-20'],
-    [`접수 마감 17:00 (일반공급) · ${SALE_NOTICE.title}`, '2027-01-20T07:00:00Z', '2027-01-20T08:00:00Z'],
+    [`접수 시작 10:00 · 일반공급 · ${SALE_NOTICE.title}`, '2027-01-19', '2027-01-20'],
+    [`접수 마감 17:00 · 일반공급 · ${SALE_NOTICE.title}`, '2027-01-20T07:00:00Z', '2027-01-20T08:00:00Z'],
     [`당첨자 발표 · ${SALE_NOTICE.title}`, '2027-03-04', '2027-03-05'],
   ]);
 });

@@ -15,3 +15,4 @@ export * from './status.js';
 export * from './timeline.js';
 export * from './traits.js';
 export * from './urls.js';
+export * from './windowLabels.js';

@@ -70,7 +70,9 @@ test("revealed and vanished windows move the default deadline, and another group
   const client = await followNotice({ ...sale, applicationWindows: [] }, [1]);
   await server.publish(sale);
   assert.equal((await client.listReminders())[0].windowId, 'special');
-  assert.deepEqual(await deliverChanges(), ['특별공급: Wed, Jan 20 17:00 → Mon, Jan 18 17:00 · 11 days left']);
+  assert.deepEqual(await deliverChanges(), [
+    'Special supply (특별공급): Wed, Jan 20 17:00 → Mon, Jan 18 17:00 · 11 days left',
+  ]);
 
   const [first, special, general] = sale.applicationWindows;
   const extended = { ...general, endDate: '2027-01-22' };
@@ -79,7 +81,9 @@ test("revealed and vanished windows move the default deadline, and another group
 
   await server.publish({ ...sale, applyEnd: '2027-01-22', applicationWindows: [first, extended] });
   assert.equal((await client.listReminders())[0].windowId, 'general');
-  assert.deepEqual(await deliverChanges(), ['일반공급: Mon, Jan 18 17:00 → Fri, Jan 22 17:00 · 15 days left']);
+  assert.deepEqual(await deliverChanges(), [
+    'General supply (일반공급): Mon, Jan 18 17:00 → Fri, Jan 22 17:00 · 15 days left',
+  ]);
 });
 
 test('a withdrawal cancels the reminders and is pushed once', async () => {

@@ -1,4 +1,4 @@
-import { hasDeadlinePassed, hasMultipleDeadlines } from '@munpae/domain';
+import { formatWindowLabel, hasDeadlinePassed, hasMultipleDeadlines } from '@munpae/domain';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClockStore } from '../../hooks/stores';
@@ -26,7 +26,7 @@ function EventRow({ event, date, today }) {
   const { kind, notice, time, label } = event;
   const hasClosedToday = useClockStore(({ now }) => date === today && hasDeadlinePassed({ date, time }, now));
   const notes = [
-    label,
+    formatWindowLabel(label, i18n.locale),
     hasClosedToday && t('schedule.closingTimePassed'),
     kind.startsWith('APPLY') && hasMultipleDeadlines(notice) && t('schedule.datesDiffer'),
   ].filter(Boolean);

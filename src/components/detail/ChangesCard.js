@@ -1,4 +1,4 @@
-import { formatDate, isValidDate } from '@munpae/domain';
+import { formatDate, formatWindowLabel, isValidDate } from '@munpae/domain';
 import useI18n from '../../hooks/useI18n';
 import { tones } from '../../theme';
 import Card from '../common/Card';
@@ -16,7 +16,7 @@ export default function ChangesCard({ notice: { dateChanges = [], isCorrected, c
       {dateChanges.map(({ field, label, previous, current }, index) => (
         <ValueRow
           key={index}
-          label={t(`changes.field.${field}`, { label })}
+          label={t(`changes.field.${field}`, { label: formatWindowLabel(label, locale) })}
           value={t('changes.fromTo', { previous: formatValue(previous), current: formatValue(current) })}
           valueVariant="bodyStrong"
           color={color}

@@ -31,11 +31,7 @@ export default function NoticeHero({ notice, bookmark, deadline }) {
       <IconRow
         icon={notice.withdrawn ? 'close-circle-outline' : 'time-outline'}
         color={colors.onHeaderMuted}
-        text={
-          notice.withdrawn
-            ? i18n.t('detail.withdrawn')
-            : formatApplicationPeriod(i18n, notice, deadline, Boolean(bookmark))
-        }
+        text={notice.withdrawn ? i18n.t('detail.withdrawn') : formatApplicationPeriod(i18n, notice, deadline, bookmark)}
       />
     </View>
   );

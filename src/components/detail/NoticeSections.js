@@ -29,7 +29,7 @@ export default function NoticeSections({ notice }) {
       <NoticeHero notice={notice} bookmark={bookmark} deadline={deadline} />
       <FactStrip notice={notice} />
       <ReminderControls notice={notice} />
-      <ScheduleCard notice={notice} ownWindowId={bookmark && deadline.windowId} />
+      <ScheduleCard notice={notice} ownWindowId={bookmark?.isWindowConfirmed && deadline.windowId} />
       <ChangesCard notice={notice} today={deadline.today} />
       <CalendarExportButton notices={[notice]} />
       <ApplicationCard notice={notice} bookmark={bookmark} today={deadline.today} />

@@ -11,7 +11,7 @@ import ValueRow from '../common/ValueRow';
 
 const PROGRESS_ICONS = { PAST: 'checkmark-circle', CURRENT: 'radio-button-on', FUTURE: 'ellipse-outline' };
 
-/** `ownWindowId` is the user's window on a bookmarked notice. */
+/** `ownWindowId` is the window that the user confirmed, if any. */
 export default function ScheduleCard({ notice, ownWindowId }) {
   const i18n = useI18n();
   const { t } = i18n;

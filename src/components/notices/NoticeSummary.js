@@ -47,7 +47,7 @@ export default function NoticeSummary({ notice, site, badgeRowStyle }) {
       {isApplied ? (
         <IconRow icon="checkmark-circle-outline" text={formatProgress(i18n, notice, deadline.today)} />
       ) : (
-        <IconRow icon="time-outline" text={formatApplicationPeriod(i18n, notice, deadline, Boolean(bookmark))} />
+        <IconRow icon="time-outline" text={formatApplicationPeriod(i18n, notice, deadline, bookmark)} />
       )}
     </View>
   );

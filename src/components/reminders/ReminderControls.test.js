@@ -117,7 +117,7 @@ test('a chip that is too late only for the default window leads to the others, a
   await pressControl('Choose window');
   await pressControl(/일반공급/, 'radio');
   expect(listTriggers()).toEqual(createTriggers('01-13T09:00'));
-  await pressControl(/My window: 일반공급,/, 'button');
+  await pressControl(/My window: General supply/, 'button');
   await pressControl(/특별공급/, 'radio');
   expect(listTriggers()).toEqual([]);
   await pressControl('Too late');

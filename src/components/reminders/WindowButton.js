@@ -2,6 +2,7 @@ import { formatDateTime } from '@munpae/domain';
 import { StyleSheet } from 'react-native';
 import { useClockStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import { formatDeadlineLabel } from '../../i18n/scheduleText';
 import { colors, sizes, spacing } from '../../theme';
 import Icon from '../common/Icon';
 import StyledText from '../common/StyledText';
@@ -18,13 +19,13 @@ export default function WindowButton({ deadline, bookmark, onPress }) {
       <Touchable onPress={onPress} style={styles.button}>
         <StyledText variant="label" color={colors.primary} style={styles.label}>
           {t(isConfirmed ? 'reminders.window.own' : 'reminders.window.default', {
-            label: deadline.label ?? t('schedule.finalDeadline'),
+            label: formatDeadlineLabel({ t, locale }, deadline),
             date: formatDateTime(deadline, locale, today),
           })}
         </StyledText>
         <Icon name="chevron-down" size={sizes.iconSmall} color={colors.primary} />
       </Touchable>
-      {!isConfirmed && bookmark?.offsets.length > 0 && (
+      {bookmark && !isConfirmed && (
         <InlineBanner icon="help-circle-outline" message={t('reminders.window.unconfirmed')} onPress={onPress} />
       )}
     </>

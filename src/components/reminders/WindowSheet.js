@@ -4,6 +4,7 @@ import { useClockStore, useSettingsStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useSuggestedWindow from '../../hooks/useSuggestedWindow';
 import { formatPeriod } from '../../i18n/scheduleText';
+import { formatDeadlineLabel } from '../../i18n/scheduleText';
 import { colors, radius, spacing, tones } from '../../theme';
 import Badge from '../common/Badge';
 import BottomSheet from '../common/BottomSheet';
@@ -20,7 +21,7 @@ export default function WindowSheet({ notice, currentDeadline, isConfirmed, offs
   const reminderTime = useSettingsStore((state) => state.reminderTime);
   const suggestedWindowId = useSuggestedWindow()(notice);
 
-  const getLabel = ({ label }) => label ?? t('schedule.finalDeadline');
+  const getLabel = (deadline) => formatDeadlineLabel(i18n, deadline);
 
   function getWarning(deadline) {
     if (hasDeadlinePassed(deadline, now)) return t('reminders.window.closed');

@@ -35,7 +35,7 @@ function formatSummary({ t }, notice, { kind, time, label }) {
     notice.withdrawn && `[${t('notice.withdrawn')}]`,
     t(`calendarExport.event.${kind}`),
     time && t('calendarExport.time', { time }),
-    label && `(${label})`,
+    label && `· ${label}`,
     '·',
     notice.title,
   ];

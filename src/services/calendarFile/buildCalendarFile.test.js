@@ -57,8 +57,10 @@ test("exports the user's own window and lists the others", () => {
   const notice = createMultiWindowNotice();
   const { APPLY_START, APPLY_END } = parseEvents(buildText(notice, { windowId: 'general', locale: 'en' }));
   expect([APPLY_START.start, APPLY_END.end]).toEqual(['2027-01-19', '2027-01-20T08:00:00Z']);
-  expect(APPLY_START.summary).toBe('Applications open 10:00 KST (일반공급) · 안산 솔내 B-1블록 공공분양');
-  expect(APPLY_END.description).toContain('특별공급: Mon, Jan 18, 2027');
+  expect(APPLY_START.summary).toBe(
+    'Applications open 10:00 KST · General supply (일반공급) · 안산 솔내 B-1블록 공공분양',
+  );
+  expect(APPLY_END.description).toContain('Special supply (특별공급): Mon, Jan 18, 2027');
   expect(parseEvents(buildText(notice)).APPLY_END.end).toBe('2027-01-18T08:00:00Z');
 });
 

@@ -1,4 +1,4 @@
-import { getEffectiveDeadline, hasMultipleDeadlines } from '@munpae/domain';
+import { formatWindowLabel, getEffectiveDeadline, hasMultipleDeadlines } from '@munpae/domain';
 
 const DEFAULT_DEADLINE_OFFSETS = [1];
 
@@ -14,9 +14,11 @@ function getStartTime({ applicationWindows }, { windowId, startDate }) {
  * A start and an end are separate events, so that a long period does not fill the calendar.
  * `alarmOffsets` are days before `date`.
  */
-export function listCalendarEvents({ notice, windowId, offsets }, { t }, now) {
+export function listCalendarEvents({ notice, windowId, offsets }, { t, locale }, now) {
   const deadline = getEffectiveDeadline(notice, windowId, now);
-  const label = hasMultipleDeadlines(notice) ? (deadline.label ?? t('calendarExport.allWindows')) : null;
+  const label = hasMultipleDeadlines(notice)
+    ? (formatWindowLabel(deadline.label, locale) ?? t('calendarExport.allWindows'))
+    : null;
   const events = [
     { kind: 'APPLY_START', date: deadline.startDate, time: getStartTime(notice, deadline), label, alarmOffsets: [0] },
     {

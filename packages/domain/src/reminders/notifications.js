@@ -3,6 +3,7 @@ import { toKoreaDate } from '../dates.js';
 import { getDaysLeft, getEffectiveDeadline, hasDeadlinePassed, hasMultipleDeadlines } from '../deadlines.js';
 import { formatDateTime } from '../formatting.js';
 import { formatCountdown } from '../status.js';
+import { formatWindowLabel } from '../windowLabels.js';
 import { createDeadlineSnapshot, getChangeKind } from './changes.js';
 import { getReminderNotificationId } from './ids.js';
 
@@ -37,7 +38,9 @@ const TEXTS = {
 function describeDeadline({ notice, deadline, previousDeadline, locale, now }) {
   const texts = TEXTS[locale];
   const formatDeadline = (value) => formatDateTime(value, locale, toKoreaDate(now));
-  const windowLabel = hasMultipleDeadlines(notice) ? `${deadline.label ?? texts.finalWindow}: ` : '';
+  const windowLabel = hasMultipleDeadlines(notice)
+    ? `${formatWindowLabel(deadline.label, locale) ?? texts.finalWindow}: `
+    : '';
   const dates = previousDeadline
     ? `${formatDeadline(previousDeadline)} → ${formatDeadline(deadline)}`
     : texts.formatClosing(formatDeadline(deadline));

@@ -82,7 +82,7 @@ describe('notification text', () => {
     assert.equal(korean.body, '특별공급: 1.18(월) 17:00까지 접수 · 7일 남았어요');
     const english = createReminderNotification({ ...reminder, locale: 'en', now: toTimestamp('2027-01-18', '09:00') });
     assert.equal(english.title, 'D-Day · 안산 솔내 B-1블록 공공분양');
-    assert.equal(english.body, '특별공급: Apply by Mon, Jan 18 17:00 · Closes today');
+    assert.equal(english.body, 'Special supply (특별공급): Apply by Mon, Jan 18 17:00 · Closes today');
     assert.equal(english.id, korean.id);
   });
 
