@@ -167,11 +167,13 @@ export async function lhRoutes(app, { posts, clock }) {
   app.get('/B552555/lhLeaseNoticeInfo1/lhLeaseNoticeInfo1', async ({ query }) => {
     const isInRange = (date, start = '0', end = '9') =>
       formatCompactDate(date) >= start && formatCompactDate(date) <= end;
-    const matches = posts
-      .listPosts('LH')
-      .filter(({ postedAt }) => isInRange(postedAt, query.PAN_ST_DT, query.PAN_ED_DT))
-      .filter(({ schedule }) => isInRange(schedule.applyEnd, query.CLSG_ST_DT, query.CLSG_ED_DT))
-      .filter(({ notice }) => [undefined, TYPE_CODES[notice.program.name][0]].includes(query.UPP_AIS_TP_CD));
+    const matches = posts.getCached(JSON.stringify({ ...query, PAGE: null }), () =>
+      posts
+        .listPosts('LH')
+        .filter(({ postedAt }) => isInRange(postedAt, query.PAN_ST_DT, query.PAN_ED_DT))
+        .filter(({ schedule }) => isInRange(schedule.applyEnd, query.CLSG_ST_DT, query.CLSG_ED_DT))
+        .filter(({ notice }) => [undefined, TYPE_CODES[notice.program.name][0]].includes(query.UPP_AIS_TP_CD)),
+    );
     const dsList = slicePage([...matches.entries()], query.PAGE, Math.min(query.PG_SZ, MAX_PAGE_SIZE)).map(
       ([index, post]) => ({ ...createListRow(post), RNUM: String(index + 1), ALL_CNT: String(matches.length) }),
     );
