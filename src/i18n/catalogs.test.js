@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import en from './en.json';
 import ko from './ko.json';
 
@@ -12,4 +14,15 @@ const listKeys = (catalog) => listEntries(catalog).map(([key]) => key);
 test('Korean has exactly the English keys, without their plural suffixes', () => {
   const expected = new Set(listKeys(en).map((key) => key.replace(/_(one|other)$/, '')));
   expect(listKeys(ko).sort()).toEqual([...expected].sort());
+});
+
+test('every key that the source spells out is in the catalog', () => {
+  const sourceDirectory = join(require.resolve('../App'), '..');
+  const keyPattern = new RegExp(`(?<=')(${Object.keys(ko).join('|')})(\\.\\w+)+(?=')`, 'g');
+  const usedKeys = readdirSync(sourceDirectory, { recursive: true })
+    .filter((path) => path.endsWith('.js'))
+    .flatMap((path) => readFileSync(join(sourceDirectory, path), 'utf8').match(keyPattern) ?? []);
+  const catalogKeys = new Set(listKeys(ko));
+  expect(usedKeys).toContain('browse.empty');
+  expect(usedKeys.filter((key) => !catalogKeys.has(key))).toEqual([]);
 });

@@ -52,7 +52,9 @@ export function formatApplicationPeriod(i18n, notice, deadline, bookmark) {
 
 export function formatStageLabel({ t, locale }, notice, { kind, label, windowId }) {
   if (windowId === FINAL_WINDOW_ID && notice.applicationWindows.length > 0) return t('schedule.finalDeadline');
-  return formatWindowLabel(label, locale) ?? t(`stage.${kind}`);
+  if (!label) return t(`stage.${kind}`);
+  const windowLabel = formatWindowLabel(label, locale);
+  return label.includes('접수') ? windowLabel : t('stage.window', { label: windowLabel });
 }
 
 /** Returns the title, every application window, the winners' date and the official link. */
