@@ -84,8 +84,12 @@ export const surfaces = {
   },
 };
 
+/** Makes a Text's background follow its corner radius on iOS. A browser needs no clip, which doubles its paint time. */
+export const roundedTextClip = Platform.select({ web: {}, default: { overflow: 'hidden' } });
+
 const FONT_WEIGHTS = { Regular: '400', SemiBold: '600', Bold: '700' };
-const WEB_FONT_STACK = 'Pretendard, system-ui, "Apple SD Gothic Neo", "Malgun Gothic", sans-serif';
+// Browsers find a Hangul fallback themselves, and each further family is looked up for every size and weight.
+const WEB_FONT_STACK = 'Pretendard, sans-serif';
 
 // Browsers apply the user's text size to rem only; phones scale point sizes themselves.
 const createTextStyle = (fontSize, lineHeight, weight, color) =>

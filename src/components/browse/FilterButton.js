@@ -1,5 +1,5 @@
 import { countActiveFilters } from '@munpae/domain';
-import { startTransition, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { useFilterStore, useProfileStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import IconButton from '../common/IconButton';
@@ -8,6 +8,7 @@ import FilterSheet from './FilterSheet';
 export default function FilterButton({ variant, style }) {
   const { t } = useI18n();
   const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = useCallback(() => setIsOpen(false), []);
   const hasProfile = useProfileStore((state) => state.profile !== null);
   const count = useFilterStore(({ filters }) =>
     countActiveFilters({ ...filters, hideIneligible: filters.hideIneligible && hasProfile }),
@@ -22,7 +23,7 @@ export default function FilterButton({ variant, style }) {
         onPress={() => startTransition(() => setIsOpen(true))}
         style={style}
       />
-      {isOpen && <FilterSheet onClose={() => setIsOpen(false)} />}
+      {isOpen && <FilterSheet onClose={closeSheet} />}
     </>
   );
 }

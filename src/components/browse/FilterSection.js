@@ -1,10 +1,17 @@
-import { memo } from 'react';
+import { toggleFilterValue } from '@munpae/domain';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
 import Section from '../common/Section';
 import WrapRow from '../common/WrapRow';
 import FilterChip from './FilterChip';
 
 /** `options` are `[value, label]` pairs of the filter list `name`. */
-function FilterSection({ title, name, options, selectedValues, onToggle }) {
+export default function FilterSection({ title, name, options, draftStore }) {
+  const selectedValues = useStore(draftStore, (draft) => draft[name]);
+  const toggleValue = useCallback(
+    (listName, value) => draftStore.setState((draft) => toggleFilterValue(draft, listName, value)),
+    [draftStore],
+  );
   return (
     <Section title={title}>
       <WrapRow>
@@ -15,12 +22,10 @@ function FilterSection({ title, name, options, selectedValues, onToggle }) {
             value={value}
             label={label}
             isSelected={selectedValues.includes(value)}
-            onToggle={onToggle}
+            onToggle={toggleValue}
           />
         ))}
       </WrapRow>
     </Section>
   );
 }
-
-export default memo(FilterSection);

@@ -1,27 +1,16 @@
-import {
-  APPLICANT_GROUPS,
-  DEFAULT_FILTERS,
-  formatInteger,
-  HOUSING_TYPES,
-  REGION_CODES,
-  STATUSES,
-  toggleFilterValue,
-} from '@munpae/domain';
+import { APPLICANT_GROUPS, DEFAULT_FILTERS, HOUSING_TYPES, REGION_CODES, STATUSES } from '@munpae/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useNoticeStore, useProfileStore, useStores } from '../../hooks/stores';
-import useEligibilityStatus from '../../hooks/useEligibilityStatus';
+import { memo, useState } from 'react';
+import { createStore } from 'zustand';
+import { useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
-import useMatchingNotices from '../../hooks/useMatchingNotices';
-import usePrecomputation from '../../hooks/usePrecomputation';
 import { formatRegion } from '../../i18n/noticeText';
 import { BAR_TEXT_SCALE } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import BottomSheet from '../common/BottomSheet';
-import SettingRow from '../common/SettingRow';
-import ToggleSwitch from '../common/ToggleSwitch';
-import DistrictSection from './DistrictSection';
+import ApplyButton from './ApplyButton';
+import DistrictSections from './DistrictSections';
+import EligibilityFilterRow from './EligibilityFilterRow';
 import FilterSection from './FilterSection';
 
 const buildOptions = (i18n) => ({
@@ -32,28 +21,25 @@ const buildOptions = (i18n) => ({
 });
 
 /** Edits a draft of the shared filters, which takes effect on Apply. */
-export default function FilterSheet({ onClose }) {
+function FilterSheet({ onClose }) {
   const i18n = useI18n();
   const { t } = i18n;
   const navigation = useNavigation();
   const stores = useStores();
   const { filters, updateFilters } = stores.filters.getState();
-  const [draft, setDraft] = useState(filters);
-  const hasProfile = useProfileStore((state) => state.profile !== null);
-  const notices = useNoticeStore((state) => state.listedNotices);
-  const deferredDraft = useDeferredValue(draft);
-  const count = useMatchingNotices(notices, deferredDraft).length;
-  usePrecomputation(useEligibilityStatus());
-  const options = useMemo(() => buildOptions(i18n), [i18n]);
-  const toggleValue = useCallback((name, value) => setDraft((current) => toggleFilterValue(current, name, value)), []);
+  // Each control subscribes to its part of the draft, so a tap does not re-render the sheet.
+  const [draftStore] = useState(() => createStore(() => filters));
+  const options = buildOptions(i18n);
 
   function applyDraft() {
-    updateFilters(draft);
-    onClose();
+    updateFilters(draftStore.getState());
+    // Unmounting the sheet inside the tap's own task would make that a long task.
+    setTimeout(onClose);
   }
 
   function openProfile() {
-    applyDraft();
+    updateFilters(draftStore.getState());
+    onClose();
     const removeListener = navigation.addListener('focus', () => {
       removeListener();
       updateFilters({ hideIneligible: stores.profile.getState().profile !== null });
@@ -62,13 +48,7 @@ export default function FilterSheet({ onClose }) {
   }
 
   const renderSection = (name) => (
-    <FilterSection
-      title={t(`filters.${name}`)}
-      name={name}
-      options={options[name]}
-      selectedValues={draft[name]}
-      onToggle={toggleValue}
-    />
+    <FilterSection title={t(`filters.${name}`)} name={name} options={options[name]} draftStore={draftStore} />
   );
 
   const footer = (
@@ -77,14 +57,9 @@ export default function FilterSheet({ onClose }) {
         maxScale={BAR_TEXT_SCALE}
         variant="text"
         label={t('common.reset')}
-        onPress={() => setDraft({ ...DEFAULT_FILTERS, sort: draft.sort })}
+        onPress={() => draftStore.setState(({ sort }) => ({ ...DEFAULT_FILTERS, sort }))}
       />
-      <ActionButton
-        maxScale={BAR_TEXT_SCALE}
-        label={t('filters.apply', { count, formattedCount: formatInteger(count) })}
-        onPress={applyDraft}
-        style={styles.apply}
-      />
+      <ApplyButton draftStore={draftStore} onPress={applyDraft} />
     </>
   );
 
@@ -92,39 +67,12 @@ export default function FilterSheet({ onClose }) {
     <BottomSheet title={t('filters.title')} footer={footer} onClose={onClose}>
       {renderSection('types')}
       {renderSection('regions')}
-      {deferredDraft.regions.map((regionCode) => (
-        <DistrictSection
-          key={regionCode}
-          regionCode={regionCode}
-          selectedValues={draft.districts}
-          onToggle={toggleValue}
-        />
-      ))}
+      <DistrictSections draftStore={draftStore} />
       {renderSection('statuses')}
       {renderSection('groups')}
-      {hasProfile ? (
-        <SettingRow
-          title={t('filters.hideIneligible')}
-          subtitle={t('filters.hideIneligibleHint')}
-          control={
-            <ToggleSwitch
-              label={t('filters.hideIneligible')}
-              value={draft.hideIneligible}
-              onValueChange={(hideIneligible) => setDraft({ ...draft, hideIneligible })}
-            />
-          }
-        />
-      ) : (
-        <SettingRow
-          title={t('filters.createProfile')}
-          subtitle={t('filters.createProfileHint')}
-          onPress={openProfile}
-        />
-      )}
+      <EligibilityFilterRow draftStore={draftStore} onCreateProfile={openProfile} />
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({
-  apply: { flex: 1 },
-});
+export default memo(FilterSheet);

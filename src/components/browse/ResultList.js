@@ -1,7 +1,7 @@
 import { formatInteger } from '@munpae/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import { useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useRefresh from '../../hooks/useRefresh';
@@ -18,11 +18,7 @@ const PAGE_SIZE = 30;
 // react-native-web dismisses on any scroll, including the return to the top while the user types.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-const renderNotice = ({ item }) => (
-  <View style={styles.item}>
-    <NoticeCard notice={item} />
-  </View>
-);
+const renderNotice = ({ item }) => <NoticeCard notice={item} style={styles.card} />;
 
 /** Lists sorted `notices` in pages. A change of filters returns to the top of the first page. */
 function ResultList({ notices }) {
@@ -30,6 +26,7 @@ function ResultList({ notices }) {
   const { filters: filterStore } = useStores();
   const { isRefreshing, refreshNotices } = useRefresh();
   const [pageCount, setPageCount] = useState(1);
+  const [isAtTop, setIsAtTop] = useState(true);
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const visibleNotices = useMemo(() => notices.slice(0, pageCount * PAGE_SIZE), [notices, pageCount]);
@@ -74,12 +71,14 @@ function ResultList({ notices }) {
       initialNumToRender={5}
       maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={10}
-      windowSize={5}
+      // New results replace every mounted card in one commit, so few are mounted until the user scrolls.
+      windowSize={isAtTop ? 2 : 5}
+      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       refreshing={isRefreshing}
       onRefresh={refreshNotices}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, notices.length > 0 && styles.cards]}
     />
   );
 }
@@ -88,6 +87,8 @@ export default memo(ResultList);
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  // As a flex column, the browser lays out every mounted card again whenever one is added.
+  cards: Platform.select({ web: { display: 'block' }, default: {} }),
   header: { justifyContent: 'space-between', rowGap: 0 },
-  item: { paddingBottom: spacing.md },
+  card: { marginBottom: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { SORT_ORDERS } from '@munpae/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFilterStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
@@ -10,7 +10,7 @@ import Icon from '../common/Icon';
 import StyledText from '../common/StyledText';
 import Touchable from '../common/Touchable';
 
-export default function SortControl() {
+function SortControl() {
   const { t } = useI18n();
   const [isOpen, setIsOpen] = useState(false);
   const sort = useFilterStore((state) => state.filters.sort);
@@ -49,6 +49,8 @@ export default function SortControl() {
     </>
   );
 }
+
+export default memo(SortControl);
 
 const styles = StyleSheet.create({
   control: {

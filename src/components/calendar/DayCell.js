@@ -2,7 +2,7 @@ import { formatLongDate, summarizeEvents } from '@munpae/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getHolidayName } from '../../i18n/holidays';
-import { colors, radius, sizes, spacing } from '../../theme';
+import { colors, radius, roundedTextClip, sizes, spacing } from '../../theme';
 import StyledText from '../common/StyledText';
 import Touchable from '../common/Touchable';
 import StatusDot from './StatusDot';
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   day: {
     minWidth: sizes.dayMarker,
     padding: spacing.xs - 1,
-    overflow: 'hidden',
+    ...roundedTextClip,
     textAlign: 'center',
     borderRadius: sizes.dayMarker / 2,
     borderWidth: 1,

@@ -47,7 +47,8 @@ export default function DayEventList({ date, today, eventsByDate, onSelectDate, 
         <EmptyDay date={date} today={today} eventsByDate={eventsByDate} onSelectDate={onSelectDate} />
       }
       initialNumToRender={3}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={1}
+      updateCellsBatchingPeriod={10}
       windowSize={2}
       refreshing={isRefreshing}
       onRefresh={refreshNotices}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, spacing, tones } from '../../theme';
+import { radius, roundedTextClip, spacing, tones } from '../../theme';
 import StyledText from './StyledText';
 
 /** `tone` is an entry of the theme's `tones` or `statusTones`. */
@@ -22,6 +22,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs / 2,
     borderRadius: radius.medium,
     borderWidth: 1,
-    overflow: 'hidden',
+    ...roundedTextClip,
   },
 });

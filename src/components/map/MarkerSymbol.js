@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
-import { colors, radius, sizes, spacing, statusTones } from '../../theme';
+import { colors, radius, roundedTextClip, sizes, spacing, statusTones } from '../../theme';
 import Icon from '../common/Icon';
 import StyledText from '../common/StyledText';
 
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.header,
   },
   pin: { minWidth: sizes.touchTarget, alignItems: 'center' },
-  status: { paddingHorizontal: spacing.xs, borderRadius: radius.small, overflow: 'hidden' },
+  status: { paddingHorizontal: spacing.xs, borderRadius: radius.small, ...roundedTextClip },
 });

@@ -12,7 +12,7 @@ import BookmarkButton from './BookmarkButton';
 import NoticeSummary from './NoticeSummary';
 
 /** `onOpen` runs before the detail opens. */
-function NoticeCard({ notice, onOpen }) {
+function NoticeCard({ notice, onOpen, style }) {
   const i18n = useI18n();
   const openNotice = useOpenNotice();
   const amounts = formatAmounts(i18n, notice);
@@ -21,7 +21,7 @@ function NoticeCard({ notice, onOpen }) {
     openNotice(notice.id);
   };
   return (
-    <Card testID="notice-card" style={styles.card}>
+    <Card testID="notice-card" style={[styles.card, style]}>
       <Touchable onPress={handlePress} style={styles.content}>
         <NoticeSummary notice={notice} badgeRowStyle={styles.badgeRow} />
         {amounts ? <StyledText variant="amount">{amounts}</StyledText> : null}
