@@ -7,10 +7,6 @@ module.exports = function createMetroConfig(projectRoot) {
   // A nested project root imports src/ and node_modules/ from here.
   config.watchFolders = [__dirname];
   config.resolver.assetExts.push('woff2');
-  // A module runs at its first use instead of at launch.
-  config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
-  });
   // Babel inlines these values, but Metro's cache key omits them, so a cached export would keep the previous ones.
   const publicVariables = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   config.cacheVersion = JSON.stringify([version, publicVariables.sort()]);

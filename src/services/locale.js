@@ -1,7 +1,7 @@
 import { LOCALES } from '@munpae/domain';
-import { getLocales } from 'expo-localization';
+import { listDeviceLanguages } from './deviceLanguages';
 
 export const createLocaleService = () => ({
   /** Returns the first of the device's preferred languages that the app has, otherwise English. */
-  getDeviceLocale: () => getLocales().find(({ languageCode }) => LOCALES.includes(languageCode))?.languageCode ?? 'en',
+  getDeviceLocale: () => listDeviceLanguages().find((language) => LOCALES.includes(language)) ?? 'en',
 });
