@@ -23,6 +23,8 @@ function findTestFiles(directory) {
 
 const SUITES = {
   node: [
+    // The app's modules are ES modules in a package whose configuration files are CommonJS.
+    '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
     '--test',
     '--test-reporter=spec',
     ...NODE_TEST_DIRECTORIES.flatMap((directory) => findTestFiles(join(ROOT_DIRECTORY, directory))),

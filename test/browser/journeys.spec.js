@@ -67,7 +67,7 @@ test('dual-income newlyweds in Gyeonggi', async ({ page, backend }) => {
     '집을 가진 다른 가구원이 있나요?': '없어요',
     '월 소득': '9,000,000',
   });
-  await expect(getCards(page)).toHaveText([/안산 솔내.*대상별 접수일 다름/]);
+  await expect(getCards(page)).toHaveText([/안산 솔내.*대상별 접수일 다름 · 특별공급 1\.18/s]);
   await getCards(page).click();
   await getChip(page, /^D-1/).click();
   await page.getByRole('radio', { name: /특별공급.*내 조건에 맞아요/ }).click();
