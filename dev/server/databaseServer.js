@@ -56,3 +56,10 @@ export async function ensureDatabase(serverUrl, databaseName, { shouldReset }) {
   const { rowCount } = await executeSql(serverUrl, 'SELECT FROM pg_database WHERE datname = $1', [databaseName]);
   if (rowCount === 0) await executeSql(serverUrl, `CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`);
 }
+
+/** `WITH (FORCE)` would fail for a role without superuser rights whenever autovacuum is working in the database. */
+export async function dropDatabase(serverUrl, databaseName) {
+  const ownSessions = 'pg_stat_activity WHERE datname = $1 AND usename = current_user';
+  await executeSql(serverUrl, `SELECT pg_terminate_backend(pid) FROM ${ownSessions}`, [databaseName]);
+  await executeSql(serverUrl, `DROP DATABASE IF EXISTS ${databaseName}`);
+}

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { executeSql, getDatabaseUrl, getServerUrl } from '../../dev/server/databaseServer.js';
+import { dropDatabase, executeSql, getDatabaseUrl, getServerUrl } from '../../dev/server/databaseServer.js';
 import { createDatabase } from '../../server/src/database/connection.js';
 import { migrateDatabase } from '../../server/src/database/migrations.js';
 
@@ -13,7 +13,7 @@ export async function createScratchDatabase() {
   const { db, pool, close } = createDatabase({ databaseUrl });
   async function drop() {
     await close();
-    await executeSql(serverUrl, `DROP DATABASE ${databaseName} WITH (FORCE)`);
+    await dropDatabase(serverUrl, databaseName);
   }
   return { db, pool, databaseName, databaseUrl, drop };
 }
