@@ -1,7 +1,10 @@
 // Lets the web app start without a connection. API requests pass through: the app has its own notice cache.
 const CACHE_NAME = 'munpae-app';
 const PAGE_URL = '/';
-const HASHED_PATH_PATTERN = /^\/(_expo\/static|assets)\//;
+const BUNDLE_PATH_PATTERN = /\/_expo\/static\/[^"]+/g;
+
+// Chromium compiles a bundle anew when a worker supplies it, so bundles are supplied only with the stored page.
+let isServingStoredPage = false;
 
 const readCache = (request) => caches.match(request, { ignoreVary: true });
 
@@ -12,24 +15,16 @@ async function storePage(response) {
   if (html === (await (await readCache(PAGE_URL))?.text())) return;
   await caches.delete(CACHE_NAME);
   const cache = await caches.open(CACHE_NAME);
-  await cache.addAll(new Set(html.match(/\/_expo\/static\/[^"]+/g)));
+  await cache.addAll(new Set(html.match(BUNDLE_PATH_PATTERN)));
   await cache.put(PAGE_URL, response);
 }
 
 /** Prefers the network, so that a release takes effect at the next launch. */
 async function fetchPage(event) {
   const response = await fetch(event.request).catch(() => Response.error());
-  if (response.type === 'error' || response.status >= 500) return (await readCache(PAGE_URL)) ?? response;
+  isServingStoredPage = response.type === 'error' || response.status >= 500;
+  if (isServingStoredPage) return (await readCache(PAGE_URL)) ?? response;
   event.waitUntil(storePage(response.clone()));
-  return response;
-}
-
-async function fetchHashedFile(event) {
-  const cachedResponse = await readCache(event.request);
-  if (cachedResponse) return cachedResponse;
-  const response = await fetch(event.request);
-  const copy = response.clone();
-  if (response.ok) event.waitUntil(caches.open(CACHE_NAME).then((cache) => cache.put(event.request, copy)));
   return response;
 }
 
@@ -38,8 +33,10 @@ self.addEventListener('install', (event) => {
 });
 
 self.addEventListener('fetch', (event) => {
-  const { origin, pathname } = new URL(event.request.url);
-  if (event.request.mode === 'navigate') event.respondWith(fetchPage(event));
-  else if (origin === self.location.origin && HASHED_PATH_PATTERN.test(pathname))
-    event.respondWith(fetchHashedFile(event));
+  const { request } = event;
+  if (request.mode === 'navigate') {
+    event.respondWith(fetchPage(event));
+  } else if (isServingStoredPage && request.url.match(BUNDLE_PATH_PATTERN)) {
+    event.respondWith(readCache(request).then((response) => response ?? fetch(request)));
+  }
 });
