@@ -57,7 +57,7 @@ export const sizes = {
   dialog: 360,
   iconSmall: 16,
   icon: 22,
-  dot: 7,
+  dot: 6,
   mapPin: 34,
   dayMarker: 30,
   captionLine: 18,

@@ -1,5 +1,5 @@
 import { formatMonth } from '@munpae/domain';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
 import { BAR_TEXT_SCALE } from '../../theme';
@@ -9,10 +9,12 @@ import StyledText from '../common/StyledText';
 
 function MonthToolbar({ month, onShiftMonth, onShowToday }) {
   const { t, locale } = useI18n();
+  const showPreviousMonth = useCallback(() => onShiftMonth(-1), [onShiftMonth]);
+  const showNextMonth = useCallback(() => onShiftMonth(1), [onShiftMonth]);
   return (
     <View style={styles.toolbar}>
       <View style={styles.stepper}>
-        <IconButton icon="chevron-back" label={t('calendar.previousMonth')} onPress={() => onShiftMonth(-1)} />
+        <IconButton icon="chevron-back" label={t('calendar.previousMonth')} onPress={showPreviousMonth} />
         <StyledText
           role="heading"
           aria-level={2}
@@ -23,7 +25,7 @@ function MonthToolbar({ month, onShiftMonth, onShowToday }) {
         >
           {formatMonth(month, locale)}
         </StyledText>
-        <IconButton icon="chevron-forward" label={t('calendar.nextMonth')} onPress={() => onShiftMonth(1)} />
+        <IconButton icon="chevron-forward" label={t('calendar.nextMonth')} onPress={showNextMonth} />
       </View>
       <ActionButton variant="text" maxScale={BAR_TEXT_SCALE} label={t('calendar.today')} onPress={onShowToday} />
     </View>

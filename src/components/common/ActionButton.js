@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, opacities, radius, sizes, spacing } from '../../theme';
 import Icon from './Icon';
@@ -12,16 +13,7 @@ const LABEL_COLORS = {
 };
 
 /** `variant` is primary, outline, text or danger. */
-export default function ActionButton({
-  label,
-  variant = 'primary',
-  icon,
-  isBusy,
-  disabled,
-  maxScale,
-  style,
-  ...touchableProps
-}) {
+function ActionButton({ label, variant = 'primary', icon, isBusy, disabled, maxScale, style, ...touchableProps }) {
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -38,6 +30,8 @@ export default function ActionButton({
     </Touchable>
   );
 }
+
+export default memo(ActionButton);
 
 const styles = StyleSheet.create({
   button: {

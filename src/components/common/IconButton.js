@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, opacities, radius, sizes, spacing } from '../../theme';
 import Icon from './Icon';
@@ -13,7 +14,7 @@ const ICON_COLORS = {
 };
 
 /** A round icon-only button. `variant` is plain, outline, selected, header or primary; `count` adds a gold badge. */
-export default function IconButton({ icon, label, variant = 'plain', count = 0, disabled, style, ...touchableProps }) {
+function IconButton({ icon, label, variant = 'plain', count = 0, disabled, style, ...touchableProps }) {
   return (
     <Touchable
       aria-label={label}
@@ -30,6 +31,8 @@ export default function IconButton({ icon, label, variant = 'plain', count = 0, 
     </Touchable>
   );
 }
+
+export default memo(IconButton);
 
 const styles = StyleSheet.create({
   button: {

@@ -6,7 +6,7 @@ const KM_PER_DEGREE = 111.2;
 // About 28 km by 22 km.
 const SEARCH_GRID_DEGREES = 0.25;
 
-export const CAPITAL_REGION_BOUNDS = { south: 37.15, west: 126.55, north: 37.8, east: 127.35 };
+const CAPITAL_REGION_BOUNDS = { south: 37.15, west: 126.55, north: 37.8, east: 127.35 };
 export const COUNTRY_BOUNDS = { south: 33, west: 125.6, north: 38.7, east: 131.2 };
 
 // Two boxes, because one would include Fukuoka and Tsushima.
