@@ -2,6 +2,16 @@ import { toKoreaDate } from './dates.js';
 import { FINAL_WINDOW_ID, hasDeadlinePassed } from './deadlines.js';
 import { compareStrings } from './sorting.js';
 
+/** The Notice fields that hold the dates of the stages after the application. */
+export const FOLLOW_UP_FIELDS = [
+  'shortlistAt',
+  'documentStart',
+  'documentEnd',
+  'winnersAt',
+  'contractStart',
+  'contractEnd',
+];
+
 const createStage = (kind, startDate, endDate, details) => ({
   kind,
   windowId: null,

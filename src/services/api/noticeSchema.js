@@ -1,4 +1,12 @@
-import { APPLICANT_GROUPS, HOUSING_TYPES, isValidDate, isValidTime, REGION_CODES, TENURES } from '@munpae/domain';
+import {
+  APPLICANT_GROUPS,
+  FOLLOW_UP_FIELDS,
+  HOUSING_TYPES,
+  isValidDate,
+  isValidTime,
+  REGION_CODES,
+  TENURES,
+} from '@munpae/domain';
 import * as v from 'valibot';
 
 // An installed app outlives server releases. An unknown or invalid value costs that value, not the notice or the sync.
@@ -40,15 +48,7 @@ const windowSchema = v.looseObject({
   ...createOptionalEntries(['startTime', 'endTime'], timeSchema),
 });
 
-const OPTIONAL_DATE_FIELDS = [
-  'applyStart',
-  'shortlistAt',
-  'documentStart',
-  'documentEnd',
-  'winnersAt',
-  'contractStart',
-  'contractEnd',
-];
+const OPTIONAL_DATE_FIELDS = ['applyStart', ...FOLLOW_UP_FIELDS];
 
 const dateChangeSchema = v.looseObject({
   field: v.picklist([...OPTIONAL_DATE_FIELDS, 'applyEnd', 'applyEndTime', 'windowStart', 'windowEnd']),

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { formatLongDate, hasMultipleDeadlines } from '@munpae/domain';
-import { findDocumentEndTime, FOLLOW_UP_FIELDS } from '../parsing/schedule.js';
+import { FOLLOW_UP_FIELDS, formatLongDate, hasMultipleDeadlines } from '@munpae/domain';
+import { findDocumentEndTime } from '../parsing/schedule.js';
 import { repairSchedule } from './repairSchedule.js';
 import { DATE_FIELDS, PERIOD_FIELDS, pickSchedule } from './scheduleFields.js';
 

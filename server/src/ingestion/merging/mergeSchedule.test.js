@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { addDays } from '@munpae/domain';
+import { addDays, FOLLOW_UP_FIELDS } from '@munpae/domain';
 import fc from 'fast-check';
 import { createWindow } from '../../../../test/support/notices.js';
 import { createRecord, mergeGroup } from '../fixtures.js';
-import { FOLLOW_UP_FIELDS } from '../parsing/schedule.js';
 import { pickFields, pickSchedule } from './scheduleFields.js';
 
 const SPECIAL_WINDOW = createWindow('special', '특별공급', '2027-01-18', '2027-01-18');

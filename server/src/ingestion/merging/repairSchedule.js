@@ -1,4 +1,4 @@
-import { FOLLOW_UP_FIELDS } from '../parsing/schedule.js';
+import { FOLLOW_UP_FIELDS } from '@munpae/domain';
 
 const FOLLOW_UP_RANGES = [
   ['documentStart', 'documentEnd'],

@@ -1,4 +1,4 @@
-import { FOLLOW_UP_FIELDS } from '../parsing/schedule.js';
+import { FOLLOW_UP_FIELDS } from '@munpae/domain';
 
 export const PERIOD_FIELDS = ['applyStart', 'applyEnd', 'applyEndTime'];
 export const DATE_FIELDS = [...PERIOD_FIELDS, ...FOLLOW_UP_FIELDS];

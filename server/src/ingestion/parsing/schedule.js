@@ -1,15 +1,6 @@
-import { formatDate } from '@munpae/domain';
+import { FOLLOW_UP_FIELDS, formatDate } from '@munpae/domain';
 import { findMaximum, findMinimum, listUnique } from './values.js';
 import { buildWindows } from './windows.js';
-
-export const FOLLOW_UP_FIELDS = [
-  'shortlistAt',
-  'documentStart',
-  'documentEnd',
-  'winnersAt',
-  'contractStart',
-  'contractEnd',
-];
 
 const formatKoreanDate = (date) => formatDate(date, 'ko');
 

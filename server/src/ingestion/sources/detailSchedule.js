@@ -1,4 +1,5 @@
-import { FOLLOW_UP_FIELDS, resolveSchedule } from '../parsing/schedule.js';
+import { FOLLOW_UP_FIELDS } from '@munpae/domain';
+import { resolveSchedule } from '../parsing/schedule.js';
 import { findMaximum } from '../parsing/values.js';
 
 const STALE_DETAIL_CAUTION = '마감일이 바뀐 공고예요. 세부 일정은 공고문에서 다시 확인해 주세요.';
