@@ -1,18 +1,22 @@
 import { useEffect } from 'react';
 
-const FONT_URLS = {
-  400: require('../../assets/fonts/Pretendard-Regular.subset.woff2'),
-  600: require('../../assets/fonts/Pretendard-SemiBold.subset.woff2'),
-  700: require('../../assets/fonts/Pretendard-Bold.subset.woff2'),
-};
+// The fallback for an icon is a missing-glyph box, so icons stay blank while their font loads.
+const FONTS = [
+  ['Pretendard', require('../../assets/fonts/Pretendard-Regular.subset.woff2'), { weight: 400, display: 'swap' }],
+  ['Pretendard', require('../../assets/fonts/Pretendard-SemiBold.subset.woff2'), { weight: 600, display: 'swap' }],
+  ['Pretendard', require('../../assets/fonts/Pretendard-Bold.subset.woff2'), { weight: 700, display: 'swap' }],
+  ['Ionicons', require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'), { display: 'block' }],
+];
 
-/** The first paint uses the system font; Pretendard replaces it when downloaded. */
+/**
+ * Nothing waits for the fonts: text is drawn in the system font until Pretendard arrives. They load before any text
+ * needs them, so that fonts from the HTTP cache are ready for the first layout, which then is not repeated.
+ */
 export default function useAppFonts() {
   useEffect(() => {
-    const fontFaces = Object.entries(FONT_URLS).map(
-      ([weight, url]) => new FontFace('Pretendard', `url("${url}")`, { weight, display: 'swap' }),
-    );
+    const fontFaces = FONTS.map(([family, url, descriptors]) => new FontFace(family, `url("${url}")`, descriptors));
     fontFaces.forEach((fontFace) => document.fonts.add(fontFace));
+    Promise.allSettled(fontFaces.map((fontFace) => fontFace.load()));
     return () => fontFaces.forEach((fontFace) => document.fonts.delete(fontFace));
   }, []);
   return true;

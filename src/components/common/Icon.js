@@ -1,6 +1,6 @@
-import { Ionicons } from '@react-native-vector-icons/ionicons';
 import { memo } from 'react';
 import { colors, sizes } from '../../theme';
+import { Ionicons } from './iconSet';
 
 /** A decorative icon; its control or neighbouring text carries the label. */
 function Icon({ name, size = sizes.icon, color = colors.textMuted, style }) {
