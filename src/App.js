@@ -17,6 +17,7 @@ export default function App({ services }) {
   const stores = getStores(services);
   const areFontsReady = useAppFonts();
   const areSettingsReady = useStore(stores.settings, (state) => state.loadStatus !== 'LOADING');
+  const areNoticesReady = useStore(stores.notices, (state) => !state.isCacheLoading || state.noticesById.size > 0);
   const locale = useStore(stores.settings, (state) => state.locale);
   const context = useMemo(
     () => ({ services, stores, i18n: { locale, t: getTranslator(locale) } }),
@@ -29,7 +30,7 @@ export default function App({ services }) {
     return startStores(stores);
   }, [stores]);
 
-  if (!areFontsReady || !areSettingsReady) return <View style={styles.launch} />;
+  if (!areFontsReady || !areSettingsReady || !areNoticesReady) return <View style={styles.launch} />;
   return (
     <AppContext value={context}>
       <GestureHandlerRootView style={styles.window}>

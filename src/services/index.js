@@ -2,6 +2,7 @@ import { createConfig } from '../config';
 import { createApi } from './api';
 import { createHttpClient } from './api/httpClient';
 import { createAppStateService } from './appState';
+import { createCacheStorageService } from './cacheStorage';
 import { createCalendarExportService } from './calendarExport';
 import { createIdentityService } from './identity';
 import { createLinkService } from './links';
@@ -17,6 +18,7 @@ import { createStorageService } from './storage';
 const SERVICE_FACTORIES = {
   clock: () => ({ now: () => Date.now() }),
   storage: createStorageService,
+  cacheStorage: createCacheStorageService,
   identity: createIdentityService,
   httpClient: createHttpClient,
   api: ({ httpClient }) => createApi(httpClient),

@@ -1,6 +1,6 @@
 import { compareStrings } from '@munpae/domain';
 import { shallow } from 'zustand/vanilla/shallow';
-import { findNotice } from './selectors.js';
+import { findNotice, isStoreLoaded } from './selectors.js';
 
 // Keeps the stored value well under the 2 MB that Android can read. Older bookmarks rely on the cache.
 const MAX_COPY_COUNT = 200;
@@ -14,7 +14,7 @@ const compareByLatestDeadline = (first, second) =>
  */
 export function trackBookmarkedNotices({ bookmarks, notices }) {
   function reconcileBookmarks() {
-    if ([bookmarks, notices].some((store) => store.getState().loadStatus !== 'LOADED')) return;
+    if (![bookmarks, notices].every((store) => isStoreLoaded(store.getState()))) return;
     const copies = new Set();
     for (const noticeId of Object.keys(bookmarks.getState().bookmarksById)) {
       const notice = findNotice(notices.getState(), noticeId);
@@ -28,7 +28,7 @@ export function trackBookmarkedNotices({ bookmarks, notices }) {
 
   const watchField = (store, field) =>
     store.subscribe((state, previous) => {
-      if (state[field] !== previous[field] || state.loadStatus !== previous.loadStatus) reconcileBookmarks();
+      if (state[field] !== previous[field] || isStoreLoaded(state) !== isStoreLoaded(previous)) reconcileBookmarks();
     });
   watchField(bookmarks, 'bookmarksById');
   watchField(notices, 'noticesById');

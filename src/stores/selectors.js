@@ -1,3 +1,6 @@
+/** Whether a persisted store holds all of its stored data. */
+export const isStoreLoaded = ({ loadStatus, isCacheLoading }) => loadStatus === 'LOADED' && !isCacheLoading;
+
 const aliasIndexes = new WeakMap();
 
 // Built on the first miss, because nearly every lookup is by id.

@@ -1,5 +1,6 @@
 import { createHttpClient } from '../../src/services/api/httpClient.js';
 import { createApi } from '../../src/services/api/index.js';
+import { createCacheStorageService } from '../../src/services/cacheStorage.js';
 import { createFakeNotifications } from './fakeNotifications.js';
 import { createMemoryStorage } from './memoryStorage.js';
 import { NOW } from './notices.js';
@@ -54,6 +55,7 @@ export function createTestServices(overrides = {}) {
     ...overrides,
     config: { ...overrides.config },
   };
+  services.cacheStorage ??= createCacheStorageService(services);
   services.notifications ??= createFakeNotifications({ clock: services.clock, permission: 'GRANTED' });
   services.httpClient ??= createHttpClient(services);
   services.api ??= createApi(services.httpClient);

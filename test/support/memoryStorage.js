@@ -27,8 +27,6 @@ export function createMemoryStorage(initialValues = {}) {
       return values.get(key) ?? null;
     },
 
-    multiGet: (keys) => Promise.all(keys.map(async (key) => [key, await storage.getItem(key)])),
-
     getAllKeys: async () => [...values.keys()],
 
     async setItem(key, value) {

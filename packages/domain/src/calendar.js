@@ -44,6 +44,9 @@ export function buildEventIndex(notices, deadlinesByNoticeId = new Map()) {
   return eventsByDate;
 }
 
+/** Returns the date after which `buildEventIndex` has no event for a notice. */
+export const getLastEventDate = ({ applyEnd, winnersAt }) => (winnersAt > applyEnd ? winnersAt : applyEnd);
+
 export const sortEvents = (events) =>
   [...events].sort(
     (first, second) =>

@@ -10,7 +10,7 @@ export default function NoticeLoader({ noticeId }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const fetchNotice = useNoticeStore((state) => state.fetchNotice);
-  const isCacheLoading = useNoticeStore((state) => state.loadStatus === 'LOADING');
+  const isCacheLoading = useNoticeStore((state) => state.isCacheLoading);
   const [result, setResult] = useState(null);
 
   useEffect(() => {

@@ -8,7 +8,7 @@ import StatePanel from '../common/StatePanel';
 export default function NoticeListState() {
   const { t } = useI18n();
   const { isRefreshing, refreshNotices } = useRefresh();
-  const isCacheLoading = useNoticeStore((state) => state.loadStatus === 'LOADING');
+  const isCacheLoading = useNoticeStore((state) => state.isCacheLoading);
   const isOffline = useSyncStore((state) => state.isOffline);
   const isPending = useSyncStore((state) => state.isSyncing || state.lastSuccessAt === null);
   if (isCacheLoading || (isPending && !isOffline)) return <LoadingPanel message={t('notice.loadingList')} />;

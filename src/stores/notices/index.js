@@ -1,4 +1,4 @@
-import { isListed } from '@munpae/domain';
+import { buildMonthGrid, isListed, toMonth } from '@munpae/domain';
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -22,7 +22,7 @@ const schema = v.object({
 const defaults = { meta: null, ruleSets: [], rulesVersion: null, seenSyncAt: null, bookmarkedNotices: [] };
 
 export function createNoticeStore({ services, stores }) {
-  const cache = createNoticeCache(services.storage);
+  const cache = createNoticeCache(services.cacheStorage);
   // Fetched on demand or bookmarked since launch. A screen or an Undo may still need them, so they stay in memory.
   const idsInUse = new Set();
   let isCacheRead = false;
@@ -40,7 +40,7 @@ export function createNoticeStore({ services, stores }) {
     if (!shallow(nextState, state)) store.setState(nextState);
   }
 
-  const addNotices = (notices) => setNotices(mergeNotices(store.getState().noticesById, notices));
+  const addNotices = (notices, patch) => setNotices(mergeNotices(store.getState().noticesById, notices), patch);
 
   function addNoticesInUse(notices) {
     notices.forEach(({ id }) => idsInUse.add(id));
@@ -55,11 +55,12 @@ export function createNoticeStore({ services, stores }) {
 
   const readCache = serializeCalls(async () => {
     if (isCacheRead) return;
-    const cached = await cache.read().catch(() => null);
-    if (!cached || isCacheRead) return;
+    const [[startDate]] = buildMonthGrid(toMonth(stores.clock.getState().today));
+    const onRecentNotices = (notices) => store.getState().isCacheLoading && addNotices(notices);
+    const cached = await cache.read({ startDate, onRecentNotices }).catch(() => null);
+    if (!cached || isCacheRead) return addNotices([], { isCacheLoading: false });
     isCacheRead = true;
-    const { notices, datasetId, cursor } = cached;
-    setNotices(mergeNotices(store.getState().noticesById, notices), { datasetId, lastSyncAt: cursor });
+    addNotices(cached.notices, { datasetId: cached.datasetId, lastSyncAt: cached.cursor, isCacheLoading: false });
   });
 
   const writeCache = serializeCalls(async () => {
@@ -82,6 +83,8 @@ export function createNoticeStore({ services, stores }) {
   const store = createPersistedStore({ services, name: 'serverData', schema, defaults }, (set, get, persistence) => ({
     noticesById: new Map(),
     listedNotices: [],
+    /** While true, the notices cover at most this month's grid and later dates. */
+    isCacheLoading: true,
     /** The dataset of which `noticesById` is a complete list as of `lastSyncAt`, or null. */
     datasetId: null,
     lastSyncAt: null,
@@ -89,8 +92,8 @@ export function createNoticeStore({ services, stores }) {
     hasCacheSaveError: false,
 
     async load() {
-      await readCache();
-      return persistence.load();
+      const [isLoaded] = await Promise.all([persistence.load(), readCache()]);
+      return isLoaded;
     },
 
     async flush() {
@@ -156,7 +159,8 @@ export function createNoticeStore({ services, stores }) {
 
   let hasLoaded = false;
   store.subscribe((state, previous) => {
-    if (state.bookmarkedNotices !== previous.bookmarkedNotices) restoreBookmarkedNotices(state);
+    const hasUnrestoredCopies = previous.isCacheLoading || state.bookmarkedNotices !== previous.bookmarkedNotices;
+    if (hasUnrestoredCopies && !state.isCacheLoading) restoreBookmarkedNotices(state);
     if (!hasLoaded && state.loadStatus === 'LOADED') {
       hasLoaded = true;
       store.setState({ newSince: state.seenSyncAt });

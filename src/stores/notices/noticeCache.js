@@ -1,4 +1,4 @@
-import { isClosed } from '@munpae/domain';
+import { getLastEventDate, isClosed } from '@munpae/domain';
 import * as v from 'valibot';
 import { decodeStoredText, encodeStoredText } from '../storedText.js';
 import { CHUNK_KEY_PREFIX, decodeChunk, encodeChunk, indexChunks, planChunks } from './cacheChunks.js';
@@ -10,13 +10,24 @@ const MANIFEST_FORMAT = {
   schema: v.object({
     datasetId: v.nullable(v.string()),
     cursor: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
-    chunks: v.record(v.string(), v.object({ revision: v.number(), byteCount: v.number() })),
+    chunks: v.record(
+      v.string(),
+      v.object({ revision: v.number(), byteCount: v.number(), lastEventDate: v.optional(v.string()) }),
+    ),
   }),
   defaults: { datasetId: null, cursor: null, chunks: {} },
 };
 
 const listChunkKeys = async (storage) =>
   (await storage.getAllKeys()).filter((key) => key.startsWith(CHUNK_KEY_PREFIX)).sort();
+
+const summarizeChunk = ({ revision, byteCount, notices }) => ({
+  revision,
+  byteCount,
+  lastEventDate: notices.map(getLastEventDate).sort().at(-1),
+});
+
+const listNotices = (chunks) => chunks.flatMap(({ notices }) => notices);
 
 /** Frees storage space. Returns false if the cache is empty. */
 export async function removeOldestChunk(storage) {
@@ -38,17 +49,27 @@ export function createNoticeCache(storage) {
     manifest.datasetId === datasetId && manifest.cursor !== storedCursor && manifest.cursor > cursor;
 
   return {
-    /** Returns `{ notices, datasetId, cursor }`. The last two are null unless the cache is complete. */
-    async read() {
+    /**
+     * Returns `{ notices, datasetId, cursor }`. The last two are null unless the cache is complete.
+     * Before reading the rest, it passes `onRecentNotices` every notice that has an event on or after `startDate`.
+     */
+    async read({ startDate, onRecentNotices }) {
       const [{ data: manifest, error }, keys] = await Promise.all([readManifest(), listChunkKeys(storage)]);
       storedCursor = manifest?.cursor;
-      const entries = manifest && keys.length > 0 ? await storage.multiGet(keys) : [];
-      const chunks = entries.map(([key, text]) => ({ ...manifest.chunks[key], ...decodeChunk(key, text) }));
+      const chunks = [];
+      if (manifest) {
+        const readChunk = async (key) => ({ ...manifest.chunks[key], ...decodeChunk(key, await storage.getItem(key)) });
+        const isPast = (key) => manifest.chunks[key]?.lastEventDate < startDate;
+        chunks.push(...(await Promise.all(keys.filter((key) => !isPast(key)).map(readChunk))));
+        onRecentNotices(listNotices(chunks));
+        // One at a time, so that frames and input are handled between them.
+        for (const key of keys.filter(isPast)) chunks.push(await readChunk(key));
+      }
       storedChunks = indexChunks(chunks.filter(({ key, revision }) => revision === manifest.chunks[key]?.revision));
       const isComplete =
         !error && [keys, Object.keys(manifest.chunks)].every(({ length }) => length === storedChunks.size);
       const { datasetId, cursor } = isComplete ? manifest : MANIFEST_FORMAT.defaults;
-      return { notices: chunks.flatMap(({ notices }) => notices), datasetId, cursor };
+      return { notices: listNotices(chunks), datasetId, cursor };
     },
 
     /** Writes the chunks that differ from storage. A cache with a newer format or newer data is left as it is. */
@@ -56,9 +77,7 @@ export function createNoticeCache(storage) {
       const [{ data: manifest }, keys] = await Promise.all([readManifest(), listChunkKeys(storage)]);
       if (!manifest || isAdvancedByOtherTab(manifest, { datasetId, cursor })) return;
       const { chunks, evictedNotices } = planChunks(notices, pinnedIds, storedChunks);
-      const summaries = Object.fromEntries(
-        chunks.map(({ key, revision, byteCount }) => [key, { revision, byteCount }]),
-      );
+      const summaries = Object.fromEntries(chunks.map((chunk) => [chunk.key, summarizeChunk(chunk)]));
       // No incremental sync would bring back an evicted notice that can still be applied for.
       const isComplete = evictedNotices.every((notice) => isClosed(notice, getCursorDate(cursor)));
 

@@ -1,4 +1,4 @@
-import { findNotice } from '../selectors.js';
+import { findNotice, isStoreLoaded } from '../selectors.js';
 
 export const REQUIRED_STORES = ['settings', 'notices', 'bookmarks', 'reminders'];
 
@@ -10,7 +10,7 @@ export const indexByReminderKey = (reminders) =>
 /** Returns everything that reconciliation depends on, or null unless every store that it reads is loaded. */
 export function readInputs({ services, stores }) {
   const states = REQUIRED_STORES.map((name) => stores[name].getState());
-  if (states.some(({ loadStatus }) => loadStatus !== 'LOADED')) return null;
+  if (!states.every(isStoreLoaded)) return null;
   const [settings, notices, { bookmarksById, loadError }, state] = states;
 
   const resolveNoticeId = (noticeId) => findNotice(notices, noticeId)?.id ?? noticeId;

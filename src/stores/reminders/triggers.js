@@ -20,7 +20,7 @@ export function subscribeToTriggers({ services, stores }, { reconcile, syncRemin
   const handleChange = () => (stores.sync.getState().isSyncing ? reconcile() : syncReminders());
 
   const cleanups = [
-    ...REQUIRED_STORES.map((name) => watchFields(stores[name], ['loadStatus'], reconcile)),
+    ...REQUIRED_STORES.map((name) => watchFields(stores[name], ['loadStatus', 'isCacheLoading'], reconcile)),
     watchFields(stores.bookmarks, ['bookmarksById'], handleChange),
     watchFields(stores.settings, SETTINGS_FIELDS, handleChange),
     watchFields(stores.notices, ['noticesById'], handleChange),
