@@ -1,16 +1,13 @@
+import { memoizeByArgument } from '@munpae/domain';
+
 /** Whether a persisted store holds all of its stored data. */
 export const isStoreLoaded = ({ loadStatus, isCacheLoading }) => loadStatus === 'LOADED' && !isCacheLoading;
 
-const aliasIndexes = new WeakMap();
-
 // Built on the first miss, because nearly every lookup is by id.
-function getAliasIndex(noticesById) {
-  if (!aliasIndexes.has(noticesById)) {
-    const entries = [...noticesById.values()].flatMap((notice) => notice.aliases.map((alias) => [alias, notice]));
-    aliasIndexes.set(noticesById, new Map(entries));
-  }
-  return aliasIndexes.get(noticesById);
-}
+const getAliasIndex = memoizeByArgument(
+  (noticesById) =>
+    new Map([...noticesById.values()].flatMap((notice) => notice.aliases.map((alias) => [alias, notice]))),
+);
 
 /** Returns the notice that an id or alias refers to now, following `mergedIntoId`, or undefined. */
 export function findNotice({ noticesById }, id) {

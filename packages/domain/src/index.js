@@ -1,5 +1,6 @@
 export * from './bookmarks.js';
 export * from './bounds.js';
+export * from './cache.js';
 export * from './calendar.js';
 export * from './dates.js';
 export * from './deadlines.js';

@@ -1,4 +1,5 @@
 import { disassemble, getChoseong } from 'es-hangul';
+import { getOrCreate, memoizeByArgument } from './cache.js';
 
 const IGNORED_CHARACTERS = /[\s\-‐-―−_·ㆍ・.,'’"“”()[\]{}<>「」『』【】\u200b-\u200d\ufeff]/g;
 // NFKC would turn standalone (compatibility) jamo into conjoining jamo, so it skips them.
@@ -15,20 +16,12 @@ const normalizeText = (text) =>
 /** Caches a conversion of one character; es-hangul is too slow to run over every title. */
 function createCharacterMapper(convertCharacter) {
   const cache = new Map();
-  return (character) => {
-    let converted = cache.get(character);
-    if (converted === undefined) {
-      converted = HANGUL.test(character) ? convertCharacter(character) || character : character;
-      cache.set(character, converted);
-    }
-    return converted;
-  };
+  const convertHangul = (character) => (HANGUL.test(character) && convertCharacter(character)) || character;
+  return (character) => getOrCreate(cache, character, convertHangul);
 }
 
 const toJamo = createCharacterMapper(disassemble);
 const toInitial = createCharacterMapper(getChoseong);
-
-const searchEntries = new WeakMap();
 
 const getFirstJamo = (character) => toJamo(character)[0];
 
@@ -36,13 +29,10 @@ const getFirstJamo = (character) => toJamo(character)[0];
  * Returns a notice's normalised `text`, and `firstJamo`, which has the first jamo of each of its characters at the same
  * index. Both are computed once per notice.
  */
-export function getSearchEntry(notice) {
-  if (!searchEntries.has(notice)) {
-    const text = `${normalizeText(notice.title)}\n${normalizeText(notice.complexName ?? '')}`;
-    searchEntries.set(notice, { text, firstJamo: text.split('').map(getFirstJamo).join('') });
-  }
-  return searchEntries.get(notice);
-}
+export const getSearchEntry = memoizeByArgument(({ title, complexName }) => {
+  const text = `${normalizeText(title)}\n${normalizeText(complexName ?? '')}`;
+  return { text, firstJamo: text.split('').map(getFirstJamo).join('') };
+});
 
 function createTermMatcher(term) {
   // A keyboard joins consecutive initials such as ㅂㅅ into ㅄ.

@@ -1,5 +1,5 @@
 // An unanswered question leaves several households possible. An amount passes or fails only if it does so in each.
-import { getOrCreate } from './cache.js';
+import { getOrCreate } from '../cache.js';
 import { getAssetLimit, getIncomeLimit } from './limits.js';
 
 const MAX_BONUS_CHILD_COUNT = 2;

@@ -1,5 +1,5 @@
 import { addImpliedAnswers, deriveDatedFacts } from './applicant.js';
-import { getOrCreate } from './cache.js';
+import { getOrCreate } from '../cache.js';
 import { findNoticeRules, findRuleSet, isCategoryAnnounced } from './noticeRules.js';
 import { PROFILE_QUESTIONS } from './profileQuestions.js';
 import { evaluateRule } from './ruleEvaluation.js';

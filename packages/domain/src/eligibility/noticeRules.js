@@ -1,6 +1,6 @@
 import { APPLICANT_GROUPS } from '../enums.js';
 import { listTraits } from '../traits.js';
-import { getOrCreate } from './cache.js';
+import { getOrCreate } from '../cache.js';
 import { includesKeyword } from './keywords.js';
 
 const FORMAT_VERSION = 1;
