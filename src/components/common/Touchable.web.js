@@ -8,17 +8,19 @@ document.head.appendChild(document.createElement('style')).textContent = `
   [data-touchable] { cursor: pointer; touch-action: manipulation; }
   [data-touchable]:active { opacity: ${opacities.pressed}; }`;
 
-let pointerDownX = 0;
+let pointerDownEvent = null;
+document.addEventListener('pointerdown', (event) => (pointerDownEvent = event), { capture: true });
 
-function recordPointerPosition({ clientX }) {
-  pointerDownX = clientX;
-}
+/** A swipe area captures the mouse, so a drag in or into one ends with a click. `detail` is 0 without a pointer. */
+const isMouseDrag = ({ detail, clientX, clientY }) =>
+  detail > 0 &&
+  pointerDownEvent?.pointerType === 'mouse' &&
+  Math.hypot(clientX - pointerDownEvent.clientX, clientY - pointerDownEvent.clientY) > MAX_CLICK_DISTANCE;
 
 /** A control whose pressed state is CSS. A Pressable would render again at each hover, focus, press and release. */
-export default function Touchable({ role = 'button', disabled, onPress, ...viewProps }) {
-  // A swipe made with a mouse ends with a click on the control where it began. `detail` is 0 without a pointer.
+export default function Touchable({ role = 'button', disabled, onPress, onPressIn, ...viewProps }) {
   function handleClick(event) {
-    if (!event.detail || Math.abs(event.clientX - pointerDownX) <= MAX_CLICK_DISTANCE) onPress(event);
+    if (!isMouseDrag(event)) onPress(event);
   }
 
   // The button role renders a <button>, which turns these keys into a click itself.
@@ -34,7 +36,7 @@ export default function Touchable({ role = 'button', disabled, onPress, ...viewP
       role={role}
       tabIndex={0}
       dataSet={DATA_SET}
-      onPointerDown={recordPointerPosition}
+      onPointerDown={onPressIn}
       onClick={handleClick}
       onKeyDown={handleKeyDown}
       {...viewProps}
