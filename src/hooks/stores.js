@@ -12,6 +12,7 @@ export const useStores = () => useContext(AppContext).stores;
 export const useClockStore = (selector) => useStore(useStores().clock, selector);
 export const useSettingsStore = (selector) => useStore(useStores().settings, selector);
 export const useFilterStore = (selector) => useStore(useStores().filters, selector);
+export const useCalendarStore = (selector) => useStore(useStores().calendar, selector);
 export const useNoticeStore = (selector) => useStore(useStores().notices, selector);
 export const useSyncStore = (selector) => useStore(useStores().sync, selector);
 export const useBookmarkStore = (selector) => useStore(useStores().bookmarks, selector);

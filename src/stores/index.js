@@ -1,5 +1,7 @@
+import { memoizeByArgument } from '@munpae/domain';
 import { trackBookmarkedNotices } from './bookmarkedNotices.js';
 import { createBookmarkStore } from './bookmarkStore.js';
+import { createCalendarStore } from './calendarStore.js';
 import { createClockStore } from './clockStore.js';
 import { createFilterStore } from './filterStore.js';
 import { createNoticeStore } from './notices/index.js';
@@ -14,6 +16,7 @@ const STORE_FACTORIES = {
   clock: createClockStore,
   settings: createSettingsStore,
   filters: createFilterStore,
+  calendar: createCalendarStore,
   notices: createNoticeStore,
   bookmarks: createBookmarkStore,
   profile: createProfileStore,
@@ -21,14 +24,6 @@ const STORE_FACTORIES = {
   reminders: createReminderStore,
   storage: createStorageStore,
 };
-
-function memoizeByArgument(compute) {
-  const results = new WeakMap();
-  return (argument) => {
-    if (!results.has(argument)) results.set(argument, compute(argument));
-    return results.get(argument);
-  };
-}
 
 export function createStores(services) {
   const stores = {};

@@ -87,6 +87,12 @@ export const surfaces = {
 /** Makes a Text's background follow its corner radius on iOS. A browser needs no clip, which doubles its paint time. */
 export const roundedTextClip = Platform.select({ web: {}, default: { overflow: 'hidden' } });
 
+/**
+ * For numerous views that overlap nothing. react-native-web positions every view, which gives each a paint layer that
+ * the browser visits in every hit test and frame.
+ */
+export const staticPosition = Platform.select({ web: { position: 'static', zIndex: 'auto' }, default: {} });
+
 const FONT_WEIGHTS = { Regular: '400', SemiBold: '600', Bold: '700' };
 // Browsers find a Hangul fallback themselves, and each further family is looked up for every size and weight.
 const WEB_FONT_STACK = 'Pretendard, sans-serif';
@@ -95,6 +101,7 @@ const WEB_FONT_STACK = 'Pretendard, sans-serif';
 const createTextStyle = (fontSize, lineHeight, weight, color) =>
   Platform.select({
     web: {
+      ...staticPosition,
       color,
       fontFamily: WEB_FONT_STACK,
       fontWeight: FONT_WEIGHTS[weight],

@@ -1,6 +1,6 @@
 import { createMultiWindowNotice, createNotice, TODAY } from '../support/notices.js';
 import { expect, test } from './support/fixtures.js';
-import { applyFilters, getButton, getCards, getChip, openTab, swipeElement } from './support/screens.js';
+import { applyFilters, getButton, getCards, getChip, getEventRows, openTab, swipeElement } from './support/screens.js';
 
 const CLOSING_TODAY = createNotice({ id: 'LH:1', title: '오늘 마감 행복주택', applyEnd: TODAY, applyEndTime: '16:00' });
 const NEWLYWED = createNotice({
@@ -25,7 +25,7 @@ test('a fresh install shows the current month with notices and asks for no permi
   const todayCell = getButton(page, 'Thursday, January 7, Today, 1 closing, 1 opening');
   await expect(todayCell.getByTestId('dot-OPEN')).toHaveCount(1);
   await expect(todayCell).toHaveText('7+1');
-  await expect(page.getByTestId('event-row')).toHaveText([
+  await expect(getEventRows(page)).toHaveText([
     /Open.*Happy housing.*Closes at 16:00.*오늘 마감 행복주택.*Gyeonggi 수원시 영통구/,
     /Newlywed hope.*Applications open.*가람 신혼희망타운/,
   ]);
@@ -42,7 +42,7 @@ test('arrows and swipes change the month, and Today returns', async ({ page, bac
 
   await swipeElement(page.getByTestId('month-grid'), -160);
   await expect(getMonthHeading(page, 'March 2027')).toBeVisible();
-  await expect(page.getByTestId('event-row')).toContainText('Winner announcement');
+  await expect(getEventRows(page)).toContainText('Winner announcement');
   await swipeElement(page.getByTestId('month-grid'), 160);
   await expect(getMonthHeading(page, 'February 2027')).toBeVisible();
 
@@ -57,7 +57,7 @@ test('an empty day offers the next day with events, whose row opens the notice',
   await getButton(page, /^Friday, January 8/).click();
   await expect(page.getByText('No events on this day')).toBeVisible();
   await getButton(page, 'Next events: Sun, Jan 17').click();
-  await page.getByTestId('event-row').click();
+  await getEventRows(page).click();
   await expect(page.getByRole('heading', { name: NEWLYWED.title })).toBeVisible();
 });
 
@@ -65,7 +65,7 @@ test('a type chip leaves only that type on both Calendar and Browse', async ({ p
   await backend.publish([CLOSING_TODAY, NEWLYWED]);
   await page.goto('/');
   await getChip(page, 'Newlywed hope').click();
-  await expect(page.getByTestId('event-row')).toHaveText([/가람 신혼희망타운/]);
+  await expect(getEventRows(page)).toHaveText([/가람 신혼희망타운/]);
   await expect(getButton(page, 'Wednesday, January 6, no events')).toBeVisible();
   await openTab(page, 'Browse');
   await expect(getCards(page)).toHaveText([/가람 신혼희망타운/]);
@@ -78,7 +78,7 @@ test('a region chosen in Browse applies to the Calendar as a removable chip', as
   await openTab(page, 'Calendar');
   await expect(getButton(page, 'Reset')).toBeVisible();
   await getButton(page, 'Remove filter: Seoul').click();
-  await expect(page.getByTestId('event-row')).toHaveCount(1);
+  await expect(getEventRows(page)).toHaveCount(1);
 });
 
 test('the own deadline of a bookmarked notice is an event', async ({ page, backend }) => {
@@ -87,7 +87,7 @@ test('the own deadline of a bookmarked notice is an event', async ({ page, backe
   await getChip(page, /^Bookmark/).click();
   await openTab(page, 'Calendar');
   await getButton(page, 'Monday, January 18, 1 closing for you').click();
-  await expect(page.getByTestId('event-row')).toHaveText([/My deadline, 17:00.*특별공급/]);
+  await expect(getEventRows(page)).toHaveText([/My deadline, 17:00.*특별공급/]);
 });
 
 test('a failed first launch says so and recovers on retry', async ({ page, backend }) => {
@@ -97,5 +97,5 @@ test('a failed first launch says so and recovers on retry', async ({ page, backe
   await expect(page.getByText('Could not load notices')).toBeVisible();
   await page.unroute('**/meta');
   await getButton(page, 'Refresh').click();
-  await expect(page.getByTestId('event-row')).toHaveCount(1);
+  await expect(getEventRows(page)).toHaveCount(1);
 });

@@ -1,3 +1,4 @@
+import { getOrCreate, memoizeByArgument } from './cache.js';
 import { addDays, addMonths, countDaysBetween, getWeekday } from './dates.js';
 import { compareStrings, compareTimes } from './sorting.js';
 import { getStatus } from './status.js';
@@ -18,42 +19,49 @@ export function buildMonthGrid(month) {
   );
 }
 
+// An event keeps its identity while its notice does, so a view can tell which days a filter or a sync has changed.
+const listNoticeEvents = memoizeByArgument((notice) => {
+  const { applyStart, applyEnd, applyEndTime, winnersAt } = notice;
+  const createEvent = (date, kind, time = null) => ({ date, kind, notice, time, label: null });
+  const events = [createEvent(applyEnd, 'APPLY_END', applyEndTime)];
+  if (applyStart && applyStart !== applyEnd) events.unshift(createEvent(applyStart, 'APPLY_START'));
+  if (winnersAt) events.push(createEvent(winnersAt, 'WINNERS'));
+  return events;
+});
+
 /**
- * Returns a Map from date to that day's unsorted events, `{ kind, notice, time, label }`.
+ * Returns a Map from date to that day's unsorted events, `{ date, kind, notice, time, label }`.
  * `deadlinesByNoticeId` holds the user's effective deadlines; one that precedes `applyEnd` is an event of its own.
  * A one-day application period is a single APPLY_END event.
  */
 export function buildEventIndex(notices, deadlinesByNoticeId = new Map()) {
   const eventsByDate = new Map();
-  const addEvent = (date, kind, notice, time = null, label = null) => {
-    const event = { kind, notice, time, label };
-    const events = eventsByDate.get(date);
-    if (events) events.push(event);
-    else eventsByDate.set(date, [event]);
-  };
+  const addEvent = (event) => getOrCreate(eventsByDate, event.date, () => []).push(event);
   for (const notice of notices) {
-    const { applyStart, applyEnd, winnersAt } = notice;
-    if (applyStart && applyStart !== applyEnd) addEvent(applyStart, 'APPLY_START', notice);
-    addEvent(applyEnd, 'APPLY_END', notice, notice.applyEndTime);
-    if (winnersAt) addEvent(winnersAt, 'WINNERS', notice);
+    listNoticeEvents(notice).forEach(addEvent);
     const deadline = deadlinesByNoticeId.get(notice.id);
-    if (deadline && deadline.date !== applyEnd) {
-      addEvent(deadline.date, 'OWN_DEADLINE', notice, deadline.time, deadline.label);
+    if (deadline && deadline.date !== notice.applyEnd) {
+      addEvent({ date: deadline.date, kind: 'OWN_DEADLINE', notice, time: deadline.time, label: deadline.label });
     }
   }
   return eventsByDate;
 }
 
-/** Returns the date after which `buildEventIndex` has no event for a notice. */
-export const getLastEventDate = ({ applyEnd, winnersAt }) => (winnersAt > applyEnd ? winnersAt : applyEnd);
+/** Returns the last date on which any of `notices` has an event. */
+export const findLastEventDate = (notices) =>
+  notices.flatMap(listNoticeEvents).reduce((lastDate, { date }) => (date > lastDate ? date : lastDate), '');
 
-export const sortEvents = (events) =>
+const sortEvents = memoizeByArgument((events) =>
   [...events].sort(
     (first, second) =>
       EVENT_KINDS.indexOf(first.kind) - EVENT_KINDS.indexOf(second.kind) ||
       compareTimes(first.time, second.time) ||
       compareStrings(first.notice.id, second.notice.id),
-  );
+  ),
+);
+
+/** Returns the events of `date` in display order. */
+export const listDayEvents = (eventsByDate, date) => (eventsByDate.has(date) ? sortEvents(eventsByDate.get(date)) : []);
 
 /** Returns a day's dots, one per status and at most three, and the "+n" count of its remaining events. */
 export function summarizeEvents(events, today) {

@@ -3,7 +3,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { checkProperty, dateArbitrary, noticesArbitrary } from '../../../test/support/arbitraries.js';
 import { createMultiWindowNotice, createNotice, TODAY } from '../../../test/support/notices.js';
-import { buildEventIndex, buildMonthGrid, findNextEventDate, sortEvents, summarizeEvents } from './calendar.js';
+import {
+  buildEventIndex,
+  buildMonthGrid,
+  findLastEventDate,
+  findNextEventDate,
+  listDayEvents,
+  summarizeEvents,
+} from './calendar.js';
 import { addDays, addMonths, getWeekday, toMonth } from './dates.js';
 
 const listKinds = (eventsByDate) =>
@@ -72,7 +79,7 @@ test('a day lists deadlines first, by closing time', () => {
     createNotice({ id: 'LH:17', applyEnd: TODAY }),
     createNotice({ id: 'LH:9', applyEnd: TODAY, applyEndTime: '09:00' }),
   ];
-  const events = sortEvents(buildEventIndex(notices).get(TODAY));
+  const events = listDayEvents(buildEventIndex(notices), TODAY);
   assert.deepEqual(
     events.map(({ notice }) => notice.sourceId),
     ['9', '17', 'start'],
@@ -83,4 +90,10 @@ test('findNextEventDate skips days without events', () => {
   const eventsByDate = buildEventIndex([createNotice()]);
   assert.equal(findNextEventDate(eventsByDate, TODAY), '2027-01-17');
   assert.equal(findNextEventDate(eventsByDate, '2027-03-05'), null);
+});
+
+test('findLastEventDate is the last date of the event index', () => {
+  checkProperty(noticesArbitrary, (notices) => {
+    assert.equal(findLastEventDate(notices), [...buildEventIndex(notices).keys()].sort().at(-1) ?? '');
+  });
 });

@@ -1,8 +1,12 @@
 import { formatLongDate, summarizeEvents } from '@munpae/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { useCalendarStore, useStores } from '../../hooks/stores';
+import useI18n from '../../hooks/useI18n';
 import { getHolidayName } from '../../i18n/holidays';
-import { colors, radius, roundedTextClip, sizes, spacing } from '../../theme';
+import { getSelectedDate } from '../../stores/calendarStore';
+import { colors, radius, roundedTextClip, sizes, spacing, staticPosition } from '../../theme';
 import StyledText from '../common/StyledText';
 import Touchable from '../common/Touchable';
 import StatusDot from './StatusDot';
@@ -23,7 +27,10 @@ function getDayColor({ isSelected, isInMonth, isHoliday, weekday }) {
   return isHoliday ? colors.danger : (WEEKEND_COLORS[weekday] ?? colors.textTitle);
 }
 
-function DayCell({ t, locale, date, weekday, events = [], today, isInMonth, isSelected, onSelect }) {
+function DayCell({ date, weekday, events = [], today, isInMonth }) {
+  const { t, locale } = useI18n();
+  const { prepareDate, selectDate } = useStores().calendar.getState();
+  const isSelected = useCalendarStore((state) => getSelectedDate(state, today) === date);
   const isToday = date === today;
   const holidayName = getHolidayName({ t }, date);
   const { dotStatuses, overflowCount } = summarizeEvents(events, today);
@@ -38,7 +45,8 @@ function DayCell({ t, locale, date, weekday, events = [], today, isInMonth, isSe
       aria-label={label.filter(Boolean).join(', ')}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
-      onPress={() => onSelect(date)}
+      onPressIn={() => prepareDate(date)}
+      onPress={() => selectDate(date)}
       style={styles.cell}
     >
       <StyledText
@@ -63,7 +71,10 @@ function DayCell({ t, locale, date, weekday, events = [], today, isInMonth, isSe
   );
 }
 
-export default memo(DayCell);
+// Every filter change and sync builds new `events` arrays, most with the same content.
+const arePropsEqual = (previous, next) => Object.keys(next).every((name) => shallow(previous[name], next[name]));
+
+export default memo(DayCell, arePropsEqual);
 
 const styles = StyleSheet.create({
   cell: { flex: 1, paddingBottom: spacing.xs, alignItems: 'center', borderRadius: radius.small },
@@ -79,6 +90,7 @@ const styles = StyleSheet.create({
   today: { borderColor: colors.primary },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   marks: {
+    ...staticPosition,
     minHeight: sizes.captionLine,
     marginTop: -spacing.xs / 2,
     maxWidth: '100%',

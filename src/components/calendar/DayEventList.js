@@ -1,25 +1,32 @@
-import { sortEvents } from '@munpae/domain';
+import { listDayEvents } from '@munpae/domain';
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef } from 'react';
+import { useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useStores } from '../../hooks/stores';
+import useDeferredStore from '../../hooks/useDeferredStore';
 import useRefresh from '../../hooks/useRefresh';
+import { getSelectedDate } from '../../stores/calendarStore';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
 import CalendarFooter from './CalendarFooter';
 import DayHeading from './DayHeading';
-import EmptyDay from './EmptyDay';
-import EventRow from './EventRow';
+import DeferredEventRow from './DeferredEventRow';
+import EventSlot from './EventSlot';
 import FilterChipBar from './FilterChipBar';
 
 const FILTER_CHIP_BAR = <FilterChipBar />;
+// The rows that fit under the month view follow the selection at once. The list's own rows follow in a transition.
+const SLOT_INDEXES = [0, 1, 2];
+
+const selectChosenDate = ({ chosenDate }) => ({ chosenDate });
 
 // Rows are keyed by position, so selecting another day updates them instead of mounting new ones.
 const getRowKey = (_event, index) => String(index);
 
-/** The events of `date`, under the filter chips and a card that holds `children`, the month view. */
-export default function DayEventList({ date, today, eventsByDate, onSelectDate, children }) {
+/** The selected day's events, under the filter chips and a card that holds `children`, the month view. */
+export default function DayEventList({ today, eventsByDate, children }) {
   const { isRefreshing, refreshNotices } = useRefresh();
-  const events = useMemo(() => sortEvents(eventsByDate.get(date) ?? []), [eventsByDate, date]);
+  const date = getSelectedDate(useDeferredStore(useStores().calendar, selectChosenDate), today);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -30,7 +37,10 @@ export default function DayEventList({ date, today, eventsByDate, onSelectDate, 
         {children}
         <CalendarFooter today={today} isRefreshing={isRefreshing} onRefresh={refreshNotices} />
       </Card>
-      <DayHeading date={date} today={today} eventCount={events.length} />
+      <DayHeading today={today} eventsByDate={eventsByDate} />
+      {SLOT_INDEXES.map((index) => (
+        <EventSlot key={index} index={index} today={today} eventsByDate={eventsByDate} />
+      ))}
     </>
   );
 
@@ -38,15 +48,11 @@ export default function DayEventList({ date, today, eventsByDate, onSelectDate, 
     <FlatList
       ref={listRef}
       testID="agenda"
-      data={events}
+      data={listDayEvents(eventsByDate, date).slice(SLOT_INDEXES.length)}
       keyExtractor={getRowKey}
-      renderItem={({ item }) => <EventRow event={item} date={date} today={today} />}
+      renderItem={({ item }) => <DeferredEventRow event={item} today={today} />}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={
-        <EmptyDay date={date} today={today} eventsByDate={eventsByDate} onSelectDate={onSelectDate} />
-      }
-      initialNumToRender={3}
+      initialNumToRender={0}
       maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={10}
       windowSize={2}
@@ -58,7 +64,6 @@ export default function DayEventList({ date, today, eventsByDate, onSelectDate, 
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
-  header: { gap: spacing.sm },
+  content: { padding: spacing.md, paddingTop: spacing.sm },
   calendar: { gap: 0, padding: spacing.xs },
 });

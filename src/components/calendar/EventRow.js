@@ -19,11 +19,11 @@ function getEventKey({ kind, notice }) {
   return notice.applyStart === notice.applyEnd ? 'SINGLE_DAY' : kind;
 }
 
-function EventRow({ event, date, today }) {
+function EventRow({ event, today }) {
   const i18n = useI18n();
   const { t } = i18n;
   const openNotice = useOpenNotice();
-  const { kind, notice, time, label } = event;
+  const { date, kind, notice, time, label } = event;
   const hasClosedToday = useClockStore(({ now }) => date === today && hasDeadlinePassed({ date, time }, now));
   const notes = [
     formatWindowLabel(label, i18n.locale),
@@ -53,7 +53,7 @@ function EventRow({ event, date, today }) {
 export default memo(EventRow);
 
 const styles = StyleSheet.create({
-  row: { ...surfaces.card, gap: spacing.xs },
+  row: { ...surfaces.card, gap: spacing.xs, marginTop: spacing.sm },
   badges: { gap: spacing.xs },
   kind: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

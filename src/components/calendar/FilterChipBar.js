@@ -63,6 +63,6 @@ export default function FilterChipBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, marginHorizontal: -spacing.md },
+  bar: { flexGrow: 0, marginHorizontal: -spacing.md, marginBottom: spacing.sm },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.md },
 });

@@ -1,57 +1,26 @@
-import { buildMonthGrid, toMonth } from '@munpae/domain';
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import useI18n from '../../hooks/useI18n';
-import DayCell from './DayCell';
-import WeekdayRow from './WeekdayRow';
+import { toMonth } from '@munpae/domain';
+import { useDeferredValue } from 'react';
+import { useCalendarStore } from '../../hooks/stores';
+import { getSelectedMonth, getShiftedMonth } from '../../stores/calendarStore';
+import DoubleBuffer from '../common/DoubleBuffer';
+import WeekRows from './WeekRows';
 
-const SWIPE_ACTIVATION_DISTANCE = 16;
-const SWIPE_COMMIT_DISTANCE = 40;
-
-export default function MonthGrid({ month, today, selectedDate, eventsByDate, onSelectDate, onShiftMonth }) {
-  const { t, locale } = useI18n();
-  const weeks = useMemo(() => buildMonthGrid(month), [month]);
-  const swipeGesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('month-swipe')
-        .runOnJS(true)
-        .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-        .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-        .onEnd(({ translationX }, isSuccessful) => {
-          if (isSuccessful && Math.abs(translationX) >= SWIPE_COMMIT_DISTANCE) onShiftMonth(translationX < 0 ? 1 : -1);
-        }),
-    [onShiftMonth],
-  );
-  // Cells are keyed by position, so a month change updates them instead of mounting new ones.
-  return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-      <View testID="month-grid" collapsable={false}>
-        <WeekdayRow locale={locale} />
-        {weeks.map((dates, weekIndex) => (
-          <View key={weekIndex} style={styles.week}>
-            {dates.map((date, weekday) => (
-              <DayCell
-                key={weekday}
-                t={t}
-                locale={locale}
-                date={date}
-                weekday={weekday}
-                events={eventsByDate.get(date)}
-                today={today}
-                isInMonth={toMonth(date) === month}
-                isSelected={date === selectedDate}
-                onSelect={onSelectDate}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
-    </GestureDetector>
-  );
+function getPendingMonth(state, today) {
+  const month = state.pendingDate && toMonth(state.pendingDate);
+  return month === getSelectedMonth(state, today) ? null : month;
 }
 
-const styles = StyleSheet.create({
-  week: { flexDirection: 'row' },
-});
+/** The selected month's days. The month that follows in the user's direction is rendered ahead. */
+export default function MonthGrid({ today, eventsByDate }) {
+  const selectedMonth = useCalendarStore((state) => getSelectedMonth(state, today));
+  const pendingMonth = useCalendarStore((state) => getPendingMonth(state, today));
+  const followingMonth = useCalendarStore((state) => getShiftedMonth(state, today, state.monthStep));
+  return (
+    <DoubleBuffer
+      value={selectedMonth}
+      pendingValue={pendingMonth}
+      predictedValue={useDeferredValue(followingMonth, null)}
+      renderValue={(month) => <WeekRows month={month} today={today} eventsByDate={eventsByDate} />}
+    />
+  );
+}

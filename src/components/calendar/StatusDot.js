@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, sizes, statusTones } from '../../theme';
+import { radius, sizes, staticPosition, statusTones } from '../../theme';
 
 function StatusDot({ status }) {
   return <View testID={`dot-${status}`} style={styles[status]} />;
@@ -12,7 +12,14 @@ const styles = StyleSheet.create(
   Object.fromEntries(
     Object.entries(statusTones).map(([status, { marker }]) => [
       status,
-      { width: sizes.dot, height: sizes.dot, marginVertical: 2, borderRadius: radius.pill, backgroundColor: marker },
+      {
+        ...staticPosition,
+        width: sizes.dot,
+        height: sizes.dot,
+        marginVertical: 2,
+        borderRadius: radius.pill,
+        backgroundColor: marker,
+      },
     ]),
   ),
 );

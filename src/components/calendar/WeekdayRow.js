@@ -1,10 +1,12 @@
 import { formatWeekday } from '@munpae/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useI18n from '../../hooks/useI18n';
 import { spacing } from '../../theme';
 import StyledText from '../common/StyledText';
 
-function WeekdayRow({ locale }) {
+function WeekdayRow() {
+  const { locale } = useI18n();
   return (
     <View aria-hidden style={styles.row}>
       {Array.from({ length: 7 }, (_value, weekday) => (

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, staticPosition } from '../../theme';
 import Icon from './Icon';
 import StyledText from './StyledText';
 
@@ -18,7 +18,7 @@ function IconRow({ icon, text, variant = 'detail', color }) {
 export default memo(IconRow);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  icon: { marginTop: spacing.xs / 2 },
+  row: { ...staticPosition, flexDirection: 'row', gap: spacing.xs },
+  icon: { ...staticPosition, marginTop: spacing.xs / 2 },
   text: { flex: 1 },
 });

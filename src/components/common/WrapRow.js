@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, staticPosition } from '../../theme';
 
 /** A row of chips or badges that wraps. */
 export default function WrapRow({ style, ...viewProps }) {
@@ -7,5 +7,5 @@ export default function WrapRow({ style, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  row: { ...staticPosition, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

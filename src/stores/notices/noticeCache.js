@@ -1,4 +1,4 @@
-import { getLastEventDate, isClosed } from '@munpae/domain';
+import { findLastEventDate, isClosed } from '@munpae/domain';
 import * as v from 'valibot';
 import { decodeStoredText, encodeStoredText } from '../storedText.js';
 import { CHUNK_KEY_PREFIX, decodeChunk, encodeChunk, indexChunks, planChunks } from './cacheChunks.js';
@@ -24,7 +24,7 @@ const listChunkKeys = async (storage) =>
 const summarizeChunk = ({ revision, byteCount, notices }) => ({
   revision,
   byteCount,
-  lastEventDate: notices.map(getLastEventDate).sort().at(-1),
+  lastEventDate: findLastEventDate(notices),
 });
 
 const listNotices = (chunks) => chunks.flatMap(({ notices }) => notices);

@@ -2,6 +2,8 @@
 
 export const getCards = (page) => page.getByTestId('notice-card').filter({ visible: true });
 
+export const getEventRows = (page) => page.getByRole('button').and(page.getByTestId('event-row'));
+
 export const getCard = (page, title) => getCards(page).filter({ hasText: title });
 
 export const getButton = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });

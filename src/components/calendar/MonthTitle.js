@@ -1,0 +1,28 @@
+import { formatMonth } from '@munpae/domain';
+import { StyleSheet } from 'react-native';
+import { useCalendarStore } from '../../hooks/stores';
+import useI18n from '../../hooks/useI18n';
+import { getSelectedMonth } from '../../stores/calendarStore';
+import { BAR_TEXT_SCALE } from '../../theme';
+import StyledText from '../common/StyledText';
+
+export default function MonthTitle({ today }) {
+  const { locale } = useI18n();
+  const month = useCalendarStore((state) => getSelectedMonth(state, today));
+  return (
+    <StyledText
+      role="heading"
+      aria-level={2}
+      aria-live="polite"
+      variant="subheading"
+      maxScale={BAR_TEXT_SCALE}
+      style={styles.title}
+    >
+      {formatMonth(month, locale)}
+    </StyledText>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1, textAlign: 'center' },
+});
