@@ -1,13 +1,17 @@
+import { memoizeByArgument } from '@munpae/domain';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, roundedTextClip, spacing, tones } from '../../theme';
 import StyledText from './StyledText';
 
+const getToneStyles = memoizeByArgument(({ text, background, border = background }) =>
+  StyleSheet.create({ badge: { color: text, backgroundColor: background, borderColor: border } }),
+);
+
 /** `tone` is an entry of the theme's `tones` or `statusTones`. */
 function Badge({ label, tone = tones.neutral }) {
-  const toneStyle = { color: tone.text, backgroundColor: tone.background, borderColor: tone.border ?? tone.background };
   return (
-    <StyledText variant="captionStrong" style={[styles.badge, toneStyle]}>
+    <StyledText variant="captionStrong" style={[styles.badge, getToneStyles(tone).badge]}>
       {label}
     </StyledText>
   );
