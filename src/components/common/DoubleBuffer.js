@@ -53,7 +53,10 @@ export default function DoubleBuffer({ renderValue, ...values }) {
 // Neither web style is inherited, so a swap restyles no descendant. An idle buffer takes no keyboard focus.
 const styles = StyleSheet.create(
   Platform.select({
-    web: { pending: { height: 0, overflow: 'clip' }, idle: { height: 0, contentVisibility: 'hidden' } },
+    web: {
+      pending: { height: 0, overflow: 'clip' },
+      idle: { height: 0, overflow: 'clip', contentVisibility: 'hidden' },
+    },
     default: {
       pending: { position: 'absolute', width: '100%', opacity: 0, pointerEvents: 'none' },
       idle: { display: 'none' },
