@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import useBookmark from '../../hooks/useBookmark';
 import useDeadline from '../../hooks/useDeadline';
 import useI18n from '../../hooks/useI18n';
@@ -24,6 +25,8 @@ export default function NoticeSections({ notice }) {
   const { t } = useI18n();
   const bookmark = useBookmark(notice.id);
   const deadline = useDeadline(notice, bookmark);
+  // The screen opens with the sections that fit on it.
+  const isFirstRender = useDeferredValue(false, true);
   return (
     <>
       <NoticeHero notice={notice} bookmark={bookmark} deadline={deadline} />
@@ -34,17 +37,21 @@ export default function NoticeSections({ notice }) {
       <CalendarExportButton notices={[notice]} />
       <ApplicationCard notice={notice} bookmark={bookmark} today={deadline.today} />
       <EligibilityCard notice={notice} />
-      <EligibilityCheck notice={notice} />
-      <StandardLimits notice={notice} />
-      <SupplyCard notice={notice} />
-      <SitesCard notice={notice} />
-      {notice.cautions.length > 0 && (
-        <Card title={t('detail.cautions')} tone={tones.caution}>
-          <BulletList lines={notice.cautions} color={tones.caution.text} />
-        </Card>
+      {!isFirstRender && (
+        <>
+          <EligibilityCheck notice={notice} />
+          <StandardLimits notice={notice} />
+          <SupplyCard notice={notice} />
+          <SitesCard notice={notice} />
+          {notice.cautions.length > 0 && (
+            <Card title={t('detail.cautions')} tone={tones.caution}>
+              <BulletList lines={notice.cautions} color={tones.caution.text} />
+            </Card>
+          )}
+          {notice.contact ? <ContactCard contact={notice.contact} /> : null}
+          <SourceCard source={notice.source} />
+        </>
       )}
-      {notice.contact ? <ContactCard contact={notice.contact} /> : null}
-      <SourceCard source={notice.source} />
     </>
   );
 }
