@@ -17,6 +17,7 @@ export default function App({ services }) {
   const stores = getStores(services);
   const areFontsReady = useAppFonts();
   const areSettingsReady = useStore(stores.settings, (state) => state.loadStatus !== 'LOADING');
+  // Rendering an empty Calendar first would delay the populated one.
   const areNoticesReady = useStore(stores.notices, (state) => !state.isCacheLoading || state.noticesById.size > 0);
   const locale = useStore(stores.settings, (state) => state.locale);
   const context = useMemo(

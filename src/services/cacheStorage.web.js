@@ -2,9 +2,10 @@ import { createStore, del, get, keys, set, setMany } from 'idb-keyval';
 
 const CACHE_KEY_PREFIX = 'munpae:cache:';
 
-/** Moves a cache that is in `storage` to `objectStore`. The copy is one transaction, and precedes the removal. */
-async function migrateCache(storage, objectStore) {
-  const cacheKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(CACHE_KEY_PREFIX));
+/** Opens `objectStore`, and moves to it a cache that is in `storage`. The copy is one transaction, before the removal. */
+async function openDatabase(storage, objectStore) {
+  const [storageKeys] = await Promise.all([storage.getAllKeys(), objectStore('readonly', () => {})]);
+  const cacheKeys = storageKeys.filter((key) => key.startsWith(CACHE_KEY_PREFIX));
   if (cacheKeys.length === 0) return;
   await setMany(await storage.multiGet(cacheKeys), objectStore);
   await storage.multiRemove(cacheKeys);
@@ -22,8 +23,8 @@ export function createCacheStorageService({ storage }) {
     setItem: (key, text) => set(key, text, objectStore),
     removeItem: (key) => del(key, objectStore),
   };
-  // A cache that cannot be moved stays in use where it is.
-  const backend = migrateCache(storage, objectStore).then(
+  // Where IndexedDB is disabled or full, the cache stays in localStorage.
+  const backend = openDatabase(storage, objectStore).then(
     () => database,
     () => storage,
   );

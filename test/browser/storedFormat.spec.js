@@ -1,3 +1,4 @@
+import { createNotice } from '../support/notices.js';
 import { V1_STORAGE_VALUES } from '../support/storedFormats.js';
 import { expect, test } from './support/fixtures.js';
 import { blockApi } from './support/network.js';
@@ -9,6 +10,13 @@ const CACHE_VALUES = Object.fromEntries(
 );
 
 const readLocalStorage = (page) => page.evaluate(() => ({ ...localStorage }));
+
+const disableIndexedDb = (page) =>
+  page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new DOMException('IndexedDB is disabled', 'SecurityError');
+    };
+  });
 
 async function expectCachedNoticesAtEachLaunch(page) {
   for (let launchCount = 0; launchCount < 2; launchCount += 1) {
@@ -33,11 +41,18 @@ test('a cache in localStorage moves to IndexedDB without a connection', async ({
 });
 
 test('a cache stays in localStorage where IndexedDB cannot be opened', async ({ page }) => {
-  await page.addInitScript(() => {
-    indexedDB.open = () => {
-      throw new DOMException('IndexedDB is disabled', 'SecurityError');
-    };
-  });
+  await disableIndexedDb(page);
   await expectCachedNoticesAtEachLaunch(page);
   expect(Object.keys(await readLocalStorage(page))).toEqual(expect.arrayContaining(Object.keys(CACHE_VALUES)));
+});
+
+test('a new cache is written to localStorage where IndexedDB cannot be opened', async ({ page, context, backend }) => {
+  await page.evaluate(() => localStorage.clear());
+  await context.unrouteAll();
+  await backend.publish([createNotice()]);
+  await disableIndexedDb(page);
+  await page.goto('/');
+  await expect
+    .poll(async () => Object.keys(await readLocalStorage(page)))
+    .toEqual(expect.arrayContaining(Object.keys(CACHE_VALUES)));
 });

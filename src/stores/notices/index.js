@@ -83,7 +83,7 @@ export function createNoticeStore({ services, stores }) {
   const store = createPersistedStore({ services, name: 'serverData', schema, defaults }, (set, get, persistence) => ({
     noticesById: new Map(),
     listedNotices: [],
-    /** While true, the notices cover at most this month's grid and later dates. */
+    /** While true, notices whose events all precede this month's grid may be missing. */
     isCacheLoading: true,
     /** The dataset of which `noticesById` is a complete list as of `lastSyncAt`, or null. */
     datasetId: null,
