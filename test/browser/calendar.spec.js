@@ -51,6 +51,21 @@ test('arrows and swipes change the month, and Today returns', async ({ page, bac
   await expect(getMonthHeading(page, 'December 2026')).toBeVisible();
 });
 
+test('a mouse drag from an arrow onto the month selects no day', async ({ page, backend }) => {
+  await backend.publish([CLOSING_TODAY]);
+  await page.goto('/');
+  await getButton(page, 'Next month').dragTo(getButton(page, /^Friday, January 15/), {
+    targetPosition: { x: 5, y: 20 },
+  });
+  await expect(page.getByRole('button', { pressed: true })).toHaveAccessibleName(/^Thursday, January 7/);
+});
+
+test('the smallest phones abbreviate the month', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/');
+  await expect(getMonthHeading(page, 'Jan 2027')).toBeVisible();
+});
+
 test('an empty day offers the next day with events, whose row opens the notice', async ({ page, backend }) => {
   await backend.publish([NEWLYWED]);
   await page.goto('/');

@@ -13,10 +13,12 @@ const splitDate = (date) => date.split('-').map(Number);
 /** `weekday` is 0 for Sunday. Returns `목` or `Thu`. */
 export const formatWeekday = (weekday, locale) => WEEKDAY_NAMES[locale][weekday].slice(0, locale === 'ko' ? 1 : 3);
 
-/** Returns `2027년 1월` or `January 2027`. */
-export function formatMonth(month, locale) {
+/** Returns `2027년 1월` or `January 2027`; with `isShort`, `Jan 2027`. */
+export function formatMonth(month, locale, { isShort = false } = {}) {
   const [year, monthNumber] = splitDate(month);
-  return locale === 'ko' ? `${year}년 ${monthNumber}월` : `${ENGLISH_MONTH_NAMES[monthNumber - 1]} ${year}`;
+  if (locale === 'ko') return `${year}년 ${monthNumber}월`;
+  const name = ENGLISH_MONTH_NAMES[monthNumber - 1];
+  return `${isShort ? name.slice(0, 3) : name} ${year}`;
 }
 
 const isSameYear = (date, today) => date.slice(0, 4) === today?.slice(0, 4);

@@ -1,13 +1,17 @@
 import { formatMonth } from '@munpae/domain';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCalendarStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import { getSelectedMonth } from '../../stores/calendarStore';
 import { BAR_TEXT_SCALE } from '../../theme';
 import StyledText from '../common/StyledText';
 
+// In a narrower window, the longest English names do not fit between the arrows.
+const MIN_FULL_NAME_WIDTH = 360;
+
 export default function MonthTitle({ today }) {
   const { locale } = useI18n();
+  const { width } = useWindowDimensions();
   const month = useCalendarStore((state) => getSelectedMonth(state, today));
   return (
     <StyledText
@@ -18,7 +22,7 @@ export default function MonthTitle({ today }) {
       maxScale={BAR_TEXT_SCALE}
       style={styles.title}
     >
-      {formatMonth(month, locale)}
+      {formatMonth(month, locale, { isShort: width < MIN_FULL_NAME_WIDTH })}
     </StyledText>
   );
 }
