@@ -18,7 +18,7 @@ export default function useMonthNavigation(today, eventsByDate) {
     }
 
     return {
-      shiftMonth: (monthStep) => selectDate(getShiftedDate(monthStep), monthStep),
+      shiftMonth: (monthStep) => selectDate(getShiftedDate(monthStep), { monthStep }),
       prepareMonth: (monthStep) => prepareDate(getShiftedDate(monthStep) ?? today),
     };
   }, [calendar, today, eventsByDate]);

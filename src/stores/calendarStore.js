@@ -14,10 +14,12 @@ export function createCalendarStore() {
     pendingDate: null,
     /** The last month change: 1 for forward, -1 for back. */
     monthStep: 1,
+    /** Whether the selected day takes the focus, because the control that selected it is gone. */
+    shouldMoveFocus: false,
 
-    selectDate(chosenDate, monthStep = get().monthStep) {
+    selectDate(chosenDate, { monthStep = get().monthStep, shouldMoveFocus = false } = {}) {
       clearTimeout(timeoutId);
-      set({ chosenDate, monthStep, pendingDate: null });
+      set({ chosenDate, monthStep, shouldMoveFocus, pendingDate: null });
     },
 
     prepareDate(pendingDate) {

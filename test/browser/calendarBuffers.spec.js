@@ -23,6 +23,8 @@ const FEBRUARY_NOTICES = createClosingNotices('2027-02-10', 1, { housingType: 'P
 
 const listTitles = (notices) => notices.map(({ title }) => new RegExp(title));
 
+test.use({ hasTouch: true });
+
 test.beforeEach(async ({ page, backend }) => {
   await backend.publish([...TODAY_NOTICES, ...LATER_NOTICES, ...FEBRUARY_NOTICES]);
   await page.goto('/');
@@ -32,15 +34,16 @@ test.beforeEach(async ({ page, backend }) => {
   await expect(getEventRows(page)).toHaveText(listTitles(TODAY_NOTICES));
 });
 
-test('a press that is released elsewhere changes nothing on screen', async ({ page, backend }) => {
+test('a touch renders its result without showing it', async ({ page, backend }) => {
   await page.evaluate(() => document.fonts.ready);
   const initialImage = await page.screenshot();
-  for (const name of ['Next month', /^Tuesday, January 12/]) {
-    await getButton(page, name).hover();
-    await page.mouse.down();
-    const { x, y, width } = await getButton(page, name).boundingBox();
-    await page.mouse.move(x + width / 2, y + 200);
-    await page.mouse.up();
+  const firstNoticesByControl = [
+    ['Next month', FEBRUARY_NOTICES[0]],
+    [/^Tuesday, January 12/, LATER_NOTICES[0]],
+  ];
+  for (const [name, { title }] of firstNoticesByControl) {
+    await getButton(page, name).dispatchEvent('pointerdown', { pointerType: 'touch' });
+    await expect(page.getByText(title)).toBeAttached();
     expect((await page.screenshot()).equals(initialImage)).toBe(true);
   }
   await backend.advanceTime(2000);
@@ -49,14 +52,15 @@ test('a press that is released elsewhere changes nothing on screen', async ({ pa
 
 test('a month that was rendered ahead follows a later filter change', async ({ page }) => {
   await expect(page.getByLabel('Wednesday, February 10, 1 closing')).toBeAttached();
-  await getChip(page, 'Happy housing').click();
-  await getButton(page, 'Next month').click();
+  await getChip(page, 'Happy housing').tap();
+  await getButton(page, 'Next month').tap();
   await expect(getButton(page, 'Wednesday, February 10, no events')).toBeVisible();
   await expect(getEventRows(page)).toHaveCount(0);
 });
 
 test('a long day lists every event in order, and leaves no row on the next selection', async ({ page }) => {
-  await getButton(page, /^Tuesday, January 12/).click();
+  await getButton(page, /^Tuesday, January 12/).tap();
+  await getEventRows(page).first().hover();
   const seenTitles = new Set();
   await expect
     .poll(
@@ -69,22 +73,31 @@ test('a long day lists every event in order, and leaves no row on the next selec
     )
     .toEqual(LATER_NOTICES.map(({ title }) => title));
 
-  await getButton(page, 'Today').click();
+  await getButton(page, 'Today').tap();
   await expect(getEventRows(page)).toHaveText(listTitles(TODAY_NOTICES));
 });
 
-test('the keyboard skips hidden months, and keeps its focus when a day changes the month', async ({ page }) => {
+test('the keyboard skips a month that was rendered ahead', async ({ page }) => {
   await expect(page.getByLabel('Wednesday, February 10, 1 closing')).toBeAttached();
   await getButton(page, /^Saturday, February 6/).press('Tab');
   await expect(getButton(page, 'Refresh')).toBeFocused();
+});
 
-  await getButton(page, /^Thursday, December 31/).press('Enter');
-  await expect(page.getByRole('heading', { name: 'December 2026' })).toBeVisible();
-  await expect(page.getByTestId('month-grid').locator(':focus')).toBeVisible();
+test('a day of an adjacent month keeps the focus when it changes the month', async ({ page }) => {
+  const steps = [
+    [/^Wednesday, February 3/, 'February 2027', (day) => day.press('Enter')],
+    [/^Sunday, January 31/, 'January 2027', (day) => day.click()],
+    [/^Sunday, December 27/, 'December 2026', (day) => day.tap()],
+  ];
+  for (const [dayName, monthName, selectDay] of steps) {
+    await selectDay(getButton(page, dayName));
+    await expect(page.getByRole('heading', { name: monthName })).toBeVisible();
+    await expect(getButton(page, dayName)).toBeFocused();
+  }
 });
 
 test('no update shows a row under the heading of another day', async ({ page }) => {
-  await getButton(page, /^Tuesday, January 12/).click();
+  await getButton(page, /^Tuesday, January 12/).tap();
   await expect(getEventRows(page).nth(3)).toBeVisible();
   await page.evaluate(() => {
     window.shownPairs = new Set();
@@ -95,7 +108,7 @@ test('no update shows a row under the heading of another day', async ({ page }) 
       }
     }).observe(document, { subtree: true, attributes: true, characterData: true, childList: true });
   });
-  await getButton(page, 'Next month').click();
+  await getButton(page, 'Next month').tap();
   await expect(getEventRows(page)).toHaveText(listTitles(FEBRUARY_NOTICES));
   expect(await page.evaluate(() => [...window.shownPairs])).toEqual([
     'Tuesday, January 12: 2027-01-12',

@@ -1,5 +1,5 @@
 import { formatLongDate, summarizeEvents } from '@munpae/domain';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useCalendarStore, useStores } from '../../hooks/stores';
@@ -7,6 +7,7 @@ import useI18n from '../../hooks/useI18n';
 import { getHolidayName } from '../../i18n/holidays';
 import { getSelectedDate } from '../../stores/calendarStore';
 import { colors, radius, roundedTextClip, sizes, spacing, staticPosition } from '../../theme';
+import { moveFocus } from '../common/moveFocus';
 import StyledText from '../common/StyledText';
 import Touchable from '../common/Touchable';
 import StatusDot from './StatusDot';
@@ -29,8 +30,14 @@ function getDayColor({ isSelected, isInMonth, isHoliday, weekday }) {
 
 function DayCell({ date, weekday, events = [], today, isInMonth }) {
   const { t, locale } = useI18n();
-  const { prepareDate, selectDate } = useStores().calendar.getState();
+  const { calendar } = useStores();
+  const { prepareDate, selectDate } = calendar.getState();
   const isSelected = useCalendarStore((state) => getSelectedDate(state, today) === date);
+  const cellRef = useRef(null);
+  useEffect(() => {
+    if (isSelected && isInMonth && calendar.getState().shouldMoveFocus) moveFocus(cellRef.current);
+  }, [calendar, isSelected, isInMonth]);
+
   const isToday = date === today;
   const holidayName = getHolidayName({ t }, date);
   const { dotStatuses, overflowCount } = summarizeEvents(events, today);
@@ -42,11 +49,12 @@ function DayCell({ date, weekday, events = [], today, isInMonth }) {
   ];
   return (
     <Touchable
+      ref={cellRef}
       aria-label={label.filter(Boolean).join(', ')}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       onPressIn={() => prepareDate(date)}
-      onPress={() => selectDate(date)}
+      onPress={() => selectDate(date, { shouldMoveFocus: !isInMonth })}
       style={styles.cell}
     >
       <StyledText

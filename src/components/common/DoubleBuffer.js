@@ -12,20 +12,20 @@ const Content = memo(
 
 function assignBuffers(buffers, { value, pendingValue, predictedValue }) {
   const isPending = pendingValue != null && pendingValue !== value;
-  const isSwap = buffers.isPending && value === buffers.backValue;
+  const isSwap = value === buffers.backValue;
   const candidates = [pendingValue, predictedValue, isSwap ? buffers.frontValue : buffers.backValue];
   return {
     frontIndex: isSwap ? 1 - buffers.frontIndex : buffers.frontIndex,
     frontValue: value,
-    backValue: candidates.find((candidate) => candidate != null && candidate !== value) ?? buffers.backValue,
+    backValue: candidates.find((candidate) => candidate != null && candidate !== value) ?? null,
     isPending,
   };
 }
 
 /**
  * Shows `renderValue(value)`, and prepares another value in a hidden buffer: `pendingValue` is rendered and laid out,
- * and without one `predictedValue` is rendered. When `value` becomes the last `pendingValue` the buffers swap, which is
- * cheap if `renderValue` returns a memoised component. Any other change updates the visible buffer, which keeps focus.
+ * and without one `predictedValue` is rendered. When `value` becomes the hidden one the buffers swap, which is cheap if
+ * `renderValue` returns a memoised component. Any other change updates the visible buffer.
  */
 export default function DoubleBuffer({ renderValue, ...values }) {
   const [previousBuffers, setBuffers] = useState(() => assignBuffers({ frontIndex: 0, backValue: null }, values));

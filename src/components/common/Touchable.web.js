@@ -23,6 +23,11 @@ export default function Touchable({ role = 'button', disabled, onPress, onPressI
     if (!isMouseDrag(event)) onPress(event);
   }
 
+  // Content prepared at `onPressIn` is briefly hidden but focusable, and a mouse comes with a keyboard.
+  function handlePointerDown(event) {
+    if (event.pointerType !== 'mouse') onPressIn?.(event);
+  }
+
   // The button role renders a <button>, which turns these keys into a click itself.
   function handleKeyDown(event) {
     if (role === 'button' || (event.key !== ' ' && event.key !== 'Enter')) return;
@@ -36,7 +41,7 @@ export default function Touchable({ role = 'button', disabled, onPress, onPressI
       role={role}
       tabIndex={0}
       dataSet={DATA_SET}
-      onPointerDown={onPressIn}
+      onPointerDown={handlePointerDown}
       onClick={handleClick}
       onKeyDown={handleKeyDown}
       {...viewProps}

@@ -1,11 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { BackHandler } from 'react-native';
+import { moveFocus } from '../common/moveFocus';
 
 /** Moves the screen reader to a sheet's `contentRef`, closes the sheet on Android's back button, and returns its close handler. */
 export default function useSheetFocus(contentRef, onClose) {
   useEffect(() => {
-    AccessibilityInfo.sendAccessibilityEvent(contentRef.current, 'focus');
+    moveFocus(contentRef.current);
   }, [contentRef]);
 
   useFocusEffect(

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { renderApp } from '../../../test/jest/renderApp';
@@ -59,4 +60,17 @@ test('a press renders the next month ahead, and shows it only on release', async
   expect(screen.getByLabelText('Wednesday, February 3, 1 closing')).toBeSelected();
   expect(screen.queryByLabelText(/January 7/)).toBeNull();
   expect(screen.queryByText(NOTICE.title)).toBeNull();
+});
+
+test('the screen reader follows a day of an adjacent month, and only that', async () => {
+  await renderApp({ notices: [NOTICE] });
+  const focusedLabels = [];
+  AccessibilityInfo.sendAccessibilityEvent.mockImplementation(({ props }) =>
+    focusedLabels.push(props.accessibilityLabel),
+  );
+  for (const label of [/^Friday, January 8/, /^Wednesday, February 3/, 'Next month']) {
+    fireEvent.press(await screen.findByLabelText(label));
+  }
+  expect(screen.getByText('March 2027')).toBeVisible();
+  expect(focusedLabels).toEqual(['Wednesday, February 3, no events']);
 });

@@ -1,0 +1,1 @@
+export const moveFocus = (element) => element.focus({ preventScroll: true });
