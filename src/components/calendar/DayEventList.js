@@ -11,12 +11,10 @@ import Card from '../common/Card';
 import CalendarFooter from './CalendarFooter';
 import DayHeading from './DayHeading';
 import DeferredEventRow from './DeferredEventRow';
-import EventSlot from './EventSlot';
 import FilterChipBar from './FilterChipBar';
+import LeadingEventRows, { LEADING_ROW_COUNT } from './LeadingEventRows';
 
 const FILTER_CHIP_BAR = <FilterChipBar />;
-// The rows that fit under the month view follow the selection at once. The list's own rows follow in a transition.
-const SLOT_INDEXES = [0, 1, 2];
 
 const selectChosenDate = ({ chosenDate }) => ({ chosenDate });
 
@@ -26,6 +24,7 @@ const getRowKey = (_event, index) => String(index);
 /** The selected day's events, under the filter chips and a card that holds `children`, the month view. */
 export default function DayEventList({ today, eventsByDate, children }) {
   const { isRefreshing, refreshNotices } = useRefresh();
+  // The header follows the selection at once, and the list's own rows in a transition.
   const date = getSelectedDate(useDeferredStore(useStores().calendar, selectChosenDate), today);
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -38,9 +37,7 @@ export default function DayEventList({ today, eventsByDate, children }) {
         <CalendarFooter today={today} isRefreshing={isRefreshing} onRefresh={refreshNotices} />
       </Card>
       <DayHeading today={today} eventsByDate={eventsByDate} />
-      {SLOT_INDEXES.map((index) => (
-        <EventSlot key={index} index={index} today={today} eventsByDate={eventsByDate} />
-      ))}
+      <LeadingEventRows today={today} eventsByDate={eventsByDate} />
     </>
   );
 
@@ -48,7 +45,7 @@ export default function DayEventList({ today, eventsByDate, children }) {
     <FlatList
       ref={listRef}
       testID="agenda"
-      data={listDayEvents(eventsByDate, date).slice(SLOT_INDEXES.length)}
+      data={listDayEvents(eventsByDate, date).slice(LEADING_ROW_COUNT)}
       keyExtractor={getRowKey}
       renderItem={({ item }) => <DeferredEventRow event={item} today={today} />}
       ListHeaderComponent={header}

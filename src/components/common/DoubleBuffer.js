@@ -25,7 +25,7 @@ function assignBuffers(buffers, { value, pendingValue, predictedValue }) {
 /**
  * Shows `renderValue(value)`, and prepares another value in a hidden buffer: `pendingValue` is rendered and laid out,
  * and without one `predictedValue` is rendered. When `value` becomes the hidden one the buffers swap, which is cheap if
- * `renderValue` returns a memoised component. Any other change updates the visible buffer.
+ * `renderValue` returns memoised components. Any other change updates the visible buffer.
  */
 export default function DoubleBuffer({ renderValue, ...values }) {
   const [previousBuffers, setBuffers] = useState(() => assignBuffers({ frontIndex: 0, backValue: null }, values));
