@@ -1,6 +1,7 @@
 import { compareStrings } from '@munpae/domain';
 import { shallow } from 'zustand/vanilla/shallow';
-import { findNotice, isStoreLoaded } from './selectors.js';
+import { findNotice, isStoreLoaded, LOAD_STATE_FIELDS } from './selectors.js';
+import { watchFields } from './watchFields.js';
 
 // Keeps the stored value well under the 2 MB that Android can read. Older bookmarks rely on the cache.
 const MAX_COPY_COUNT = 200;
@@ -26,10 +27,6 @@ export function trackBookmarkedNotices({ bookmarks, notices }) {
     if (!shallow(bookmarkedNotices, notices.getState().bookmarkedNotices)) notices.setState({ bookmarkedNotices });
   }
 
-  const watchField = (store, field) =>
-    store.subscribe((state, previous) => {
-      if (state[field] !== previous[field] || isStoreLoaded(state) !== isStoreLoaded(previous)) reconcileBookmarks();
-    });
-  watchField(bookmarks, 'bookmarksById');
-  watchField(notices, 'noticesById');
+  watchFields(bookmarks, ['bookmarksById', ...LOAD_STATE_FIELDS], reconcileBookmarks);
+  watchFields(notices, ['noticesById', ...LOAD_STATE_FIELDS], reconcileBookmarks);
 }

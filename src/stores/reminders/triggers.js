@@ -1,10 +1,9 @@
+import { LOAD_STATE_FIELDS } from '../selectors.js';
+import { watchFields } from '../watchFields.js';
 import { REQUIRED_STORES } from './inputs.js';
 import { listPendingReminders } from './selectors.js';
 
 const SETTINGS_FIELDS = ['reminderTime', 'notificationsEnabled', 'defaultOffsets', 'locale'];
-
-const watchFields = (store, fields, listener) =>
-  store.subscribe((state, previous) => fields.some((field) => state[field] !== previous[field]) && listener());
 
 /** Reconciles whenever an input changes while the app is mounted. Returns a function that unsubscribes. */
 export function subscribeToTriggers({ services, stores }, { reconcile, syncReminders }) {
@@ -20,7 +19,7 @@ export function subscribeToTriggers({ services, stores }, { reconcile, syncRemin
   const handleChange = () => (stores.sync.getState().isSyncing ? reconcile() : syncReminders());
 
   const cleanups = [
-    ...REQUIRED_STORES.map((name) => watchFields(stores[name], ['loadStatus', 'isCacheLoading'], reconcile)),
+    ...REQUIRED_STORES.map((name) => watchFields(stores[name], LOAD_STATE_FIELDS, reconcile)),
     watchFields(stores.bookmarks, ['bookmarksById'], handleChange),
     watchFields(stores.settings, SETTINGS_FIELDS, handleChange),
     watchFields(stores.notices, ['noticesById'], handleChange),
