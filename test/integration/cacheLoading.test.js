@@ -16,7 +16,7 @@ const LATE_WINNERS_NOTICE = { ...OLD_NOTICE, id: 'GH:2', applyEnd: '2026-06-05',
 const NOTICES = [...createNotices(60, { applyStart: null, winnersAt: null }), OLD_NOTICE, LATE_WINNERS_NOTICE];
 
 /** Launches the app, and returns while the read of OLD_CHUNK_KEY is pending. `finishLoading` completes that read. */
-async function launchPartially(services) {
+async function launchAppWithPendingRead(services) {
   let resumeRead;
   const resumption = new Promise((resolve) => (resumeRead = resolve));
   const getItem = async (key) => {
@@ -37,7 +37,7 @@ const listCurrentEvents = ({ listedNotices }) =>
 
 test('every event from this month’s grid on is loaded before the older chunks', async () => {
   const { app, services } = await launchSyncedApp(NOTICES);
-  const { stores, finishLoading } = await launchPartially(services);
+  const { stores, finishLoading } = await launchAppWithPendingRead(services);
   const partialState = stores.notices.getState();
   assert.deepEqual(listCurrentEvents(partialState), listCurrentEvents(app.notices));
   assert.ok(partialState.noticesById.has(LATE_WINNERS_NOTICE.id));
@@ -56,7 +56,7 @@ test('a partly loaded cache causes no request and no write, and keeps an old boo
   server.requests = [];
   storage.writtenKeys = [];
 
-  const { stores, finishLoading } = await launchPartially(services);
+  const { stores, finishLoading } = await launchAppWithPendingRead(services);
   const pendingWork = [stores.sync.getState().syncNow(), stores.storage.getState().flushAll()];
   await waitForNextTask();
   assert.deepEqual([server.requests, storage.writtenKeys], [[], []]);
@@ -68,7 +68,7 @@ test('a partly loaded cache causes no request and no write, and keeps an old boo
 
 test('a reminder chosen while the cache is loading is scheduled once it has loaded', async (context) => {
   const { services } = await launchSyncedApp(NOTICES);
-  const { stores, finishLoading } = await launchPartially(services);
+  const { stores, finishLoading } = await launchAppWithPendingRead(services);
   context.after(stores.reminders.getState().start());
   stores.reminders.getState().setReminder(stores.notices.getState().noticesById.get('LH:0'), 1, true);
   await waitForNextTask();
@@ -82,14 +82,18 @@ test('a reminder chosen while the cache is loading is scheduled once it has load
   );
 });
 
-test('a chunk whose manifest entry lacks lastEventDate is read before any notice is shown', async () => {
+test('a chunk whose manifest entry lacks lastEventDate is read before any notice is shown, then gains it', async () => {
   const { services, storage } = await launchSyncedApp(NOTICES);
-  const manifest = JSON.parse(storage.values.get(MANIFEST_KEY));
+  const completeManifestText = storage.values.get(MANIFEST_KEY);
+  const manifest = JSON.parse(completeManifestText);
   delete manifest.data.chunks[OLD_CHUNK_KEY].lastEventDate;
   storage.values.set(MANIFEST_KEY, JSON.stringify(manifest));
 
-  const { stores, finishLoading } = await launchPartially(services);
+  const { stores, finishLoading } = await launchAppWithPendingRead(services);
   assert.equal(stores.notices.getState().noticesById.size, 0);
   await finishLoading();
   assert.equal(stores.notices.getState().noticesById.size, NOTICES.length);
+
+  await stores.storage.getState().flushAll();
+  assert.equal(storage.values.get(MANIFEST_KEY), completeManifestText);
 });

@@ -21,10 +21,11 @@ const MANIFEST_FORMAT = {
 const listChunkKeys = async (storage) =>
   (await storage.getAllKeys()).filter((key) => key.startsWith(CHUNK_KEY_PREFIX)).sort();
 
-const summarizeChunk = ({ revision, byteCount, notices }) => ({
+// A chunk that is unchanged since it was read has its `lastEventDate` from the manifest.
+const summarizeChunk = ({ revision, byteCount, lastEventDate, notices }) => ({
   revision,
   byteCount,
-  lastEventDate: findLastEventDate(notices),
+  lastEventDate: lastEventDate ?? findLastEventDate(notices),
 });
 
 const listNotices = (chunks) => chunks.flatMap(({ notices }) => notices);
