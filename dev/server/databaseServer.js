@@ -61,5 +61,5 @@ export async function ensureDatabase(serverUrl, databaseName, { shouldReset }) {
 export async function dropDatabase(serverUrl, databaseName) {
   const ownSessions = 'pg_stat_activity WHERE datname = $1 AND usename = current_user';
   await executeSql(serverUrl, `SELECT pg_terminate_backend(pid) FROM ${ownSessions}`, [databaseName]);
-  await executeSql(serverUrl, `DROP DATABASE IF EXISTS ${databaseName}`);
+  await executeSql(serverUrl, `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
 }
