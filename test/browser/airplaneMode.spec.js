@@ -9,6 +9,7 @@ test.use({ serviceWorkers: 'allow' });
 test('after one sync, the app and its links open with no connection at all', async ({ page, context, backend }) => {
   await backend.publish([NOTICE]);
   await page.goto('/');
+  await expect(page.getByText(NOTICE.title)).toBeVisible();
   await waitUntilCached(page);
   await page.evaluate(() => navigator.serviceWorker.ready);
   await page.close();

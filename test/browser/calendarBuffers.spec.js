@@ -21,7 +21,7 @@ const TODAY_NOTICES = createClosingNotices(TODAY, 2);
 const LATER_NOTICES = createClosingNotices('2027-01-12', 30);
 const FEBRUARY_NOTICES = createClosingNotices('2027-02-10', 1, { housingType: 'PUBLIC_SALE' });
 
-const listTitles = (notices) => notices.map(({ title }) => new RegExp(title));
+const listTitlePatterns = (notices) => notices.map(({ title }) => new RegExp(title));
 
 test.use({ hasTouch: true });
 
@@ -31,7 +31,7 @@ test.beforeEach(async ({ page, backend }) => {
   // A first launch renders the following month before it has any notice.
   await waitUntilCached(page);
   await page.reload();
-  await expect(getEventRows(page)).toHaveText(listTitles(TODAY_NOTICES));
+  await expect(getEventRows(page)).toHaveText(listTitlePatterns(TODAY_NOTICES));
 });
 
 test('a touch renders its result without showing it', async ({ page, backend }) => {
@@ -74,7 +74,7 @@ test('a long day lists every event in order, and leaves no row on the next selec
     .toEqual(LATER_NOTICES.map(({ title }) => title));
 
   await getButton(page, 'Today').tap();
-  await expect(getEventRows(page)).toHaveText(listTitles(TODAY_NOTICES));
+  await expect(getEventRows(page)).toHaveText(listTitlePatterns(TODAY_NOTICES));
 });
 
 test('the keyboard skips a month that was rendered ahead', async ({ page }) => {
@@ -109,7 +109,7 @@ test('no update shows a row under the heading of another day', async ({ page }) 
     }).observe(document, { subtree: true, attributes: true, characterData: true, childList: true });
   });
   await getButton(page, 'Next month').tap();
-  await expect(getEventRows(page)).toHaveText(listTitles(FEBRUARY_NOTICES));
+  await expect(getEventRows(page)).toHaveText(listTitlePatterns(FEBRUARY_NOTICES));
   expect(await page.evaluate(() => [...window.shownPairs])).toEqual([
     'Tuesday, January 12: 2027-01-12',
     'Wednesday, February 10: 2027-02-10',

@@ -3,7 +3,7 @@ import { createNotice, TODAY } from '../support/notices.js';
 import { expectNoAxeViolations } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 import { blockApi } from './support/network.js';
-import { accessCache, waitUntilCached } from './support/noticeCache.js';
+import { readCacheValues, waitUntilCached, writeCacheValues } from './support/noticeCache.js';
 
 const CLOSING_NOTICE = createNotice({ applyEnd: TODAY, applyEndTime: undefined });
 const UPCOMING_NOTICE = createNotice({ id: 'LH:1002', title: '하남 가람 3단지 국민임대', applyStart: '2027-01-08' });
@@ -19,6 +19,7 @@ test('a launch without a connection shows the cached notices and the banner, unt
   backend,
 }) => {
   await page.goto('/');
+  await expect(page.getByText(CLOSING_NOTICE.title)).toBeVisible();
   await waitUntilCached(page);
   await blockApi(context);
   await page.reload();
@@ -47,6 +48,7 @@ test('a reconnection brings what was published meanwhile', async ({ page, contex
 
 test('the cache is shown while the server has not answered', async ({ page }) => {
   await page.goto('/');
+  await expect(page.getByText(CLOSING_NOTICE.title)).toBeVisible();
   await waitUntilCached(page);
   await page.route('**/meta', () => {});
   await page.reload();
@@ -68,16 +70,17 @@ test('a corrupt cache keeps the bookmarks and is rebuilt', async ({ page, contex
   await page.goto('/browse');
   await addBookmark(page, UPCOMING_NOTICE);
   await waitUntilCached(page);
-  const intactValues = await accessCache(page);
+  const intactValues = await readCacheValues(page);
   const truncatedEntries = Object.entries(intactValues).map(([key, value]) => [key, value.slice(0, 60)]);
-  await accessCache(page, Object.fromEntries(truncatedEntries));
+  await writeCacheValues(page, Object.fromEntries(truncatedEntries));
   await blockApi(context);
   await page.goto('/bookmarks');
   await expect(getCard(page, UPCOMING_NOTICE)).toBeVisible();
 
   await context.unrouteAll();
   await page.goto('/browse');
-  await expect.poll(() => accessCache(page)).toEqual(intactValues);
+  await expect(getCard(page, CLOSING_NOTICE)).toBeVisible();
+  await expect.poll(() => readCacheValues(page)).toEqual(intactValues);
   await blockApi(context);
   await page.reload();
   await expect(getCard(page, CLOSING_NOTICE)).toBeVisible();

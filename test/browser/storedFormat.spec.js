@@ -2,7 +2,7 @@ import { createNotice } from '../support/notices.js';
 import { V1_STORAGE_VALUES } from '../support/storedFormats.js';
 import { expect, test } from './support/fixtures.js';
 import { blockApi } from './support/network.js';
-import { accessCache } from './support/noticeCache.js';
+import { readCacheValues } from './support/noticeCache.js';
 import { getCards } from './support/screens.js';
 
 const CACHE_VALUES = Object.fromEntries(
@@ -36,7 +36,7 @@ test.beforeEach(async ({ page, context }) => {
 
 test('a cache in localStorage moves to IndexedDB without a connection', async ({ page }) => {
   await expectCachedNoticesAtEachLaunch(page);
-  expect(Object.keys(await accessCache(page))).toEqual(Object.keys(CACHE_VALUES).sort());
+  expect(Object.keys(await readCacheValues(page))).toEqual(Object.keys(CACHE_VALUES).sort());
   expect(Object.keys(await readLocalStorage(page)).filter((key) => key in CACHE_VALUES)).toEqual([]);
 });
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 /** Stores `newValues` in the page's notice cache, and returns all of its values by key. */
-export const accessCache = (page, newValues = {}) =>
+export const writeCacheValues = (page, newValues) =>
   page.evaluate(async (entries) => {
     const awaitRequest = (request) =>
       new Promise((resolve, reject) => {
@@ -18,6 +18,10 @@ export const accessCache = (page, newValues = {}) =>
     return Object.fromEntries(keys.map((key, index) => [key, values[index]]));
   }, Object.entries(newValues));
 
+export const readCacheValues = (page) => writeCacheValues(page, {});
+
 /** Resolves when a first sync is stored, which is after its notices are shown. */
 export const waitUntilCached = (page) =>
-  expect.poll(async () => Object.keys(await accessCache(page)), { timeout: 30_000 }).toContain('munpae:cache:manifest');
+  expect
+    .poll(async () => Object.keys(await readCacheValues(page)), { timeout: 30_000 })
+    .toContain('munpae:cache:manifest');
