@@ -3,7 +3,7 @@ import { useCalendarStore } from '../../hooks/stores';
 import { getSelectedDate } from '../../stores/calendarStore';
 import EventRow from './EventRow';
 
-/** A row whose `event` lags behind the selection. It is blank meanwhile, so it never stands under another date. */
+/** A row whose `event` lags behind the selection. It is hidden while `event.date` is not the selected date. */
 export default function DeferredEventRow({ event, today }) {
   const isStale = useCalendarStore((state) => getSelectedDate(state, today) !== event.date);
   return (

@@ -5,6 +5,7 @@ import { getSelectedMonth, getShiftedMonth } from '../../stores/calendarStore';
 import DoubleBuffer from '../common/DoubleBuffer';
 import WeekRows from './WeekRows';
 
+/** Returns null for a day of the selected month, so that pressing one does not render the grid. */
 function getPendingMonth(state, today) {
   const month = state.pendingDate && toMonth(state.pendingDate);
   return month === getSelectedMonth(state, today) ? null : month;

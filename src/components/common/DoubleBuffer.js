@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-// Idle content follows only its `value`. It catches up with everything else before it is shown.
+// While `isIdle`, only a change of `value` renders; a new `renderValue` applies once `isIdle` is false.
 const Content = memo(
   function Content({ value, renderValue }) {
     return renderValue(value);

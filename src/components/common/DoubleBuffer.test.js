@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { memo } from 'react';
 import { Text } from 'react-native';
+import { checkProperty } from '../../../test/support/arbitraries';
 import DoubleBuffer from './DoubleBuffer';
 
 const renderedTexts = [];
@@ -30,17 +31,15 @@ test('after any sequence of props, exactly the current value is shown, with the 
     predictedValue: fc.option(valueArbitrary, { freq: 2 }),
     suffix: fc.constantFrom('1', '2'),
   });
-  fc.assert(
-    fc.property(fc.array(propsArbitrary, { minLength: 8 }), (sequence) => {
-      render(createElement(sequence[0]));
-      for (const props of sequence) {
-        updateProps(props);
-        expect(screen.getByRole('text')).toHaveTextContent(props.value + props.suffix);
-        expect(screen.getByRole('text')).toBeVisible();
-      }
-      screen.unmount();
-    }),
-  );
+  checkProperty(fc.array(propsArbitrary, { minLength: 8 }), (sequence) => {
+    render(createElement(sequence[0]));
+    for (const props of sequence) {
+      updateProps(props);
+      expect(screen.getByRole('text')).toHaveTextContent(props.value + props.suffix);
+      expect(screen.getByRole('text')).toBeVisible();
+    }
+    screen.unmount();
+  });
 });
 
 test('a value is rendered once when it is predicted, then pending, then shown', () => {

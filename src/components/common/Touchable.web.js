@@ -23,7 +23,7 @@ export default function Touchable({ role = 'button', disabled, onPress, onPressI
     if (!isMouseDrag(event)) onPress(event);
   }
 
-  // Content prepared at `onPressIn` is briefly hidden but focusable, and a mouse comes with a keyboard.
+  // Content prerendered by `onPressIn` is hidden but focusable, so Tab could reach it after a mouse press.
   function handlePointerDown(event) {
     if (event.pointerType !== 'mouse') onPressIn?.(event);
   }
