@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
 import { buildEventIndex } from '@munpae/domain';
 import { createStores, loadStores } from '../../src/stores/index.js';
-import { createNotices, launchSyncedApp } from '../support/appStores.js';
+import { createNotices, isCacheKey, launchSyncedApp } from '../support/appStores.js';
 import { createNotice } from '../support/notices.js';
 
 const MANIFEST_KEY = 'munpae:cache:manifest';
@@ -96,4 +96,19 @@ test('a chunk whose manifest entry lacks lastEventDate is read before any notice
 
   await stores.storage.getState().flushAll();
   assert.equal(storage.values.get(MANIFEST_KEY), completeManifestText);
+});
+
+test('a cached deadline that a bookmark’s copy supersedes is not shown while the cache loads', async () => {
+  const { app, services, storage, server } = await launchSyncedApp(NOTICES);
+  app.bookmarks.addBookmark(NOTICES[0]);
+  server.publish([{ ...NOTICES[0], applyEnd: '2027-01-20' }]);
+  storage.shouldFail = (operation, key) => operation === 'write' && isCacheKey(key);
+  await app.forceSync();
+  storage.shouldFail = () => false;
+
+  const { stores, finishLoading } = await launchAppWithPendingRead(services);
+  const listDeadlines = () => ['LH:0', 'LH:1'].map((id) => stores.notices.getState().noticesById.get(id)?.applyEnd);
+  assert.deepEqual(listDeadlines(), [undefined, '2027-01-31']);
+  await finishLoading();
+  assert.deepEqual(listDeadlines(), ['2027-01-20', '2027-01-31']);
 });

@@ -53,11 +53,18 @@ export function createNoticeStore({ services, stores }) {
     addNoticesInUse(bookmarkedNotices.filter(({ id }) => isComparable || !noticesById.has(id)));
   }
 
+  /** Omits a notice whose bookmarked copy is another version; `restoreBookmarkedNotices` later chooses between them. */
+  function addRecentNotices(notices) {
+    const { isCacheLoading, loadStatus, bookmarkedNotices } = store.getState();
+    if (!isCacheLoading || loadStatus === 'LOADING') return;
+    const copyVersions = new Map(bookmarkedNotices.map(({ id, updatedAt }) => [id, updatedAt]));
+    addNotices(notices.filter(({ id, updatedAt }) => !copyVersions.has(id) || copyVersions.get(id) === updatedAt));
+  }
+
   const readCache = serializeCalls(async () => {
     if (isCacheRead) return;
     const [[startDate]] = buildMonthGrid(toMonth(stores.clock.getState().today));
-    const onRecentNotices = (notices) => store.getState().isCacheLoading && addNotices(notices);
-    const cached = await cache.read({ startDate, onRecentNotices }).catch(() => null);
+    const cached = await cache.read({ startDate, onRecentNotices: addRecentNotices }).catch(() => null);
     if (!cached || isCacheRead) return addNotices([], { isCacheLoading: false });
     isCacheRead = true;
     addNotices(cached.notices, { datasetId: cached.datasetId, lastSyncAt: cached.cursor, isCacheLoading: false });
