@@ -46,9 +46,15 @@ module.exports = defineConfig([
             restrictPath('./src', './server', 'The app reaches the server through its API.'),
             restrictPath('./server', './src', 'Move code that app and server share to the domain package.'),
             restrictPath(['./src/screens', './src/components'], './src/services', 'Use a store or useServices().'),
+            restrictPath('./src/services', './src/stores', 'Stores call services, never the reverse.'),
+            restrictPath(
+              ['./src/hooks', './src/feedback', './src/i18n'],
+              ['./src/screens', './src/components'],
+              'Components call hooks, never the reverse.',
+            ),
             restrictPath(
               ['./src/stores', './src/services'],
-              ['./src/screens', './src/components', './src/hooks'],
+              ['./src/screens', './src/components', './src/hooks', './src/feedback'],
               'Stores and services do not depend on the user interface.',
             ),
           ],

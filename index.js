@@ -1,11 +1,11 @@
 import { registerRootComponent } from 'expo';
 import App from './src/App';
+import { registerBackgroundSync } from './src/backgroundSync';
 import { createServices } from './src/services';
-import { registerBackgroundSync } from './src/services/backgroundSync';
 import { registerServiceWorker } from './src/services/serviceWorker';
 
 const services = createServices();
 
 registerBackgroundSync(services);
-registerServiceWorker();
+registerServiceWorker(services);
 registerRootComponent(() => <App services={services} />);

@@ -5,6 +5,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/test/jest/environment.mjs',
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],

@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
 import App from '../src/App';
+import { registerBackgroundSync } from '../src/backgroundSync';
 import { createServices } from '../src/services';
-import { registerBackgroundSync } from '../src/services/backgroundSync';
+import { createLogger } from '../src/services/logger';
 import { createNotificationService } from '../src/services/notifications';
 import { getApiOrigin, hasDevServer, hasFakePush, isSampleData } from './app/devSettings';
 import { createShiftedNotifications } from './app/shiftedNotifications';
@@ -12,11 +13,13 @@ import { replaceAgencyLinks } from './server/samples/sampleLinks';
 
 const apiUrl = getApiOrigin();
 const clock = createAdjustableClock();
-const notifications = createShiftedNotifications(createNotificationService(), clock);
+const logger = createLogger({ clock });
+const notifications = createShiftedNotifications(createNotificationService({ logger }), clock);
 
 const services = createServices({
   config: { apiUrl, isSampleData },
   clock,
+  logger,
   notifications,
   ...(hasFakePush && {
     pushGateway: createFakePushClient({ origin: apiUrl, presentNotification: notifications.presentNotification }),

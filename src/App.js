@@ -36,7 +36,7 @@ export default function App({ services }) {
     <AppContext value={context}>
       <GestureHandlerRootView style={styles.window}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.column}>
-          <ErrorBoundary t={context.i18n.t}>
+          <ErrorBoundary t={context.i18n.t} logger={services.logger}>
             <RootNavigator />
           </ErrorBoundary>
           <ToastHost />

@@ -9,10 +9,10 @@ const SOCKET_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
 async function serveApi({ config, logger, clock, db }) {
-  const { host, port, webRoot, trustProxy, pushRelayUrl } = config;
+  const { host, port, webRoot, trustProxy, pushRelayUrl, reportEmail, publicWebUrl } = config;
   const shutdownSignal = waitForShutdownSignal(logger);
   const pushGateway = pushRelayUrl && createRelayGateway({ relayUrl: pushRelayUrl });
-  const api = buildApi({ db, clock, logger, pushGateway, webRoot, trustProxy });
+  const api = buildApi({ db, clock, logger, pushGateway, webRoot, trustProxy, reportEmail, publicWebUrl });
   await api.ready();
   await api.listen({ host, port }).catch((error) => {
     throw new ConfigError(`Cannot listen on HOST=${host} PORT=${port}: ${error.message}`);

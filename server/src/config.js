@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
+import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
-import { SOURCES } from '@munpae/domain';
-import { z } from 'zod';
+import { isWebUrl, SOURCES } from '@munpae/domain';
+import * as v from 'valibot';
 
 export class ConfigError extends Error {
   name = 'ConfigError';
@@ -12,67 +13,80 @@ const DATABASE_URL_ERROR = 'must be a URL such as postgresql://user:password@hos
 
 function createIntegerSchema(maximum) {
   const error = `must be an integer from 0 to ${maximum}`;
-  return z.string().regex(/^\d+$/, error).transform(Number).pipe(z.number().max(maximum, error));
+  return v.pipe(v.string(), v.digits(error), v.transform(Number), v.maxValue(maximum, error));
 }
 
 // pg also accepts a user without a host, as in postgresql://user@/database?host=/run/postgresql.
 const isDatabaseUrl = (value) => /^postgres(ql)?:\/\//.test(value) && URL.canParse(value.replace('@/', '@localhost/'));
 
-const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
+const createTextSchema = (isValid, message) => v.pipe(v.string(message), v.check(isValid, message));
 
-const originSchema = httpUrlSchema
-  .transform((value) => new URL(value))
-  .refine((url) => url.href === `${url.origin}/`, 'must be an origin, without a path, query or credentials')
-  .transform((url) => url.origin);
+const httpUrlSchema = createTextSchema(
+  (value) => isWebUrl(value) && URL.canParse(value),
+  'must be an http or https URL',
+);
 
-const proxySchema = z.union([
-  z.enum(['loopback', 'linklocal', 'uniquelocal']),
-  z.ipv4(),
-  z.ipv6(),
-  z.cidrv4(),
-  z.cidrv6(),
-]);
+const originSchema = v.pipe(
+  httpUrlSchema,
+  v.transform((value) => new URL(value)),
+  v.check((url) => url.href === `${url.origin}/`, 'must be an origin, without a path, query or credentials'),
+  v.transform((url) => url.origin),
+);
 
-const trustProxySchema = z
-  .string()
-  .transform((value) => (/^(true|false)$/.test(value) ? value === 'true' : value.split(/\s*,\s*/)))
-  .refine(
-    (value) => typeof value === 'boolean' || z.array(proxySchema).safeParse(value).success,
+function isProxyAddress(value) {
+  const [, address, prefixLength = 0] = /^([^/]*)(?:\/(\d+))?$/.exec(value) ?? [];
+  const maxPrefixLength = { 4: 32, 6: 128 }[isIP(address)];
+  return ['loopback', 'linklocal', 'uniquelocal'].includes(value) || prefixLength <= maxPrefixLength;
+}
+
+const trustProxySchema = v.pipe(
+  v.string(),
+  v.transform((value) => (/^(true|false)$/.test(value) ? value === 'true' : value.split(/\s*,\s*/))),
+  v.check(
+    (value) => typeof value === 'boolean' || value.every(isProxyAddress),
     'must be true, false or a comma-separated list of IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
-  );
+  ),
+);
 
-const webRootSchema = z
-  .string()
-  .transform((value) => resolve(value))
-  .refine((directory) => existsSync(join(directory, 'index.html')), 'must be a directory that contains index.html');
+const webRootSchema = v.pipe(
+  v.string(),
+  v.transform((value) => resolve(value)),
+  v.check((directory) => existsSync(join(directory, 'index.html')), 'must be a directory that contains index.html'),
+);
 
-const environmentSchema = z.object({
-  DATABASE_URL: z.string(DATABASE_URL_ERROR).refine(isDatabaseUrl, DATABASE_URL_ERROR),
-  HOST: z.union([z.hostname(), z.ipv6()], 'must be a host name or an IP address').default('127.0.0.1'),
-  PORT: createIntegerSchema(65_535).default(4000),
-  LOG_LEVEL: z
-    .string()
-    .toLowerCase()
-    .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`))
-    .default('info'),
-  TRUST_PROXY: trustProxySchema.default(false),
-  WEB_ROOT: webRootSchema.optional(),
-  PUSH_RELAY_URL: httpUrlSchema.optional(),
-  DATA_GO_KR_SERVICE_KEY: z.string().optional(),
-  HUG_API_KEY: z.string().optional(),
-  INGEST_REQUEST_INTERVAL_MS: createIntegerSchema(600_000).optional(),
-  ...Object.fromEntries(SOURCES.map((source) => [`${source}_ORIGIN`, originSchema.optional()])),
+const isHost = (value) => isIP(value) > 0 || /^[a-z\d]([a-z\d.-]*)$/i.test(value);
+
+const logLevelSchema = v.pipe(
+  v.string(),
+  v.toLowerCase(),
+  v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`),
+);
+
+const environmentSchema = v.object({
+  DATABASE_URL: createTextSchema(isDatabaseUrl, DATABASE_URL_ERROR),
+  HOST: v.optional(createTextSchema(isHost, 'must be a host name or an IP address'), '127.0.0.1'),
+  PORT: v.optional(createIntegerSchema(65_535), '4000'),
+  LOG_LEVEL: v.optional(logLevelSchema, 'info'),
+  TRUST_PROXY: v.optional(trustProxySchema, 'false'),
+  WEB_ROOT: v.optional(webRootSchema),
+  PUBLIC_WEB_URL: v.optional(originSchema),
+  REPORT_EMAIL: v.optional(v.pipe(v.string(), v.email('must be an email address'))),
+  PUSH_RELAY_URL: v.optional(httpUrlSchema),
+  DATA_GO_KR_SERVICE_KEY: v.optional(v.string()),
+  HUG_API_KEY: v.optional(v.string()),
+  INGEST_REQUEST_INTERVAL_MS: v.optional(createIntegerSchema(600_000)),
+  ...Object.fromEntries(SOURCES.map((source) => [`${source}_ORIGIN`, v.optional(originSchema)])),
 });
 
-export const VARIABLE_NAMES = Object.keys(environmentSchema.shape);
+export const VARIABLE_NAMES = Object.keys(environmentSchema.entries);
 
 /** Validates `env`, in which a blank value is unset. The ConfigError names each invalid variable, never its value. */
 export function loadConfig(env, { requiresDatabase = true } = {}) {
   const values = Object.fromEntries(VARIABLE_NAMES.map((name) => [name, String(env[name] ?? '').trim() || undefined]));
-  const schema = requiresDatabase ? environmentSchema : environmentSchema.partial({ DATABASE_URL: true });
-  const { data, error } = schema.safeParse(values);
-  if (error) {
-    const lines = error.issues.map(({ path, message }) => `  ${path[0]} ${message}`);
+  const schema = requiresDatabase ? environmentSchema : v.partial(environmentSchema, ['DATABASE_URL']);
+  const { output: data, issues } = v.safeParse(schema, values, { abortPipeEarly: true });
+  if (issues) {
+    const lines = issues.map(({ path, message }) => `  ${path[0].key} ${message}`);
     throw new ConfigError(['Invalid configuration (see .env.example):', ...lines].join('\n'));
   }
   return {
@@ -83,6 +97,8 @@ export function loadConfig(env, { requiresDatabase = true } = {}) {
     trustProxy: data.TRUST_PROXY,
     webRoot: data.WEB_ROOT,
     pushRelayUrl: data.PUSH_RELAY_URL,
+    reportEmail: data.REPORT_EMAIL,
+    publicWebUrl: data.PUBLIC_WEB_URL,
     ingestion: {
       serviceKey: data.DATA_GO_KR_SERVICE_KEY,
       hugApiKey: data.HUG_API_KEY,

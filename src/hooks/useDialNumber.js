@@ -1,4 +1,4 @@
-import { showToast } from '../components/common/ToastHost';
+import { showToast } from '../feedback/toast';
 import { useServices } from './stores';
 import useI18n from './useI18n';
 

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { showToast } from '../components/common/ToastHost';
+import { showToast } from '../feedback/toast';
 import { useStores } from './stores';
 import useI18n from './useI18n';
 

@@ -1,5 +1,5 @@
 import { getDefaultWindowId } from '@munpae/domain';
-import { showToast } from '../components/common/ToastHost';
+import { showToast } from '../feedback/toast';
 import { useServices, useStores } from './stores';
 import useI18n from './useI18n';
 

@@ -2,12 +2,15 @@ import { createConfig } from '../config';
 import { createApi } from './api';
 import { createHttpClient } from './api/httpClient';
 import { createAppStateService } from './appState';
+import { createBackgroundTaskService } from './backgroundTasks';
 import { createCacheStorageService } from './cacheStorage';
 import { createCalendarExportService } from './calendarExport';
+import { createClipboardService } from './clipboard';
 import { createIdentityService } from './identity';
 import { createLinkService } from './links';
 import { createLocaleService } from './locale';
 import { createLocationService } from './location';
+import { createLogger } from './logger';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { createPushGateway } from './pushGateway';
@@ -17,6 +20,7 @@ import { createStorageService } from './storage';
 // Each factory receives the services above it.
 const SERVICE_FACTORIES = {
   clock: () => ({ now: () => Date.now() }),
+  logger: createLogger,
   storage: createStorageService,
   cacheStorage: createCacheStorageService,
   identity: createIdentityService,
@@ -26,11 +30,13 @@ const SERVICE_FACTORIES = {
   appState: createAppStateService,
   locale: createLocaleService,
   links: createLinkService,
+  clipboard: createClipboardService,
   sharing: createSharingService,
   location: createLocationService,
   notifications: createNotificationService,
   pushGateway: createPushGateway,
   calendarExport: createCalendarExportService,
+  backgroundTasks: createBackgroundTaskService,
 };
 
 /** Creates the platform services. `overrides.config` is merged over the defaults; any other key replaces a service. */

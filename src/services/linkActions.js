@@ -1,11 +1,14 @@
 import { isWebUrl } from '@munpae/domain';
 
 /** Returns the link actions that every platform has. Each resolves to whether the link was opened. */
-export function createLinkActions(openUrl) {
+export function createLinkActions(openUrl, logger) {
   const tryOpenUrl = (url) =>
     openUrl(url).then(
       () => true,
-      () => false,
+      (error) => {
+        logger.logError('Opening a link failed', error);
+        return false;
+      },
     );
   return {
     dialNumber: (number) => tryOpenUrl(`tel:${number.replace(/[^\d+]/g, '')}`),

@@ -2,8 +2,8 @@ import { Linking } from 'react-native';
 import { createLinkActions } from './linkActions';
 
 // react-native-web opens a new tab, whereas expo-linking would replace the app's page.
-export const createLinkService = () => ({
-  ...createLinkActions((url) => Linking.openURL(url)),
+export const createLinkService = ({ logger }) => ({
+  ...createLinkActions((url) => Linking.openURL(url), logger),
   hasInAppBrowser: false,
   canOpenSystemSettings: false,
 });

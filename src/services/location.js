@@ -4,15 +4,6 @@ import * as Location from 'expo-location';
 const POSITION_TIMEOUT_MS = 10_000;
 const MAX_POSITION_AGE_MS = 10 * MINUTE_MS;
 
-async function readPermissionStatus(getPermission) {
-  try {
-    const { status } = await getPermission();
-    return status.toUpperCase();
-  } catch {
-    return 'DENIED';
-  }
-}
-
 async function readPosition() {
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
@@ -21,18 +12,32 @@ async function readPosition() {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
-/** Resolves to null when no fix arrives within POSITION_TIMEOUT_MS, which is common indoors. */
-const getPosition = () =>
-  new Promise((resolve) => {
-    const timeoutId = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    readPosition()
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timeoutId));
-  });
-
 /** Foreground location to about a kilometre. Statuses are GRANTED, DENIED or UNDETERMINED, and no method rejects. */
-export const createLocationService = () => ({
-  getPermissionStatus: () => readPermissionStatus(Location.getForegroundPermissionsAsync),
-  requestPermission: () => readPermissionStatus(Location.requestForegroundPermissionsAsync),
-  getPosition,
-});
+export function createLocationService({ logger }) {
+  async function readPermissionStatus(getPermission) {
+    try {
+      const { status } = await getPermission();
+      return status.toUpperCase();
+    } catch (error) {
+      logger.logError('Reading the location permission failed', error);
+      return 'DENIED';
+    }
+  }
+
+  return {
+    getPermissionStatus: () => readPermissionStatus(Location.getForegroundPermissionsAsync),
+    requestPermission: () => readPermissionStatus(Location.requestForegroundPermissionsAsync),
+
+    /** Resolves to null when no fix arrives within POSITION_TIMEOUT_MS, which is common indoors. */
+    getPosition: () =>
+      new Promise((resolve) => {
+        const timeoutId = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+        readPosition()
+          .then(resolve, (error) => {
+            logger.logError('Reading the position failed', error);
+            resolve(null);
+          })
+          .finally(() => clearTimeout(timeoutId));
+      }),
+  };
+}

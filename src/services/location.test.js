@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import { createLocationService } from './location';
 
-const service = createLocationService();
+const service = createLocationService({ logger: { logError: jest.fn() } });
 const FIX = { coords: { latitude: 37.27, longitude: 127.06 } };
 
 afterEach(() => jest.useRealTimers());

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { createNativeApp } from '../../test/jest/renderApp';
 import { createManualClock } from '../../test/support/appServices';
 import { createNotice } from '../../test/support/notices';
-import { registerBackgroundSync } from './backgroundSync';
+import { registerBackgroundSync } from '../backgroundSync';
 import { createNotificationService } from './notifications';
 
 const { mockDevice } = require('expo-notifications');

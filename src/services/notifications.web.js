@@ -1,7 +1,7 @@
 const PERMISSION_STATUSES = { granted: 'GRANTED', denied: 'DENIED', default: 'UNDETERMINED' };
 
 /** The Notification API. A page cannot schedule, so the reminder store presents each reminder when it is due. */
-export function createNotificationService() {
+export function createNotificationService({ logger }) {
   const tapListeners = new Set();
   let isSupported = 'Notification' in window && window.isSecureContext;
 
@@ -27,7 +27,8 @@ export function createNotificationService() {
       try {
         // Without permission this displays nothing, so it finds an unusable constructor before the user is asked.
         createNotification('');
-      } catch {
+      } catch (error) {
+        logger.logError('The Notification constructor is unusable', error);
         return 'UNSUPPORTED';
       }
       return PERMISSION_STATUSES[await Notification.requestPermission()];

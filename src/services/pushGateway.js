@@ -4,14 +4,17 @@ import * as Notifications from 'expo-notifications';
 const REGISTRATION_TIMEOUT_MS = 10_000;
 
 /** The app's side of PushGateway, over the device's native APNs or FCM token. */
-export const createPushGateway = () => ({
+export const createPushGateway = ({ logger }) => ({
   /** Resolves to the token, or to null if the device or the build has none. */
   register: () =>
     new Promise((resolve) => {
       const timer = setTimeout(() => resolve(null), REGISTRATION_TIMEOUT_MS);
       Notifications.getDevicePushTokenAsync()
         .then(({ data }) => resolve(data))
-        .catch(() => resolve(null))
+        .catch((error) => {
+          logger.logError('Push token registration failed', error);
+          resolve(null);
+        })
         .finally(() => clearTimeout(timer));
     }),
 

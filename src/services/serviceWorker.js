@@ -1,4 +1,6 @@
 /** Registers `public/service-worker.js`. Phones and plain-http pages have no service workers, and a browser may refuse. */
-export function registerServiceWorker() {
-  navigator.serviceWorker?.register('/service-worker.js').catch(() => {});
+export function registerServiceWorker({ logger }) {
+  navigator.serviceWorker
+    ?.register('/service-worker.js')
+    .catch((error) => logger.logError('Service worker registration failed', error));
 }

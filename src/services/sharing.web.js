@@ -1,16 +1,8 @@
-import { Clipboard } from 'react-native-web';
-
-async function copyText(text) {
-  // `navigator.clipboard` exists only on https and localhost.
-  if (navigator.clipboard) await navigator.clipboard.writeText(text);
-  else if (!Clipboard.setString(text)) throw new Error('The browser refused the copy command');
-}
-
-export const createSharingService = () => ({
+export const createSharingService = ({ clipboard }) => ({
   /** Resolves to SHARED or DISMISSED, or to COPIED in a browser without a share sheet. */
   async shareText({ title, message }) {
     if (!navigator.share) {
-      await copyText(message);
+      await clipboard.copyText(message);
       return 'COPIED';
     }
     try {

@@ -1,7 +1,6 @@
 import { compareStrings } from '@munpae/domain';
 import { shallow } from 'zustand/vanilla/shallow';
-import { findNotice, isStoreLoaded, LOAD_STATE_FIELDS } from './selectors.js';
-import { watchFields } from './watchFields.js';
+import { findNotice, isStoreLoaded } from './selectors.js';
 
 // Keeps the stored value well under the 2 MB that Android can read. Older bookmarks rely on the cache.
 const MAX_COPY_COUNT = 200;
@@ -27,6 +26,6 @@ export function trackBookmarkedNotices({ bookmarks, notices }) {
     if (!shallow(bookmarkedNotices, notices.getState().bookmarkedNotices)) notices.setState({ bookmarkedNotices });
   }
 
-  watchFields(bookmarks, ['bookmarksById', ...LOAD_STATE_FIELDS], reconcileBookmarks);
-  watchFields(notices, ['noticesById', ...LOAD_STATE_FIELDS], reconcileBookmarks);
+  bookmarks.subscribe((state) => isStoreLoaded(state) && state.bookmarksById, reconcileBookmarks);
+  notices.subscribe((state) => isStoreLoaded(state) && state.noticesById, reconcileBookmarks);
 }

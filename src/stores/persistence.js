@@ -1,23 +1,27 @@
+import { coalesceCalls } from '@munpae/domain';
 import isEqual from 'fast-deep-equal';
+import { subscribeWithSelector } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 import { mergeChanges } from './mergeChanges.js';
 import { removeOldestChunk } from './notices/noticeCache.js';
-import { serializeCalls } from './serializeCalls.js';
 import { decodeStoredText, encodeStoredText } from './storedText.js';
 
-/** The notice cache can be downloaded again, so it gives up its space until the write succeeds. */
+// Android: SQLITE_FULL. iOS: NSFileWriteOutOfSpaceError (640) or ENOSPC. Browsers: QuotaExceededError.
+const STORAGE_FULL_PATTERN = /disk is full|SQLITE_FULL|Code=640|No space left|QuotaExceeded/i;
+
+/** While storage is full, removes chunks of the notice cache, which a sync restores, until the write succeeds. */
 async function writeWithEviction(storage, key, text) {
   try {
     await storage.setItem(key, text);
   } catch (error) {
-    if (!(await removeOldestChunk(storage))) throw error;
+    if (!STORAGE_FULL_PATTERN.test(error) || !(await removeOldestChunk(storage))) throw error;
     await writeWithEviction(storage, key, text);
   }
 }
 
 /**
  * Creates a zustand store that saves the fields of `defaults` under `munpae:<name>` whenever one changes.
- * `schema` is a valibot object schema of those fields.
+ * `schema` is a valibot object schema of those fields; `migrations` is described in storedText.js.
  *
  * Every write follows a successful read and merges with it. Unlike zustand's `persist`, this never overwrites data
  * that failed to load or that another browser tab wrote.
@@ -26,9 +30,12 @@ async function writeWithEviction(storage, key, text) {
  * and `flush()`. Both resolve to whether memory and storage agree, and never reject.
  * `createState(set, get, { load, flush })` returns the other fields and actions, and may override those two.
  */
-export function createPersistedStore({ services: { storage }, name, version = 1, schema, defaults }, createState) {
+export function createPersistedStore(
+  { services: { storage, logger }, name, schema, defaults, migrations },
+  createState,
+) {
   const storageKey = `munpae:${name}`;
-  const format = { version, schema, defaults };
+  const format = { schema, defaults, migrations };
   const fields = Object.keys(defaults);
   const getData = () => Object.fromEntries(fields.map((field) => [field, store.getState()[field]]));
   let stored = { text: undefined, data: defaults };
@@ -37,8 +44,9 @@ export function createPersistedStore({ services: { storage }, name, version = 1,
     const text = await storage.getItem(storageKey);
     if (text === stored.text && store.getState().loadStatus === 'LOADED') return;
     const { data, error } = decodeStoredText(text, format);
+    if (error) logger.logError(`Decoding ${storageKey} gave ${error}`);
     if (!data) return store.setState({ loadStatus: 'FAILED', loadError: error });
-    // Memory is the better copy of a value that was damaged after it had been read.
+    // A value that became corrupt after a successful read is replaced by the in-memory state.
     const hasIntactCopy = error && stored.text !== undefined;
     const mergedData = hasIntactCopy ? getData() : mergeChanges(stored.data, getData(), data);
     stored = { text, data, isCorrupt: Boolean(error) };
@@ -55,12 +63,18 @@ export function createPersistedStore({ services: { storage }, name, version = 1,
     stored = { text, data };
   }
 
-  const flush = serializeCalls(async () => {
-    await readData().catch(() => store.setState({ loadStatus: 'FAILED', loadError: 'UNREADABLE' }));
+  const flush = coalesceCalls(async () => {
+    await readData().catch((error) => {
+      logger.logError(`Reading ${storageKey} failed`, error);
+      store.setState({ loadStatus: 'FAILED', loadError: 'UNREADABLE' });
+    });
     if (store.getState().loadStatus !== 'LOADED') return false;
     const hasSaveError = await writeData().then(
       () => false,
-      () => true,
+      (error) => {
+        logger.logError(`Writing ${storageKey} failed`, error);
+        return true;
+      },
     );
     if (hasSaveError !== store.getState().hasSaveError) store.setState({ hasSaveError });
     return !hasSaveError;
@@ -68,7 +82,7 @@ export function createPersistedStore({ services: { storage }, name, version = 1,
 
   const load = async () => store.getState().loadStatus === 'LOADED' || flush();
 
-  const store = createStore((set, get) => ({
+  const createInitialState = (set, get) => ({
     ...defaults,
     storageKey,
     loadStatus: 'LOADING',
@@ -79,7 +93,8 @@ export function createPersistedStore({ services: { storage }, name, version = 1,
     /** Merges a change that another browser tab made to `storageKey`. */
     reload: async () => get().loadStatus !== 'LOADING' && flush(),
     ...createState(set, get, { load, flush }),
-  }));
+  });
+  const store = createStore(subscribeWithSelector(createInitialState));
 
   store.subscribe((state, previous) => {
     const isUnsaved = (field) => state[field] !== previous[field] && state[field] !== stored.data[field];

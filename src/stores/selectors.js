@@ -3,9 +3,6 @@ import { memoizeByArgument } from '@munpae/domain';
 /** Whether a persisted store holds all of its stored data. */
 export const isStoreLoaded = ({ loadStatus, isCacheLoading }) => loadStatus === 'LOADED' && !isCacheLoading;
 
-/** The fields that `isStoreLoaded` reads. */
-export const LOAD_STATE_FIELDS = ['loadStatus', 'isCacheLoading'];
-
 // Built on the first miss, because nearly every lookup is by id.
 const getAliasIndex = memoizeByArgument(
   (noticesById) =>

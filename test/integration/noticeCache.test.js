@@ -49,9 +49,13 @@ test('over 2,000 notices, the oldest closed ones are evicted, except a bookmarke
 });
 
 test('retention follows the server’s time, not the device clock', async () => {
-  const { app, server, services } = await launchSyncedApp(notices, { clock: createManualClock(NOW + 3000 * DAY_MS) });
+  const serverClock = createManualClock();
+  const { app, server } = await launchSyncedApp(notices, {
+    clock: createManualClock(NOW + 3000 * DAY_MS),
+    serverClock,
+  });
   assert.equal(app.notices.noticesById.size, notices.length);
-  services.clock.setTime(NOW + 380 * DAY_MS);
+  serverClock.setTime(NOW + 380 * DAY_MS);
   server.publish([createNotice({ id: 'GH:1', applyEnd: '2028-02-01' })]);
   await app.forceSync();
   assert.deepEqual([...app.notices.noticesById.keys()], ['LH:0', 'LH:1', 'LH:2', 'GH:1']);

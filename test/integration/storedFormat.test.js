@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createStubbedDevice, launchApp } from '../support/appStores.js';
+import { createTestDevice, launchApp } from '../support/appStores.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
 import { V1_STORAGE_VALUES } from '../support/storedFormats.js';
 
 test('opens the storage of format version 1 without a connection', async () => {
-  const { services, server } = createStubbedDevice([], { storage: createMemoryStorage(V1_STORAGE_VALUES) });
+  const { services, server } = createTestDevice([], { storage: createMemoryStorage(V1_STORAGE_VALUES) });
   server.isReachable = false;
   const app = await launchApp(services);
   await app.flushAll();

@@ -5,8 +5,8 @@ import { AppState, Linking } from 'react-native';
 import App from '../../src/App';
 import { createServices } from '../../src/services';
 import { getStores } from '../../src/stores';
-import { createManualClock } from '../support/appServices';
-import { createStubServer } from '../support/stubServer';
+import { createManualClock, createSilentLogger } from '../support/appServices';
+import { connectInMemoryApi } from '../support/inMemoryServer';
 
 const appStateListeners = new Set();
 
@@ -28,24 +28,29 @@ export const setAppState = (state) =>
 
 /**
  * Returns `{ services, stores, server }`: the real platform services over mocked native modules, with a manual clock
- * at NOW and a stub server. `services` holds overrides for `createServices`.
+ * at NOW and the in-memory API. `services` holds overrides for `createServices`, and `apiOptions` go to
+ * `createInMemoryApi`. `prepareServer(server)` runs before the first request.
  */
 export function createNativeApp({
   notices,
-  ruleSets,
-  meta,
+  ruleSets = [],
+  apiOptions,
+  prepareServer,
   isReachable = true,
   services: overrides,
   locale = 'en',
 } = {}) {
   getLocales.mockReturnValue([{ languageCode: locale }]);
+  const clock = overrides?.clock ?? createManualClock();
   const services = createServices({
-    clock: createManualClock(),
+    clock,
+    logger: createSilentLogger(clock),
     ...overrides,
     config: { apiUrl: 'https://api.munpae.test', ...overrides?.config },
   });
-  const server = Object.assign(createStubServer({ clock: services.clock, notices, ruleSets, meta }), { isReachable });
-  services.httpClient.defaults.adapter = server.adapter;
+  const api = globalThis.createInMemoryApi({ clock, ruleSets, ...apiOptions });
+  const server = Object.assign(connectInMemoryApi(api, services.httpClient, notices), { isReachable });
+  prepareServer?.(server);
   return { services, stores: getStores(services), server };
 }
 
@@ -57,6 +62,7 @@ export async function renderApp({ url = null, ...options } = {}) {
   const app = createNativeApp(options);
   Linking.getInitialURL.mockResolvedValue(url);
   render(<App services={app.services} />);
+  await act(app.server.waitForIdle);
   await waitFor(() => expect(app.stores.sync.getState().isSyncing).toBe(false), { timeout: 30_000 });
   await act(() => app.stores.reminders.getState().syncReminders());
   return app;

@@ -1,6 +1,7 @@
 import { createHttpClient } from '../../src/services/api/httpClient.js';
 import { createApi } from '../../src/services/api/index.js';
 import { createCacheStorageService } from '../../src/services/cacheStorage.js';
+import { createLogger } from '../../src/services/logger.js';
 import { createFakeNotifications } from './fakeNotifications.js';
 import { createMemoryStorage } from './memoryStorage.js';
 import { NOW } from './notices.js';
@@ -15,6 +16,9 @@ export function createManualClock(timestamp = NOW) {
     advanceTime: (durationMs) => (timestamp += durationMs),
   };
 }
+
+/** Returns the app's logger without its console output. Tests read it with `listEntries`. */
+export const createSilentLogger = (clock) => createLogger({ clock }, () => {});
 
 function createEmitter() {
   const listeners = new Set();
@@ -55,6 +59,7 @@ export function createTestServices(overrides = {}) {
     ...overrides,
     config: { ...overrides.config },
   };
+  services.logger ??= createSilentLogger(services.clock);
   services.cacheStorage ??= createCacheStorageService(services);
   services.notifications ??= createFakeNotifications({ clock: services.clock, permission: 'GRANTED' });
   services.httpClient ??= createHttpClient(services);

@@ -1,8 +1,9 @@
 import { addDays } from '@munpae/domain';
+import { createInMemoryApi } from '../../dev/server/inMemoryApi.js';
 import { createStores, loadStores } from '../../src/stores/index.js';
 import { createTestServices } from './appServices.js';
+import { connectInMemoryApi } from './inMemoryServer.js';
 import { createNotice, NOW, TODAY } from './notices.js';
-import { createStubServer } from './stubServer.js';
 
 /** Starts an app process over `services`. Each store's current state is a property of the result. */
 export async function launchApp(services) {
@@ -20,17 +21,20 @@ export async function launchApp(services) {
   return app;
 }
 
-/** Returns `{ services, storage, server }` of a device whose requests a stub server answers. */
-export function createStubbedDevice(notices, overrides) {
+/** Returns `{ services, storage, server }` of a device whose requests the in-memory API answers. */
+export function createTestDevice(notices, { serverClock, ...overrides } = {}) {
   const services = createTestServices(overrides);
-  const server = createStubServer({ clock: services.clock, notices });
-  services.httpClient.defaults.adapter = server.adapter;
+  const server = connectInMemoryApi(
+    createInMemoryApi({ clock: serverClock ?? services.clock }),
+    services.httpClient,
+    notices,
+  );
   return { services, storage: services.storage, server };
 }
 
-/** Adds `app`, which has synced once, to the result of `createStubbedDevice`. */
+/** Adds `app`, which has synced once, to the result of `createTestDevice`. */
 export async function launchSyncedApp(notices, overrides) {
-  const device = createStubbedDevice(notices, overrides);
+  const device = createTestDevice(notices, overrides);
   const app = await launchApp(device.services);
   await app.forceSync();
   return { ...device, app };
@@ -42,6 +46,7 @@ export const createNotices = (count, overrides) =>
     createNotice({
       id: `LH:${index}`,
       applyEnd: addDays(TODAY, 30 - Math.floor((index * 360) / count)),
+      publishedAt: new Date(NOW).toISOString(),
       updatedAt: new Date(NOW).toISOString(),
       ...overrides,
     }),

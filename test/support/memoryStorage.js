@@ -32,7 +32,8 @@ export function createMemoryStorage(initialValues = {}) {
     async setItem(key, value) {
       checkOperation('write', key);
       const getNewSize = () => storage.getUsedBytes() - countBytes(values.get(key)) + countBytes(value);
-      if (storage.capacityBytes !== null && getNewSize() > storage.capacityBytes) throw new Error('Storage is full');
+      if (storage.capacityBytes !== null && getNewSize() > storage.capacityBytes)
+        throw new Error('database or disk is full (code 13 SQLITE_FULL)');
       values.set(key, value);
       storage.writtenKeys.push(key);
     },

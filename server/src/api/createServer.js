@@ -2,13 +2,13 @@ import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyRateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { BODY_LIMIT_BYTES, sendError, sendRouteNotFound } from './errors.js';
 import { createNoticeCatalog } from './notices/noticeCatalog.js';
 import { createRateLimitHook, rejectNulCharacters, requireInstallId } from './requestGuards.js';
 import { healthRoutes } from './routes/health.js';
 import { metaRoutes } from './routes/meta.js';
 import { noticeRoutes } from './routes/notices.js';
+import { compileSerializer, compileValidator } from './schemas/compilers.js';
 import { setJsonHeaders } from './securityHeaders.js';
 import { serveWebApp } from './webApp.js';
 
@@ -57,7 +57,7 @@ async function apiRoutes(app, options) {
  * Returns the API as a Fastify instance, independent of storage. `repository` has the interface of
  * `createNoticeRepository`, and `registerInstallDataRoutes(app)` adds the device and reminder routes.
  * The optional `registerPlugins(app)` runs before any route is added.
- * Further options: `clock`, `ruleSets`, `isPushAvailable`, `pageSize` and `rateLimits`.
+ * Further options: `clock`, `ruleSets`, `isPushAvailable`, `reportEmail`, `publicWebUrl`, `pageSize` and `rateLimits`.
  */
 export function createServer({ repository, logger, webRoot, trustProxy = false, registerPlugins, ...options }) {
   const app = Fastify({
@@ -70,8 +70,8 @@ export function createServer({ repository, logger, webRoot, trustProxy = false, 
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(sendRouteNotFound);
   app.removeContentTypeParser('text/plain');

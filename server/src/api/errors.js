@@ -1,5 +1,3 @@
-import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-
 export const BODY_LIMIT_BYTES = 16 * 1024;
 
 /** An error that is sent to the client as `{ code, message }`. */
@@ -15,8 +13,6 @@ export class ApiError extends Error {
 
 export const createParameterError = (message) => new ApiError(400, 'INVALID_PARAMETER', message);
 
-const MAX_REPORTED_ISSUE_COUNT = 5;
-
 const FASTIFY_ERRORS = {
   FST_ERR_BAD_URL: [400, 'INVALID_PARAMETER', 'path: invalid percent-encoding'],
   FST_ERR_MAX_PARAM_LENGTH: [414, 'INVALID_PARAMETER', 'path: a segment is too long'],
@@ -26,15 +22,9 @@ const FASTIFY_ERRORS = {
   FST_ERR_CTP_INVALID_MEDIA_TYPE: [415, 'UNSUPPORTED_MEDIA_TYPE', 'Content-Type: must be application/json'],
 };
 
-function describeValidationError({ validation, validationContext }) {
-  const describeIssue = ({ instancePath, message }) => `${instancePath.split('/')[1] || validationContext}: ${message}`;
-  return [...new Set(validation.map(describeIssue))].slice(0, MAX_REPORTED_ISSUE_COUNT).join('; ');
-}
-
 /** Returns the ApiError that describes `error` to the client, or null if `error` is the server's own fault. */
 function toApiError(error) {
   if (error instanceof ApiError) return error;
-  if (hasZodFastifySchemaValidationErrors(error)) return createParameterError(describeValidationError(error));
   if (Object.hasOwn(FASTIFY_ERRORS, error.code)) return new ApiError(...FASTIFY_ERRORS[error.code]);
   const isClientError = error.statusCode >= 400 && error.statusCode < 500;
   return isClientError ? new ApiError(error.statusCode, 'INVALID_REQUEST', error.message) : null;

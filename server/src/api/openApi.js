@@ -1,15 +1,44 @@
 import fastifySwagger from '@fastify/swagger';
-import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import { describeSchema, noticeSchema, reminderSchema } from '@munpae/domain';
+import { toJsonSchema, toJsonSchemaDefs } from '@valibot/to-json-schema';
+import * as v from 'valibot';
 import { buildApi } from './buildApi.js';
-import { ERROR_RESPONSES } from './schemas/common.js';
 
 export const OPENAPI_FILE_URL = new URL('../../../docs/openapi.json', import.meta.url);
+
+const errorSchema = describeSchema(
+  v.object({ code: v.string(), message: v.string() }),
+  'The message names the parameter or the cause.',
+);
+
+const CONVERSION_CONFIG = {
+  target: 'draft-2020-12',
+  typeMode: 'input',
+  // Custom checks have no JSON Schema equivalent.
+  errorMode: 'ignore',
+  definitions: { Notice: noticeSchema, Reminder: reminderSchema, Error: errorSchema },
+  overrideRef: ({ referenceId }) => `#/components/schemas/${referenceId}`,
+  overrideAction: ({ valibotAction, jsonSchema }) => ({ ...jsonSchema, ...valibotAction.metadata }),
+  // A later release may add fields.
+  overrideSchema: ({ valibotSchema, jsonSchema }) =>
+    valibotSchema.type === 'strict_object' ? { ...jsonSchema, additionalProperties: undefined } : undefined,
+};
+
+function convertSchemas(values) {
+  const convertValue = (value) =>
+    value.kind === 'schema'
+      ? { ...toJsonSchema(value, CONVERSION_CONFIG), $schema: undefined, $defs: undefined }
+      : value;
+  const entries = Object.entries(values).map(([name, value]) => [name, convertValue(value)]);
+  return JSON.parse(JSON.stringify(Object.fromEntries(entries)));
+}
 
 const SWAGGER_OPTIONS = {
   openapi: {
     openapi: '3.1.0',
     info: { title: 'Munpae API', version: '1.0.0' },
     components: {
+      schemas: toJsonSchemaDefs(CONVERSION_CONFIG.definitions, CONVERSION_CONFIG),
       securitySchemes: {
         installId: {
           type: 'apiKey',
@@ -21,17 +50,14 @@ const SWAGGER_OPTIONS = {
     },
     security: [{ installId: [] }],
   },
-  transform: ({ schema, ...route }) =>
-    jsonSchemaTransform({ ...route, schema: { ...schema, response: { ...schema.response, ...ERROR_RESPONSES } } }),
-  transformObject: jsonSchemaTransformObject,
+  transform: ({ url, schema: { response, ...schema } }) => ({
+    url,
+    schema: {
+      ...convertSchemas(schema),
+      response: convertSchemas({ ...response, '4xx': errorSchema, '5xx': errorSchema }),
+    },
+  }),
 };
-
-// The type provider emits an input and an output variant of every named schema, whether or not a route uses it.
-function removeUnreferencedSchemas(document) {
-  const text = JSON.stringify(document);
-  const schemas = Object.entries(document.components.schemas).filter(([name]) => text.includes(`/schemas/${name}"`));
-  return { ...document, components: { ...document.components, schemas: Object.fromEntries(schemas) } };
-}
 
 /** Returns the OpenAPI document of the route schemas. */
 export async function generateOpenApi() {
@@ -39,5 +65,5 @@ export async function generateOpenApi() {
   await api.ready();
   const document = JSON.parse(JSON.stringify(api.swagger()));
   await api.close();
-  return removeUnreferencedSchemas(document);
+  return document;
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@munpae/domain';
-import { z } from 'zod';
+import { UUID_REGEX } from 'valibot';
 import { ApiError, createParameterError } from './errors.js';
 
 // A mobile carrier puts thousands of phones behind one address, so the address limit only stops a flood.
@@ -8,7 +8,7 @@ const DEFAULT_RATE_LIMITS = { perInstall: 600, perAddress: 12_000 };
 /** `onRequest` hook: validates `X-Install-Id` into `request.installId`, in lower case. */
 export function requireInstallId(request, _reply, done) {
   const installId = request.headers['x-install-id'] ?? '';
-  if (!z.regexes.guid.test(installId)) {
+  if (!UUID_REGEX.test(installId)) {
     return done(new ApiError(400, 'INVALID_INSTALL_ID', 'X-Install-Id: the header is required and must be a UUID'));
   }
   request.installId = installId.toLowerCase();

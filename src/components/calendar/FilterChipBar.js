@@ -5,7 +5,7 @@ import useDeferredFilters, { selectCalendarFilters } from '../../hooks/useDeferr
 import useI18n from '../../hooks/useI18n';
 import { formatRegion } from '../../i18n/noticeText';
 import { spacing } from '../../theme';
-import FilterChip from '../browse/FilterChip';
+import FilterChip from '../filters/FilterChip';
 import Chip from '../common/Chip';
 
 const ROW_PROPS = { horizontal: true, showsHorizontalScrollIndicator: false };

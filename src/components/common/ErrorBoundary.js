@@ -9,6 +9,10 @@ export default class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
+  componentDidCatch(error) {
+    this.props.logger.logError('Rendering failed', error);
+  }
+
   render() {
     const { t, children } = this.props;
     if (!this.state.hasError) return children;

@@ -1,26 +1,9 @@
-import { startTransition } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
 import StyledText from './StyledText';
 import Touchable from './Touchable';
-
-const MESSAGE_DURATION_MS = 4000;
-const ACTION_DURATION_MS = 8000;
-
-/** Shows one message above the tab bar, with an optional action such as Undo. */
-export function showToast({ message, actionLabel, onAction }) {
-  AccessibilityInfo.announceForAccessibility(message);
-  startTransition(() =>
-    Toast.show({
-      type: 'message',
-      text1: message,
-      props: { actionLabel, onAction },
-      visibilityTime: onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
-    }),
-  );
-}
 
 function renderMessage({ isVisible, text1, props: { actionLabel, onAction }, hide }) {
   // The library keeps a hidden toast mounted, where its action would still take keyboard focus.

@@ -3,7 +3,7 @@ import useI18n from '../../hooks/useI18n';
 import ActionButton from '../common/ActionButton';
 import IconButton from '../common/IconButton';
 import AnswerInput from './AnswerInput';
-import ChoiceChips from './ChoiceChips';
+import OptionChipGroup from './OptionChipGroup';
 
 /** `texts` holds one birth date for each child, or is null for "not sure". */
 export default function ChildrenInput({ question, label, texts, focusRequest, onChange }) {
@@ -22,7 +22,7 @@ export default function ChildrenInput({ question, label, texts, focusRequest, on
 
   return (
     <>
-      <ChoiceChips label={label} options={options} value={hasChildren} onChange={handleChoice} />
+      <OptionChipGroup label={label} options={options} value={hasChildren} onChange={handleChoice} />
       {texts?.map((text, index) => (
         <AnswerInput
           key={index}

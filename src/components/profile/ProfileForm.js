@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { showToast } from '../../feedback/toast';
 import { useClockStore, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import { colors, tones } from '../../theme';
@@ -12,7 +13,6 @@ import ConfirmationDialog from '../common/ConfirmationDialog';
 import IconRow from '../common/IconRow';
 import SettingRow from '../common/SettingRow';
 import StackScreen from '../common/StackScreen';
-import { showToast } from '../common/ToastHost';
 import DiscardGuard from './DiscardGuard';
 import ProfileSection from './ProfileSection';
 

@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import StyledText from '../common/StyledText';
 import AnswerInput from './AnswerInput';
 import ChildrenInput from './ChildrenInput';
-import ChoiceChips from './ChoiceChips';
+import OptionChipGroup from './OptionChipGroup';
 
 const formatOption = (i18n, field, value) =>
   field === 'residenceRegionCode'
@@ -23,7 +23,7 @@ function ProfileQuestion({ question, answer, focusRequest, onAnswer }) {
   function renderControl() {
     if (type === 'CHOICE') {
       const options = question.options.map((value) => ({ value, label: formatOption(i18n, field, value) }));
-      return <ChoiceChips options={options} value={answer} {...controlProps} />;
+      return <OptionChipGroup options={options} value={answer} {...controlProps} />;
     }
     const inputProps = { question, focusRequest, ...controlProps };
     return type === 'DATE_LIST' ? (

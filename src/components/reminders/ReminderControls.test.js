@@ -80,7 +80,7 @@ test('acceptance 12, without a token: a new deadline moves the triggers and is a
 
 test('acceptance 12, with a token: the push starts a sync, and the device neither schedules nor repeats it', async () => {
   mockDevice.pushToken = 'native-token';
-  await renderNotice(notice, { meta: { isPushAvailable: true } });
+  await renderNotice(notice, { apiOptions: { isPushAvailable: true } });
   const pushFields = { channel: 'PUSH' };
   app.services.httpClient.interceptors.response.use(({ data, ...response }) => {
     const reminders = data.reminders?.map((reminder) => ({ ...reminder, ...pushFields }));
@@ -89,7 +89,7 @@ test('acceptance 12, with a token: the push starts a sync, and the device neithe
   await pressControl('D-1');
   expect(app.server.requests.find(({ method }) => method === 'PUT').body.pushToken).toBe('native-token');
 
-  const changedNotice = { ...notice, applyEnd: '2027-01-20', updatedAt: new Date(NOW).toISOString() };
+  const changedNotice = { ...notice, applyEnd: '2027-01-20', updatedAt: new Date(NOW + 1).toISOString() };
   app.server.publish([changedNotice]);
   pushFields.notifiedSnapshot = createDeadlineSnapshot(changedNotice, null, NOW);
   const request = { trigger: { type: 'push' }, content: { data: { noticeId: notice.id } } };

@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { showToast } from '../../feedback/toast';
 import { useReminderStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import { colors } from '../../theme';
 import ConfirmationDialog from '../common/ConfirmationDialog';
 import SettingRow from '../common/SettingRow';
-import { showToast } from '../common/ToastHost';
 
 /** The Settings row that deletes everything the server holds for this install. */
 export default function ServerDataRow() {

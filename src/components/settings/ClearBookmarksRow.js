@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { showToast } from '../../feedback/toast';
 import { useBookmarkStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import { colors } from '../../theme';
 import ConfirmationDialog from '../common/ConfirmationDialog';
 import SettingRow from '../common/SettingRow';
-import { showToast } from '../common/ToastHost';
 
 export default function ClearBookmarksRow() {
   const { t } = useI18n();

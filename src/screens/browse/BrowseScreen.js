@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import BrowseResults from '../../components/browse/BrowseResults';
-import FilterButton from '../../components/browse/FilterButton';
+import FilterButton from '../../components/filters/FilterButton';
 import SearchField from '../../components/browse/SearchField';
 import TabHeader from '../../components/common/TabHeader';
-import StatusBanners from '../../components/notices/StatusBanners';
+import StatusBanners from '../../components/sync/StatusBanners';
 import useI18n from '../../hooks/useI18n';
 import { radius, sizes, spacing } from '../../theme';
 

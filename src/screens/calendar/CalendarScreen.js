@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import MonthAgenda from '../../components/calendar/MonthAgenda';
 import IconButton from '../../components/common/IconButton';
 import TabHeader from '../../components/common/TabHeader';
-import StatusBanners from '../../components/notices/StatusBanners';
+import StatusBanners from '../../components/sync/StatusBanners';
 import useI18n from '../../hooks/useI18n';
 
 export default function CalendarScreen({ navigation }) {

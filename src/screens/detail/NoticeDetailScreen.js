@@ -3,7 +3,7 @@ import DetailActions from '../../components/detail/DetailActions';
 import NoticeLoader from '../../components/detail/NoticeLoader';
 import NoticeSections from '../../components/detail/NoticeSections';
 import ShareButton from '../../components/detail/ShareButton';
-import StatusBanners from '../../components/notices/StatusBanners';
+import StatusBanners from '../../components/sync/StatusBanners';
 import useI18n from '../../hooks/useI18n';
 import useNotice from '../../hooks/useNotice';
 

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import FilterButton from '../../components/browse/FilterButton';
+import FilterButton from '../../components/filters/FilterButton';
 import Banner from '../../components/common/Banner';
 import TabHeader from '../../components/common/TabHeader';
-import { showToast } from '../../components/common/ToastHost';
 import MapContent from '../../components/map/MapContent';
 import useUserPosition from '../../components/map/useUserPosition';
-import StatusBanners from '../../components/notices/StatusBanners';
+import StatusBanners from '../../components/sync/StatusBanners';
+import { showToast } from '../../feedback/toast';
 import { useServices } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import { tones } from '../../theme';

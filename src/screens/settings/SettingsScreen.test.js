@@ -11,7 +11,6 @@ import { createNotice, NOW } from '../../../test/support/notices';
 jest.useFakeTimers();
 
 const notice = createNotice();
-const toIsoString = (timestamp) => new Date(timestamp).toISOString();
 const renderSettings = (options) => renderApp({ notices: [notice], url: 'munpae://settings', ...options });
 const pressControl = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
@@ -60,10 +59,20 @@ test('clears bookmarks only after confirmation', async () => {
 });
 
 test('explains source errors in plain words and names the stale sources', async () => {
+  const clock = createManualClock();
+  const errors = { LH: 'UNAVAILABLE: HTTP 503', GH: 'NEW_CODE: unknown', HUG: 'AUTH: HUG_API_KEY was refused' };
   await renderSettings({
-    meta: {
-      sourceUpdatedAt: { LH: toIsoString(NOW - 2 * DAY_MS), GH: toIsoString(NOW - HOUR_MS) },
-      sourceErrors: { LH: 'UNAVAILABLE: HTTP 503', GH: 'NEW_CODE: unknown', HUG: 'CONFIG: HUG_API_KEY is not set' },
+    services: { clock },
+    prepareServer(server) {
+      server.resetDataset();
+      for (const [ageMs, sourceErrors] of [
+        [2 * DAY_MS, { HUG: errors.HUG }],
+        [HOUR_MS, { ...errors, GH: null }],
+        [0, errors],
+      ]) {
+        clock.setTime(NOW - ageMs);
+        server.recordIngestion(sourceErrors);
+      }
     },
   });
   expect(screen.getByText('Data may be out of date: LH Cheongyak Plus, Housing Guarantee (HUG)')).toBeOnTheScreen();

@@ -1,6 +1,5 @@
+import { ruleSetsSchema } from '@munpae/domain';
 import * as v from 'valibot';
-
-export const ruleSetsSchema = v.array(v.looseObject({ effectiveFrom: v.string() }));
 
 export const createEligibilityRulesApi = (httpClient) => ({
   async listRuleSets() {

@@ -1,11 +1,8 @@
+import { createTolerantSchema, noticePageSchema, noticeSchema, parseValidItems } from '@munpae/domain';
 import * as v from 'valibot';
-import { noticeListSchema, noticeSchema, timestampSchema } from './noticeSchema.js';
 
-const pageSchema = v.object({
-  notices: noticeListSchema,
-  nextPage: v.nullable(v.number()),
-  syncedAt: v.nullable(timestampSchema),
-});
+const tolerantNoticeSchema = createTolerantSchema(noticeSchema);
+const pageSchema = v.object({ ...noticePageSchema.entries, notices: v.custom(Array.isArray) });
 
 // 400 is the answer to a malformed id, as in a mistyped link.
 const NOT_FOUND_STATUSES = [400, 404];
@@ -17,7 +14,7 @@ export function createNoticesApi(httpClient) {
   async function listPages(params, onPage, page = 1) {
     const { data } = await httpClient.get('/notices', { params: { ...params, page }, isPublic: true });
     const { notices, nextPage, syncedAt } = v.parse(pageSchema, data);
-    onPage(notices);
+    onPage(parseValidItems(tolerantNoticeSchema, notices));
     if (nextPage !== null) {
       if (nextPage <= page) throw new Error(`nextPage ${nextPage} does not follow page ${page}`);
       await listPages(params, onPage, nextPage);
@@ -46,7 +43,7 @@ export function createNoticesApi(httpClient) {
     async getNotice(id) {
       try {
         const { data } = await httpClient.get(`/notices/${encodeURIComponent(id)}`, { isPublic: true });
-        return v.parse(noticeSchema, data);
+        return v.parse(tolerantNoticeSchema, data);
       } catch (error) {
         if (NOT_FOUND_STATUSES.includes(error.response?.status)) return null;
         throw error;

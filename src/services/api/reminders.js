@@ -1,27 +1,13 @@
+import { createTolerantSchema, reminderSchema } from '@munpae/domain';
 import * as v from 'valibot';
 
-export const deadlineSnapshotSchema = v.object({
-  windowId: v.string(),
-  date: v.string(),
-  time: v.nullable(v.string()),
-  isWithdrawn: v.boolean(),
-  noticeUpdatedAt: v.string(),
-});
-
-/** The fields of the server's Reminder that the app uses. */
-export const serverReminderSchema = v.object({
-  noticeId: v.string(),
-  offsetDays: v.number(),
-  windowId: v.nullable(v.string()),
-  deadlineDate: v.string(),
-  state: v.string(),
-  channel: v.string(),
-  isSelected: v.boolean(),
-  pushedDeadlines: v.array(v.string()),
-  noticeUpdatedAt: v.nullable(v.string()),
-  notifiedSnapshot: v.nullable(deadlineSnapshotSchema),
-  isChangePending: v.boolean(),
-});
+/** The server's Reminder without the fields that the app derives. */
+export const serverReminderSchema = v.omit(v.object(createTolerantSchema(reminderSchema).entries), [
+  'id',
+  'installId',
+  'fireAt',
+  'notifiedDeadline',
+]);
 
 export const createRemindersApi = (httpClient) => ({
   async listReminders() {

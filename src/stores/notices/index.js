@@ -1,18 +1,16 @@
-import { buildMonthGrid, isListed, toMonth } from '@munpae/domain';
+import { buildMonthGrid, coalesceCalls, isListed, ruleSetsSchema, toMonth } from '@munpae/domain';
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
-import { ruleSetsSchema } from '../../services/api/eligibilityRules.js';
-import { metaSchema } from '../../services/api/meta.js';
+import { tolerantMetaSchema } from '../../services/api/meta.js';
 import { createPersistedStore } from '../persistence.js';
 import { findNotice } from '../selectors.js';
-import { serializeCalls } from '../serializeCalls.js';
 import { createNoticeCache } from './noticeCache.js';
 import { evictNotices, isStoredNotice, mergeNotices, replaceNotices } from './noticeSet.js';
 import { trackVisits } from './visits.js';
 
 const schema = v.object({
-  meta: v.nullable(metaSchema),
+  meta: v.nullable(tolerantMetaSchema),
   ruleSets: ruleSetsSchema,
   rulesVersion: v.nullable(v.string()),
   seenSyncAt: v.nullable(v.string()),
@@ -61,7 +59,7 @@ export function createNoticeStore({ services, stores }) {
     addNotices(notices.filter(({ id, updatedAt }) => !copyVersions.has(id) || copyVersions.get(id) === updatedAt));
   }
 
-  const readCache = serializeCalls(async () => {
+  const readCache = coalesceCalls(async () => {
     if (isCacheRead) return;
     const [[startDate]] = buildMonthGrid(toMonth(stores.clock.getState().today));
     const cached = await cache.read({ startDate, onRecentNotices: addRecentNotices }).catch(() => null);
@@ -70,7 +68,7 @@ export function createNoticeStore({ services, stores }) {
     addNotices(cached.notices, { datasetId: cached.datasetId, lastSyncAt: cached.cursor, isCacheLoading: false });
   });
 
-  const writeCache = serializeCalls(async () => {
+  const writeCache = coalesceCalls(async () => {
     const { noticesById, datasetId, lastSyncAt: cursor, hasCacheSaveError } = store.getState();
     // Without a complete list, memory may hold less than storage does.
     if (datasetId === null) return;

@@ -6,7 +6,6 @@ import { getCursorDate } from './noticeSet.js';
 
 const MANIFEST_KEY = 'munpae:cache:manifest';
 const MANIFEST_FORMAT = {
-  version: 1,
   schema: v.object({
     datasetId: v.nullable(v.string()),
     cursor: v.nullable(v.pipe(v.string(), v.isoTimestamp())),

@@ -1,6 +1,5 @@
-import { getEffectiveDeadline, isOffsetTooLate, REMINDER_OFFSETS } from '@munpae/domain';
+import { coalesceCalls, getEffectiveDeadline, isOffsetTooLate, REMINDER_OFFSETS } from '@munpae/domain';
 import { createPersistedStore } from '../persistence.js';
-import { serializeCalls } from '../serializeCalls.js';
 import { readInputs } from './inputs.js';
 import { reconcileDevice, updateState } from './reconciliation.js';
 import { defaults, schema } from './schema.js';
@@ -20,9 +19,9 @@ const setOffset = (offsets, offsetDays, isSelected) =>
 export function createReminderStore(context) {
   const { services, stores } = context;
   // Two separate sequences, so that a slow request never delays local scheduling.
-  const reconcile = serializeCalls(() => reconcileDevice(context));
+  const reconcile = coalesceCalls(() => reconcileDevice(context));
   const serverSync = createServerSync(context, reconcile);
-  const uploadChanges = serializeCalls(async () => {
+  const uploadChanges = coalesceCalls(async () => {
     await reconcile();
     if (!readInputs(context) || store.getState().permission === null) return;
     const isUploaded = await isFulfilled(serverSync.uploadChanges());

@@ -1,5 +1,6 @@
+import { deadlineSnapshotSchema } from '@munpae/domain';
 import * as v from 'valibot';
-import { deadlineSnapshotSchema, serverReminderSchema } from '../../services/api/reminders.js';
+import { serverReminderSchema } from '../../services/api/reminders.js';
 
 export const schema = v.object({
   // By notification id: the reminders that are owed to the user (SCHEDULED) or were delivered (SENT).

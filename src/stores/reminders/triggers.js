@@ -1,5 +1,5 @@
-import { LOAD_STATE_FIELDS } from '../selectors.js';
-import { watchFields } from '../watchFields.js';
+import { shallow } from 'zustand/vanilla/shallow';
+import { isStoreLoaded } from '../selectors.js';
 import { REQUIRED_STORES } from './inputs.js';
 import { listPendingReminders } from './selectors.js';
 
@@ -19,13 +19,15 @@ export function subscribeToTriggers({ services, stores }, { reconcile, syncRemin
   const handleChange = () => (stores.sync.getState().isSyncing ? reconcile() : syncReminders());
 
   const cleanups = [
-    ...REQUIRED_STORES.map((name) => watchFields(stores[name], LOAD_STATE_FIELDS, reconcile)),
-    watchFields(stores.bookmarks, ['bookmarksById'], handleChange),
-    watchFields(stores.settings, SETTINGS_FIELDS, handleChange),
-    watchFields(stores.notices, ['noticesById'], handleChange),
+    ...REQUIRED_STORES.map((name) => stores[name].subscribe(isStoreLoaded, reconcile)),
+    stores.bookmarks.subscribe((state) => state.bookmarksById, handleChange),
+    stores.settings.subscribe((state) => SETTINGS_FIELDS.map((field) => state[field]), handleChange, {
+      equalityFn: shallow,
+    }),
+    stores.notices.subscribe((state) => state.noticesById, handleChange),
     stores.clock.subscribe(reconcileDueReminders),
     services.appState.subscribe((isActive) => isActive && reconcile()),
-    watchFields(stores.reminders, ['permission'], handleChange),
+    stores.reminders.subscribe((state) => state.permission, handleChange),
     services.pushGateway.onReceive(() => stores.sync.getState().syncNow({ isForced: true })),
   ];
   reconcile();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, HOUR_MS } from '@munpae/domain';
-import { noticeSchema } from '../../../server/src/api/schemas/notice.js';
+import { DAY_MS, HOUR_MS, noticeSchema } from '@munpae/domain';
+import * as v from 'valibot';
 import { RULE_SETS } from '../../../server/src/eligibility/ruleSets.js';
 import { createMultiWindowNotice, createNotice, NOW } from '../../support/notices.js';
 
@@ -22,7 +22,7 @@ export function defineNoticeTests(fixture) {
     await api.publish([createMultiWindowNotice()]);
     const { notices } = await client.fetchNotices({ updatedAfter: syncedAt });
     assert.deepEqual(notices, [createMultiWindowNotice({ publishedAt: NOW_TEXT, updatedAt: NOW_TEXT })]);
-    assert.deepEqual(noticeSchema.parse(notices[0]), notices[0]);
+    assert.deepEqual(v.parse(noticeSchema, notices[0]), notices[0]);
   });
 
   test('a first sync lists 12 months, withdrawn and merged notices included, in consecutive pages', async () => {

@@ -1,4 +1,5 @@
-import { coalesceCalls } from './coalesceCalls.js';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { coalesceCalls } from '@munpae/domain';
 
 /** Keeps the fields that filters, sorting and paging read on the heap, and the rest only as serialised JSON. */
 const createEntry = (sequenceNumber, notice) => ({
@@ -29,7 +30,8 @@ const createEntry = (sequenceNumber, notice) => ({
 export function createNoticeCatalog(repository) {
   let snapshot = null;
 
-  const readDataset = coalesceCalls(() => repository.readDataset());
+  // Yielding lets the requests that are already readable on other sockets share the query.
+  const readDataset = coalesceCalls(() => repository.readDataset(), yieldToEventLoop);
   const isCurrent = ({ datasetId, syncedAt }) => snapshot?.datasetId === datasetId && snapshot.syncedAt === syncedAt;
 
   const refreshSnapshot = coalesceCalls(async () => {

@@ -1,18 +1,19 @@
-import { z } from 'zod';
+import { describeSchema } from '@munpae/domain';
+import * as v from 'valibot';
 import { ApiError } from '../errors.js';
 
 const HEALTH_SCHEMA = {
   summary: 'Check readiness',
   security: [],
   response: {
-    200: z.object({ status: z.literal('ok') }).describe('The database answers and the notices are loaded.'),
+    200: describeSchema(v.object({ status: v.literal('ok') }), 'The database answers and the notices are loaded.'),
   },
 };
 
 const PING_SCHEMA = {
   summary: 'Check reachability',
   security: [],
-  response: { 204: z.undefined().describe('The process answers. The database is not queried.') },
+  response: { 204: describeSchema(v.null(), 'The process answers. The database is not queried.') },
 };
 
 export async function healthRoutes(app, { catalog }) {

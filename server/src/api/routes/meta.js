@@ -1,31 +1,14 @@
 import { createHash } from 'node:crypto';
-import { SOURCES } from '@munpae/domain';
-import { z } from 'zod';
+import { describeSchema, metaSchema, ruleSetsSchema } from '@munpae/domain';
+import * as v from 'valibot';
 import { sendJson } from '../sendJson.js';
-import { timestampSchema } from '../schemas/common.js';
 
-const META_SCHEMA = {
-  summary: 'Get data freshness and server capabilities',
-  response: {
-    200: z
-      .object({
-        lastIngestAt: timestampSchema.nullable().describe('The last run in which at least one source succeeded.'),
-        sourceErrors: z.partialRecord(z.enum(SOURCES), z.string()).describe('Sources whose latest run failed.'),
-        sourceUpdatedAt: z.partialRecord(z.enum(SOURCES), timestampSchema).describe('Last success per source.'),
-        isPushAvailable: z.boolean(),
-        datasetId: z.string().describe('When it changes, sync from the start and upload the reminders again.'),
-        rulesVersion: z.string().describe('When it changes, fetch `/eligibility-rules` again.'),
-      })
-      .describe('The Meta record.'),
-  },
-};
+const META_SCHEMA = { summary: 'Get data freshness and server capabilities', response: { 200: metaSchema } };
 
 const RULES_SCHEMA = {
   summary: 'List the standard eligibility rules',
   response: {
-    200: z
-      .object({ ruleSets: z.array(z.looseObject({ effectiveFrom: z.iso.date(), effectiveUntil: z.iso.date() })) })
-      .describe('Dated rule sets; docs/eligibility.md describes their fields.'),
+    200: describeSchema(v.object({ ruleSets: ruleSetsSchema }), 'docs/eligibility.md describes the fields.'),
   },
 };
 
@@ -34,7 +17,7 @@ const formatTimestamp = (timestamp) => (timestamp === null ? null : new Date(tim
 const mapBySource = (sources, getValue) =>
   Object.fromEntries(sources.map((row) => [row.source, getValue(row)]).filter(([, value]) => value !== null));
 
-export async function metaRoutes(app, { catalog, isPushAvailable, ruleSets }) {
+export async function metaRoutes(app, { catalog, isPushAvailable, ruleSets, reportEmail, publicWebUrl }) {
   const rulesVersion = createHash('sha256').update(JSON.stringify(ruleSets)).digest('hex').slice(0, 12);
 
   const serializeMeta = ({ datasetId, lastIngestAt, sources }) =>
@@ -45,6 +28,8 @@ export async function metaRoutes(app, { catalog, isPushAvailable, ruleSets }) {
       isPushAvailable,
       datasetId,
       rulesVersion,
+      reportEmail,
+      publicWebUrl,
     });
   let latest = {};
 

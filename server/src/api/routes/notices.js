@@ -1,9 +1,8 @@
-import { toKoreaDate } from '@munpae/domain';
-import { z } from 'zod';
+import { describeSchema, noticePageSchema, noticeSchema, toKoreaDate } from '@munpae/domain';
+import * as v from 'valibot';
 import { ApiError } from '../errors.js';
 import { DEFAULT_PAGE_SIZE, selectSearchPage, selectSyncPage, serializePage } from '../notices/noticePages.js';
 import { createResponseCache } from '../notices/responseCache.js';
-import { noticePageSchema, noticeSchema } from '../schemas/notice.js';
 import { isSearchQuery, noticeQuerySchema } from '../schemas/noticeQuery.js';
 import { sendJson } from '../sendJson.js';
 
@@ -21,7 +20,9 @@ const LIST_SCHEMA = {
 
 const GET_SCHEMA = {
   summary: 'Get one notice',
-  params: z.object({ id: z.string().describe('An id or alias. The id of a merged notice gives the surviving one.') }),
+  params: v.object({
+    id: describeSchema(v.string(), 'An id or alias. The id of a merged notice gives the surviving one.'),
+  }),
   response: { 200: noticeSchema },
 };
 

@@ -1,8 +1,8 @@
+import { showToast } from '../../feedback/toast';
 import { useStorageStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import { tones } from '../../theme';
 import Banner from '../common/Banner';
-import { showToast } from '../common/ToastHost';
 
 export default function StorageBanner() {
   const { t } = useI18n();

@@ -3,7 +3,9 @@ import useI18n from '../../hooks/useI18n';
 import { tones } from '../../theme';
 import Banner from '../common/Banner';
 import ReminderBanner from '../reminders/ReminderBanner';
-import SyncBanners from '../settings/SyncBanners';
+import OfflineBanner from './OfflineBanner';
+import StaleDataBanner from './StaleDataBanner';
+import StorageBanner from './StorageBanner';
 
 export default function StatusBanners() {
   const { t } = useI18n();
@@ -11,7 +13,9 @@ export default function StatusBanners() {
   return (
     <>
       {config.isSampleData && <Banner icon="flask-outline" tone={tones.primary} message={t('notice.sampleData')} />}
-      <SyncBanners />
+      <OfflineBanner />
+      <StaleDataBanner />
+      <StorageBanner />
       <ReminderBanner />
     </>
   );

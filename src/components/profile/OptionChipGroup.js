@@ -3,7 +3,7 @@ import Chip from '../common/Chip';
 import WrapRow from '../common/WrapRow';
 
 /** Single-choice chips for `options`, each `{ value, label }`, followed by "Not sure", whose value is null. */
-export default function ChoiceChips({ label, options, value, onChange }) {
+export default function OptionChipGroup({ label, options, value, onChange }) {
   const { t } = useI18n();
   return (
     <WrapRow role="radiogroup" aria-label={label}>

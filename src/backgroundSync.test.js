@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@munpae/domain';
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
-import { createNativeApp } from '../../test/jest/renderApp';
-import { createManualClock, createTestServices } from '../../test/support/appServices';
-import { createNotice, NOW } from '../../test/support/notices';
+import { createNativeApp } from '../test/jest/renderApp';
+import { createManualClock, createTestServices } from '../test/support/appServices';
+import { createNotice, NOW } from '../test/support/notices';
 import { registerBackgroundSync } from './backgroundSync';
 
 const { Failed, Success } = BackgroundTask.BackgroundTaskResult;

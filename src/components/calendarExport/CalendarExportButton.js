@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { showToast } from '../../feedback/toast';
 import { useServices, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useSuggestedWindow from '../../hooks/useSuggestedWindow';
 import ActionButton from '../common/ActionButton';
 import IconButton from '../common/IconButton';
 import StyledText from '../common/StyledText';
-import { showToast } from '../common/ToastHost';
 
 /** Exports the dates of `notices` as a calendar file. `variant="header"` is an icon for a navy header. */
 export default function CalendarExportButton({ notices, variant }) {
   const { t, locale } = useI18n();
-  const { calendarExport, clock } = useServices();
+  const { calendarExport, clock, logger } = useServices();
   const { bookmarks, settings } = useStores();
   const getSuggestedWindowId = useSuggestedWindow();
   const [isExporting, setIsExporting] = useState(false);
@@ -27,7 +27,10 @@ export default function CalendarExportButton({ notices, variant }) {
     const { reminderTime } = settings.getState();
     const result = await calendarExport
       .exportNotices({ entries: notices.map(createEntry), locale, reminderTime, now: clock.now() })
-      .catch(() => 'FAILED');
+      .catch((error) => {
+        logger.logError('Calendar export failed', error);
+        return 'FAILED';
+      });
     setIsExporting(false);
     if (result !== 'SHARED') showToast({ message: t(`calendarExport.${result}`) });
   }

@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+import { FOLLOW_UP_FIELDS } from '../timeline.js';
+import { applicantGroupsSchema, dateSchema, describeSchema, textSchema, timeSchema, webUrlSchema } from './values.js';
+
+const applicationWindowSchema = v.strictObject({
+  id: describeSchema(textSchema, 'Survives a date change.'),
+  label: textSchema,
+  applicantGroups: applicantGroupsSchema,
+  startDate: v.nullish(dateSchema),
+  startTime: v.nullish(timeSchema),
+  endDate: dateSchema,
+  endTime: v.nullish(timeSchema),
+  isRestricted: describeSchema(v.nullish(v.boolean()), 'Few applicants may use it, so it is never a default.'),
+});
+
+const DATE_ENTRIES = {
+  applyStart: v.nullish(dateSchema),
+  applyEnd: dateSchema,
+  applyEndTime: v.nullish(timeSchema),
+  ...v.entriesFromList(FOLLOW_UP_FIELDS, v.nullish(dateSchema)),
+  documentEndTime: v.nullish(timeSchema),
+};
+
+const dateChangeSchema = v.strictObject({
+  field: v.picklist([...Object.keys(DATE_ENTRIES), 'windowStart', 'windowEnd']),
+  label: describeSchema(v.nullish(textSchema), 'Label of the application window.'),
+  previous: textSchema,
+  current: textSchema,
+});
+
+/** The Notice fields that say when things happen. */
+export const NOTICE_SCHEDULE_ENTRIES = {
+  postedAt: dateSchema,
+  ...DATE_ENTRIES,
+  applicationWindows: v.array(applicationWindowSchema),
+  isPostponed: describeSchema(
+    v.nullish(v.boolean()),
+    'The application is postponed to a date that is not yet announced. The dates are the superseded ones.',
+  ),
+  resultsUrl: describeSchema(v.nullish(webUrlSchema), 'Where the shortlist and the winners are published.'),
+  dateChanges: v.nullish(v.array(dateChangeSchema)),
+};
