@@ -1,3 +1,4 @@
+export * from './amountParsing.js';
 export * from './bookmarks.js';
 export * from './bounds.js';
 export * from './cache.js';
@@ -9,6 +10,8 @@ export * from './eligibility/index.js';
 export * from './enums.js';
 export * from './filters.js';
 export * from './formatting.js';
+export * from './offers.js';
+export * from './programs.js';
 export * from './regions.js';
 export * from './reminders/index.js';
 export * from './schemas/index.js';
