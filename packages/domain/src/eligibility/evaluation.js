@@ -1,5 +1,5 @@
 import { addImpliedAnswers, deriveDatedFacts } from './applicant.js';
-import { getOrCreate } from '../cache.js';
+import { getOrCreate, memoizeByArgument } from '../cache.js';
 import { findNoticeRules, findRuleSet, isCategoryAnnounced } from './noticeRules.js';
 import { PROFILE_QUESTIONS } from './profileQuestions.js';
 import { evaluateRule } from './ruleEvaluation.js';
@@ -127,3 +127,8 @@ export function evaluateEligibility(notice, profile, ruleSets) {
   if (noticeRules) return getEvaluator(profile ?? {})(notice, noticeRules);
   return findRuleSet(notice.postedAt, ruleSets ?? []) ? UNKNOWN_PROGRAM_RESULT : UNKNOWN_YEAR_RESULT;
 }
+
+/** Returns the applicant groups of the categories that describe the applicant in an eligibility result, best first. */
+export const listApplicantGroups = memoizeByArgument(({ categories }) => [
+  ...new Set(categories.flatMap(({ category, isMember }) => (isMember ? (category.applicantGroups ?? []) : []))),
+]);

@@ -1,7 +1,7 @@
 // A draft holds the form's state: text for typed answers, a list of texts for dates, and null for "not sure".
+import { parseAmount } from '../amountParsing.js';
 import { addDays, addMonths } from '../dates.js';
 import { formatKrw } from '../formatting.js';
-import { parseAmountInput } from './amountInput.js';
 import { parseDateInput } from './dateInput.js';
 import { PROFILE_QUESTIONS } from './profileQuestions.js';
 
@@ -13,7 +13,7 @@ function parseCountInput(input, max) {
 /** Reads the text of one field. Returns `{ value }`, `{ error }`, or `{}` for a blank field. */
 export function parseAnswerText({ type, max, maxYearsAgo, maxDaysAhead = 0 }, text, today) {
   if (text.trim() === '') return type === 'DATE_LIST' ? { error: 'DATE_BLANK' } : {};
-  if (type === 'AMOUNT') return parseAmountInput(text);
+  if (type === 'AMOUNT') return parseAmount(text);
   if (type === 'COUNT') return parseCountInput(text, max);
   return parseDateInput(text, { minDate: addMonths(today, -12 * maxYearsAgo), maxDate: addDays(today, maxDaysAhead) });
 }

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { formatKrw } from '../formatting.js';
-import { parseAmountInput } from './amountInput.js';
+import { formatKrw } from './formatting.js';
+import { parseAmount } from './amountParsing.js';
 
 const READABLE_INPUTS = [
   [
@@ -15,6 +15,9 @@ const READABLE_INPUTS = [
   ],
   [4_200_000, ['4.2M', '4200k', '4.2 million won', 'KRW 4,200,000']],
   [250_000_000, ['2억 5천만원', '2억5000만', '2.5억', '2억 5,000만 원', '2억 5천', '2억 5000', '25000만', '250백만원']],
+  [110_000_000, ['1억 천만원']],
+  [250_000_000, ['2억 5,000']],
+  [3_544_000, ['3,544천원']],
   [205_000_000, ['2억 500', '2억 5백']],
   [10_000_000, ['천만', '1천만 원', '0.1억']],
   [4_576_036, ['457만 6,036원', '457.6036만']],
@@ -46,26 +49,34 @@ const UNREADABLE_INPUTS = {
 
 for (const [value, inputs] of READABLE_INPUTS) {
   test(`reads ${inputs.join(' | ')} as ${value}`, () => {
-    for (const input of inputs) assert.deepEqual(parseAmountInput(input), { value }, input);
+    for (const input of inputs) assert.deepEqual(parseAmount(input), { value }, input);
   });
 }
 
 for (const [error, inputs] of Object.entries(UNREADABLE_INPUTS)) {
   test(`reports ${error}`, () => {
-    for (const input of inputs) assert.deepEqual(parseAmountInput(input), { error }, input);
+    for (const input of inputs) assert.deepEqual(parseAmount(input), { error }, input);
   });
 }
 
+test('applies bareUnitKrw only to a number without a unit', () => {
+  assert.deepEqual(parseAmount('52,300', { bareUnitKrw: 1 }), { value: 52_300 });
+  assert.deepEqual(parseAmount('52,300', { bareUnitKrw: 10_000 }), { value: 523_000_000 });
+  assert.deepEqual(parseAmount('52,300원', { bareUnitKrw: 10_000 }), { value: 52_300 });
+  assert.deepEqual(parseAmount('2억 5,000', { bareUnitKrw: 1 }), { value: 250_000_000 });
+  assert.deepEqual(parseAmount('5천', { bareUnitKrw: 1 }), { error: 'AMOUNT_WITHOUT_UNIT' });
+});
+
 test('reads back every amount that the app displays', () => {
   const property = fc.property(fc.integer({ min: 0, max: 1e11 }), fc.constantFrom('ko', 'en'), (value, locale) =>
-    assert.deepEqual(parseAmountInput(formatKrw(value, locale)), { value }),
+    assert.deepEqual(parseAmount(formatKrw(value, locale)), { value }),
   );
   fc.assert(property, { seed: 5, numRuns: 1000 });
 });
 
 test('any text gives a whole amount or an error', () => {
   const property = fc.property(fc.string({ unit: fc.constantFrom(...'0159.,- 억만천백십원이km') }), (input) => {
-    const { value, error } = parseAmountInput(input);
+    const { value, error } = parseAmount(input);
     return error ? value === undefined : Number.isSafeInteger(value) && value >= 0;
   });
   fc.assert(property, { seed: 5, numRuns: 3000 });

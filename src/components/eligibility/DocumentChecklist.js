@@ -1,0 +1,4 @@
+/** The usual documents of a notice. The rule data lists none yet. */
+export default function DocumentChecklist() {
+  return null;
+}
