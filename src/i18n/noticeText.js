@@ -1,5 +1,5 @@
 // Text that describes a notice. Each function takes the `{ t, locale }` of `useI18n` first.
-import { formatCompactKrw, formatInteger, getRegion, REGION_CODES } from '@munpae/domain';
+import { formatCompactKrw, formatInteger, getRegion, getRentalProgram, REGION_CODES } from '@munpae/domain';
 
 const MAX_LISTED_REGION_COUNT = 3;
 
@@ -8,10 +8,14 @@ export function formatRegion({ locale }, regionCode) {
   return (locale === 'ko' ? region?.shortName : region?.englishName) ?? '';
 }
 
-export const formatHousingType = ({ t }, { housingType, programName }) =>
-  housingType === 'OTHER_RENTAL' && programName
-    ? programName
-    : t([`housingType.${housingType}`, 'housingType.OTHER_RENTAL']);
+/** Returns the name of the housing type or, within OTHER_RENTAL, of the programme. */
+export function formatHousingType({ t, locale }, notice) {
+  const { housingType, programName } = notice;
+  const program = getRentalProgram(notice);
+  if (program) return t(`program.${program}`);
+  if (housingType === 'OTHER_RENTAL' && programName && locale === 'ko') return programName;
+  return t([`housingType.${housingType}`, 'housingType.OTHER_RENTAL']);
+}
 
 export const formatSiteLocation = (i18n, { regionCode, district }) =>
   [formatRegion(i18n, regionCode), district].filter(Boolean).join(' ');

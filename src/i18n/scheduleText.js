@@ -38,6 +38,7 @@ export function formatApplicationPeriod(i18n, notice, deadline, bookmark) {
   const { t } = i18n;
   const { startDate, date, time, today } = deadline;
   const { applyStart, applyEnd, applyEndTime } = notice;
+  if (notice.isPostponed) return t('schedule.postponed');
   let text = formatPeriod(i18n, { startDate: applyStart, endDate: applyEnd, endTime: applyEndTime }, today);
   if (today > applyEnd) return text;
   if (hasMultipleDeadlines(notice)) {

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 export const colors = {
   header: '#071A3D',
@@ -132,7 +132,13 @@ export const textVariants = {
 /** Returns the browser's equivalent of `maxFontSizeMultiplier`, which only phones apply. */
 export function getScaleLimitStyle(variant, maxScale) {
   if (Platform.OS !== 'web') return null;
-  const limitSize = (remSize) => `min(${remSize}, ${parseFloat(remSize) * 16 * maxScale}px)`;
+  const limitSize = (remSize) => scaleWithText(parseFloat(remSize) * 16, maxScale);
   const { fontSize, lineHeight } = textVariants[variant];
   return { fontSize: limitSize(fontSize), lineHeight: limitSize(lineHeight) };
 }
+
+/** Returns a length that grows with the user's text size, up to `maxScale` times `size`. */
+export const scaleWithText = (size, maxScale) =>
+  Platform.OS === 'web'
+    ? `min(${size / 16}rem, ${size * maxScale}px)`
+    : size * Math.min(PixelRatio.getFontScale(), maxScale);

@@ -67,12 +67,14 @@ export function formatKrw(amountKrw, locale) {
   return `${formatKoreanUnits(amountKrw)}${amountKrw > 0 && amountKrw % 1e4 === 0 ? ' ' : ''}원`;
 }
 
-/** Returns a short amount for cards, rounded down so that it can stand before "from": `3,199만` or `₩31.9M`. */
+const roundTo = (value, step) => Math.round(value / step) * step;
+
+/** Returns a short amount for cards, rounded to the nearest displayed digit: `3,199만` or `₩32M`. Not for limits. */
 export function formatCompactKrw(amountKrw, locale) {
   if (amountKrw < 1e4) return formatKrw(amountKrw, locale);
-  if (locale === 'ko') {
-    return amountKrw < 1e6 ? `${Math.floor(amountKrw / 1e3) / 10}만` : formatKoreanUnits(amountKrw - (amountKrw % 1e4));
-  }
-  if (amountKrw < 1e6) return `₩${Math.floor(amountKrw / 1e3)}K`;
-  return amountKrw < 1e9 ? `₩${Math.floor(amountKrw / 1e5) / 10}M` : `₩${Math.floor(amountKrw / 1e7) / 100}B`;
+  const thousands = Math.round(amountKrw / 1e3);
+  if (locale === 'ko') return thousands < 1e3 ? `${thousands / 10}만` : formatKoreanUnits(roundTo(amountKrw, 1e4));
+  if (thousands < 1e3) return `₩${thousands}K`;
+  const millions = roundTo(amountKrw, 1e5) / 1e6;
+  return millions < 1e3 ? `₩${millions}M` : `₩${roundTo(amountKrw, 1e7) / 1e9}B`;
 }

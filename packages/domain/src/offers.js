@@ -1,1 +1,118 @@
-export {};
+import { memoizeByArgument } from './cache.js';
+
+/**
+ * @typedef {object} Offer One element of a unit type's `amounts`, with the fields of that unit type.
+ * @property {?string} siteName
+ * @property {?string} name
+ * @property {?number} areaM2
+ * @property {?number} areaMaxM2
+ * @property {?number} units
+ * @property {string[]} applicantGroups The amount's groups, else the unit type's. Empty if it names none.
+ * @property {?string} label
+ * @property {?number} depositKrw
+ * @property {?number} monthlyRentKrw
+ * @property {?number} priceKrw
+ * @property {'EXACT'|'MINIMUM'|'AVERAGE'|'MEDIAN'|'MAXIMUM'} basis
+ * @property {?number} documentPage
+ */
+
+/**
+ * @typedef {object} OfferCriteria
+ * @property {string[]} [groups] The user's applicant groups, best first. Empty without a profile.
+ * @property {?boolean} [hasIncome] Selects between the two rent tiers for youth. Null if unknown.
+ */
+
+const WITH_INCOME_PATTERN = /소득\s*(있|有)/;
+const WITHOUT_INCOME_PATTERN = /소득\s*(없|無)/;
+
+const getAmountGroups = (unitType, amount) =>
+  amount.applicantGroups?.length > 0 ? amount.applicantGroups : unitType.applicantGroups;
+
+const listUnitTypeOffers = ({ amounts, ...unitType }) =>
+  amounts.map((amount) => ({ ...unitType, ...amount, applicantGroups: getAmountGroups(unitType, amount) }));
+
+/** @type {(notice: object) => Offer[]} Empty if `unitTypes` is absent or has no amounts. */
+export const listOffers = memoizeByArgument((notice) => (notice.unitTypes ?? []).flatMap(listUnitTypeOffers));
+
+/** Whether a row of `unitTypes` summarises the whole notice. */
+export const isNoticeSummaryRow = ({ siteName, name }) => !siteName && !name;
+
+/** Returns the elements of `groups` that a unit type or an amount of the notice names. */
+export function listOfferedGroups(notice, groups) {
+  const rows = [...(notice.unitTypes ?? []), ...listOffers(notice)];
+  return groups.filter((group) => rows.some(({ applicantGroups }) => applicantGroups.includes(group)));
+}
+
+/** Returns the unit types that name `group` or no group, each with only the amounts that apply to it. */
+export function filterUnitTypes(notice, group, hasIncome) {
+  const includesGroup = (groups) => groups.length === 0 || groups.includes(group);
+  const otherTierPattern = hasIncome ? WITHOUT_INCOME_PATTERN : WITH_INCOME_PATTERN;
+  const isOtherTier = ({ label }) => group === 'YOUTH' && hasIncome != null && otherTierPattern.test(label ?? '');
+  return (notice.unitTypes ?? []).flatMap((unitType) => {
+    const groupAmounts = unitType.amounts.filter((amount) => includesGroup(getAmountGroups(unitType, amount)));
+    const isIncluded =
+      groupAmounts.length > 0 ||
+      (unitType.amounts.length > 0
+        ? unitType.applicantGroups.includes(group)
+        : includesGroup(unitType.applicantGroups));
+    return isIncluded ? [{ ...unitType, amounts: groupAmounts.filter((amount) => !isOtherTier(amount)) }] : [];
+  });
+}
+
+function getAreaRange(unitTypes) {
+  const areas = unitTypes.flatMap(({ areaM2, areaMaxM2 }) => [areaM2, areaMaxM2]).filter(Boolean);
+  return areas.length > 0 ? [Math.min(...areas), Math.max(...areas)] : null;
+}
+
+/** A complex's minimum is that of its smallest type, so it does not describe a user who cannot apply for that type. */
+function isMinimumOfOtherGroup(offer, ownTypes, allTypes) {
+  if (offer.name || offer.applicantGroups.length > 0) return false;
+  const hasSiteTypes = allTypes.some(({ name, siteName }) => name && siteName === offer.siteName);
+  const getMinimumArea = (unitTypes) =>
+    getAreaRange(unitTypes.filter(({ name, siteName }) => name && (!hasSiteTypes || siteName === offer.siteName)))?.[0];
+  return getMinimumArea(ownTypes) !== getMinimumArea(allTypes);
+}
+
+const getUpfrontKrw = ({ priceKrw, depositKrw }) => priceKrw ?? depositKrw ?? Number.MAX_SAFE_INTEGER;
+
+const compareOffers = (first, second) =>
+  getUpfrontKrw(first) - getUpfrontKrw(second) || (first.monthlyRentKrw ?? 0) - (second.monthlyRentKrw ?? 0);
+
+/** Returns the median of the whole notice where there is one, else the offer with the lowest price or deposit. */
+function findLeadOffer(offers) {
+  const medians = offers.filter(({ basis }) => basis === 'MEDIAN');
+  const median = medians.length === 1 ? medians[0] : medians.find(isNoticeSummaryRow);
+  return median ?? [...offers].sort(compareOffers)[0] ?? null;
+}
+
+const MINIMUM_FIELDS = { priceKrw: 'priceMinKrw', depositKrw: 'depositMinKrw', monthlyRentKrw: 'monthlyRentMinKrw' };
+
+/** Returns at most one amount, because `depositMinKrw` and `monthlyRentMinKrw` can belong to different homes. */
+function listFallbackOffers(notice) {
+  const [field, noticeField] = Object.entries(MINIMUM_FIELDS).find(([, name]) => notice[name]) ?? [];
+  if (!field) return [];
+  const documentPage = notice.document?.pages[noticeField];
+  return [{ applicantGroups: [], [field]: notice[noticeField], basis: 'MINIMUM', documentPage }];
+}
+
+/**
+ * Returns what a card leads with. `offer` is null if only the notice's document has the user's amounts. `group` is
+ * null unless the notice has rows for one of `groups`. `areaRange` is `[min, max]` over the user's unit types, or null.
+ * @param {object} notice
+ * @param {OfferCriteria} [criteria]
+ * @returns {{ offer: ?Offer, group: ?string, areaRange: ?number[] }}
+ */
+export function summarizeOffers(notice, { groups = [], hasIncome = null } = {}) {
+  const allTypes = notice.unitTypes ?? [];
+  const [group = null] = listOfferedGroups(notice, groups);
+  const matchingTypes = groups.length > 0 ? filterUnitTypes(notice, group, hasIncome) : allTypes;
+  const ownTypes = group || matchingTypes.some(({ name }) => name) ? matchingTypes : allTypes;
+  const offers = listOffers(notice).length > 0 ? ownTypes.flatMap(listUnitTypeOffers) : listFallbackOffers(notice);
+  const isOwnOffer = (offer) =>
+    ownTypes.length === allTypes.length || !isMinimumOfOtherGroup(offer, ownTypes, allTypes);
+  return {
+    offer: findLeadOffer(offers.filter(isOwnOffer)),
+    group,
+    areaRange: getAreaRange(ownTypes) ?? getAreaRange([{ areaM2: notice.areaMinM2, areaMaxM2: notice.areaMaxM2 }]),
+  };
+}

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { checkProperty, dateArbitrary, noticeArbitrary } from '../../../test/support/arbitraries.js';
 import { addDays } from './dates.js';
 import { STATUSES } from './enums.js';
-import { formatCountdown, getStatus } from './status.js';
+import { formatCountdown, getStatus, isClosed } from './status.js';
 
 const NOTICE = { applyStart: '2027-01-10', applyEnd: '2027-01-12', winnersAt: '2027-01-20' };
 
@@ -23,6 +23,13 @@ test('OPEN takes precedence over ANNOUNCED', () => {
 test('a notice without applyStart is UPCOMING until its last day', () => {
   assert.equal(getStatus({ applyEnd: '2027-01-12' }, '2027-01-11'), 'UPCOMING');
   assert.equal(getStatus({ applyEnd: '2027-01-12' }, '2027-01-12'), 'OPEN');
+});
+
+test('a postponed notice neither opens nor closes on its superseded dates', () => {
+  const notice = { ...NOTICE, isPostponed: true };
+  for (const today of ['2027-01-11', '2027-01-13', '2027-01-20']) {
+    assert.deepEqual([getStatus(notice, today), isClosed(notice, today)], ['UPCOMING', false]);
+  }
 });
 
 test('the status never moves backwards', () => {

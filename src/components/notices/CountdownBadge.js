@@ -1,15 +1,23 @@
-import { countDaysBetween, formatCountdown, getNextStage, getStageDueDate } from '@munpae/domain';
+import { countDaysBetween, formatCountdown, getNextStage, getStageDueDate, getStatus } from '@munpae/domain';
 import useI18n from '../../hooks/useI18n';
 import { tones } from '../../theme';
 import Badge from '../common/Badge';
 
-/** D-n to the deadline of `useDeadline`, or to the next stage once the user has applied. */
-export default function CountdownBadge({ notice, deadline: { daysLeft, today }, isApplied }) {
-  const { t } = useI18n();
-  if (notice.withdrawn) return null;
-  if (!isApplied) return daysLeft === null ? null : <Badge label={formatCountdown(daysLeft)} tone={tones.accent} />;
+function formatClosingCountdown(t, notice, { daysLeft, today }) {
+  if (daysLeft === null) return null;
+  const key = getStatus(notice, today) === 'OPEN' ? 'notice.countdown' : 'notice.countdownBeforeStart';
+  return t(key, { countdown: formatCountdown(daysLeft) });
+}
+
+function formatStageCountdown(t, notice, { today }) {
   const stage = getNextStage(notice, today);
-  if (!stage) return null;
-  const countdown = formatCountdown(countDaysBetween(today, getStageDueDate(stage)));
-  return <Badge label={`${t(`stage.${stage.kind}`)} ${countdown}`} tone={tones.accent} />;
+  return stage && `${t(`stage.${stage.kind}`)} ${formatCountdown(countDaysBetween(today, getStageDueDate(stage)))}`;
+}
+
+/** D-n to the deadline of `useDeadline`, or to the next stage once the user has applied. */
+export default function CountdownBadge({ notice, deadline, isApplied }) {
+  const { t } = useI18n();
+  if (notice.withdrawn || notice.isPostponed) return null;
+  const label = (isApplied ? formatStageCountdown : formatClosingCountdown)(t, notice, deadline);
+  return label ? <Badge label={label} tone={tones.accent} /> : null;
 }

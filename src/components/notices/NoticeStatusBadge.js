@@ -6,6 +6,8 @@ import Badge from '../common/Badge';
 export default function NoticeStatusBadge({ notice, today }) {
   const { t } = useI18n();
   if (notice.withdrawn) return <Badge label={t('notice.withdrawn')} tone={tones.danger} />;
+  if (notice.isPostponed) return <Badge label={t('notice.postponed')} tone={tones.caution} />;
   const status = getStatus(notice, today);
+  if (status === 'UPCOMING' && !notice.applyStart) return <Badge label={t('notice.startUnknown')} />;
   return <Badge label={t(`status.${status}`)} tone={statusTones[status]} />;
 }

@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createNotice } from '../../../test/support/notices.js';
+import {
+  createComplexMinimumNotice,
+  createDocumentedNotice,
+  createMedianNotice,
+  createRent,
+  createTwoComplexNotice,
+  createUnitType,
+} from '../../../test/support/unitTypes.js';
+import { listOffers, summarizeOffers } from './offers.js';
+
+function getLeadAmounts(notice, criteria) {
+  const { offer } = summarizeOffers(notice, criteria);
+  return offer && [offer.depositKrw, offer.monthlyRentKrw, offer.basis];
+}
+
+test('the deposit and the rent come from one complex', () => {
+  assert.deepEqual(getLeadAmounts(createTwoComplexNotice()), [6_100_000, 121_900, 'MINIMUM']);
+});
+
+test('without unitTypes the two minima are not paired', () => {
+  assert.deepEqual(listOffers(createNotice()), []);
+  assert.deepEqual(getLeadAmounts(createNotice()), [32_000_000, undefined, 'MINIMUM']);
+  assert.equal(getLeadAmounts(createNotice({ depositMinKrw: null, monthlyRentMinKrw: null })), null);
+});
+
+test('the median of the whole notice precedes its minimum and the medians of its districts', () => {
+  assert.deepEqual(getLeadAmounts(createMedianNotice(), { groups: ['GENERAL'] }), [185_000_000, undefined, 'MEDIAN']);
+});
+
+test("the lead offer is of the user's best group and income tier", () => {
+  const getDeposit = (groups, hasIncome) => getLeadAmounts(createDocumentedNotice(), { groups, hasIncome })[0];
+  assert.equal(getDeposit(['GENERAL', 'NEWLYWED', 'YOUTH'], true), 120_000_000);
+  assert.equal(getDeposit(['YOUTH'], true), 54_000_000);
+  assert.equal(getDeposit(['YOUTH'], false), 32_000_000);
+  assert.equal(getDeposit(['STUDENT'], true), 32_000_000);
+  assert.equal(getDeposit(['MULTICHILD'], true), 32_000_000);
+});
+
+test("a complex's minimum is not the amount of a group that cannot apply for its smallest type", () => {
+  const notice = createComplexMinimumNotice();
+  const expected = { offer: null, group: 'NEWLYWED', areaRange: [36.7, 36.7] };
+  assert.deepEqual(summarizeOffers(notice, { groups: ['NEWLYWED'] }), expected);
+  assert.deepEqual(getLeadAmounts(notice, { groups: ['YOUTH'] }), [32_000_000, 140_000, 'MINIMUM']);
+
+  const typesOnly = { ...notice, unitTypes: notice.unitTypes.filter(({ name }) => name) };
+  assert.deepEqual(summarizeOffers(typesOnly, { groups: ['NEWLYWED'] }), expected);
+});
+
+test('a type that is reserved for another group does not lead', () => {
+  const unitTypes = [
+    createUnitType({ name: '26', applicantGroups: ['ELDERLY'], amounts: [createRent(9_000_000, 90_000)] }),
+    createUnitType({ name: '46', amounts: [createRent(30_000_000, 250_000)] }),
+  ];
+  assert.equal(getLeadAmounts(createNotice({ unitTypes }), { groups: ['GENERAL'] })[0], 30_000_000);
+});
