@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { affectsReminders, applyNoticeChanges } from '../reminders/noticeChanges.js';
 import { iterateBatches } from './batches.js';
+import { findNoticeDefect } from './noticeValidation.js';
 
 const NOTICE_BATCH_SIZE = 200;
 const ALIAS_BATCH_SIZE = 2000;
@@ -53,38 +54,51 @@ async function upsertAliases(trx, noticeIdsByAlias) {
   }
 }
 
+function assertValidNotice(notice) {
+  const defect = findNoticeDefect(notice);
+  if (defect) throw new Error(`Notice ${notice.id} is invalid: ${defect.detail}`);
+}
+
+async function writeNotices(trx, notices, { now, updatedAt }) {
+  const noticeIdsByAlias = new Map();
+  const updates = [];
+  let publishedCount = 0;
+
+  for await (const batch of iterateBatches(notices, NOTICE_BATCH_SIZE)) {
+    const changes = await findChanges(trx, batch, updatedAt);
+    if (changes.length === 0) continue;
+    const changedNotices = changes.map(({ current }) => current);
+    changedNotices.forEach(assertValidNotice);
+    await upsertNotices(trx, changedNotices);
+    for (const { id, aliases, mergedIntoId } of changedNotices) {
+      for (const alias of mergedIntoId ? [id] : [id, ...aliases]) noticeIdsByAlias.set(alias, mergedIntoId ?? id);
+    }
+    // A parser fix can change every notice, so only the pairs that reminders need stay in memory.
+    updates.push(...changes.filter((change) => change.previous && affectsReminders(change)));
+    publishedCount += changes.length;
+  }
+  if (publishedCount === 0) return 0;
+
+  await upsertAliases(trx, noticeIdsByAlias);
+  await applyNoticeChanges(trx, updates, now);
+  await trx.updateTable('dataset').set({ syncedAt: updatedAt }).execute();
+  return publishedCount;
+}
+
 /**
- * Stores the new and changed ones among `notices`, a synchronous or asynchronous iterable of finished Notices, and
- * updates the reminders that they affect, in one transaction. Sets `updatedAt` and `publishedAt`, ignoring given values.
- * Returns the number of notices written.
+ * Returns the result of `callback(trx, writeNotices)`, run in a transaction that excludes other publications.
+ * `writeNotices(notices)` stores the new and changed ones among a synchronous or asynchronous iterable of valid Notices,
+ * updates the reminders that they affect, and returns their count. It sets `updatedAt` and `publishedAt` itself.
  */
-export function publishNotices({ db, clock }, notices) {
+export function runPublication({ db, clock }, callback) {
   return db.transaction().execute(async (trx) => {
     // The row lock serialises publications, so `updatedAt` increases in commit order even if the clock steps back.
     const { syncedAt } = await trx.selectFrom('dataset').select('syncedAt').forUpdate().executeTakeFirstOrThrow();
     const now = clock.now();
     const updatedAt = new Date(Math.max(now, (syncedAt?.getTime() ?? 0) + 1)).toISOString();
-    const noticeIdsByAlias = new Map();
-    const updates = [];
-    let publishedCount = 0;
-
-    for await (const batch of iterateBatches(notices, NOTICE_BATCH_SIZE)) {
-      const changes = await findChanges(trx, batch, updatedAt);
-      if (changes.length === 0) continue;
-      const changedNotices = changes.map(({ current }) => current);
-      await upsertNotices(trx, changedNotices);
-      for (const { id, aliases, mergedIntoId } of changedNotices) {
-        for (const alias of mergedIntoId ? [id] : [id, ...aliases]) noticeIdsByAlias.set(alias, mergedIntoId ?? id);
-      }
-      // A parser fix can change every notice, so only the pairs that reminders need stay in memory.
-      updates.push(...changes.filter((change) => change.previous && affectsReminders(change)));
-      publishedCount += changes.length;
-    }
-    if (publishedCount === 0) return 0;
-
-    await upsertAliases(trx, noticeIdsByAlias);
-    await applyNoticeChanges(trx, updates, now);
-    await trx.updateTable('dataset').set({ syncedAt: updatedAt }).execute();
-    return publishedCount;
+    return callback(trx, (notices) => writeNotices(trx, notices, { now, updatedAt }));
   });
 }
+
+/** Publishes finished Notices, and returns the number written. Rejects, writing nothing, if one is invalid. */
+export const publishNotices = (dependencies, notices) => runPublication(dependencies, (_trx, write) => write(notices));

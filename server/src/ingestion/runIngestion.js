@@ -1,7 +1,6 @@
 import { toKoreaDate } from '@munpae/domain';
-import { buildNotices } from './buildNotices.js';
 import { runWithIngestionLock } from './ingestionLock.js';
-import { publishNotices } from './publishNotices.js';
+import { publishStoredRecords } from './publishStoredRecords.js';
 import { reserveRequest } from './requestQuota.js';
 import { failRun, finishRun, startRun } from './runHistory.js';
 import { openRecordStore } from './sourceRecords.js';
@@ -27,25 +26,14 @@ async function collectSource({ db, clock, logger }, { source, collect }, signal)
   }
 }
 
-async function* iterateUntilAborted(items, signal) {
-  signal.throwIfAborted();
-  for await (const item of items) {
-    signal.throwIfAborted();
-    yield item;
-  }
-}
-
 async function collectAndPublish({ db, config, clock, logger, limits }, signal) {
-  const adapters = createSourceAdapters({ config: config.ingestion, clock, signal, limits });
+  const adapters = createSourceAdapters({ config: config.ingestion, clock, logger, signal, limits });
   const collectEntry = async (adapter) => [adapter.source, await collectSource({ db, clock, logger }, adapter, signal)];
   const sources = Object.fromEntries(await Promise.all(adapters.map(collectEntry)));
 
-  const notices = buildNotices(db, ({ source, skipReason, noticeId, error }) => {
-    if (error) logger.error({ noticeId, err: error }, 'Merging threw');
-    const { skipCounts } = sources[source];
-    skipCounts[skipReason] = (skipCounts[skipReason] ?? 0) + 1;
-  });
-  return { sources, publishedCount: await publishNotices({ db, clock }, iterateUntilAborted(notices, signal)) };
+  const { publishedCount, skipCounts } = await publishStoredRecords({ db, clock, logger, signal });
+  for (const [source, result] of Object.entries(sources)) result.skipCounts = skipCounts[source] ?? {};
+  return { sources, publishedCount };
 }
 
 /**

@@ -53,13 +53,13 @@ export async function openRecordStore({ db, clock }, source) {
   return { getStoredPayload, saveRecord, counts };
 }
 
-/** Yields `{ source, record }` or `{ source, skipReason }` for every stored record, holding one batch at a time. */
+/** Yields `{ alias, source }` with `record` or `skipReason` for every stored record, holding one batch at a time. */
 export async function* iterateStoredRecords(db) {
   let rows = [];
   do {
     const lastAlias = rows.at(-1)?.alias ?? '';
     rows = await selectRows(db).where('alias', '>', lastAlias).orderBy('alias').limit(READ_BATCH_SIZE).execute();
-    for (const { source, payload } of rows) yield { source, ...parseRecord(source, payload) };
+    for (const { alias, source, payload } of rows) yield { alias, source, ...parseRecord(source, payload) };
   } while (rows.length === READ_BATCH_SIZE);
 }
 

@@ -3,6 +3,11 @@ import { createDatabase } from '../database/connection.js';
 import { listPendingMigrations } from '../database/migrations.js';
 import { createLogger } from '../logger.js';
 
+/** An error in the operator's input, which `runCommand` prints without a stack. */
+export class CommandError extends Error {
+  name = 'CommandError';
+}
+
 async function checkDatabase(pool, requiresSchema) {
   const pendingMigrations = await listPendingMigrations(pool).catch((error) => {
     throw new ConfigError(`Cannot query the database at DATABASE_URL: ${error.message || error.code}`);
@@ -14,7 +19,7 @@ async function checkDatabase(pool, requiresSchema) {
 
 /**
  * Runs a production entry point: awaits `main({ config, logger, clock, db, pool })`, then closes the pool.
- * A ConfigError is printed as a plain message and any other error is logged; both set exit code 1.
+ * A ConfigError or CommandError is printed as a plain message and any other error is logged; both set exit code 1.
  */
 export async function runCommand(main, { requiresDatabase = true, requiresSchema = true, ...databaseOptions } = {}) {
   const logger = createLogger();
@@ -28,7 +33,7 @@ export async function runCommand(main, { requiresDatabase = true, requiresSchema
     }
     await main({ config, logger, clock: { now: () => Date.now() }, db: database?.db, pool: database?.pool });
   } catch (error) {
-    if (error instanceof ConfigError) console.error(error.message);
+    if (error instanceof ConfigError || error instanceof CommandError) console.error(error.message);
     else logger.fatal({ err: error }, 'Command failed');
     process.exitCode = 1;
   } finally {

@@ -1,10 +1,49 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { REGION_CODES } from '@munpae/domain';
+import { noticeSchema, REGION_CODES } from '@munpae/domain';
 import { createRecord, mergeGroup } from '../fixtures.js';
+import { findNoticeDefect } from '../noticeValidation.js';
+import { MERGE_RULES, UNMERGED_FIELDS } from './mergeRules.js';
+import { pickFields } from './scheduleFields.js';
 
 const createPortalRecord = (overrides) => createRecord('MYHOME:rental-1', { linkedAliases: ['LH:1'], ...overrides });
 const createSite = (provinceName, districtName) => ({ provinceName, districtName });
+
+describe('rules', () => {
+  test('every Notice field has exactly one rule', () => {
+    assert.deepEqual(
+      [...MERGE_RULES.flatMap(({ fields }) => fields), ...UNMERGED_FIELDS].sort(),
+      Object.keys(noticeSchema.entries).sort(),
+    );
+  });
+
+  test('the card fields come from the first record that has them', () => {
+    const cardFields = {
+      unitTypes: [{ name: '16A', applicantGroups: [], amounts: [] }],
+      applicationMethods: [{ kind: 'ONLINE' }],
+      attachments: [{ kind: 'NOTICE', name: '공고문.pdf', url: 'https://notices.example/1.pdf' }],
+      moveInMonth: '2029-03',
+      leaseTerms: ['최장 10년'],
+    };
+    const { content } = mergeGroup(createRecord('LH:1'), createPortalRecord(cardFields));
+    assert.deepEqual(pickFields(content, Object.keys(cardFields)), cardFields);
+  });
+
+  test('fieldAliases names the record of each known field', () => {
+    const { fieldAliases } = mergeGroup(
+      createRecord('LH:1', { contact: '1600-1004' }),
+      createPortalRecord({ applyStart: '2027-01-18', units: 5, sites: [createSite('경기도', '부천시')] }),
+    );
+    assert.deepEqual(pickFields(fieldAliases, ['applyEnd', 'contact', 'applyStart', 'units', 'sites', 'winnersAt']), {
+      applyEnd: 'LH:1',
+      contact: 'LH:1',
+      applyStart: 'MYHOME:rental-1',
+      units: 'MYHOME:rental-1',
+      sites: 'MYHOME:rental-1',
+      winnersAt: null,
+    });
+  });
+});
 
 describe('content', () => {
   test("the agency's latest revision wins, and the others fill its gaps", () => {
@@ -57,8 +96,9 @@ describe('content', () => {
     ['NO_URL', { originalUrl: 'javascript:alert(1)' }],
   ]) {
     test(`${skipReason} holds a notice back until another record fills the gap`, () => {
-      assert.deepEqual(mergeGroup(createRecord('LH:1', overrides)), { skipReason });
-      assert.equal(mergeGroup(createRecord('LH:1', overrides), createPortalRecord()).content.source, 'LH');
+      assert.equal(findNoticeDefect(mergeGroup(createRecord('LH:1', overrides)).content).code, skipReason);
+      const { content } = mergeGroup(createRecord('LH:1', overrides), createPortalRecord());
+      assert.deepEqual([content.source, findNoticeDefect({ id: 'LH:1', aliases: ['LH:1'], ...content })], ['LH', null]);
     });
   }
 });
