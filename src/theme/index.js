@@ -82,6 +82,8 @@ export const surfaces = {
     backgroundColor: colors.card,
     ...shadows.card,
   },
+  /** A part of a card under a rule. */
+  dividedRow: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
 };
 
 /** Makes a Text's background follow its corner radius on iOS. A browser needs no clip, which doubles its paint time. */
@@ -127,6 +129,8 @@ export const textVariants = {
   label: createTextStyle(14, 20, 'SemiBold', colors.textBody),
   caption: createTextStyle(13, 18, 'Regular', colors.textMuted),
   captionStrong: createTextStyle(13, 18, 'SemiBold', colors.textBody),
+  /** For the "●" of a calendar dot, which is 6 points wide at this size. */
+  dot: createTextStyle(8, 18, 'Regular', colors.textMuted),
 };
 
 /** Returns the browser's equivalent of `maxFontSizeMultiplier`, which only phones apply. */
