@@ -1,3 +1,4 @@
+import { parseAmount } from '@munpae/domain';
 import { normalizeField } from './text.js';
 import { findMaximum, findMinimum } from './values.js';
 
@@ -7,28 +8,18 @@ const DEPOSIT_RANGE_KRW = [500_000, 5_000_000_000];
 const MONTHLY_RENT_RANGE_KRW = [10_000, 10_000_000];
 const AREA_RANGE_M2 = [5, 500];
 
-const MULTIPLIERS = { 천: 1_000, 백: 100, '': 1 };
-const AMOUNT_PATTERN = /^(?:([\d.천백]+)억)?(?:([\d.천백]+)만)?([\d.천백]*)원?$/;
-
 const removeSeparators = (value) => normalizeField(value).replace(/,(?=\d{3})/g, '');
 const restrictToRange = (value, [minimum, maximum]) => (value >= minimum && value <= maximum ? value : null);
 
-const sumTerms = (text = '') =>
-  [...text.matchAll(/([\d.]+)([천백]?)/g)].reduce((sum, [, number, unit]) => sum + number * MULTIPLIERS[unit], 0);
+/** Returns a parser of amounts in won. Its `bareUnitKrw` applies to a number without a unit of its own. */
+const createAmountParser =
+  (range) =>
+  (value, bareUnitKrw = 1) =>
+    restrictToRange(parseAmount(normalizeField(value), { bareUnitKrw }).value, range);
 
-/** Reads `125,000`, `3,544천원` or `1억 2,000만원` as won. `unitKrw` applies to a number without a unit of its own. */
-function parseAmount(value, unitKrw = 1) {
-  const text = removeSeparators(value).replaceAll(' ', '');
-  if (/^[\d.]+$/.test(text)) return Math.round(text * unitKrw);
-  const [, hundredMillions, tenThousands, ones] = text.match(AMOUNT_PATTERN) ?? [];
-  return Math.round(sumTerms(hundredMillions) * 100_000_000 + sumTerms(tenThousands) * 10_000 + sumTerms(ones));
-}
-
-export const parsePrice = (value, unitKrw) => restrictToRange(parseAmount(value, unitKrw), PRICE_RANGE_KRW);
-
-export const parseDeposit = (value, unitKrw) => restrictToRange(parseAmount(value, unitKrw), DEPOSIT_RANGE_KRW);
-
-export const parseMonthlyRent = (value) => restrictToRange(parseAmount(value), MONTHLY_RENT_RANGE_KRW);
+export const parsePrice = createAmountParser(PRICE_RANGE_KRW);
+export const parseDeposit = createAmountParser(DEPOSIT_RANGE_KRW);
+export const parseMonthlyRent = createAmountParser(MONTHLY_RENT_RANGE_KRW);
 
 /** Reads a count such as `80`, `7,000호` or `52세대`. Sources write 0 for an unknown count. */
 export function parseCount(value) {

@@ -38,7 +38,7 @@ export const removeBullet = (line) => line.replace(BULLET_PATTERN, '');
 export const listLines = (value) => splitLines(value).filter(Boolean);
 
 /** Returns the bullet points of a free text, with their bullets. Agencies wrap long ones over several lines. */
-function listItems(value) {
+export function listItems(value) {
   const items = [];
   let isContinued = false;
   for (const line of splitLines(value)) {
@@ -49,8 +49,12 @@ function listItems(value) {
   return items;
 }
 
+/** Returns the distinct sentences and sentence fragments of free texts, without bullets. */
+export const listStatements = (values) =>
+  listUnique(values.flatMap(listItems).flatMap((item) => removeBullet(item).split(SENTENCE_BOUNDARY_PATTERN)));
+
 const listSentences = (values) =>
-  listUnique(values.flatMap(listItems).flatMap((item) => removeBullet(item).split(SENTENCE_BOUNDARY_PATTERN))).filter(
+  listStatements(values).filter(
     (sentence) => SENTENCE_END_PATTERN.test(sentence) && !DEPENDENT_SENTENCE_PATTERN.test(sentence),
   );
 

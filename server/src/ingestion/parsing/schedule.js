@@ -9,7 +9,17 @@ const describeLaterDeadlines = (dates) =>
 
 const describeEarlierClosing = (time) => `마지막 날 ${time}에 먼저 끝나는 접수가 있어요. 접수별 시간을 확인해 주세요.`;
 
+const describeImplausibleDeadlines = (dates) =>
+  `기관 자료에 공고일보다 빠른 마감일(${dates.map((date) => date.replaceAll('-', '.')).join(', ')})이 적힌 곳이 있어요. 공고문을 확인해 주세요.`;
+
 const VARYING_FOLLOW_UP_CAUTION = '발표·서류·계약 일정이 단지나 대상마다 달라요. 가장 빠른 날짜로 안내해요.';
+
+/**
+ * Whether `date` precedes `postedAt` although another of `deadlines` does not, which means a mistyped year or month.
+ * All of them can precede a correction that was posted after closing.
+ */
+export const isImplausibleDeadline = (date, deadlines, postedAt) =>
+  date < postedAt && deadlines.some((deadline) => deadline >= postedAt);
 
 function resolveApplication(entries, otherDeadlines) {
   const scheduleEnd = findMaximum(entries.map(({ endDate }) => endDate));
@@ -42,9 +52,17 @@ export const findDocumentEndTime = (schedules, { documentEnd }) =>
  * @param entries application periods, as `buildWindows` takes them
  * @param otherDeadlines the last application day according to the source's other fields
  * @param followUps one object of FOLLOW_UP_FIELDS per complex or applicant group
+ * @param postedAt the first posting date, which `isImplausibleDeadline` compares with
  */
-export function resolveSchedule({ entries, otherDeadlines = [], followUps = [], cautions = [] }) {
-  const { scheduleCautions, ...application } = resolveApplication(entries, otherDeadlines);
+export function resolveSchedule({ entries, otherDeadlines = [], followUps = [], cautions = [], postedAt }) {
+  const deadlines = listUnique([...entries.map(({ endDate }) => endDate), ...otherDeadlines]).sort();
+  const isImplausible = (date) => isImplausibleDeadline(date, deadlines, postedAt);
+  const { scheduleCautions, ...application } = resolveApplication(
+    entries.filter(({ endDate }) => !isImplausible(endDate)),
+    otherDeadlines.filter((date) => !isImplausible(date)),
+  );
+  const ignoredDates = deadlines.filter(isImplausible);
+  if (ignoredDates.length > 0) scheduleCautions.push(describeImplausibleDeadlines(ignoredDates));
   // A stage that precedes the first application day is left over from an earlier schedule.
   const listDates = (field) =>
     listUnique(followUps.map((followUp) => followUp[field])).filter((date) => !(date < application.applyStart));

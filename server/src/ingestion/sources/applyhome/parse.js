@@ -1,14 +1,17 @@
-import { parseDate } from '../../parsing/dates.js';
+import { listApplicationMethods } from '../../parsing/applicationMethods.js';
+import { findPlaceholderYear, parseDate } from '../../parsing/dates.js';
 import { isPublicIssuer, parseIssuer } from '../../parsing/issuer.js';
 import { parseAreaRange, parseCount, parseDeposit, parsePrice, sumCounts } from '../../parsing/numbers.js';
 import { parsePhone } from '../../parsing/phone.js';
 import { parseSite } from '../../parsing/sites.js';
+import { parseMoveInMonth } from '../../parsing/terms.js';
 import { parseCode, parseIdentifier, parseText } from '../../parsing/text.js';
 import { parseTitle } from '../../parsing/title.js';
+import { createUnitType, findAmountExtremes } from '../../parsing/unitTypes.js';
 import { parseUrl } from '../../parsing/url.js';
-import { findMaximum, findMinimum, listRows } from '../../parsing/values.js';
-import { createRecord, hasFields } from '../record.js';
-import { parseApplyhomeSchedule, parseWholePeriod } from './schedule.js';
+import { listRows } from '../../parsing/values.js';
+import { createExclusion, createRecord, hasFields } from '../record.js';
+import { isOnAgencySite, parseApplyhomeSchedule, parseWholePeriod } from './schedule.js';
 
 const REQUIRED_FIELDS = {
   APT: ['HOUSE_SECD', 'HOUSE_DTL_SECD', 'RENT_SECD', 'RCEPT_BGNDE', 'RCEPT_ENDDE'],
@@ -23,6 +26,7 @@ const URBTY_HOUSING_TYPES = new Map([
 ]);
 const AMOUNT_UNIT_KRW = 10_000;
 const HOME_URL = 'https://www.applyhome.co.kr';
+const AGENCY_SITE_PATTERN = /^(?:https?:\/\/)?(?:www\.)?(apply\.[\w-]+\.or\.kr)(?:\/|$)/;
 
 const SPECIAL_SUPPLY_LABELS = {
   NWWDS_HSHLDCO: '신혼부부',
@@ -68,14 +72,38 @@ const listSpecialSupplies = (unitRows) =>
     return unitCount ? [`${label} ${unitCount}세대`] : [];
   });
 
+const getArea = (unitRow) => unitRow.EXCLUSE_AR ?? parseText(unitRow.HOUSE_TY)?.match(/^[\d.]+/)?.[0];
+
 // The amount is the highest of its unit type, and in a rental it is the deposit.
-function parseAmounts(unitRows, tenure) {
-  const amounts = unitRows.map((unitRow) => unitRow.LTTOT_TOP_AMOUNT ?? unitRow.SUPLY_AMOUNT);
-  if (tenure === 'RENTAL') {
-    return { depositMinKrw: findMinimum(amounts.map((amount) => parseDeposit(amount, AMOUNT_UNIT_KRW))) };
-  }
-  const prices = amounts.map((amount) => parsePrice(amount, AMOUNT_UNIT_KRW));
-  return { priceMinKrw: findMinimum(prices), priceMaxKrw: findMaximum(prices) };
+function parseUnitType(unitRow, tenure) {
+  const amount = unitRow.LTTOT_TOP_AMOUNT ?? unitRow.SUPLY_AMOUNT;
+  const amountFields =
+    tenure === 'RENTAL'
+      ? { depositKrw: parseDeposit(amount, AMOUNT_UNIT_KRW) }
+      : { priceKrw: parsePrice(amount, AMOUNT_UNIT_KRW) };
+  return createUnitType({
+    name: unitRow.HOUSE_TY ?? unitRow.TP,
+    areas: [getArea(unitRow)],
+    units: sumCounts([unitRow.SUPLY_HSHLDCO, unitRow.SPSPLY_HSHLDCO]),
+    amounts: [{ ...amountFields, basis: 'MAXIMUM' }],
+  });
+}
+
+// HMPG_ADRES is an agency's application site (`apply.…`) or a project's advertising site.
+function findApplicationUrl(row, scheduleOptions) {
+  if (!isOnAgencySite(row, scheduleOptions)) return HOME_URL;
+  const [, host] = parseText(row.HMPG_ADRES)?.match(AGENCY_SITE_PATTERN) ?? [];
+  return host ? `https://${host}` : null;
+}
+
+function listMethods(row, scheduleOptions, { applicationWindows, scheduleCautions }) {
+  const url = findApplicationUrl(row, scheduleOptions);
+  const hasOnePeriod = applicationWindows.length === 0 && scheduleCautions.length === 0;
+  return listApplicationMethods({
+    kinds: url ? ['ONLINE'] : [],
+    url,
+    mainPeriod: hasOnePeriod ? parseWholePeriod(row) : null,
+  });
 }
 
 function describeRegulations(row) {
@@ -87,7 +115,7 @@ function describeRegulations(row) {
 export function parseApplyhomePayload({ family, row, unitTypes }) {
   if (!hasFields(row, REQUIRED_FIELDS[family])) return { skipReason: 'INVALID_FIELDS' };
   const classification = classifyRow(family, row);
-  if (!classification) return { skipReason: 'EXCLUDED_PRIVATE' };
+  if (!classification) return createExclusion('EXCLUDED_PRIVATE');
 
   const titleFields = parseTitle(row.HOUSE_NM);
   const unitRows = listRows(unitTypes?.content);
@@ -97,6 +125,15 @@ export function parseApplyhomePayload({ family, row, unitTypes }) {
     address: row.HSSPLY_ADRES,
     provinceName: row.SUBSCRPT_AREA_CODE_NM,
   });
+  const postedAt = parseDate(row.RCRIT_PBLANC_DE);
+  const scheduleOptions = {
+    housingType: classification.housingType,
+    isPublicHousingAct: isFlagSet(row.PUBLIC_HOUSE_SPCLW_APPLC_AT),
+    specialSupplyLabels,
+    postedAt,
+  };
+  const schedule = parseApplyhomeSchedule(row, scheduleOptions);
+  const parsedUnitTypes = unitRows.map((unitRow) => parseUnitType(unitRow, classification.tenure));
 
   return createRecord({
     source: 'APPLYHOME',
@@ -104,20 +141,18 @@ export function parseApplyhomePayload({ family, row, unitTypes }) {
     ...titleFields,
     issuer: parseIssuer(row.BSNS_MBY_NM),
     ...classification,
-    postedAt: parseDate(row.RCRIT_PBLANC_DE),
+    postedAt,
     provinceNames: [site.provinceName ?? site.address?.split(' ')[0]],
     sites: [site],
     groupLabels: specialSupplyLabels,
-    ...parseApplyhomeSchedule(row, {
-      housingType: classification.housingType,
-      isPublicHousingAct: isFlagSet(row.PUBLIC_HOUSE_SPCLW_APPLC_AT),
-      specialSupplyLabels,
-    }),
+    ...schedule,
+    placeholderYear: findPlaceholderYear([row.RCEPT_ENDDE ?? row.SUBSCRPT_RCEPT_ENDDE]),
+    applicationMethods: listMethods(row, scheduleOptions, schedule),
     units: parseCount(row.TOT_SUPLY_HSHLDCO),
-    ...parseAreaRange(
-      unitRows.map((unitRow) => unitRow.EXCLUSE_AR ?? parseText(unitRow.HOUSE_TY)?.match(/^[\d.]+/)?.[0]),
-    ),
-    ...parseAmounts(unitRows, classification.tenure),
+    ...parseAreaRange(unitRows.map(getArea)),
+    unitTypes: parsedUnitTypes,
+    ...findAmountExtremes(parsedUnitTypes),
+    moveInMonth: parseMoveInMonth([row.MVN_PREARNGE_YM], postedAt),
     eligibility: specialSupplyLabels.length > 0 ? [`특별공급: ${specialSupplyLabels.join(', ')}`] : [],
     cautions: describeRegulations(row),
     contact: parsePhone(row.MDHS_TELNO),

@@ -22,20 +22,25 @@ const listRankPeriods = (row) =>
     )
     .filter(({ period }) => period.endDate);
 
+const parseSpecialPeriod = (row) => parsePeriodFields(row.SPSPLY_RCEPT_BGNDE, row.SPSPLY_RCEPT_ENDDE);
+
+/** Whether the agency takes the applications on its own site. It then leaves the special-supply dates empty. */
+export const isOnAgencySite = (row, { housingType, isPublicHousingAct }) =>
+  housingType === 'NEWLYWED_HOPE' || (isPublicHousingAct && !parseSpecialPeriod(row).endDate);
+
 /**
- * An agency that takes applications on its own site leaves the special-supply dates empty and spreads its whole
- * period over the rank fields. "Rank 1" is then the special supply or the pre-subscription winners, so the
- * periods are kept without a rank. 신혼희망타운 has neither special supply nor ranks.
+ * An agency that takes applications on its own site spreads its whole period over the rank fields. "Rank 1" is then
+ * the special supply or the pre-subscription winners, so the periods are kept without a rank. 신혼희망타운 has neither
+ * special supply nor ranks.
  */
 function parseWindowEntries(row, { housingType, isPublicHousingAct, specialSupplyLabels }) {
   if (housingType === 'NEWLYWED_HOPE') {
     return { entries: [], cautions: /본청약/.test(row.HOUSE_NM) ? [PRE_SUBSCRIPTION_CAUTION] : [] };
   }
-  const specialPeriod = parsePeriodFields(row.SPSPLY_RCEPT_BGNDE, row.SPSPLY_RCEPT_ENDDE);
   const rankPeriods = listRankPeriods(row);
-  if (specialPeriod.endDate || !isPublicHousingAct) {
+  if (!isOnAgencySite(row, { housingType, isPublicHousingAct })) {
     const entries = [
-      { label: '특별공급', groupLabels: specialSupplyLabels, ...specialPeriod },
+      { label: '특별공급', groupLabels: specialSupplyLabels, ...parseSpecialPeriod(row) },
       ...rankPeriods.map(({ label, period }) => ({ label, groupLabels: ['일반공급'], ...period })),
     ];
     return { entries: entries.filter(({ endDate }) => endDate) };
@@ -63,5 +68,6 @@ export function parseApplyhomeSchedule(row, options) {
       },
     ],
     cautions,
+    postedAt: options.postedAt,
   });
 }

@@ -62,6 +62,7 @@ function readComplex($, tab) {
     address: getCellText(table, '소재지'),
     area: getCellText(table, '전용면적'),
     units: getCellText(table, '모집호수'),
+    moveInMonth: getCellText(table, '입주예정월'),
     unitTypes: listElements($, tab.find('tr.tb_house_con')).map((tableRow) => {
       const [label, area, units, deposit, monthlyRent] = listElements($, tableRow.children('td')).map(getText);
       return { label, area, units, deposit, monthlyRent };
@@ -86,9 +87,15 @@ export function readDetailPage(response) {
       .replace(/[^\S\n]+/g, ' ')
       .trim();
   const tabs = listElements($, content.find('div[id^="tab"]')).filter((tab) => /^tab\d+$/.test(tab.attr('id')));
+  const offices = listElements($, content.find('.tb_infofc'));
   return {
     complexes: tabs.map((tab) => readComplex($, tab)),
-    phones: listElements($, content.find('.tb_infofc')).map((office) => getCellText(office, '전화번호')),
+    phones: offices.map((office) => getCellText(office, '전화번호')),
+    officeAddresses: offices.map((office) => getCellText(office, '소재지')),
+    files: listElements($, content.find('a[href*="selectFileDown.do"]')).map((link) => ({
+      name: getText(link).replace(/ ?\([\d,]+ ?Byte\)$/i, ''),
+      href: link.attr('href'),
+    })),
     guidance: getSectionText('안내사항'),
     remarks: getSectionText('기타사항'),
   };

@@ -1,13 +1,16 @@
+import { listAttachments } from '../../parsing/attachments.js';
 import { parseDate } from '../../parsing/dates.js';
 import { classifyRental } from '../../parsing/housingType.js';
-import { parseAreaRange, parseDeposit, parseMonthlyRent, sumCounts } from '../../parsing/numbers.js';
+import { parseAreaRange, parseCount, parseDeposit, parseMonthlyRent, sumCounts } from '../../parsing/numbers.js';
 import { parsePhone } from '../../parsing/phone.js';
 import { listLines, parseCautions, parseCorrectionReason, parseEligibilityLine } from '../../parsing/prose.js';
 import { parseDistrictSite, parseSite } from '../../parsing/sites.js';
+import { listLeaseTerms, parseMoveInMonth } from '../../parsing/terms.js';
 import { parseIdentifier, parseText } from '../../parsing/text.js';
 import { parseTitle } from '../../parsing/title.js';
-import { findMinimum, listUnique } from '../../parsing/values.js';
-import { createRecord, hasFields } from '../record.js';
+import { createUnitType, findAmountExtremes } from '../../parsing/unitTypes.js';
+import { listUnique } from '../../parsing/values.js';
+import { createExclusion, createRecord, hasFields } from '../record.js';
 import { listSectionLines } from './guidance.js';
 import { parseGhSchedule } from './schedule.js';
 import { getDetailPath, GH_ORIGIN } from './urls.js';
@@ -40,18 +43,43 @@ function parseEligibility(guidance, unitTypeLabels) {
 const listCorrectionLines = (guidance) =>
   listLines(guidance).flatMap((line) => line.match(/(?:수정|정정) ?(?:사항|사유|내용) ?: ?(.+)/)?.[1] ?? []);
 
+function listUnitTypes({ name, area, units, unitTypes }) {
+  if (unitTypes.length === 0) return [createUnitType({ siteName: name, areas: [area], units: parseCount(units) })];
+  return unitTypes.map((row) =>
+    createUnitType({
+      siteName: name,
+      name: row.label,
+      areas: [row.area],
+      units: parseCount(row.units),
+      amounts: [
+        { depositKrw: parseDeposit(row.deposit), monthlyRentKrw: parseMonthlyRent(row.monthlyRent), basis: 'EXACT' },
+      ],
+    }),
+  );
+}
+
+function parseLeaseTerms(guidance) {
+  const getSectionText = (headingPattern) => listSectionLines(guidance, headingPattern).join('\n\n');
+  return listLeaseTerms({
+    '임대 조건': getSectionText(/^임대조건$/),
+    '임대 기간': getSectionText(/^(임대|거주)기간$/),
+  });
+}
+
+const resolveLink = (href) => (href?.startsWith('/') ? GH_ORIGIN + href : href);
+
 /** Parses `{ row, mainPagePeriod?, detail? }`: the text of a list row, its card on the main page and its own page. */
 export function parseGhPayload({ row, mainPagePeriod, detail }) {
   if (!hasFields(row, REQUIRED_FIELDS)) return { skipReason: 'INVALID_FIELDS' };
   const programName = parseText(row.typeName);
-  if (/상가/.test(programName)) return { skipReason: 'EXCLUDED_NOT_HOUSING' };
+  if (/상가/.test(programName)) return createExclusion('EXCLUDED_NOT_HOUSING');
 
   const titleFields = parseTitle(row.title);
   const isUnmarkedCorrection = titleFields.revisionKind === 'ORIGINAL' && row.pbancKndCd === CORRECTION_KIND_CODE;
   const postedAt = parseDate(row.postedAt);
-  const { complexes = [], phones = [], guidance, remarks } = detail?.content ?? {};
-  const unitTypes = complexes.flatMap((complex) => complex.unitTypes);
-  const unitTypeLabels = unitTypes.map(({ label }) => label);
+  const { complexes = [], phones = [], files = [], guidance, remarks } = detail?.content ?? {};
+  const unitTypes = complexes.flatMap(listUnitTypes);
+  const unitTypeLabels = complexes.flatMap((complex) => complex.unitTypes.map(({ label }) => label));
 
   return createRecord({
     source: 'GH',
@@ -67,11 +95,17 @@ export function parseGhPayload({ row, mainPagePeriod, detail }) {
     provinceNames: [PROVINCE_NAME],
     sites: parseSites(row, complexes),
     groupLabels: unitTypeLabels,
-    ...parseGhSchedule({ detail, mainPagePeriod, listDeadline: getListDeadline(row), postedAt }),
+    ...parseGhSchedule({ detail, mainPagePeriod, closingDate: row.closingDate, postedAt }),
     units: sumCounts(complexes.map(({ units }) => units)),
     ...parseAreaRange(complexes.map(({ area }) => area)),
-    depositMinKrw: findMinimum(unitTypes.map(({ deposit }) => parseDeposit(deposit))),
-    monthlyRentMinKrw: findMinimum(unitTypes.map(({ monthlyRent }) => parseMonthlyRent(monthlyRent))),
+    unitTypes,
+    ...findAmountExtremes(unitTypes),
+    attachments: listAttachments(files.map(({ name, href }) => ({ name, url: resolveLink(href) }))),
+    moveInMonth: parseMoveInMonth(
+      complexes.map(({ moveInMonth }) => moveInMonth),
+      postedAt,
+    ),
+    leaseTerms: parseLeaseTerms(guidance),
     eligibility: parseEligibility(guidance, unitTypeLabels),
     cautions: parseCautions([guidance, remarks]),
     contact: phones.map(parsePhone).find(Boolean) ?? CALL_CENTER_PHONE,

@@ -1,9 +1,19 @@
-import { parseDate, parsePeriod } from '../../parsing/dates.js';
+import {
+  alignMethodPeriods,
+  findCommonPeriod,
+  IN_PERSON_WINDOW_LABEL,
+  listApplicationMethods,
+  ONLINE_WINDOW_LABEL,
+} from '../../parsing/applicationMethods.js';
+import { findPlaceholderYear, parseDate, parsePeriod } from '../../parsing/dates.js';
+import { parseMethodGuidance } from '../../parsing/methodGuidance.js';
 import { parseText } from '../../parsing/text.js';
+import { listUnique } from '../../parsing/values.js';
 import { resolveDetailSchedule } from '../detailSchedule.js';
 import { listSectionLines, splitLabel } from './guidance.js';
+import { GH_ORIGIN } from './urls.js';
 
-const APPLICATION_LABELS = { 온라인접수기간: '온라인 접수', 현장접수기간: '현장 접수' };
+const APPLICATION_LABELS = { 온라인접수기간: ONLINE_WINDOW_LABEL, 현장접수기간: IN_PERSON_WINDOW_LABEL };
 const PERIOD_HEADING_PATTERN = /^(청약|신청)?(접수|신청)(기간|일정|일시)$/;
 const DATE_LIKE_PATTERN = /['‘’]?\d+ ?[./년월] ?\d|\d{4}-\d\d-\d\d/;
 const OTHER_STAGE_PATTERN = /서류|발표|계약|개방|열람/;
@@ -55,18 +65,53 @@ function parseGuidancePeriods(guidance, postedAt) {
   return isReadable ? { entries } : { entries: [], cautions: [UNREADABLE_PERIOD_CAUTION] };
 }
 
-/** Takes the periods from the first that has any: the complexes' tabs, the prose of 안내사항, the main page. */
-export function parseGhSchedule({ detail, mainPagePeriod, listDeadline, postedAt }) {
-  const { complexes = [], guidance } = detail?.content ?? {};
+function listMethods(entries, methodGuidance, officeAddresses) {
+  const inPersonEntries = entries.filter(({ label }) => label === IN_PERSON_WINDOW_LABEL);
+  const addresses = listUnique(officeAddresses.map(parseText));
+  return listApplicationMethods({
+    kinds: [
+      ...methodGuidance.kinds,
+      ...(entries.some(({ label }) => label === ONLINE_WINDOW_LABEL) ? ['ONLINE'] : []),
+      ...(inPersonEntries.length > 0 ? ['IN_PERSON'] : []),
+    ],
+    guidance: methodGuidance,
+    url: GH_ORIGIN,
+    officeAddress: addresses.length === 1 ? addresses[0] : null,
+    mainPeriod: findCommonPeriod(entries.filter((entry) => !inPersonEntries.includes(entry))),
+    inPersonPeriod: findCommonPeriod(inPersonEntries),
+  });
+}
+
+const listPeriodTexts = (complex) =>
+  listUnique(Object.keys(APPLICATION_LABELS).map((label) => findScheduleValue(complex, label)));
+
+/**
+ * Returns the dates and `applicationMethods` of a record. The periods come from the first that has any: the complexes'
+ * tabs, the prose of 안내사항, the main page.
+ */
+export function parseGhSchedule({ detail, mainPagePeriod, closingDate, postedAt }) {
+  const { complexes = [], officeAddresses = [], guidance, remarks } = detail?.content ?? {};
+  const methodGuidance = parseMethodGuidance([guidance, remarks]);
   const complexEntries = complexes.flatMap(listComplexEntries);
-  const { entries, cautions } =
+  const { entries: detailEntries, cautions } =
     complexEntries.length > 0 ? { entries: complexEntries } : parseGuidancePeriods(guidance, postedAt);
   const mainPageEntries = mainPagePeriod ? [parsePeriod(mainPagePeriod)] : [];
-  return resolveDetailSchedule({
+  const entries = (detailEntries.length > 0 ? detailEntries : mainPageEntries).map((entry) =>
+    entry.label === IN_PERSON_WINDOW_LABEL && methodGuidance.inPerson.restriction
+      ? { ...entry, isRestricted: true }
+      : entry,
+  );
+  const schedule = resolveDetailSchedule({
     detail,
-    listDeadline,
-    entries: entries.length > 0 ? entries : mainPageEntries,
+    listDeadline: parseDate(closingDate),
+    postedAt,
+    entries,
     followUps: complexes.map(parseFollowUp),
     cautions,
   });
+  return {
+    ...schedule,
+    applicationMethods: alignMethodPeriods(listMethods(entries, methodGuidance, officeAddresses), entries, schedule),
+    placeholderYear: findPlaceholderYear([closingDate]) ?? findPlaceholderYear(complexes.flatMap(listPeriodTexts)),
+  };
 }

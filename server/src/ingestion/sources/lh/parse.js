@@ -8,11 +8,14 @@ import {
   parseCorrectionReason,
   parseEligibilityLine,
 } from '../../parsing/prose.js';
+import { listLeaseTerms, parseMoveInMonth } from '../../parsing/terms.js';
 import { parseCode, parseIdentifier, parseText } from '../../parsing/text.js';
 import { parseTitle } from '../../parsing/title.js';
 import { parseUrl } from '../../parsing/url.js';
-import { listRows, listUnique } from '../../parsing/values.js';
-import { createRecord, hasFields } from '../record.js';
+import { findMinimum, listRows, listUnique } from '../../parsing/values.js';
+import { createExclusion, createRecord, hasFields } from '../record.js';
+import { parseLhAttachments } from './attachments.js';
+import { LH_APPLICATION_URL } from './methods.js';
 import { parseLhSchedule } from './schedule.js';
 import { parseLhSites } from './sites.js';
 import { parseLhSupply } from './supply.js';
@@ -27,7 +30,6 @@ const REQUIRED_FIELDS = ['UPP_AIS_TP_CD', 'AIS_TP_CD', 'AIS_TP_CD_NM', 'CNP_CD_N
 const NOTE_FIELDS = ['CAU_FCTS', 'ETC_CTS', 'ETC_CTS2', 'PAN_DTL_CTS', 'ETC_FCTS', 'SIL_OFC_GUD_FCTS'];
 const MAX_ELIGIBILITY_LINES = 8;
 const CALL_CENTER_PHONE = '1600-1004';
-const HOME_URL = 'https://apply.lh.or.kr';
 
 export const getListDeadline = (row) => parseDate(row.CLSG_DT);
 
@@ -38,15 +40,20 @@ function listCorrectionLines(notes) {
   return /정정/.test(heading) ? lines.filter((line) => /(정정|변경|수정|추가|삭제)$/.test(line)) : [];
 }
 
-function parseTexts(datasets, notes) {
+function parseTexts(datasets, notes, noteTexts) {
   const offices = listRows(datasets.dsCtrtPlc);
-  const noteTexts = [notes, ...offices].flatMap((noteRow) => NOTE_FIELDS.map((field) => noteRow[field]));
   const requirements = listUnique(
     listRows(datasets.dsEtcList).map((row) => parseEligibilityLine(row.PAN_ETC_INF_CD_NM, row.ETC_CTS)),
   ).slice(0, MAX_ELIGIBILITY_LINES);
   return {
     eligibility: requirements.length > 0 ? requirements : findEligibilitySentences(noteTexts),
     cautions: parseCautions(noteTexts),
+    leaseTerms: listLeaseTerms({
+      '임대 조건': notes.LSC_CTS,
+      '임대 기간': notes.LSTR_CTS,
+      '지원 한도': notes.SPPT_LMT_AMT_CTS,
+      '대상 주택': notes.TRG_HS_CTS,
+    }),
     correctionReason: parseCorrectionReason(listCorrectionLines(notes)),
     contact: offices.map((office) => parsePhone(office.SIL_OFC_TLNO)).find(Boolean) ?? CALL_CENTER_PHONE,
   };
@@ -57,14 +64,17 @@ export function parseLhPayload({ row, detail, supply }) {
   if (!hasFields(row, REQUIRED_FIELDS)) return { skipReason: 'INVALID_FIELDS' };
   const upperType = parseCode(row.UPP_AIS_TP_CD, 2);
   const type = parseCode(row.AIS_TP_CD, 2);
-  if (!HOUSING_UPPER_TYPES.includes(upperType)) return { skipReason: 'EXCLUDED_NOT_HOUSING' };
-  if (type === DAY_CARE_TYPE) return { skipReason: 'EXCLUDED_OPERATOR_RECRUITMENT' };
+  if (!HOUSING_UPPER_TYPES.includes(upperType)) return createExclusion('EXCLUDED_NOT_HOUSING');
+  if (type === DAY_CARE_TYPE) return createExclusion('EXCLUDED_OPERATOR_RECRUITMENT');
 
   const titleFields = parseTitle(row.PAN_NM);
   const programName = parseText(row.AIS_TP_CD_NM);
   const isSale = upperType === SALE_UPPER_TYPE || type === NEWLYWED_HOPE_SALE_TYPE;
   const datasets = detail?.content ?? {};
   const [notes = {}] = listRows(datasets.dsEtcInfo);
+  const noteTexts = [notes, ...listRows(datasets.dsCtrtPlc)].flatMap((noteRow) =>
+    NOTE_FIELDS.map((field) => noteRow[field]),
+  );
   const complexRows = listRows(datasets.dsSbd);
   const supplyRows = Object.values(supply?.content ?? {}).flatMap(listRows);
   const announcedAt = parseDate(row.PAN_DT);
@@ -87,10 +97,21 @@ export function parseLhPayload({ row, detail, supply }) {
       ...listRows(datasets.dsSplScdl).map((scheduleRow) => parseText(scheduleRow.HS_SBSC_ACP_TRG_CD_NM)),
       ...supplyRows.map((supplyRow) => parseText(supplyRow.HTY_NNA)),
     ]),
-    ...parseLhSchedule({ detail, listDeadline: getListDeadline(row), notes }),
+    ...parseLhSchedule({
+      detail,
+      closingDate: row.CLSG_DT,
+      postedAt: findMinimum([announcedAt, revisedAt]),
+      notes,
+      noteTexts,
+    }),
     ...parseLhSupply({ supplyRows, complexRows, notes, isSale }),
-    ...parseTexts(datasets, notes),
-    originalUrl: parseUrl(row.DTL_URL) ?? parseUrl(row.DTL_URL_MOB) ?? HOME_URL,
+    ...parseTexts(datasets, notes, noteTexts),
+    attachments: parseLhAttachments(datasets),
+    moveInMonth: parseMoveInMonth(
+      complexRows.map(({ MVIN_XPC_YM }) => MVIN_XPC_YM),
+      announcedAt ?? revisedAt,
+    ),
+    originalUrl: parseUrl(row.DTL_URL) ?? parseUrl(row.DTL_URL_MOB) ?? LH_APPLICATION_URL,
     hasDetail: Boolean(detail?.content),
   });
 }

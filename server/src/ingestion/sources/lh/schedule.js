@@ -1,7 +1,14 @@
-import { parseDate, parsePeriod, parsePeriodFields } from '../../parsing/dates.js';
+import {
+  alignMethodPeriods,
+  findCommonPeriod,
+  IN_PERSON_WINDOW_LABEL,
+  ONLINE_WINDOW_LABEL,
+} from '../../parsing/applicationMethods.js';
+import { findPlaceholderYear, parseDate, parsePeriod, parsePeriodFields } from '../../parsing/dates.js';
 import { normalizeField, parseText } from '../../parsing/text.js';
 import { findMaximum, findMinimum, listRows } from '../../parsing/values.js';
 import { resolveDetailSchedule } from '../detailSchedule.js';
+import { parseLhMethods } from './methods.js';
 
 const PROSE_DATE = '(\\d{2,4} ?\\. ?\\d\\d? ?\\. ?\\d\\d?)';
 const DATE_CHANGE_PATTERN = new RegExp(`(?:변경 ?전|당초|기존)\\D{0,6}${PROSE_DATE}.{1,40}?${PROSE_DATE}`, 'g');
@@ -44,20 +51,48 @@ const listReplacedDates = (correctionReason) =>
     .map(([, previousDate, currentDate]) => [parseDate(previousDate), parseDate(currentDate)])
     .flatMap(([previousDate, currentDate]) => (previousDate && previousDate !== currentDate ? [previousDate] : []));
 
-/** Reads `dsSplScdl`, which has one row per applicant group in sales and one per complex in rentals. */
-export function parseLhSchedule({ detail, listDeadline, notes }) {
-  const rows = listRows(detail?.content?.dsSplScdl);
+/** Adds an entry for an office that closes before the website, so that a user can choose its deadline. */
+function addInPersonEntry(entries, methods) {
+  const method = methods.find(({ kind }) => kind === 'IN_PERSON');
+  const period = method && findCommonPeriod([method]);
+  const closesLater = ({ endDate, endTime }) =>
+    endDate > period.endDate || (endDate === period.endDate && endTime > period.endTime);
+  if (!period || !entries.some(closesLater)) return entries;
+  const defaultLabel = findCommonPeriod(entries) && ONLINE_WINDOW_LABEL;
+  return [
+    ...entries.map((entry) => ({ ...entry, label: entry.label ?? defaultLabel })),
+    { label: IN_PERSON_WINDOW_LABEL, ...period, isRestricted: Boolean(method.restriction) },
+  ];
+}
+
+const getEndField = (row) => row.SBSC_ACP_CLSG_DT || row.UST_ACP_CLSG_DTTM || row.ACP_DTTM;
+
+/**
+ * Returns the dates and `applicationMethods` of a record. `dsSplScdl` has one row per applicant group in sales and one
+ * per complex in rentals.
+ */
+export function parseLhSchedule({ detail, closingDate, postedAt, notes, noteTexts }) {
+  const datasets = detail?.content ?? {};
+  const rows = listRows(datasets.dsSplScdl);
+  const entries = rows.map(parseEntry);
+  const methods = parseLhMethods({ datasets, noteTexts, entries });
   const followUps = rows.map(parseFollowUp);
   const replacedDates = listReplacedDates(notes.CRC_RSN);
   const isOutdated = followUps.flatMap(Object.values).some((date) => replacedDates.includes(date));
-  return resolveDetailSchedule({
+  const schedule = resolveDetailSchedule({
     detail,
-    listDeadline,
-    entries: rows.map(parseEntry),
+    listDeadline: parseDate(closingDate),
+    postedAt,
+    entries: addInPersonEntry(entries, methods),
     otherDeadlines: [
       findMaximum(rows.flatMap((row) => [parseTimedPeriod(row).endDate, parseDate(row.SBSC_ACP_CLSG_DT)])),
     ],
     followUps: isOutdated ? [] : followUps,
     cautions: isOutdated ? [OUTDATED_FOLLOW_UP_CAUTION] : [],
   });
+  return {
+    ...schedule,
+    applicationMethods: alignMethodPeriods(methods, entries, schedule),
+    placeholderYear: findPlaceholderYear([closingDate]) ?? findPlaceholderYear(rows.map(getEndField)),
+  };
 }

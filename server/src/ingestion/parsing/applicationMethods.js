@@ -1,0 +1,56 @@
+import { parseText } from './text.js';
+import { findMaximum, removeDuplicates } from './values.js';
+
+export const ONLINE_WINDOW_LABEL = '온라인 접수';
+export const IN_PERSON_WINDOW_LABEL = '현장 접수';
+
+const UNKNOWN_PERIOD = { startDate: null, startTime: null, endDate: null, endTime: null };
+const UNKNOWN_PERIOD_NOTE = '접수일이 더 짧을 수 있으니 공고문에서 확인해 주세요.';
+
+/** Returns the period that all schedule `entries` share, or null when it depends on the group or complex. */
+export function findCommonPeriod(entries) {
+  const periods = removeDuplicates(
+    entries.map(({ startDate, startTime, endDate, endTime }) => ({ startDate, startTime, endDate, endTime })),
+  );
+  return periods.length === 1 && periods[0].endDate ? periods[0] : null;
+}
+
+// Address fields also hold references such as `모집공고문 참조`.
+const parseStreetAddress = (value) => (/\d/.test(value) ? parseText(value) : null);
+
+/**
+ * Returns the `applicationMethods` of `kinds`.
+ *
+ * @param guidance the result of `parseMethodGuidance`
+ * @param mainPeriod the notice's own period. It belongs to the website, or to the other methods if there is none
+ * @param inPersonPeriod the period of the office, where the source gives one
+ */
+export function listApplicationMethods({ kinds, guidance, url, officeAddress, mainPeriod, inPersonPeriod }) {
+  const isOnline = kinds.includes('ONLINE');
+  const { restriction = null, notes = [], isAtCommunityCenter, address } = guidance?.inPerson ?? {};
+  const createOfflineMethod = (fields, ownPeriod, ownNotes) => ({
+    ...fields,
+    ...(ownPeriod ?? (isOnline ? null : mainPeriod)),
+    note: [...ownNotes, ...(isOnline && !ownPeriod ? [UNKNOWN_PERIOD_NOTE] : [])].join(' ') || null,
+  });
+  const inPersonAddress = isAtCommunityCenter
+    ? null
+    : (parseStreetAddress(officeAddress) ?? parseStreetAddress(address));
+  return [
+    { kind: 'ONLINE', url, ...mainPeriod },
+    createOfflineMethod({ kind: 'IN_PERSON', address: inPersonAddress, restriction }, inPersonPeriod, notes),
+    createOfflineMethod({ kind: 'POSTAL', address: parseStreetAddress(guidance?.postalAddress) }, null, []),
+  ].filter(({ kind }) => kinds.includes(kind));
+}
+
+/** Returns `methods` without their periods, for a notice whose dates have been replaced. */
+export const removeMethodPeriods = (methods) =>
+  methods.map((method) => ({
+    ...method,
+    ...UNKNOWN_PERIOD,
+    ...(method.restriction && { note: UNKNOWN_PERIOD_NOTE }),
+  }));
+
+/** Keeps the periods of `methods` only if the schedule `entries` that they came from end on the record's deadline. */
+export const alignMethodPeriods = (methods, entries, { applyEnd }) =>
+  findMaximum(entries.map(({ endDate }) => endDate)) === applyEnd ? methods : removeMethodPeriods(methods);
