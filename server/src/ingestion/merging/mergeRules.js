@@ -1,5 +1,6 @@
 import { isWebUrl } from '@munpae/domain';
 import { listDateChanges } from './dateChanges.js';
+import { CARD_RULES } from './mergeCard.js';
 import { mergeLocation } from './mergeLocation.js';
 import { pickFields, SCHEDULE_FIELDS } from './scheduleFields.js';
 
@@ -101,11 +102,9 @@ export const MERGE_RULES = [
   { fields: LOCATION_FIELDS, merge: mergeLocationFields },
   createFirstKnownRule('units'),
   createFirstKnownRule('areaMinM2', 'areaMaxM2'),
-  createFirstKnownRule('depositMinKrw', 'monthlyRentMinKrw'),
+  createFirstKnownRule('depositMinKrw', 'depositMedianKrw', 'monthlyRentMinKrw'),
   createFirstKnownRule('priceMinKrw', 'priceMaxKrw'),
-  createFirstKnownRule('unitTypes'),
-  createFirstKnownRule('applicationMethods'),
-  createFirstKnownRule('attachments'),
+  ...CARD_RULES,
   createFirstKnownRule('moveInMonth'),
   createFirstKnownRule('leaseTerms'),
   createFirstKnownRule('eligibility'),
