@@ -1,2 +1,2 @@
 export { resolveProvince } from './provinces.js';
-export { findDistrictSites, locateSite } from './sites.js';
+export { correctSiteDistrict, findDistrictSites, listNamedRegionCodes, locateSite } from './sites.js';

@@ -6,6 +6,9 @@ import { normalizeText, resolveProvince } from './provinces.js';
 // Over more regions a stem is too often a locality elsewhere: 광주하남 is in Gwangju, not in 하남시.
 const MAX_STEM_REGION_COUNT = 2;
 
+// These new towns carry one city's name and extend into the next: 수원광교 has blocks in 용인시.
+const CROSS_BORDER_PROJECT_PATTERN = /광교|위례|탕정|배방|남악|내포|도청|혁신/;
+
 const createSite = ({ name, address, regionCode, district }) => ({
   name: name || null,
   address: address || null,
@@ -65,6 +68,34 @@ export function locateSite({ name, address, provinceName, districtName, pnu }, {
     selectDistrict(listFirstDistricts(texts, scope, { includeStems: scope.length <= MAX_STEM_REGION_COUNT })) ??
     (regionCode === SEJONG.regionCode ? SEJONG : null);
   return createSite({ name, address, regionCode, district: district && resolveSuccessor(district, texts.join(' ')) });
+}
+
+const getCityName = (districtName) => districtName.split(' ')[0];
+
+/**
+ * Returns a located `site`, moved to the district that both its name and `title` give if its address lies in another
+ * one. Such an address is that of a sales office, so it is dropped.
+ */
+export function correctSiteDistrict(site, title) {
+  if (!site.name || !site.district || CROSS_BORDER_PROJECT_PATTERN.test(site.name)) return site;
+  const listDistricts = (text) => listNamedDistricts(normalizeText(text), [site.regionCode], { includeStems: true });
+  const namesCity = (text, districtName) =>
+    listDistricts(text).some(({ name }) => getCityName(name) === getCityName(districtName));
+  // Complexes are named `<city><project>`. A borough's stem, or one later in the name, is too often another word.
+  const [district] = listDistricts(site.name.split(' ')[0]).filter(({ name }) => /[시군]$/.test(getCityName(name)));
+  const isContradicted =
+    district &&
+    namesCity(title, district.name) &&
+    !namesCity(`${site.name} ${title}`, site.district) &&
+    !site.address?.includes(getCityName(district.name).slice(0, -1));
+  return isContradicted ? createSite({ name: site.name, district }) : site;
+}
+
+/** Returns those of `regionCodes` in which `title` names a district or the province. */
+export function listNamedRegionCodes(title, regionCodes) {
+  const provinceCodes = listNamedProvinces(normalizeText(title)).filter((codes) => codes.length === 1);
+  const namedCodes = [...findDistrictSites(title, regionCodes).map((site) => site.regionCode), ...provinceCodes.flat()];
+  return regionCodes.filter((regionCode) => namedCodes.includes(regionCode));
 }
 
 /**

@@ -1,28 +1,45 @@
 import { removeMethodPeriods } from '../parsing/applicationMethods.js';
 import { markSuperseded } from '../parsing/attachments.js';
+import { sumCounts } from '../parsing/numbers.js';
 import { sortUnitTypes } from '../parsing/unitTypes.js';
-import { listUnique } from '../parsing/values.js';
+import { groupBy } from '../parsing/values.js';
 
 const findRecord = (records, field) => records.find((record) => record[field]?.length > 0);
 const hasAmounts = ({ amounts }) => amounts.length > 0;
-const listSiteNames = (unitTypes) => listUnique(unitTypes.map(({ siteName }) => siteName));
 
-const getSiteKey = (siteName) =>
-  siteName
-    .toUpperCase()
-    .replace(/행복주택|(국민|영구|통합공공|공공)임대(주택)?|아파트|블[록럭]|단지|지구|BL|LH|[^가-힣A-Z\d]/g, '');
+const GENERIC_NAME_PATTERN =
+  /행복주택|(국민|영구|통합공공|공공)임대(주택)?|아파트|블[록럭]|단지|지구|BL|LH|[^가-힣A-Z\d]/g;
+
+const listSites = (unitTypes) =>
+  [...groupBy(unitTypes, ({ siteName }) => siteName)].map(([siteName, rows]) => ({
+    siteName,
+    key: (siteName ?? '').toUpperCase().replace(GENERIC_NAME_PATTERN, ''),
+    units: sumCounts(rows.map(({ units }) => units)),
+  }));
 
 // `A1` must not match `A14`.
 const containsKey = (key, part) => part !== '' && new RegExp(`${part}(?!\\d)`).test(key);
 
-/** Returns the agency's name for the complex that a portal calls `siteName`, or `siteName` if that is uncertain. */
-function matchSiteName(siteName, portalNames, agencyNames) {
-  if (portalNames.length === 1 && agencyNames.length === 1) return agencyNames[0];
-  const isSameSite = (first, second) =>
-    containsKey(getSiteKey(first), getSiteKey(second)) || containsKey(getSiteKey(second), getSiteKey(first));
-  const matches = agencyNames.filter((agencyName) => siteName && isSameSite(agencyName, siteName));
-  const isUnique = matches.length === 1 && portalNames.filter((name) => isSameSite(matches[0], name)).length === 1;
-  return isUnique ? matches[0] : siteName;
+// Sources name a complex by its block or by its number, so an equal count of homes is the second criterion.
+const SITE_CRITERIA = [
+  (first, second) => containsKey(first.key, second.key) || containsKey(second.key, first.key),
+  (first, second) => first.units !== null && first.units === second.units,
+];
+
+/** Maps a portal's name for a complex to the agency's, where a criterion pairs the two and no others. */
+function matchSiteNames(portalSites, agencySites) {
+  const agencyNames = new Map();
+  const hasOneSite = portalSites.length === 1 && agencySites.length === 1;
+  for (const isMatch of hasOneSite ? [() => true] : SITE_CRITERIA) {
+    const openPortalSites = portalSites.filter(({ siteName }) => !agencyNames.has(siteName));
+    const openAgencySites = agencySites.filter(({ siteName }) => ![...agencyNames.values()].includes(siteName));
+    for (const portalSite of openPortalSites) {
+      const [match, otherMatch] = openAgencySites.filter((site) => isMatch(site, portalSite));
+      const isUnique = match && !otherMatch && openPortalSites.filter((site) => isMatch(match, site)).length === 1;
+      if (isUnique) agencyNames.set(portalSite.siteName, match.siteName);
+    }
+  }
+  return agencyNames;
 }
 
 /**
@@ -35,9 +52,10 @@ function mergeUnitTypes(records) {
   const pricedRows = records.map((record) => record.unitTypes ?? []).find((rows) => rows.some(hasAmounts));
   if (!pricedRows) return unitTypes;
   if (pricedRows.some(({ name }) => name)) return pricedRows;
+  const agencyNames = matchSiteNames(listSites(pricedRows), listSites(unitTypes));
   const summaries = pricedRows.filter(hasAmounts).map((row) => ({
     ...row,
-    siteName: matchSiteName(row.siteName, listSiteNames(pricedRows), listSiteNames(unitTypes)),
+    siteName: agencyNames.get(row.siteName) ?? row.siteName,
     units: null,
   }));
   return sortUnitTypes([...unitTypes, ...summaries]);

@@ -1,6 +1,14 @@
-import { findDistrictSites, locateSite, resolveProvince } from '../location/index.js';
+import {
+  correctSiteDistrict,
+  findDistrictSites,
+  listNamedRegionCodes,
+  locateSite,
+  resolveProvince,
+} from '../location/index.js';
 
 const AND_OTHERS_PATTERN = /외/;
+const PARTIAL_TITLE_PATTERN = /(외|등) ?\d+ ?(개|곳)|제외|인근/;
+const MERGED_REGION_CODES = resolveProvince('전남광주통합특별시').regionCodes;
 
 const countDistricts = (sites) =>
   new Set(sites.filter(({ district, lat }) => district || lat).map(({ district }) => district)).size;
@@ -34,6 +42,19 @@ function listRegionCodes(records) {
   return [...new Set([...exactCodes, ...expandedCodes])];
 }
 
+/** Returns Gwangju or Jeonnam alone where the sources name only their merged province, and the title names one. */
+function narrowMergedProvince(regionCodes, records, title) {
+  const isMergedProvince = (codes) => codes.join() === MERGED_REGION_CODES.join();
+  const hasNoExactLocation = records.every(
+    ({ provinceNames, sites }) =>
+      provinceNames.every((name) => isMergedProvince(resolveProvince(name).regionCodes)) &&
+      sites.every(({ regionCode }) => !regionCode),
+  );
+  if (!hasNoExactLocation || PARTIAL_TITLE_PATTERN.test(title)) return regionCodes;
+  const namedCodes = listNamedRegionCodes(title, regionCodes);
+  return namedCodes.length > 0 ? namedCodes : regionCodes;
+}
+
 /** Returns `complexName`, `regionCodes` and `sites`, and the `regionCode`, `address`, `lat` and `lng` of the first pin. */
 export function mergeLocation(records, title) {
   // APPLYHOME has one field for the title and the complex, so its name is the last choice, and no site's name.
@@ -43,11 +64,14 @@ export function mergeLocation(records, title) {
     .map((record) => ({
       ...record,
       sites: record.sites.map((site) =>
-        locateSite({ ...site, name: site.name === record.title ? null : site.name }, record),
+        correctSiteDistrict(
+          locateSite({ ...site, name: site.name === record.title ? null : site.name }, record),
+          title,
+        ),
       ),
     }));
   const complexName = locatedRecords.map((record) => record.complexName).find(Boolean);
-  const regionCodes = listRegionCodes(locatedRecords);
+  const regionCodes = narrowMergedProvince(listRegionCodes(locatedRecords), locatedRecords, title);
   const recordSites = [...regionCodes, null].flatMap((code) => selectSites(locatedRecords, code));
   const titleSites = countDistricts(recordSites) > 0 ? [] : findDistrictSites(title, regionCodes);
   const sites = titleSites.length > 0 ? titleSites : recordSites;

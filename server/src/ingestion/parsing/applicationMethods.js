@@ -6,6 +6,9 @@ export const IN_PERSON_WINDOW_LABEL = '현장 접수';
 
 const UNKNOWN_PERIOD = { startDate: null, startTime: null, endDate: null, endTime: null };
 const UNKNOWN_PERIOD_NOTE = '접수일이 더 짧을 수 있으니 공고문에서 확인해 주세요.';
+const UNKNOWN_ADDRESS_NOTE = '접수처 주소는 공고문에 있어요.';
+
+const joinNotes = (sentences) => sentences.filter(Boolean).join(' ') || null;
 
 /** Returns the period that all schedule `entries` share, or null when it depends on the group or complex. */
 export function findCommonPeriod(entries) {
@@ -28,11 +31,15 @@ const parseStreetAddress = (value) => (/\d/.test(value) ? parseText(value) : nul
 export function listApplicationMethods({ kinds, guidance, url, officeAddress, mainPeriod, inPersonPeriod }) {
   const isOnline = kinds.includes('ONLINE');
   const { restriction = null, notes = [], isAtCommunityCenter, address } = guidance?.inPerson ?? {};
-  const createOfflineMethod = (fields, ownPeriod, ownNotes) => ({
-    ...fields,
-    ...(ownPeriod ?? (isOnline ? null : mainPeriod)),
-    note: [...ownNotes, ...(isOnline && !ownPeriod ? [UNKNOWN_PERIOD_NOTE] : [])].join(' ') || null,
-  });
+  function createOfflineMethod(fields, ownPeriod, ownNotes) {
+    const isAddressUnknown = !fields.address && !(fields.kind === 'IN_PERSON' && isAtCommunityCenter);
+    const sentences = [
+      ...ownNotes,
+      isAddressUnknown && UNKNOWN_ADDRESS_NOTE,
+      isOnline && !ownPeriod && UNKNOWN_PERIOD_NOTE,
+    ];
+    return { ...fields, ...(ownPeriod ?? (isOnline ? null : mainPeriod)), note: joinNotes(sentences) };
+  }
   const inPersonAddress = isAtCommunityCenter
     ? null
     : (parseStreetAddress(officeAddress) ?? parseStreetAddress(address));
@@ -48,7 +55,7 @@ export const removeMethodPeriods = (methods) =>
   methods.map((method) => ({
     ...method,
     ...UNKNOWN_PERIOD,
-    ...(method.restriction && { note: UNKNOWN_PERIOD_NOTE }),
+    ...(method.restriction && method.endDate && { note: joinNotes([method.note, UNKNOWN_PERIOD_NOTE]) }),
   }));
 
 /** Keeps the periods of `methods` only if the schedule `entries` that they came from end on the record's deadline. */

@@ -10,13 +10,14 @@ const DOCUMENT_PATTERN = /\.(pdf|hwpx?)$/i;
 const SUPPLEMENT_PATTERN = /Q[n&]?A|FAQ|목록|내역|포스터|연락처|방법|예시|유의사항|대비표/i;
 const PLAN_PATTERN = /카탈로그|[팸팜][플프][릿렛]|리플[릿렛]|평면도|배치도|조감도|도면/;
 const FORM_PATTERN = /양식|서식|서류|위임장|(신청|동의|확인|확약|서약|계획|요구|각)서/;
+// `공고문(서식 포함)`, `공고문(접수방법 변경)` and `공고문 및 신청서` are the notice itself.
+const ADDENDUM_PATTERN = /\([^()]*(포함|변경|수정|정정)[^()]*\)|(?<=공고문?) ?및.*/g;
 
 function classifyFile({ name, kindName }) {
-  const text = `${kindName ?? ''} ${name}`.replaceAll(' ', '');
-  if (SUPPLEMENT_PATTERN.test(name)) return 'OTHER';
-  if (PLAN_PATTERN.test(text)) return 'PLAN';
-  // `공고문(서식 포함)` is the notice.
-  if (FORM_PATTERN.test(text) && !text.includes('포함')) return 'FORM';
+  const subject = name.replace(ADDENDUM_PATTERN, '').replaceAll(' ', '');
+  if (SUPPLEMENT_PATTERN.test(subject)) return 'OTHER';
+  if (PLAN_PATTERN.test(`${kindName} ${subject}`)) return 'PLAN';
+  if (FORM_PATTERN.test(subject)) return 'FORM';
   return /공고/.test(kindName ?? name) && DOCUMENT_PATTERN.test(name) ? 'NOTICE' : 'OTHER';
 }
 

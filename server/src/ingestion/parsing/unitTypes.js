@@ -60,7 +60,7 @@ export function summarizeDeposits(homes) {
     .sort((first, second) => first - second);
   return {
     minimum: deposits[0] ?? null,
-    median: deposits[Math.floor(deposits.length / 2)] ?? null,
+    median: deposits.length > 2 ? deposits[Math.floor(deposits.length / 2)] : null,
     maximum: deposits.at(-1) ?? null,
   };
 }

@@ -10,7 +10,7 @@ import {
 import { parseDistrictSite } from '../../parsing/sites.js';
 import { parseText } from '../../parsing/text.js';
 import { createUnitType, findAmountExtremes, summarizeByDistrict } from '../../parsing/unitTypes.js';
-import { listUnique } from '../../parsing/values.js';
+import { listUnique, removeDuplicates } from '../../parsing/values.js';
 
 // The field for the units offered now, by supply layout. HSH_CNT and TOT_HSH_CNT count the whole complex.
 const OFFERED_COUNT_FIELDS = [
@@ -77,9 +77,11 @@ function listUnitTypes(rows, { hasReliableCounts, ...amountOptions }) {
 
 /** Returns the unit types on offer, with their total units and the extremes of their areas and amounts. */
 export function parseLhSupply({ supplyRows, complexRows, notes, isSale }) {
-  const countedRows = supplyRows.filter((row) => parseCount(getOfferedCount(row)));
+  // LH sometimes repeats a unit type's row. Equal rows without a type are different buildings.
+  const distinctRows = supplyRows.every(getTypeName) ? removeDuplicates(supplyRows) : supplyRows;
+  const countedRows = distinctRows.filter((row) => parseCount(getOfferedCount(row)));
   // Waiting-list notices give 0 for every unit type.
-  const rows = countedRows.length > 0 ? countedRows : supplyRows;
+  const rows = countedRows.length > 0 ? countedRows : distinctRows;
   const areas = listUnique(rows.map(getArea));
   const hasReliableCounts = !(isSale && rows.some(includesReserves));
   const isAverage = complexRows.some((row) => /평균/.test(row.SPL_INF_GUD_FCTS));
