@@ -8,15 +8,17 @@ let isServingStoredPage = false;
 
 const readCache = (request) => caches.match(request, { ignoreVary: true });
 
-/** Stores a new version of the page with its bundles, in place of the previous version's files. */
+/** Stores a new version of the page with its bundles. The previous version stays until all of them are stored. */
 async function storePage(response) {
   if (!response.ok || !response.headers.get('content-type')?.startsWith('text/html')) return;
   const html = await response.clone().text();
   if (html === (await (await readCache(PAGE_URL))?.text())) return;
-  await caches.delete(CACHE_NAME);
+  const bundlePaths = new Set(html.match(BUNDLE_PATH_PATTERN));
   const cache = await caches.open(CACHE_NAME);
-  await cache.addAll(new Set(html.match(BUNDLE_PATH_PATTERN)));
+  await cache.addAll(bundlePaths);
   await cache.put(PAGE_URL, response);
+  const isObsolete = (path) => path !== PAGE_URL && !bundlePaths.has(path);
+  for (const request of await cache.keys()) if (isObsolete(new URL(request.url).pathname)) await cache.delete(request);
 }
 
 /** Prefers the network, so that a release takes effect at the next launch. */

@@ -17,8 +17,8 @@ export default function App({ services }) {
   const stores = getStores(services);
   const areFontsReady = useAppFonts();
   const areSettingsReady = useStore(stores.settings, (state) => state.loadStatus !== 'LOADING');
-  // Rendering an empty Calendar first would delay the populated one.
-  const areNoticesReady = useStore(stores.notices, (state) => !state.isCacheLoading || state.noticesById.size > 0);
+  // Until the copies of the bookmarked notices are read, the cache may show dates that they supersede.
+  const areNoticesReady = useStore(stores.notices, (state) => !state.isCacheLoading && state.loadStatus !== 'LOADING');
   const locale = useStore(stores.settings, (state) => state.locale);
   const context = useMemo(
     () => ({ services, stores, i18n: { locale, t: getTranslator(locale) } }),

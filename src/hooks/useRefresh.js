@@ -12,7 +12,7 @@ export default function useRefresh() {
     setIsRefreshing(true);
     const result = await sync.getState().syncNow();
     setIsRefreshing(false);
-    showToast({ message: t(`refresh.${result}`) });
+    showToast({ message: t(`refresh.${result === 'FAILED' && sync.getState().isOffline ? 'OFFLINE' : result}`) });
   }, [sync, t]);
   return { isRefreshing, refreshNotices };
 }

@@ -1,18 +1,30 @@
-import { compareStrings } from '@munpae/domain';
+import { compareStrings, memoizeByArgument } from '@munpae/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 import { findNotice, isStoreLoaded } from './selectors.js';
 
 // Keeps the stored value well under the 2 MB that Android can read. Older bookmarks rely on the cache.
-const MAX_COPY_COUNT = 200;
+const MAX_COPY_LENGTH = 400_000;
+
+const getJsonLength = memoizeByArgument((notice) => JSON.stringify(notice).length);
 
 const compareByLatestDeadline = (first, second) =>
   compareStrings(second.applyEnd, first.applyEnd) || compareStrings(first.id, second.id);
 
+function selectCopies(notices) {
+  let totalLength = 0;
+  return notices
+    .sort(compareByLatestDeadline)
+    .filter((notice) => (totalLength += getJsonLength(notice)) <= MAX_COPY_LENGTH);
+}
+
 /**
- * Moves each bookmark to the notice that its own was merged into, and keeps copies of the bookmarked notices
- * outside the cache, where they survive its loss.
+ * Moves each bookmark to the notice that its own was merged into, fetches a bookmarked notice that is abridged, and
+ * keeps copies of the bookmarked notices outside the cache, where they survive its loss.
  */
 export function trackBookmarkedNotices({ bookmarks, notices }) {
+  // Once per version of a notice. Each sync retries a failure.
+  const fetchWholeNotice = memoizeByArgument((notice) => notices.getState().fetchNotice(notice.id));
+
   function reconcileBookmarks() {
     if (![bookmarks, notices].every((store) => isStoreLoaded(store.getState()))) return;
     const copies = new Set();
@@ -20,9 +32,10 @@ export function trackBookmarkedNotices({ bookmarks, notices }) {
       const notice = findNotice(notices.getState(), noticeId);
       if (!notice) continue;
       if (notice.id !== noticeId) bookmarks.getState().moveBookmark(noticeId, notice.id);
+      if (notice.isAbridged) fetchWholeNotice(notice);
       copies.add(notice);
     }
-    const bookmarkedNotices = [...copies].sort(compareByLatestDeadline).slice(0, MAX_COPY_COUNT);
+    const bookmarkedNotices = selectCopies([...copies]);
     if (!shallow(bookmarkedNotices, notices.getState().bookmarkedNotices)) notices.setState({ bookmarkedNotices });
   }
 

@@ -1,6 +1,6 @@
-import { DAY_MS, SOURCES } from '@munpae/domain';
+import { DAY_MS } from '@munpae/domain';
 
-const ERROR_CODES = ['AUTH', 'QUOTA', 'UNAVAILABLE', 'FORMAT', 'CONFIG'];
+const ERROR_CODES = ['AUTH', 'QUOTA', 'UNAVAILABLE', 'FORMAT'];
 
 const isOlderThanDay = (timestamp, now) => now - Date.parse(timestamp) > DAY_MS;
 
@@ -10,7 +10,10 @@ export const isIngestionStale = ({ lastIngestAt }, now) => lastIngestAt !== null
 const isSourceStale = ({ sourceUpdatedAt, sourceErrors }, source, now) =>
   sourceUpdatedAt[source] ? isOlderThanDay(sourceUpdatedAt[source], now) : Boolean(sourceErrors[source]);
 
-export const listStaleSources = (meta, now) => SOURCES.filter((source) => isSourceStale(meta, source, now));
+/** Returns the sources that the server collects. */
+export const listSources = (meta) => Object.keys({ ...meta?.sourceUpdatedAt, ...meta?.sourceErrors }).sort();
+
+export const listStaleSources = (meta, now) => listSources(meta).filter((source) => isSourceStale(meta, source, now));
 
 /** Returns `{ status, updatedAt, errorCode }`. `status` is CURRENT, STALE, FAILING, or null if nothing is known. */
 export function getSourceHealth(meta, source, now) {

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@munpae/domain';
 import * as v from 'valibot';
+import { classifyFailure } from '../services/api/failures.js';
 import { syncNotices } from './notices/syncNotices.js';
 import { createPersistedStore } from './persistence.js';
 
@@ -53,11 +54,17 @@ export function createSyncStore({ services, stores }) {
     try {
       await syncNotices({ services, stores });
       throttleStart = services.clock.now();
-      store.setState({ isOffline: false, failureCount: 0, lastSuccessAt: throttleStart });
-    } catch {
+      store.setState({ failure: null, isOffline: false, failureCount: 0, lastSuccessAt: throttleStart });
+    } catch (error) {
+      services.logger.logError('The sync failed', error);
+      const failure = classifyFailure(error);
       result = 'FAILED';
       throttleStart = null;
-      store.setState(({ failureCount }) => ({ isOffline: true, failureCount: failureCount + 1 }));
+      store.setState(({ failureCount }) => ({
+        failure,
+        isOffline: failure === 'OFFLINE',
+        failureCount: failureCount + 1,
+      }));
     }
     await store.getState().flush();
     await stores.notices.getState().flush();
@@ -84,6 +91,8 @@ export function createSyncStore({ services, stores }) {
 
   const store = createPersistedStore({ services, name: 'sync', schema, defaults: { lastSuccessAt: null } }, () => ({
     isSyncing: false,
+    /** Why the last sync failed: OFFLINE, SERVER or APP. Null after a success. */
+    failure: null,
     isOffline: false,
     failureCount: 0,
     syncNow,

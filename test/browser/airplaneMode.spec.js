@@ -26,3 +26,25 @@ test('after one sync, the app and its links open with no connection at all', asy
   await expect(newPage.getByText('Map needs a connection')).toBeVisible();
   await expect(newPage.getByText(NOTICE.title)).toBeVisible();
 });
+
+test('an update whose bundle fails to download leaves the stored version usable', async ({
+  page,
+  context,
+  backend,
+}) => {
+  await backend.publish([NOTICE]);
+  await page.goto('/');
+  await waitUntilCached(page);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  const [serviceWorker] = context.serviceWorkers();
+  const update = serviceWorker.evaluate(() => {
+    const html = '<script src="/_expo/static/js/web/missing.js"></script>';
+    return self.storePage(new Response(html, { headers: { 'content-type': 'text/html' } }));
+  });
+  await expect(update).rejects.toThrow(/addAll/);
+
+  await context.setOffline(true);
+  await backend.closeServer();
+  await page.goto('/');
+  await expect(page.getByText(NOTICE.title)).toBeVisible();
+});

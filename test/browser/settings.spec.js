@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@munpae/domain';
 import { createNotice, NOW } from '../support/notices.js';
 import { expectNoAxeViolations } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
+import { waitUntilCached } from './support/noticeCache.js';
 
 test.beforeEach(({ backend }) => backend.publish([createNotice()]));
 
@@ -12,7 +13,7 @@ test('a failing source is named in the banner and explained, in Korea time', asy
   const sources = page.getByRole('group', { name: 'Data sources' });
   await expect(sources).toContainText('Last updated Tue, Jan 5 10:00');
   await expect(sources).toContainText('The agency’s site is not responding');
-  await expect(sources).toContainText('SH (Seoul Housing) rentals');
+  await expect(sources).toContainText('Private apartments, most private rentals');
   await expect(sources.getByText('Up to date')).toHaveCount(4);
   await expectNoAxeViolations(page);
 });
@@ -68,4 +69,20 @@ test('licences credit the data and open each text', async ({ page }) => {
   await page.getByRole('button', { name: 'Pretendard' }).click();
   await expect(page.getByRole('dialog')).toContainText('SIL OPEN FONT LICENSE');
   await expectNoAxeViolations(page);
+});
+
+test('diagnostics hold the version, the last sync and recent errors, and no install id', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/settings');
+  await expect(page.getByText('Up to date').first()).toBeVisible();
+  await waitUntilCached(page);
+  await page.route('**/meta', (route) => route.fulfill({ status: 503 }));
+  const [request] = await Promise.all([page.waitForRequest('**/meta'), page.reload()]);
+  await expect(page.getByRole('status').getByText(/^Server problem — showing data from 10:0\d$/)).toBeVisible();
+
+  await page.getByRole('button', { name: 'Copy diagnostics' }).click();
+  await expect(page.getByText('Diagnostics copied')).toBeVisible();
+  const text = await page.evaluate(() => navigator.clipboard.readText());
+  expect(text).toMatch(/^Munpae \d+\.\d+\.\d+ \(web\)\nLast sync: 2027-01-07T01:0.*The sync failed.*status code 503/s);
+  expect(text).not.toContain(request.headers()['x-install-id']);
 });

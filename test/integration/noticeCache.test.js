@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '@munpae/domain';
-import { createManualClock } from '../support/appServices.js';
+import { createManualClock, createTestServices } from '../support/appServices.js';
 import { createNotices, isCacheKey, launchApp, launchSyncedApp } from '../support/appStores.js';
-import { createNotice, NOW } from '../support/notices.js';
+import { createNotice, NOW, TODAY } from '../support/notices.js';
 
 const MANIFEST_KEY = 'munpae:cache:manifest';
-const notices = createNotices(60);
+const notices = createNotices(60, { winnersAt: null });
 const listChunkKeys = (storage) => [...storage.values.keys()].filter((key) => isCacheKey(key) && key !== MANIFEST_KEY);
 
 test('a launch restores 2,000 notices and the cursor without a request or a write', async () => {
@@ -48,7 +48,7 @@ test('over 2,000 notices, the oldest closed ones are evicted, except a bookmarke
   }
 });
 
-test('retention follows the server’s time, not the device clock', async () => {
+test('a device clock that is ahead evicts nothing early', async () => {
   const serverClock = createManualClock();
   const { app, server } = await launchSyncedApp(notices, {
     clock: createManualClock(NOW + 3000 * DAY_MS),
@@ -59,6 +59,40 @@ test('retention follows the server’s time, not the device clock', async () => 
   server.publish([createNotice({ id: 'GH:1', applyEnd: '2028-02-01' })]);
   await app.forceSync();
   assert.deepEqual([...app.notices.noticesById.keys()], ['LH:0', 'LH:1', 'LH:2', 'GH:1']);
+});
+
+test('a server clock that was 400 days ahead costs neither an existing nor a new install its notices', async () => {
+  const serverClock = createManualClock();
+  const { app, services, server } = await launchSyncedApp(notices, { serverClock });
+  const newApp = await launchApp(createTestServices({ httpClient: services.httpClient }));
+  serverClock.setTime(NOW + 400 * DAY_MS);
+  server.publish([{ ...notices[0], units: 1 }]);
+  await Promise.all([app.forceSync(), newApp.forceSync()]);
+  assert.deepEqual([app.notices.noticesById.size, newApp.notices.noticesById.size], [60, 0]);
+
+  serverClock.setTime(NOW);
+  await Promise.all([app.forceSync(), newApp.forceSync()]);
+  assert.deepEqual([app.notices.noticesById.size, newApp.notices.noticesById.size], [60, 60]);
+});
+
+test('with 4,867 notices, eviction keeps every future winners’ announcement and every open notice', async () => {
+  const manyNotices = createNotices(4867, { winnersAt: null });
+  const awaitedNotices = manyNotices.slice(-21).map((notice) => ({ ...notice, winnersAt: '2027-01-20' }));
+  const { app, services } = await launchSyncedApp([...manyNotices.slice(0, -21), ...awaitedNotices]);
+  const expectedNotices = [...awaitedNotices, ...manyNotices.filter(({ applyEnd }) => applyEnd >= TODAY)];
+  for (const { noticesById } of [app.notices, (await launchApp(services)).notices]) {
+    assert.deepEqual([noticesById.size, expectedNotices.filter(({ id }) => !noticesById.has(id))], [2000, []]);
+  }
+});
+
+test('a write error other than a full disk evicts nothing, and is logged', async () => {
+  const { app, services, storage } = await launchSyncedApp(notices);
+  const chunkKeys = listChunkKeys(storage);
+  storage.shouldFail = (operation, key) => operation === 'write' && key === 'munpae:filters';
+  app.stores.filters.setState(({ filters }) => ({ filters: { ...filters, query: '수원' } }));
+  await app.filters.flush();
+  assert.deepEqual([app.storage.problem, listChunkKeys(storage)], ['SAVE_FAILED', chunkKeys]);
+  assert.equal(services.logger.listEntries()[0].message, 'Writing munpae:filters failed');
 });
 
 test('the cache holds at most 4 MB of UTF-8, in values that Android can read', async () => {

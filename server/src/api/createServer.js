@@ -1,6 +1,7 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyRateLimit from '@fastify/rate-limit';
+import { NOTICE_SCHEMA_HEADER, SERVER_DATE_HEADER } from '@munpae/domain';
 import Fastify, { LogController } from 'fastify';
 import { BODY_LIMIT_BYTES, sendError, sendRouteNotFound } from './errors.js';
 import { createNoticeCatalog } from './notices/noticeCatalog.js';
@@ -80,12 +81,13 @@ export function createServer({ repository, logger, webRoot, trustProxy = false, 
   app.register(fastifyCors, {
     methods: 'GET, HEAD, PUT, DELETE',
     allowedHeaders: 'Content-Type, X-Install-Id',
+    exposedHeaders: [NOTICE_SCHEMA_HEADER, SERVER_DATE_HEADER, 'retry-after'],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
   app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
   app.register(fastifyRateLimit, { global: false });
   registerPlugins?.(app);
   if (webRoot) serveWebApp(app, webRoot);
-  app.register(apiRoutes, { ...options, catalog: createNoticeCatalog(repository) });
+  app.register(apiRoutes, { ...options, catalog: createNoticeCatalog(repository, options.clock) });
   return app;
 }

@@ -4,10 +4,11 @@ export const BODY_LIMIT_BYTES = 16 * 1024;
 export class ApiError extends Error {
   name = 'ApiError';
 
-  constructor(statusCode, code, message) {
+  constructor(statusCode, code, message, { retryAfterSeconds } = {}) {
     super(message);
     this.statusCode = statusCode;
     this.code = code;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 
@@ -34,6 +35,7 @@ export function sendError(error, request, reply) {
   const apiError = toApiError(error);
   if (!apiError) request.log.error({ err: error }, 'Request failed');
   const { statusCode, code, message } = apiError ?? new ApiError(500, 'INTERNAL_ERROR', 'Internal server error');
+  if (apiError?.retryAfterSeconds) reply.header('retry-after', apiError.retryAfterSeconds);
   reply.code(statusCode).header('cache-control', 'no-store').send({ code, message });
 }
 

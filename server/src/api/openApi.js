@@ -1,5 +1,5 @@
 import fastifySwagger from '@fastify/swagger';
-import { describeSchema, noticeSchema, reminderSchema } from '@munpae/domain';
+import { describeSchema, reminderSchema, servedNoticeSchema } from '@munpae/domain';
 import { toJsonSchema, toJsonSchemaDefs } from '@valibot/to-json-schema';
 import * as v from 'valibot';
 import { buildApi } from './buildApi.js';
@@ -16,7 +16,7 @@ const CONVERSION_CONFIG = {
   typeMode: 'input',
   // Custom checks have no JSON Schema equivalent.
   errorMode: 'ignore',
-  definitions: { Notice: noticeSchema, Reminder: reminderSchema, Error: errorSchema },
+  definitions: { Notice: servedNoticeSchema, Reminder: reminderSchema, Error: errorSchema },
   overrideRef: ({ referenceId }) => `#/components/schemas/${referenceId}`,
   overrideAction: ({ valibotAction, jsonSchema }) => ({ ...jsonSchema, ...valibotAction.metadata }),
   // A later release may add fields.

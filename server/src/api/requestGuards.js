@@ -40,12 +40,12 @@ export function createRateLimitHook(app, rateLimits) {
     }),
     address: app.createRateLimit({ max: perAddress, timeWindow: MINUTE_MS }),
   });
-  return async function limitRate(request, reply) {
+  return async function limitRate(request) {
     for (const [scope, countRequest] of limiters) {
       const { isExceeded, max, ttlInSeconds } = await countRequest(request);
       if (!isExceeded) continue;
-      reply.header('retry-after', ttlInSeconds);
-      throw new ApiError(429, 'RATE_LIMITED', `More than ${max} requests per minute from this ${scope}`);
+      const message = `More than ${max} requests per minute from this ${scope}`;
+      throw new ApiError(429, 'RATE_LIMITED', message, { retryAfterSeconds: ttlInSeconds });
     }
   };
 }

@@ -5,6 +5,7 @@ import BulletList from '../common/BulletList';
 import Section from '../common/Section';
 import SettingRow from '../common/SettingRow';
 import StyledText from '../common/StyledText';
+import DiagnosticsRow from './DiagnosticsRow';
 
 const PRIVACY_TOPICS = ['account', 'device', 'server', 'map'];
 
@@ -22,6 +23,7 @@ export default function AboutSection() {
         subtitle={t('licenses.subtitle')}
         onPress={() => navigation.navigate('Licenses')}
       />
+      <DiagnosticsRow />
       <SettingRow title={t('settings.version')} control={<StyledText>{config.version}</StyledText>} />
     </Section>
   );

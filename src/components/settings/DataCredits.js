@@ -1,6 +1,8 @@
-import { SOURCES } from '@munpae/domain';
 import { StyleSheet, View } from 'react-native';
+import { useNoticeStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import { formatSourceName } from '../../i18n/sourceText';
+import { listSources } from '../../stores/freshness';
 import { spacing } from '../../theme';
 import BulletList from '../common/BulletList';
 import Card from '../common/Card';
@@ -10,7 +12,11 @@ import StyledText from '../common/StyledText';
 /** The header of the licence list. */
 export default function DataCredits() {
   const { t } = useI18n();
-  const sources = SOURCES.map((source) => t(`source.${source}`)).join(', ');
+  const meta = useNoticeStore((state) => state.meta);
+  const sources =
+    listSources(meta)
+      .map((source) => formatSourceName(t, source))
+      .join(', ') || t('licenses.agencies');
   return (
     <View style={styles.header}>
       <Section title={t('licenses.data')}>

@@ -1,6 +1,7 @@
 import { formatInstant } from '@munpae/domain';
 import { useClockStore, useNoticeStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import { formatSourceName } from '../../i18n/sourceText';
 import { getSourceHealth } from '../../stores/freshness';
 import { tones } from '../../theme';
 import IconRow from '../common/IconRow';
@@ -16,7 +17,7 @@ export default function SourceRow({ source }) {
   const { status, updatedAt, errorCode } = getSourceHealth(meta, source, now);
   return (
     <StatusCard
-      title={t(`source.${source}`)}
+      title={formatSourceName(t, source)}
       subtitle={
         updatedAt === null
           ? t('settings.sources.neverUpdated')

@@ -3,7 +3,7 @@ import useI18n from '../../hooks/useI18n';
 import { tones } from '../../theme';
 import Banner from '../common/Banner';
 import ReminderBanner from '../reminders/ReminderBanner';
-import OfflineBanner from './OfflineBanner';
+import SyncFailureBanner from './SyncFailureBanner';
 import StaleDataBanner from './StaleDataBanner';
 import StorageBanner from './StorageBanner';
 
@@ -13,7 +13,7 @@ export default function StatusBanners() {
   return (
     <>
       {config.isSampleData && <Banner icon="flask-outline" tone={tones.primary} message={t('notice.sampleData')} />}
-      <OfflineBanner />
+      <SyncFailureBanner />
       <StaleDataBanner />
       <StorageBanner />
       <ReminderBanner />

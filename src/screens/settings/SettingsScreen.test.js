@@ -75,7 +75,7 @@ test('explains source errors in plain words and names the stale sources', async 
       }
     },
   });
-  expect(screen.getByText('Data may be out of date: LH Cheongyak Plus, Housing Guarantee (HUG)')).toBeOnTheScreen();
+  expect(screen.getByText('Data may be out of date: Housing Guarantee (HUG), LH Cheongyak Plus')).toBeOnTheScreen();
   expect(screen.getByText('Last updated Tue, Jan 5 10:00')).toBeOnTheScreen();
   expect(screen.getByText('Last updated 09:00')).toBeOnTheScreen();
   expect(screen.getByText(/site is not responding/)).toBeOnTheScreen();

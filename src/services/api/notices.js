@@ -1,7 +1,16 @@
-import { createTolerantSchema, noticePageSchema, noticeSchema, parseValidItems } from '@munpae/domain';
+import {
+  createTolerantSchema,
+  getSchemaFingerprint,
+  isValidDate,
+  NOTICE_SCHEMA_HEADER,
+  noticePageSchema,
+  parseValidItems,
+  servedNoticeSchema,
+  SERVER_DATE_HEADER,
+} from '@munpae/domain';
 import * as v from 'valibot';
 
-const tolerantNoticeSchema = createTolerantSchema(noticeSchema);
+const tolerantNoticeSchema = createTolerantSchema(servedNoticeSchema);
 const pageSchema = v.object({ ...noticePageSchema.entries, notices: v.custom(Array.isArray) });
 
 // 400 is the answer to a malformed id, as in a mistyped link.
@@ -10,16 +19,21 @@ const NOT_FOUND_STATUSES = [400, 404];
 const joinValues = (values = []) => values.join(',') || undefined;
 
 export function createNoticesApi(httpClient) {
-  /** Passes each page's notices to `onPage`. Resolves to the first page's `syncedAt`, which no later change precedes. */
+  /**
+   * Passes each page's notices to `onPage`. Resolves to `{ cursor, serverDate }`: the first page's `syncedAt`, which no
+   * later change precedes, and the server's date, or null if it reports none.
+   */
   async function listPages(params, onPage, page = 1) {
-    const { data } = await httpClient.get('/notices', { params: { ...params, page }, isPublic: true });
+    const { data, headers } = await httpClient.get('/notices', { params: { ...params, page }, isPublic: true });
     const { notices, nextPage, syncedAt } = v.parse(pageSchema, data);
-    onPage(parseValidItems(tolerantNoticeSchema, notices));
+    const isValidated = headers[NOTICE_SCHEMA_HEADER] === getSchemaFingerprint(servedNoticeSchema);
+    onPage(isValidated ? notices : parseValidItems(tolerantNoticeSchema, notices));
     if (nextPage !== null) {
       if (nextPage <= page) throw new Error(`nextPage ${nextPage} does not follow page ${page}`);
       await listPages(params, onPage, nextPage);
     }
-    return syncedAt;
+    const serverDate = headers[SERVER_DATE_HEADER];
+    return { cursor: syncedAt, serverDate: isValidDate(serverDate) ? serverDate : null };
   }
 
   return {

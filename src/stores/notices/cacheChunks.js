@@ -1,4 +1,4 @@
-import { compareStrings, toMonth } from '@munpae/domain';
+import { compareStrings, hashText, toMonth } from '@munpae/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 import { parseJson } from '../storedText.js';
 import { isStoredNotice, listEvictionCandidates, MAX_NOTICE_COUNT } from './noticeSet.js';
@@ -12,13 +12,15 @@ const MAX_CHUNK_NOTICE_COUNT = 100;
 
 const countBytes = (text) => new TextEncoder().encode(text).length;
 
-/** Identifies the content of a chunk: a notice changes only together with its `updatedAt`. */
-function computeRevision(notices) {
-  const text = notices.map(({ id, updatedAt, mergedIntoId }) => [id, updatedAt, mergedIntoId]).join();
-  let hash = 0;
-  for (let index = 0; index < text.length; index += 1) hash = (hash * 131 + text.charCodeAt(index)) % (2 ** 45 - 55);
-  return hash;
-}
+/** Identifies the content of a chunk: a notice's other fields change only together with its `updatedAt`. */
+const computeRevision = (notices) =>
+  hashText(
+    notices
+      .map(
+        ({ id, updatedAt, mergedIntoId, isAbridged }) => `${id}${updatedAt}${mergedIntoId ?? ''}${isAbridged ? 1 : 0}`,
+      )
+      .join(),
+  );
 
 /** Returns the chunk with its valid notices. `revision` is null if any part of `text` is invalid. */
 export function decodeChunk(key, text) {
@@ -65,14 +67,14 @@ export const indexChunks = (chunks) => new Map(chunks.map((chunk) => [chunk.key,
  * Returns the `chunks` that fit the cache limits, latest deadlines first, and the `evictedNotices` that do not.
  * A chunk of `knownChunks` whose notices are unchanged is reused without serialising it again.
  */
-export function planChunks(notices, pinnedIds, knownChunks) {
+export function planChunks(notices, { pinnedIds, today, knownChunks }) {
   const chunks = splitIntoChunks(notices, knownChunks);
   let excessBytes = chunks.reduce((total, { byteCount }) => total + byteCount, 0) - MAX_CACHE_BYTES;
   const evicted = new Set();
   const isWithinLimits = () => excessBytes <= 0 && notices.length - evicted.size <= MAX_NOTICE_COUNT;
   if (isWithinLimits()) return { chunks, evictedNotices: [] };
 
-  for (const notice of listEvictionCandidates(notices, pinnedIds)) {
+  for (const notice of listEvictionCandidates(notices, { pinnedIds, today })) {
     evicted.add(notice);
     excessBytes -= countBytes(JSON.stringify(notice));
     if (isWithinLimits()) break;

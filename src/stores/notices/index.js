@@ -1,4 +1,4 @@
-import { buildMonthGrid, coalesceCalls, isListed, ruleSetsSchema, toMonth } from '@munpae/domain';
+import { coalesceCalls, isListed, ruleSetsSchema, toKoreaDate } from '@munpae/domain';
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -6,7 +6,7 @@ import { tolerantMetaSchema } from '../../services/api/meta.js';
 import { createPersistedStore } from '../persistence.js';
 import { findNotice } from '../selectors.js';
 import { createNoticeCache } from './noticeCache.js';
-import { evictNotices, isStoredNotice, mergeNotices, replaceNotices } from './noticeSet.js';
+import { compactNotices, isStoredNotice, mergeNotices, replaceNotices } from './noticeSet.js';
 import { trackVisits } from './visits.js';
 
 const schema = v.object({
@@ -20,6 +20,7 @@ const schema = v.object({
 const defaults = { meta: null, ruleSets: [], rulesVersion: null, seenSyncAt: null, bookmarkedNotices: [] };
 
 export function createNoticeStore({ services, stores }) {
+  const { clock, logger } = services;
   const cache = createNoticeCache(services.cacheStorage);
   // Fetched on demand or bookmarked since launch. A screen or an Undo may still need them, so they stay in memory.
   const idsInUse = new Set();
@@ -29,6 +30,12 @@ export function createNoticeStore({ services, stores }) {
     ...Object.keys(stores.bookmarks.getState().bookmarksById),
     ...store.getState().bookmarkedNotices.map(({ id }) => id),
   ];
+
+  /** The earlier of the two dates: a clock that is ahead would evict notices that no later sync sends again. */
+  function getEvictionDate(serverDate) {
+    const deviceDate = toKoreaDate(clock.now());
+    return serverDate && serverDate < deviceDate ? serverDate : deviceDate;
+  }
 
   function setNotices(noticesById, patch) {
     const state = store.getState();
@@ -51,25 +58,17 @@ export function createNoticeStore({ services, stores }) {
     addNoticesInUse(bookmarkedNotices.filter(({ id }) => isComparable || !noticesById.has(id)));
   }
 
-  /** Omits a notice whose bookmarked copy is another version; `restoreBookmarkedNotices` later chooses between them. */
-  function addRecentNotices(notices) {
-    const { isCacheLoading, loadStatus, bookmarkedNotices } = store.getState();
-    if (!isCacheLoading || loadStatus === 'LOADING') return;
-    const copyVersions = new Map(bookmarkedNotices.map(({ id, updatedAt }) => [id, updatedAt]));
-    addNotices(notices.filter(({ id, updatedAt }) => !copyVersions.has(id) || copyVersions.get(id) === updatedAt));
-  }
-
   const readCache = coalesceCalls(async () => {
     if (isCacheRead) return;
-    const [[startDate]] = buildMonthGrid(toMonth(stores.clock.getState().today));
-    const cached = await cache.read({ startDate, onRecentNotices: addRecentNotices }).catch(() => null);
+    const cached = await cache.read().catch((error) => logger.logError('Reading the notice cache failed', error));
     if (!cached || isCacheRead) return addNotices([], { isCacheLoading: false });
     isCacheRead = true;
-    addNotices(cached.notices, { datasetId: cached.datasetId, lastSyncAt: cached.cursor, isCacheLoading: false });
+    const { notices, datasetId, cursor, serverDate } = cached;
+    addNotices(notices, { datasetId, lastSyncAt: cursor, serverDate, isCacheLoading: false });
   });
 
   const writeCache = coalesceCalls(async () => {
-    const { noticesById, datasetId, lastSyncAt: cursor, hasCacheSaveError } = store.getState();
+    const { noticesById, datasetId, lastSyncAt: cursor, serverDate, hasCacheSaveError } = store.getState();
     // Without a complete list, memory may hold less than storage does.
     if (datasetId === null) return;
     try {
@@ -77,10 +76,13 @@ export function createNoticeStore({ services, stores }) {
         notices: [...noticesById.values()],
         datasetId,
         cursor,
+        serverDate,
+        today: getEvictionDate(serverDate),
         pinnedIds: new Set(listBookmarkedIds()),
       });
       if (hasCacheSaveError) store.setState({ hasCacheSaveError: false });
-    } catch {
+    } catch (error) {
+      logger.logError('Writing the notice cache failed', error);
       store.setState({ hasCacheSaveError: true });
     }
   });
@@ -88,11 +90,12 @@ export function createNoticeStore({ services, stores }) {
   const store = createPersistedStore({ services, name: 'serverData', schema, defaults }, (set, get, persistence) => ({
     noticesById: new Map(),
     listedNotices: [],
-    /** While true, notices whose events all precede this month's grid may be missing. */
     isCacheLoading: true,
     /** The dataset of which `noticesById` is a complete list as of `lastSyncAt`, or null. */
     datasetId: null,
     lastSyncAt: null,
+    /** The server's date at the last sync. */
+    serverDate: null,
     newSince: null,
     hasCacheSaveError: false,
 
@@ -116,7 +119,7 @@ export function createNoticeStore({ services, stores }) {
      * Stores a finished download. For a complete list, `replacedNotices` is `noticesById` as it was when the download
      * began: the list replaces those notices, but not ones that another request has delivered since.
      */
-    applySync({ meta, notices, cursor, replacedNotices }) {
+    applySync({ meta, notices, cursor, serverDate, replacedNotices }) {
       const state = get();
       const isNewDataset = state.meta !== null && state.meta.datasetId !== meta.datasetId;
       if (isNewDataset) idsInUse.clear();
@@ -129,10 +132,11 @@ export function createNoticeStore({ services, stores }) {
           )
         : mergeNotices(state.noticesById, notices);
       isCacheRead = true;
-      setNotices(evictNotices(merged, { cursor, pinnedIds }), {
+      setNotices(compactNotices(merged, { pinnedIds, today: getEvictionDate(serverDate) }), {
         meta: isEqual(meta, state.meta) ? state.meta : meta,
         datasetId: meta.datasetId,
         lastSyncAt: cursor,
+        serverDate,
         // Another database has its own publication times, which would mark every notice as new.
         ...(isNewDataset && { newSince: null, seenSyncAt: null }),
       });
@@ -146,7 +150,8 @@ export function createNoticeStore({ services, stores }) {
         const [notice] = await Promise.all([services.api.notices.getNotice(id), get().load()]);
         if (notice) addNoticesInUse([notice]);
         return notice && findNotice(get(), id) ? 'FOUND' : 'NOT_FOUND';
-      } catch {
+      } catch (error) {
+        logger.logError('Fetching a notice failed', error);
         return 'FAILED';
       }
     },
@@ -156,7 +161,8 @@ export function createNoticeStore({ services, stores }) {
       try {
         await services.api.notices.listInBounds({ bounds, filters, onPage: addNoticesInUse });
         return true;
-      } catch {
+      } catch (error) {
+        logger.logError('The area search failed', error);
         return false;
       }
     },

@@ -1,33 +1,21 @@
-import { findLastEventDate, isClosed } from '@munpae/domain';
+import { isClosed } from '@munpae/domain';
 import * as v from 'valibot';
 import { decodeStoredText, encodeStoredText } from '../storedText.js';
 import { CHUNK_KEY_PREFIX, decodeChunk, encodeChunk, indexChunks, planChunks } from './cacheChunks.js';
-import { getCursorDate } from './noticeSet.js';
 
 const MANIFEST_KEY = 'munpae:cache:manifest';
 const MANIFEST_FORMAT = {
   schema: v.object({
     datasetId: v.nullable(v.string()),
     cursor: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
-    chunks: v.record(
-      v.string(),
-      v.object({ revision: v.number(), byteCount: v.number(), lastEventDate: v.optional(v.string()) }),
-    ),
+    serverDate: v.nullable(v.string()),
+    chunks: v.record(v.string(), v.object({ revision: v.number(), byteCount: v.number() })),
   }),
-  defaults: { datasetId: null, cursor: null, chunks: {} },
+  defaults: { datasetId: null, cursor: null, serverDate: null, chunks: {} },
 };
 
 const listChunkKeys = async (storage) =>
   (await storage.getAllKeys()).filter((key) => key.startsWith(CHUNK_KEY_PREFIX)).sort();
-
-// A chunk that is unchanged since it was read has its `lastEventDate` from the manifest.
-const summarizeChunk = ({ revision, byteCount, lastEventDate, notices }) => ({
-  revision,
-  byteCount,
-  lastEventDate: lastEventDate ?? findLastEventDate(notices),
-});
-
-const listNotices = (chunks) => chunks.flatMap(({ notices }) => notices);
 
 /** Frees storage space. Returns false if the cache is empty. */
 export async function removeOldestChunk(storage) {
@@ -49,37 +37,29 @@ export function createNoticeCache(storage) {
     manifest.datasetId === datasetId && manifest.cursor !== storedCursor && manifest.cursor > cursor;
 
   return {
-    /**
-     * Returns `{ notices, datasetId, cursor }`. The last two are null unless the cache is complete.
-     * Before reading the rest, it passes `onRecentNotices` every notice that has an event on or after `startDate`.
-     */
-    async read({ startDate, onRecentNotices }) {
+    /** Returns `{ notices, datasetId, cursor, serverDate }`. The last three are null unless the cache is complete. */
+    async read() {
       const [{ data: manifest, error }, keys] = await Promise.all([readManifest(), listChunkKeys(storage)]);
       storedCursor = manifest?.cursor;
-      const chunks = [];
-      if (manifest) {
-        const readChunk = async (key) => ({ ...manifest.chunks[key], ...decodeChunk(key, await storage.getItem(key)) });
-        const isPast = (key) => manifest.chunks[key]?.lastEventDate < startDate;
-        chunks.push(...(await Promise.all(keys.filter((key) => !isPast(key)).map(readChunk))));
-        onRecentNotices(listNotices(chunks));
-        // One at a time, so that frames and input are handled between them.
-        for (const key of keys.filter(isPast)) chunks.push(await readChunk(key));
-      }
+      const readChunk = async (key) => ({ ...manifest.chunks[key], ...decodeChunk(key, await storage.getItem(key)) });
+      const chunks = manifest ? await Promise.all(keys.map(readChunk)) : [];
       storedChunks = indexChunks(chunks.filter(({ key, revision }) => revision === manifest.chunks[key]?.revision));
       const isComplete =
         !error && [keys, Object.keys(manifest.chunks)].every(({ length }) => length === storedChunks.size);
-      const { datasetId, cursor } = isComplete ? manifest : MANIFEST_FORMAT.defaults;
-      return { notices: listNotices(chunks), datasetId, cursor };
+      const { datasetId, cursor, serverDate } = isComplete ? manifest : MANIFEST_FORMAT.defaults;
+      return { notices: chunks.flatMap(({ notices }) => notices), datasetId, cursor, serverDate };
     },
 
     /** Writes the chunks that differ from storage. A cache with a newer format or newer data is left as it is. */
-    async write({ notices, datasetId, cursor, pinnedIds }) {
+    async write({ notices, datasetId, cursor, serverDate, pinnedIds, today }) {
       const [{ data: manifest }, keys] = await Promise.all([readManifest(), listChunkKeys(storage)]);
       if (!manifest || isAdvancedByOtherTab(manifest, { datasetId, cursor })) return;
-      const { chunks, evictedNotices } = planChunks(notices, pinnedIds, storedChunks);
-      const summaries = Object.fromEntries(chunks.map((chunk) => [chunk.key, summarizeChunk(chunk)]));
+      const { chunks, evictedNotices } = planChunks(notices, { pinnedIds, today, knownChunks: storedChunks });
+      const summaries = Object.fromEntries(
+        chunks.map(({ key, revision, byteCount }) => [key, { revision, byteCount }]),
+      );
       // No incremental sync would bring back an evicted notice that can still be applied for.
-      const isComplete = evictedNotices.every((notice) => isClosed(notice, getCursorDate(cursor)));
+      const isComplete = evictedNotices.every((notice) => isClosed(notice, today));
 
       // Revisions of different datasets are not comparable.
       if (manifest.datasetId !== datasetId) storedChunks.clear();
@@ -97,7 +77,7 @@ export function createNoticeCache(storage) {
       }
 
       const manifestText = encodeStoredText(
-        { datasetId, cursor: isComplete ? cursor : null, chunks: summaries },
+        { datasetId, cursor: isComplete ? cursor : null, serverDate, chunks: summaries },
         MANIFEST_FORMAT,
       );
       if (manifestText !== encodeStoredText(manifest, MANIFEST_FORMAT))

@@ -1,4 +1,13 @@
-import { compareStrings, getRetentionStartDate, isClosed, toKoreaDate } from '@munpae/domain';
+import {
+  abridgeNotice,
+  areStagesOver,
+  compareStrings,
+  getLastStageDate,
+  getRetentionStartDate,
+  isAbridgeable,
+  isClosed,
+  noticeSchema,
+} from '@munpae/domain';
 import isEqual from 'fast-deep-equal';
 
 export const MAX_NOTICE_COUNT = 2000;
@@ -6,21 +15,18 @@ export const MAX_NOTICE_COUNT = 2000;
 // Marks a kept notice that the server no longer lists. Any version that the server sends later replaces it.
 const ORPHAN_UPDATED_AT = new Date(0).toISOString();
 
-const REQUIRED_STRINGS = ['id', 'title', 'housingType', 'postedAt', 'applyEnd', 'updatedAt'];
-const REQUIRED_LISTS = [
-  'aliases',
-  'regionCodes',
-  'sites',
-  'applicantGroups',
-  'applicationWindows',
-  'eligibility',
-  'cautions',
-];
+const listFields = (...types) =>
+  Object.keys(noticeSchema.entries).filter((field) => types.includes(noticeSchema.entries[field].type));
 
-/** A shape check that is cheap enough for launch. A notice is fully validated once, when it is downloaded. */
-export const isStoredNotice = (value) =>
-  REQUIRED_STRINGS.every((field) => typeof value?.[field] === 'string') &&
-  REQUIRED_LISTS.every((field) => Array.isArray(value[field]));
+const REQUIRED_STRING_FIELDS = listFields('string', 'picklist');
+const REQUIRED_LIST_FIELDS = listFields('array');
+
+/** A shape check that is cheap enough for launch. A notice is fully validated before it is first stored. */
+export function isStoredNotice(value) {
+  for (const field of REQUIRED_STRING_FIELDS) if (typeof value?.[field] !== 'string') return false;
+  for (const field of REQUIRED_LIST_FIELDS) if (!Array.isArray(value[field])) return false;
+  return true;
+}
 
 /** Another database can publish the same source records under another id. */
 function linkOrphans(noticesById, candidates) {
@@ -35,11 +41,16 @@ function linkOrphans(noticesById, candidates) {
   return noticesById;
 }
 
-/** Adds the `notices` that are unknown or newer. Returns `noticesById` itself if there are none. */
+const supersedesNotice = (notice, stored) =>
+  notice.updatedAt > stored.updatedAt ||
+  (notice.updatedAt === stored.updatedAt && stored.isAbridged && !notice.isAbridged);
+
+/** Adds the `notices` that are unknown, newer or more complete. Returns `noticesById` itself if there are none. */
 export function mergeNotices(noticesById, notices) {
   let merged = noticesById;
   for (const notice of notices) {
-    if (merged.get(notice.id)?.updatedAt >= notice.updatedAt) continue;
+    const stored = merged.get(notice.id);
+    if (stored && !supersedesNotice(notice, stored)) continue;
     if (merged === noticesById) merged = new Map(noticesById);
     merged.set(notice.id, notice);
   }
@@ -51,32 +62,44 @@ export function replaceNotices(noticesById, notices, pinnedIds) {
   const orphans = [...noticesById.values()]
     .filter(({ id }) => pinnedIds.has(id))
     .map((notice) => [notice.id, { ...notice, updatedAt: ORPHAN_UPDATED_AT }]);
-  const reuseUnchanged = (notice) =>
-    isEqual(noticesById.get(notice.id), notice) ? noticesById.get(notice.id) : notice;
+  function reuseUnchanged(notice) {
+    const stored = noticesById.get(notice.id);
+    return stored && isEqual(notice.isAbridged ? abridgeNotice(stored) : stored, notice) ? stored : notice;
+  }
   return mergeNotices(new Map(orphans), notices.map(reuseUnchanged));
 }
 
-/** Returns the notices that may be evicted, earliest deadline first. */
-export const listEvictionCandidates = (notices, pinnedIds) =>
+/** Returns the notices that may be evicted: closed ones before the others, each by the date of its last stage. */
+export const listEvictionCandidates = (notices, { pinnedIds, today }) =>
   notices
     .filter(({ id }) => !pinnedIds.has(id))
-    .sort((first, second) => compareStrings(first.applyEnd, second.applyEnd) || compareStrings(first.id, second.id));
+    .map((notice) => ({
+      notice,
+      key: `${isClosed(notice, today) ? 0 : 1} ${getLastStageDate(notice)} ${notice.applyEnd} ${notice.id}`,
+    }))
+    .sort((first, second) => compareStrings(first.key, second.key))
+    .map(({ notice }) => notice);
 
-/** Eviction takes its date from the cursor: a wrong device clock would evict notices that no sync sends again. */
-export const getCursorDate = (cursor) => toKoreaDate(cursor ? Date.parse(cursor) : 0);
-
-/** Removes closed notices that are past retention or over the count limit. */
-export function evictNotices(noticesById, { cursor, pinnedIds }) {
-  const cursorDate = getCursorDate(cursor);
-  const retentionStartDate = getRetentionStartDate(cursorDate);
-  const excessCount = noticesById.size - MAX_NOTICE_COUNT;
-  const isExpired = ({ applyEnd }) => applyEnd < retentionStartDate;
-  const isEvictable = excessCount > 0 ? (notice) => isClosed(notice, cursorDate) : isExpired;
-  const evicted = listEvictionCandidates([...noticesById.values()].filter(isEvictable), pinnedIds).filter(
-    (notice, index) => index < excessCount || isExpired(notice),
-  );
-  if (evicted.length === 0) return noticesById;
+/**
+ * Of the notices that are not pinned, abridges those whose stages are over, and removes those past retention and the
+ * closed ones over the count limit. Returns `noticesById` itself if nothing changes.
+ */
+export function compactNotices(noticesById, { pinnedIds, today }) {
+  const retentionStartDate = getRetentionStartDate(today);
   const retained = new Map(noticesById);
-  evicted.forEach(({ id }) => retained.delete(id));
-  return retained;
+  let hasAbridged = false;
+  for (const notice of noticesById.values()) {
+    const isExpired = notice.applyEnd < retentionStartDate;
+    if (!(isExpired || isAbridgeable(notice)) || pinnedIds.has(notice.id) || !areStagesOver(notice, today)) continue;
+    if (isExpired) retained.delete(notice.id);
+    else retained.set(notice.id, abridgeNotice(notice));
+    hasAbridged ||= !isExpired;
+  }
+  const excessCount = retained.size - MAX_NOTICE_COUNT;
+  if (excessCount > 0) {
+    const closedNotices = [...retained.values()].filter((notice) => isClosed(notice, today));
+    const candidates = listEvictionCandidates(closedNotices, { pinnedIds, today });
+    for (const { id } of candidates.slice(0, excessCount)) retained.delete(id);
+  }
+  return hasAbridged || retained.size < noticesById.size ? retained : noticesById;
 }

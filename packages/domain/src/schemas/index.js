@@ -2,6 +2,7 @@ export * from './meta.js';
 export * from './notice.js';
 export * from './noticeCard.js';
 export * from './noticeDocument.js';
+export * from './noticePage.js';
 export * from './noticeSchedule.js';
 export * from './reminder.js';
 export * from './tolerance.js';

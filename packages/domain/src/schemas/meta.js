@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { noticeSchema } from './notice.js';
 import { dateSchema, describeSchema, textSchema, timestampSchema, webUrlSchema } from './values.js';
 
 const createSourceMapSchema = (valueSchema, description) =>
@@ -14,12 +13,6 @@ export const metaSchema = v.object({
   rulesVersion: describeSchema(v.nullable(textSchema), 'When it changes, fetch `/eligibility-rules` again.'),
   reportEmail: describeSchema(v.nullish(v.pipe(v.string(), v.email())), 'Receives reports of wrong information.'),
   publicWebUrl: describeSchema(v.nullish(webUrlSchema), 'Origin of the web app, for shared links.'),
-});
-
-export const noticePageSchema = v.object({
-  notices: v.array(noticeSchema),
-  nextPage: describeSchema(v.nullable(v.number()), 'The `page` to request next, or null on the last page.'),
-  syncedAt: describeSchema(timestampSchema, "The first page's value is the next sync's `updatedAfter`."),
 });
 
 export const ruleSetsSchema = v.array(v.looseObject({ effectiveFrom: dateSchema }));

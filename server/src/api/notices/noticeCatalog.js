@@ -1,33 +1,12 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { coalesceCalls } from '@munpae/domain';
-
-/** Keeps the fields that filters, sorting and paging read on the heap, and the rest only as serialised JSON. */
-const createEntry = (sequenceNumber, notice) => ({
-  sequenceNumber,
-  json: Buffer.from(JSON.stringify(notice)),
-  updatedAt: Date.parse(notice.updatedAt),
-  isRevised: notice.updatedAt !== notice.publishedAt,
-  id: notice.id,
-  mergedIntoId: notice.mergedIntoId,
-  withdrawn: notice.withdrawn,
-  title: notice.title,
-  complexName: notice.complexName,
-  housingType: notice.housingType,
-  applicantGroups: notice.applicantGroups,
-  regionCodes: notice.regionCodes,
-  sites: notice.sites.map(({ regionCode, district, lat, lng }) => ({ regionCode, district, lat, lng })),
-  postedAt: notice.postedAt,
-  applyStart: notice.applyStart,
-  applyEnd: notice.applyEnd,
-  applyEndTime: notice.applyEndTime,
-  winnersAt: notice.winnersAt,
-});
+import { coalesceCalls, toKoreaDate } from '@munpae/domain';
+import { createEntry } from './catalogEntries.js';
 
 /**
  * Returns this process's copy of the published notices. Every read first compares the copy with the dataset row,
  * so it reflects each publication that committed before the read began.
  */
-export function createNoticeCatalog(repository) {
+export function createNoticeCatalog(repository, clock) {
   let snapshot = null;
 
   // Yielding lets the requests that are already readable on other sockets share the query.
@@ -39,16 +18,22 @@ export function createNoticeCatalog(repository) {
     const { datasetId, syncedAt } = await readDataset();
     if (isCurrent({ datasetId, syncedAt })) return snapshot;
     const base = snapshot?.datasetId === datasetId && snapshot.syncedAt < syncedAt ? snapshot : null;
+    const today = toKoreaDate(clock.now());
     const entriesById = new Map(base?.entriesById);
-    for await (const { sequenceNumber, notice } of repository.iterateChanges(base?.syncedAt ?? 0)) {
-      entriesById.set(notice.id, createEntry(sequenceNumber, notice));
+    for await (const row of repository.iterateChanges(base?.syncedAt ?? 0)) {
+      entriesById.set(row.notice.id, createEntry(row, today));
     }
     const entries = [...entriesById.values()].sort((first, second) => first.sequenceNumber - second.sequenceNumber);
-    snapshot = { datasetId, syncedAt, entries, entriesById };
+    const updateTimes = [...new Set(entries.map(({ updatedAt }) => updatedAt))].sort((first, second) => second - first);
+    const matchesSchema = entries.every((entry) => entry.matchesSchema);
+    snapshot = { datasetId, syncedAt, entries, entriesById, updateTimes, matchesSchema };
     return snapshot;
   });
 
-  /** Returns the immutable `{ datasetId, syncedAt, entries, entriesById }`, with `entries` in sequence order. */
+  /**
+   * Returns the immutable `{ datasetId, syncedAt, entries, entriesById, updateTimes, matchesSchema }`, with `entries`
+   * in sequence order and the distinct values of their `updatedAt` in `updateTimes`, latest first.
+   */
   const getSnapshot = async () => (isCurrent(await readDataset()) ? snapshot : refreshSnapshot());
 
   /** Returns the entry of the surviving notice that holds `alias`, or undefined. */

@@ -8,18 +8,17 @@ import { selectSearchPage } from './noticePages.js';
 
 const clock = { now: () => NOW };
 
-const forbidMissingFields = (object) =>
-  new Proxy(object, {
-    get: (target, field) => (field in target ? target[field] : assert.fail(`The entry lacks ${field}`)),
+const forbidOmittedFields = (entry, notice) =>
+  new Proxy(entry, {
+    get: (target, field) =>
+      field in notice && !(field in target) ? assert.fail(`The entry lacks ${field}`) : target[field],
   });
 
 test('an entry has every field that the domain filters and sort orders read', async () => {
   const store = createNoticeStore(clock);
   store.publish([createNotice(), createNotice({ id: 'LH:2' }), createNotice({ id: 'LH:3', applyEnd: '2027-01-06' })]);
-  const snapshot = await createNoticeCatalog(store).getSnapshot();
-  const entries = snapshot.entries.map((entry) =>
-    forbidMissingFields({ ...entry, sites: entry.sites.map(forbidMissingFields) }),
-  );
+  const snapshot = await createNoticeCatalog(store, clock).getSnapshot();
+  const entries = snapshot.entries.map((entry) => forbidOmittedFields(entry, store.findNotice(entry.id)));
   const query = {
     bounds: { south: 33, west: 124, north: 39, east: 132 },
     types: HOUSING_TYPES,
@@ -37,7 +36,7 @@ test('an entry has every field that the domain filters and sort orders read', as
 
 test('a load that fails halfway is repeated in full', async (context) => {
   const store = createNoticeStore(clock);
-  const catalog = createNoticeCatalog(store);
+  const catalog = createNoticeCatalog(store, clock);
   store.publish([createNotice({ id: 'LH:1' }), createNotice({ id: 'LH:2' })]);
   const [firstChange] = store.iterateChanges(0);
   function* failAfterFirstChange() {
@@ -52,7 +51,7 @@ test('a load that fails halfway is repeated in full', async (context) => {
 
 test('concurrent reads of an unchanged dataset share one query and load no rows', async (context) => {
   const store = createNoticeStore(clock);
-  const catalog = createNoticeCatalog(store);
+  const catalog = createNoticeCatalog(store, clock);
   store.publish([createNotice()]);
   await catalog.getSnapshot();
   const spies = ['readDataset', 'iterateChanges'].map((name) => context.mock.method(store, name));

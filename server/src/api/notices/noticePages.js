@@ -1,4 +1,5 @@
 import { createNoticeFilter, getRetentionStartDate, hasSiteInBounds, sortNotices } from '@munpae/domain';
+import { getListJson } from './catalogEntries.js';
 
 export const DEFAULT_PAGE_SIZE = 500;
 
@@ -43,8 +44,8 @@ export function selectSearchPage(entries, { bounds, sort, page, ...filters }, { 
 }
 
 /** Returns the JSON of `{ notices, nextPage, syncedAt }` as a list of Buffers. */
-export const serializePage = ({ entries, nextPage }, syncedAt) => [
+export const serializePage = ({ entries, nextPage }, { syncedAt, today }) => [
   Buffer.from('{"notices":['),
-  ...entries.flatMap(({ json }) => [SEPARATOR, json]).slice(1),
+  ...entries.flatMap((entry) => [SEPARATOR, getListJson(entry, today)]).slice(1),
   Buffer.from(`],"nextPage":${nextPage},"syncedAt":"${new Date(syncedAt).toISOString()}"}`),
 ];

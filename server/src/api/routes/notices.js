@@ -1,4 +1,12 @@
-import { describeSchema, noticePageSchema, noticeSchema, toKoreaDate } from '@munpae/domain';
+import {
+  describeSchema,
+  getSchemaFingerprint,
+  NOTICE_SCHEMA_HEADER,
+  noticePageSchema,
+  servedNoticeSchema,
+  SERVER_DATE_HEADER,
+  toKoreaDate,
+} from '@munpae/domain';
 import * as v from 'valibot';
 import { ApiError } from '../errors.js';
 import { DEFAULT_PAGE_SIZE, selectSearchPage, selectSyncPage, serializePage } from '../notices/noticePages.js';
@@ -6,7 +14,7 @@ import { createResponseCache } from '../notices/responseCache.js';
 import { isSearchQuery, noticeQuerySchema } from '../schemas/noticeQuery.js';
 import { sendJson } from '../sendJson.js';
 
-const SYNC_CACHE_BYTES = 16 * 1024 * 1024;
+const SYNC_CACHE_BYTES = 8 * 1024 * 1024;
 const SEARCH_CACHE_BYTES = 4 * 1024 * 1024;
 
 const LIST_SCHEMA = {
@@ -23,23 +31,33 @@ const GET_SCHEMA = {
   params: v.object({
     id: describeSchema(v.string(), 'An id or alias. The id of a merged notice gives the surviving one.'),
   }),
-  response: { 200: noticeSchema },
+  response: { 200: servedNoticeSchema },
 };
 
 export async function noticeRoutes(app, { catalog, clock, pageSize = DEFAULT_PAGE_SIZE }) {
-  // Separate caches, so that searches neither evict nor delay sync pages.
-  const sendSyncPage = createResponseCache({ maxBytes: SYNC_CACHE_BYTES, limitRate: app.limitRate });
-  const sendSearchPage = createResponseCache({ maxBytes: SEARCH_CACHE_BYTES, limitRate: app.limitRate });
+  // Each kind of request has its own cache and queue, so that it neither evicts nor delays another.
+  const [sendFirstSyncPage, sendChangePage, sendSearchPage] = [
+    SYNC_CACHE_BYTES,
+    SYNC_CACHE_BYTES,
+    SEARCH_CACHE_BYTES,
+  ].map((maxBytes) => createResponseCache({ maxBytes, limitRate: app.limitRate }));
+
+  function getPageHandlers(query) {
+    if (isSearchQuery(query)) return [selectSearchPage, sendSearchPage];
+    return [selectSyncPage, query.updatedAfter === undefined ? sendFirstSyncPage : sendChangePage];
+  }
 
   app.get('/notices', { schema: LIST_SCHEMA }, async (request, reply) => {
+    const { datasetId, syncedAt, entries, updateTimes, matchesSchema } = await catalog.getSnapshot();
     const query = { ...request.query, page: request.query.page ?? 1 };
-    const [selectPage, sendPage] = isSearchQuery(query)
-      ? [selectSearchPage, sendSearchPage]
-      : [selectSyncPage, sendSyncPage];
-    const { datasetId, syncedAt, entries } = await catalog.getSnapshot();
+    // Cursors between two updates select the same notices, so they share a cached page.
+    query.updatedAfter &&= updateTimes.find((updatedAt) => updatedAt <= query.updatedAfter) ?? 0;
+    const [selectPage, sendPage] = getPageHandlers(query);
     const today = toKoreaDate(clock.now());
+    reply.header(SERVER_DATE_HEADER, today);
+    if (matchesSchema) reply.header(NOTICE_SCHEMA_HEADER, getSchemaFingerprint(servedNoticeSchema));
     return sendPage(reply, `${datasetId}:${syncedAt}:${today}:${JSON.stringify(query)}`, () =>
-      serializePage(selectPage(entries, query, { today, pageSize }), syncedAt),
+      serializePage(selectPage(entries, query, { today, pageSize }), { syncedAt, today }),
     );
   });
 
