@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
-import { isWebUrl, SOURCES } from '@munpae/domain';
+import { isWebUrl } from '@munpae/domain';
 import * as v from 'valibot';
+import { CREDENTIALS, OPTIONAL_SOURCE_NAMES, SOURCE_NAMES } from './ingestion/sources/definitions.js';
 
 export class ConfigError extends Error {
   name = 'ConfigError';
@@ -33,6 +34,8 @@ const originSchema = v.pipe(
   v.transform((url) => url.origin),
 );
 
+const splitList = (value) => value.split(/\s*,\s*/);
+
 function isProxyAddress(value) {
   const [, address, prefixLength = 0] = /^([^/]*)(?:\/(\d+))?$/.exec(value) ?? [];
   const maxPrefixLength = { 4: 32, 6: 128 }[isIP(address)];
@@ -41,7 +44,7 @@ function isProxyAddress(value) {
 
 const trustProxySchema = v.pipe(
   v.string(),
-  v.transform((value) => (/^(true|false)$/.test(value) ? value === 'true' : value.split(/\s*,\s*/))),
+  v.transform((value) => (/^(true|false)$/.test(value) ? value === 'true' : splitList(value))),
   v.check(
     (value) => typeof value === 'boolean' || value.every(isProxyAddress),
     'must be true, false or a comma-separated list of IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
@@ -62,20 +65,31 @@ const logLevelSchema = v.pipe(
   v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`),
 );
 
+const optionalSourcesSchema = v.pipe(
+  v.string(),
+  v.toUpperCase(),
+  v.transform((value) => splitList(value).filter(Boolean)),
+  v.everyItem(
+    (source) => OPTIONAL_SOURCE_NAMES.includes(source),
+    `must be a comma-separated list of ${OPTIONAL_SOURCE_NAMES.join(', ')}`,
+  ),
+);
+
 const environmentSchema = v.object({
   DATABASE_URL: createTextSchema(isDatabaseUrl, DATABASE_URL_ERROR),
   HOST: v.optional(createTextSchema(isHost, 'must be a host name or an IP address'), '127.0.0.1'),
   PORT: v.optional(createIntegerSchema(65_535), '4000'),
   LOG_LEVEL: v.optional(logLevelSchema, 'info'),
-  TRUST_PROXY: v.optional(trustProxySchema, 'false'),
+  // Only a process on this machine connects from loopback, so a remote client cannot forge its address.
+  TRUST_PROXY: v.optional(trustProxySchema, 'loopback'),
   WEB_ROOT: v.optional(webRootSchema),
   PUBLIC_WEB_URL: v.optional(originSchema),
   REPORT_EMAIL: v.optional(v.pipe(v.string(), v.email('must be an email address'))),
   PUSH_RELAY_URL: v.optional(httpUrlSchema),
-  DATA_GO_KR_SERVICE_KEY: v.optional(v.string()),
-  HUG_API_KEY: v.optional(v.string()),
+  ...Object.fromEntries(CREDENTIALS.map(({ variableName }) => [variableName, v.optional(v.string())])),
+  OPTIONAL_SOURCES: v.optional(optionalSourcesSchema, ''),
   INGEST_REQUEST_INTERVAL_MS: v.optional(createIntegerSchema(600_000)),
-  ...Object.fromEntries(SOURCES.map((source) => [`${source}_ORIGIN`, v.optional(originSchema)])),
+  ...Object.fromEntries(SOURCE_NAMES.map((source) => [`${source}_ORIGIN`, v.optional(originSchema)])),
 });
 
 export const VARIABLE_NAMES = Object.keys(environmentSchema.entries);
@@ -100,9 +114,9 @@ export function loadConfig(env, { requiresDatabase = true } = {}) {
     reportEmail: data.REPORT_EMAIL,
     publicWebUrl: data.PUBLIC_WEB_URL,
     ingestion: {
-      serviceKey: data.DATA_GO_KR_SERVICE_KEY,
-      hugApiKey: data.HUG_API_KEY,
-      origins: Object.fromEntries(SOURCES.map((source) => [source, data[`${source}_ORIGIN`]])),
+      ...Object.fromEntries(CREDENTIALS.map(({ configName, variableName }) => [configName, data[variableName]])),
+      optionalSources: data.OPTIONAL_SOURCES,
+      origins: Object.fromEntries(SOURCE_NAMES.map((source) => [source, data[`${source}_ORIGIN`]])),
       requestIntervalMs: data.INGEST_REQUEST_INTERVAL_MS,
     },
   };

@@ -14,8 +14,8 @@ test('treats the blank values of .env.example as unset', () => {
     host: '127.0.0.1',
     port: 4000,
     logLevel: 'info',
-    trustProxy: false,
-    ingestion: { origins: {} },
+    trustProxy: ['loopback'],
+    ingestion: { optionalSources: [], origins: {} },
   });
 });
 

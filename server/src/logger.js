@@ -1,7 +1,15 @@
 import pino from 'pino';
+import { CREDENTIALS } from './ingestion/sources/definitions.js';
 
 const CENSOR = '[redacted]';
-const SECRET_FIELDS = ['installId', 'token', 'pushToken', 'serviceKey', 'hugApiKey', 'databaseUrl', 'pushRelayUrl'];
+const SECRET_FIELDS = [
+  'installId',
+  'token',
+  'pushToken',
+  'databaseUrl',
+  'pushRelayUrl',
+  ...CREDENTIALS.map(({ configName }) => configName),
+];
 
 // An install id is a credential, and it also occurs inside request paths, reminder ids and notification ids.
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;

@@ -1,5 +1,6 @@
-import { SOURCES, toKoreaDate } from '@munpae/domain';
+import { toKoreaDate } from '@munpae/domain';
 import Fastify from 'fastify';
+import { SOURCE_NAMES } from '../../../server/src/ingestion/sources/definitions.js';
 import { applyhomeRoutes } from './applyhome.js';
 import { SERVICE_KEY } from './gateway.js';
 import { ghRoutes } from './gh.js';
@@ -22,7 +23,7 @@ export async function startMockSources({ notices, clock }) {
   const ingestionConfig = {
     serviceKey: SERVICE_KEY,
     hugApiKey: HUG_API_KEY,
-    origins: Object.fromEntries(SOURCES.map((source) => [source, origin])),
+    origins: Object.fromEntries(SOURCE_NAMES.map((source) => [source, origin])),
     requestIntervalMs: 0,
   };
   return { ingestionConfig, posts, close: () => app.close() };

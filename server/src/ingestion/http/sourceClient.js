@@ -1,10 +1,15 @@
 import axios from 'axios';
 import axiosRetry from 'axios-retry';
+import PQueue from 'p-queue';
+import { decodeBody } from './decoding.js';
 import { redactKey } from './keys.js';
-import { createRateLimiter } from './rateLimiter.js';
+import { createRobotsCheck } from './robots.js';
 import { SourceError } from './sourceError.js';
+import { USER_AGENT } from './userAgent.js';
 
-const USER_AGENT = 'Munpae/1.0 (public housing notice calendar)';
+const ROBOTS_DATASET = { name: 'robots.txt' };
+
+const createRateLimiter = (interval) => new PQueue(interval > 0 ? { interval, intervalCap: 1, strict: true } : {});
 
 /** Returns a new error without axios's request configuration, which holds the key. */
 function toSourceError(error, { timeoutMs, maxResponseBytes }) {
@@ -20,11 +25,11 @@ function toSourceError(error, { timeoutMs, maxResponseBytes }) {
 
 const isProviderFault = (error) => error instanceof SourceError || axios.isAxiosError(error);
 
-function createRetryingAxios({ origin, key, limits, signal, beginAttempt }) {
+function createRetryingAxios({ origin, key, limits, signal, logger, beginAttempt }) {
   const instance = axios.create({
     baseURL: origin,
     headers: { 'User-Agent': USER_AGENT },
-    responseType: 'text',
+    responseType: 'arraybuffer',
     maxContentLength: limits.maxResponseBytes,
     // The sources redirect only to error pages and waiting rooms.
     maxRedirects: 0,
@@ -40,12 +45,14 @@ function createRetryingAxios({ origin, key, limits, signal, beginAttempt }) {
   });
 
   // Registered before axios-retry, so that it also retries errors reported with HTTP 200.
-  instance.interceptors.response.use(({ status, data, config }) => {
+  instance.interceptors.response.use(({ status, headers, data, config }) => {
     try {
-      return { data: config.readResponse({ status, text: redactKey(data, key) }) };
-    } catch (cause) {
-      const error = cause instanceof SourceError ? cause : new SourceError('FORMAT', 'the response is unreadable');
-      throw Object.assign(error, { config });
+      const text = decodeBody({ status, body: data, contentType: headers['content-type'] });
+      return { data: config.readResponse({ status, text: redactKey(text, key) }) };
+    } catch (error) {
+      if (error instanceof SourceError) throw Object.assign(error, { config });
+      logger?.error({ dataset: config.dataset.name, err: error }, 'Response reader threw');
+      throw Object.assign(new SourceError('FORMAT', 'the response is unreadable'), { config });
     }
   });
 
@@ -61,11 +68,23 @@ function createRetryingAxios({ origin, key, limits, signal, beginAttempt }) {
  * Creates the HTTP client of one source for one run. A dataset is `{ name, dailyQuota?, maxConsecutiveFailures? }`.
  * After a refusal, an exhausted quota or too many consecutive failures it gets no further request.
  */
-export function createSourceClient({ origin, keyParameter, key = '', limits, signal, reserveRequest }) {
-  const waitForSlot = createRateLimiter(limits.requestIntervalMs, signal);
+export function createSourceClient({
+  origin,
+  keyParameter,
+  key = '',
+  isWebsite,
+  limits,
+  signal,
+  logger,
+  reserveRequest,
+}) {
+  let rateLimiter = createRateLimiter(limits.requestIntervalMs);
+  let requestIntervalMs = limits.requestIntervalMs;
   const failureCounts = new Map();
   const stopErrors = new Map();
   let requestCount = 0;
+
+  const waitForSlot = () => rateLimiter.add(() => {}, { signal });
 
   async function beginAttempt({ name, dailyQuota }) {
     await waitForSlot();
@@ -77,7 +96,18 @@ export function createSourceClient({ origin, keyParameter, key = '', limits, sig
     requestCount += 1;
   }
 
-  const instance = createRetryingAxios({ origin, key, limits, signal, beginAttempt });
+  const instance = createRetryingAxios({ origin, key, limits, signal, logger, beginAttempt });
+  const checkRobots = createRobotsCheck(
+    async (url) => (await instance.get(url, { dataset: ROBOTS_DATASET, readResponse: (response) => response })).data,
+  );
+
+  async function applyRobotsRules(url) {
+    const { isAllowed, crawlDelayMs } = await checkRobots(url);
+    if (!isAllowed) throw new SourceError('AUTH', 'robots.txt disallows the page');
+    if (crawlDelayMs <= requestIntervalMs) return;
+    requestIntervalMs = crawlDelayMs;
+    rateLimiter = createRateLimiter(crawlDelayMs);
+  }
 
   function recordFailure({ name, maxConsecutiveFailures = limits.maxConsecutiveFailures }, error) {
     failureCounts.set(name, (failureCounts.get(name) ?? 0) + 1);
@@ -86,12 +116,17 @@ export function createSourceClient({ origin, keyParameter, key = '', limits, sig
   }
 
   return {
-    /** Resolves to `readResponse({ status, text })`, and rejects with a SourceError for every provider fault. */
-    async sendRequest({ dataset, path, query, readResponse }) {
+    /**
+     * Sends a GET, or a POST of `form`. Resolves to `readResponse({ status, text })`, and rejects with a SourceError
+     * for every provider fault.
+     */
+    async sendRequest({ dataset, path, query, form, readResponse }) {
       if (stopErrors.has(dataset.name)) throw stopErrors.get(dataset.name);
       const params = new URLSearchParams({ ...(keyParameter && { [keyParameter]: key }), ...query });
+      const request = { url: path, params, ...(form && { method: 'POST', data: new URLSearchParams(form) }) };
       try {
-        const { data } = await instance.get(path, { params, dataset, readResponse });
+        if (isWebsite) await applyRobotsRules(instance.getUri(request));
+        const { data } = await instance.request({ ...request, dataset, readResponse });
         failureCounts.delete(dataset.name);
         return data;
       } catch (cause) {

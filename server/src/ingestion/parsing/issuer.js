@@ -1,17 +1,19 @@
+import { SOURCE_DEFINITIONS } from '../sources/definitions.js';
 import { normalizeField, parseText } from './text.js';
 
-const AGENCY_PATTERNS = {
-  LH: /한국토지주택공사|^LH(?![A-Z])/,
-  GH: /경기(주택)?도시공사|^GH$/,
-  HUG: /주택도시보증공사|^HUG$/,
-};
+const AGENCIES = SOURCE_DEFINITIONS.filter(({ role }) => role === 'AGENCY');
+const AGENCY_NAMES = AGENCIES.map(({ source }) => source).join('|');
+const PUBLIC_ISSUER_PATTERN = new RegExp(`(주택|도시|개발|관광|보증)공사|^(${AGENCY_NAMES})(?![A-Z가-힣])`);
+const AGENCY_KEY_PATTERN = new RegExp(`^(?:${AGENCY_NAMES})$|[가-힣]+공사`);
 
-/** Returns `LH`, `GH` or `HUG` for those agencies and their branches, otherwise the first member of a consortium. */
+/** Returns the source name of an agency or of its branch, otherwise the first member of a consortium. */
 export function parseIssuer(value) {
   const normalizedName = normalizeField(value).toUpperCase();
-  const agency = Object.keys(AGENCY_PATTERNS).find((key) => AGENCY_PATTERNS[key].test(normalizedName));
-  return agency ?? parseText(value)?.replace(/ ?,.+/, ' 외') ?? null;
+  const agency = AGENCIES.find(({ issuerPattern }) => issuerPattern.test(normalizedName));
+  return agency?.source ?? parseText(value)?.replace(/ ?,.+/, ' 외') ?? null;
 }
 
-export const isPublicIssuer = (value) =>
-  /(주택|도시|개발|관광|보증)공사|^(LH|GH|SH)(?![A-Z가-힣])/.test(parseText(value));
+export const isPublicIssuer = (value) => PUBLIC_ISSUER_PATTERN.test(parseText(value));
+
+/** Returns the public corporation that a parsed issuer names, for comparing records, or undefined. */
+export const getAgencyKey = (issuer) => issuer?.match(AGENCY_KEY_PATTERN)?.[0];

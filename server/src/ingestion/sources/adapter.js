@@ -16,20 +16,35 @@ const DEFAULT_LIMITS = {
   maxPageCount: 300,
 };
 
-export const DATA_GO_KR_CREDENTIAL = {
-  parameter: 'serviceKey',
-  configName: 'serviceKey',
-  variableName: 'DATA_GO_KR_SERVICE_KEY',
-};
+/**
+ * @typedef {object} SourceModule What a definition's `loadModule` resolves to.
+ * @property {(run: AdapterRun) => Promise<void>} collect Reads the provider and saves a payload per record.
+ * @property {(check: { client, today, checkDataset }) => Promise} checkAccess Sends one request per dataset.
+ * @property {(payload: object) => ParseResult} parsePayload
+ */
 
-/** Parses a payload so that one which the parser cannot handle never stops the others. */
-export function parseSafely({ parsePayload }, payload) {
-  try {
-    return parsePayload(payload);
-  } catch {
-    return { skipReason: 'INVALID_PAYLOAD' };
-  }
-}
+/**
+ * @typedef {object} ParseResult Has either `record` or `skipReason`.
+ * @property {object} [record]
+ * @property {string} [skipReason]
+ * @property {boolean} [isExcluded] The payload is valid, but not a notice that the product covers.
+ * @property {Error} [error] What the parser threw.
+ */
+
+/**
+ * @typedef {object} AdapterRun One collection of one source.
+ * @property {ReturnType<typeof createSourceClient>} client
+ * @property {number} now Start of the run, in epoch milliseconds.
+ * @property {string} today
+ * @property {typeof DEFAULT_LIMITS} limits
+ * @property {Record<string, number>} counts Incremented by the source, and shown to the operator.
+ * @property {object} state JSON that the source edits in place and receives again in its next run.
+ * @property {(sourceId: string) => Promise<object|undefined>} getStoredPayload
+ * @property {(payload: object) => ParseResult} parsePayload Never throws.
+ * @property {(sourceId: string, payload: object) => Promise<void>} savePayload
+ * @property {(dataset: { name: string }, error: Error) => void} reportError Fails the source, which users can see.
+ * @property {(warning: { code: string, message: string, sourceId?: string }) => void} reportWarning For the operator.
+ */
 
 function sanitizePayload(value) {
   if (typeof value === 'string') return sanitizeString(value);
@@ -39,37 +54,51 @@ function sanitizePayload(value) {
   return Object.fromEntries(entries.map(([name, member]) => [sanitizeString(name), sanitizePayload(member)]));
 }
 
-/**
- * Builds the adapter of a source definition:
- * `{ source, origin, credential?, limits?, parsePayload(payload), collect(run), checkAccess(check) }`.
- */
-export function createAdapter(definition, { config, clock, signal, limits: limitOverrides }) {
-  const { source, credential } = definition;
-  const key = credential && normalizeKey(config[credential.configName]);
-  const configError = credential && !key ? `CONFIG: ${credential.variableName} is not set` : null;
-  const limits = {
-    ...DEFAULT_LIMITS,
-    ...definition.limits,
-    ...(config.requestIntervalMs != null && { requestIntervalMs: config.requestIntervalMs }),
-    ...limitOverrides,
+function resolveLimits({ source, isWebsite, limits: sourceLimits }, config) {
+  const limits = { ...DEFAULT_LIMITS, ...sourceLimits };
+  const minIntervalMs = isWebsite && !config.origins?.[source] ? limits.requestIntervalMs : 0;
+  return {
+    ...limits,
+    requestIntervalMs: Math.max(config.requestIntervalMs ?? limits.requestIntervalMs, minIntervalMs),
   };
-  const origin = config.origins?.[source] ?? definition.origin;
-  const clientOptions = { origin, keyParameter: credential?.parameter, key, limits, signal };
+}
 
-  /** Resolves to `{ error, counts }` whatever the provider does. Rejects on abort and when a callback rejects. */
-  async function collect({ getStoredPayload, saveRecord, reserveRequest, today }) {
+/**
+ * @param {import('./definitions.js').SourceDefinition} definition
+ * @param {SourceModule} sourceModule
+ */
+export function createAdapter(definition, sourceModule, { config, clock, logger, signal, limits: limitOverrides }) {
+  const { source, credential, isWebsite } = definition;
+  const key = credential && normalizeKey(config[credential.configName]);
+  const limits = { ...resolveLimits(definition, config), ...limitOverrides };
+  const origin = config.origins?.[source] ?? definition.origin;
+  const clientOptions = { origin, keyParameter: credential?.parameter, key, isWebsite, limits, signal, logger };
+
+  function parsePayload(payload) {
+    const result = sourceModule.parsePayload(payload);
+    if (result.error) logger?.error({ source, err: result.error }, 'Parser threw');
+    return result;
+  }
+
+  /**
+   * Resolves to `{ error, warnings, counts }` whatever the provider does, where `error` is the text for `/meta` or null.
+   * Rejects on abort and when a callback rejects.
+   */
+  async function collect({ getStoredPayload, saveRecord, reserveRequest, stateStore, today }) {
     const client = createSourceClient({ ...clientOptions, reserveRequest });
     const counts = { rows: 0, invalidRows: 0, excludedRows: 0, emptyPages: 0, missingDetails: 0, deferredDetails: 0 };
-    if (configError) return { error: configError, counts: { requests: 0, ...counts } };
-
+    const state = (await stateStore?.loadState()) ?? {};
     const errorsByDataset = new Map();
-    await definition.collect({
+    const warnings = [];
+    await sourceModule.collect({
       client,
+      now: clock.now(),
       today,
       limits,
       counts,
+      state,
       getStoredPayload,
-      parsePayload: (payload) => parseSafely(definition, payload),
+      parsePayload,
       async savePayload(sourceId, payload) {
         signal?.throwIfAborted();
         await saveRecord({ sourceId, payload: sanitizePayload(payload) });
@@ -77,16 +106,17 @@ export function createAdapter(definition, { config, clock, signal, limits: limit
       reportError(dataset, error) {
         if (!errorsByDataset.has(dataset)) errorsByDataset.set(dataset, formatSourceError(dataset, error));
       },
+      reportWarning: (warning) => warnings.push(warning),
     });
+    await stateStore?.saveState(state);
     const error = [...errorsByDataset.values()].join('; ') || null;
-    return { error, counts: { requests: client.getRequestCount(), ...counts } };
+    return { error, warnings, counts: { requests: client.getRequestCount(), ...counts } };
   }
 
   /** Sends one request per dataset, stores nothing, and resolves to `[{ dataset, error, rowCount }]`. */
   async function checkAccess() {
-    if (configError) return [{ dataset: source, error: configError, rowCount: 0 }];
     const results = [];
-    await definition.checkAccess({
+    await sourceModule.checkAccess({
       client: createSourceClient({
         ...clientOptions,
         limits: { ...limits, retryCount: 0 },

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { addMonths, compareStrings, getWeekday } from '@munpae/domain';
+import PQueue from 'p-queue';
 import { catchSourceError } from '../http/sourceError.js';
 import { findMaximum } from '../parsing/values.js';
-import { losesDeadline } from './validation.js';
+import { wouldClearDeadline } from './validation.js';
 
 const UNDATED_REFRESH_MONTHS = 3;
 const MIN_REPORTED_FAILURE_COUNT = 2;
@@ -70,7 +71,7 @@ function reportDatasetFailure(run, dataset, { errors, hasContent }) {
  */
 export async function saveWithDetails(run, entries, { details, getListDeadline }) {
   const outcomes = details.map(() => ({ errors: [], hasContent: false }));
-  const queue = entries
+  const sortedEntries = entries
     .map((entry) => ({ ...entry, listDeadline: getListDeadline(entry.payload.row) }))
     .map((entry) => ({ ...entry, isActive: canStillApply(entry, run.today) }))
     .sort(compareUrgency);
@@ -82,24 +83,16 @@ export async function saveWithDetails(run, entries, { details, getListDeadline }
       payload[detail.name] = await refreshDetail(run, { ...entry, payload }, detail, outcomes[index]);
     }
     // Without a date in the list, the deadline depends on the detail that was just refreshed.
-    if (!entry.listDeadline && losesDeadline(run, run.parsePayload(payload).record, storedPayload)) {
+    if (!entry.listDeadline && wouldClearDeadline(run, run.parsePayload(payload).record, storedPayload)) {
       run.counts.invalidRows += 1;
     } else {
       await run.savePayload(entry.sourceId, payload);
     }
   }
 
-  async function processQueue() {
-    try {
-      while (queue.length > 0) await processEntry(queue.shift());
-    } finally {
-      // After an abort or a database failure, the other workers stop too.
-      queue.length = 0;
-    }
-  }
-
-  const results = await Promise.allSettled(Array.from({ length: run.limits.concurrency }, processQueue));
-  const failure = results.find(({ status }) => status === 'rejected');
-  if (failure) throw failure.reason;
+  const queue = new PQueue({ concurrency: run.limits.concurrency });
+  // After an abort or a database failure, no further request starts and no task outlives the run.
+  queue.on('error', () => queue.clear());
+  await queue.addAll(sortedEntries.map((entry) => () => processEntry(entry))).finally(() => queue.onIdle());
   details.forEach(({ dataset }, index) => reportDatasetFailure(run, dataset, outcomes[index]));
 }

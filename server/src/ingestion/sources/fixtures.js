@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { SOURCES } from '@munpae/domain';
-import { NOW, TODAY } from '../../../../test/support/notices.js';
+import { text as readText } from 'node:stream/consumers';
+import { toKoreaDate } from '@munpae/domain';
+import { createCapturingLogger } from '../../../../test/support/logs.js';
+import { NOW } from '../../../../test/support/notices.js';
+import { CREDENTIALS } from './definitions.js';
 import { createSourceAdapters, parseRecord } from './index.js';
 
 // Contains `+`, `/` and `=`, so it arrives intact only when it is encoded exactly once.
@@ -23,9 +26,10 @@ export const createGatewayError = (returnReasonCode) => ({
  */
 export async function startProvider(testContext, handleRequest) {
   const requests = [];
-  const server = createServer((incomingMessage, response) => {
+  const server = createServer(async (incomingMessage, response) => {
     const { pathname, searchParams } = new URL(incomingMessage.url, 'http://127.0.0.1');
-    const request = { path: pathname, query: Object.fromEntries(searchParams) };
+    const form = new URLSearchParams(incomingMessage.method === 'POST' ? await readText(incomingMessage) : '');
+    const request = { path: pathname, query: Object.fromEntries([...searchParams, ...form]) };
     requests.push(request);
     const [status, body] = handleRequest(request, response) ?? [];
     if (status) response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
@@ -38,10 +42,14 @@ export async function startProvider(testContext, handleRequest) {
 /** Runs one source's real adapter against a loopback provider, with its stored payloads in memory. */
 export async function startAdapter(testContext, source, handleRequest, { key = API_KEY, limits, signal } = {}) {
   const { origin, requests } = await startProvider(testContext, handleRequest);
-  const origins = Object.fromEntries(SOURCES.map((name) => [name, origin]));
+  const keys = Object.fromEntries(CREDENTIALS.map(({ configName }) => [configName, key]));
+  const { logger, lines: logLines } = createCapturingLogger();
+  let now = NOW;
+  let stateJson = '{}';
   const adapter = createSourceAdapters({
-    config: { serviceKey: key, hugApiKey: key, origins, requestIntervalMs: 0 },
-    clock: { now: () => NOW },
+    config: { ...keys, optionalSources: [source], origins: { [source]: origin }, requestIntervalMs: 0 },
+    clock: { now: () => now },
+    logger,
     limits: { retryDelayMs: 0, ...limits },
     signal,
   }).find((candidate) => candidate.source === source);
@@ -50,6 +58,10 @@ export async function startAdapter(testContext, source, handleRequest, { key = A
   return {
     requests,
     payloads,
+    logLines,
+    advanceClock(durationMs) {
+      now += durationMs;
+    },
     checkAccess: adapter.checkAccess,
     getRecord: (sourceId) => parseRecord(source, payloads.get(sourceId)).record,
     collect(overrides) {
@@ -58,7 +70,13 @@ export async function startAdapter(testContext, source, handleRequest, { key = A
         getStoredPayload: async (sourceId) => payloads.get(sourceId),
         saveRecord: async ({ sourceId, payload }) => payloads.set(sourceId, JSON.parse(JSON.stringify(payload))),
         reserveRequest: async () => true,
-        today: TODAY,
+        stateStore: {
+          loadState: async () => JSON.parse(stateJson),
+          async saveState(state) {
+            stateJson = JSON.stringify(state);
+          },
+        },
+        today: toKoreaDate(now),
         ...overrides,
       });
     },

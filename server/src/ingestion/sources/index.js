@@ -1,23 +1,30 @@
-import { createAdapter, parseSafely } from './adapter.js';
-import { applyhomeSource } from './applyhome/request.js';
-import { ghSource } from './gh/request.js';
-import { hugSource } from './hug/request.js';
-import { lhSource } from './lh/request.js';
-import { myhomeSource } from './myhome/request.js';
+import { createAdapter } from './adapter.js';
+import { getSourceDefinition, listEnabledSources, SOURCE_DEFINITIONS } from './definitions.js';
 
-const SOURCE_DEFINITIONS = [applyhomeSource, lhSource, myhomeSource, ghSource, hugSource];
+const MODULES = new Map(
+  await Promise.all(SOURCE_DEFINITIONS.map(async ({ source, loadModule }) => [source, await loadModule()])),
+);
 
 /**
- * Returns `{ source, collect(context), checkAccess() }` for each source.
+ * Reads a stored payload. An exception of the parser is returned as `error`, so that it never stops other records.
  *
- * @param options `{ config, clock, signal?, limits? }`, where `limits` overrides values of DEFAULT_LIMITS in adapter.js
+ * @returns {import('./adapter.js').ParseResult}
+ */
+export function parseRecord(source, payload) {
+  try {
+    return MODULES.get(source).parsePayload(payload);
+  } catch (error) {
+    return { skipReason: 'INVALID_PAYLOAD', error };
+  }
+}
+
+/**
+ * Returns `{ source, collect(context), checkAccess() }` for each source that is on.
+ *
+ * @param options `{ config, clock, logger, signal?, limits? }`, where `limits` overrides DEFAULT_LIMITS in adapter.js
  */
 export const createSourceAdapters = (options) =>
-  SOURCE_DEFINITIONS.map((definition) => createAdapter(definition, options));
-
-/** Reads a stored payload, and returns `{ record }` or a `{ skipReason }` that starts with EXCLUDED or INVALID. */
-export const parseRecord = (source, payload) =>
-  parseSafely(
-    SOURCE_DEFINITIONS.find((definition) => definition.source === source),
-    payload,
-  );
+  listEnabledSources(options.config).map((source) => {
+    const sourceModule = { ...MODULES.get(source), parsePayload: (payload) => parseRecord(source, payload) };
+    return createAdapter(getSourceDefinition(source), sourceModule, options);
+  });

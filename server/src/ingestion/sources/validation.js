@@ -1,7 +1,7 @@
 import { SourceError } from '../http/sourceError.js';
 
 /** Whether `record` has an impossible or placeholder date where applicants already rely on a stored deadline. */
-export const losesDeadline = (run, record, storedPayload) =>
+export const wouldClearDeadline = (run, record, storedPayload) =>
   !record?.applyEnd &&
   record?.revisionKind !== 'CANCELLATION' &&
   Boolean(storedPayload && run.parsePayload(storedPayload).record?.applyEnd);
@@ -13,7 +13,7 @@ async function parseListPayload(run, payload) {
   if (!storedPayload) return listResult;
 
   const { record = listResult.record } = run.parsePayload({ ...storedPayload, ...payload });
-  return losesDeadline(run, record, storedPayload) ? { skipReason: 'INVALID_DEADLINE' } : { record };
+  return wouldClearDeadline(run, record, storedPayload) ? { skipReason: 'INVALID_DEADLINE' } : { record };
 }
 
 // Two years of stored details would not fit in memory, so an entry keeps only what decides on a refresh.
@@ -34,9 +34,9 @@ export async function selectValidPayloads(run, dataset, payloads) {
   const entriesById = new Map();
   const invalidReasons = [];
   for (const payload of payloads) {
-    const { record, skipReason } = await parseListPayload(run, payload);
+    const { record, skipReason, isExcluded } = await parseListPayload(run, payload);
     if (record) entriesById.set(record.sourceId, createEntry(payload, record));
-    else if (skipReason.startsWith('EXCLUDED')) run.counts.excludedRows += 1;
+    else if (isExcluded ?? skipReason.startsWith('EXCLUDED')) run.counts.excludedRows += 1;
     else invalidReasons.push(skipReason);
   }
   run.counts.invalidRows += invalidReasons.length;

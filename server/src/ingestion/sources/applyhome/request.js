@@ -3,11 +3,12 @@ import { readApiDocument } from '../../http/responses.js';
 import { SourceError } from '../../http/sourceError.js';
 import { parseIdentifier } from '../../parsing/text.js';
 import { listRows, sortByContent } from '../../parsing/values.js';
-import { DATA_GO_KR_CREDENTIAL } from '../adapter.js';
 import { saveWithDetails } from '../details.js';
 import { fetchAllPages, PAGE_SIZE, readTotalCount } from '../paging.js';
 import { selectValidPayloads } from '../validation.js';
-import { getListDeadline, parseApplyhomePayload } from './parse.js';
+import { getListDeadline } from './parse.js';
+
+export { parseApplyhomePayload as parsePayload } from './parse.js';
 
 const DATASET = { name: 'APPLYHOME', dailyQuota: 40_000 };
 const OPERATION_PREFIXES = { APT: 'getAPTLttotPblanc', URBTY: 'getUrbtyOfctlLttotPblanc' };
@@ -57,7 +58,7 @@ async function fetchEntries(run, family) {
   return selectValidPayloads(run, DATASET, payloads);
 }
 
-async function collect(run) {
+export async function collect(run) {
   // Both lists come first, because failing unit-type requests stop the whole dataset.
   const entriesByFamily = new Map();
   for (const family of Object.keys(OPERATION_PREFIXES)) entriesByFamily.set(family, await fetchEntries(run, family));
@@ -69,11 +70,4 @@ async function collect(run) {
   }
 }
 
-export const applyhomeSource = {
-  source: 'APPLYHOME',
-  origin: 'https://api.odcloud.kr',
-  credential: DATA_GO_KR_CREDENTIAL,
-  parsePayload: parseApplyhomePayload,
-  collect,
-  checkAccess: (check) => check.checkDataset(DATASET, fetchListPage(check, 'APT', 1)),
-};
+export const checkAccess = (check) => check.checkDataset(DATASET, fetchListPage(check, 'APT', 1));

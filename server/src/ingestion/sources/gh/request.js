@@ -5,8 +5,10 @@ import { saveWithDetails } from '../details.js';
 import { fetchAllPages } from '../paging.js';
 import { selectValidPayloads } from '../validation.js';
 import { readDetailPage, readListPage, readMainPage } from './pages.js';
-import { getListDeadline, parseGhPayload } from './parse.js';
-import { getDetailPath, getListPath, GH_ORIGIN, MAIN_PAGE_PATH } from './urls.js';
+import { getListDeadline } from './parse.js';
+import { getDetailPath, getListPath, MAIN_PAGE_PATH } from './urls.js';
+
+export { parseGhPayload as parsePayload } from './parse.js';
 
 const LIST_DATASET = { name: 'GH list' };
 const MAIN_PAGE_DATASET = { name: 'GH main page' };
@@ -49,7 +51,7 @@ async function createPayload(run, row, mainPagePeriods) {
   return { ...storedPayload, row, mainPagePeriod: mainPagePeriods.get(row.pbancNo) ?? storedPeriod };
 }
 
-async function collect(run) {
+export async function collect(run) {
   const rows = [];
   for (const board of [RENTAL_BOARD, PURCHASED_RENTAL_BOARD]) {
     const list = await fetchAllPages(run, LIST_DATASET, (pageIndex) => fetchListPage(run, board, pageIndex));
@@ -66,11 +68,4 @@ async function collect(run) {
   await saveWithDetails(run, entries, { details, getListDeadline });
 }
 
-export const ghSource = {
-  source: 'GH',
-  origin: GH_ORIGIN,
-  limits: { requestIntervalMs: 1_000, maxPageCount: 30 },
-  parsePayload: parseGhPayload,
-  collect,
-  checkAccess: (check) => check.checkDataset(LIST_DATASET, fetchListPage(check, RENTAL_BOARD, 1)),
-};
+export const checkAccess = (check) => check.checkDataset(LIST_DATASET, fetchListPage(check, RENTAL_BOARD, 1));

@@ -2,7 +2,9 @@ import { readApiDocument } from '../../http/responses.js';
 import { catchSourceError, SourceError } from '../../http/sourceError.js';
 import { groupBy, sortByContent } from '../../parsing/values.js';
 import { saveValidPayloads } from '../validation.js';
-import { getSourceId, parseHugPayload } from './parse.js';
+import { getSourceId } from './parse.js';
+
+export { parseHugPayload as parsePayload } from './parse.js';
 
 const DATASET = { name: 'HUG' };
 const NO_DATA_CODE = 3;
@@ -30,7 +32,7 @@ function readRows(response) {
 const fetchRows = (client) =>
   client.sendRequest({ dataset: DATASET, path: '/SelectListInfo.do', readResponse: readRows });
 
-async function collect(run) {
+export async function collect(run) {
   const { value: { rows } = { rows: [] }, error } = await catchSourceError(fetchRows(run.client));
   if (error) run.reportError(DATASET, error);
   run.counts.rows = rows.length;
@@ -39,12 +41,4 @@ async function collect(run) {
   await saveValidPayloads(run, DATASET, payloads);
 }
 
-export const hugSource = {
-  source: 'HUG',
-  origin: 'https://www.khug.or.kr',
-  credential: { parameter: 'API_KEY', configName: 'hugApiKey', variableName: 'HUG_API_KEY' },
-  limits: { timeoutMs: 60_000 },
-  parsePayload: parseHugPayload,
-  collect,
-  checkAccess: ({ client, checkDataset }) => checkDataset(DATASET, fetchRows(client)),
-};
+export const checkAccess = ({ client, checkDataset }) => checkDataset(DATASET, fetchRows(client));

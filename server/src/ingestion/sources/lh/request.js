@@ -3,11 +3,12 @@ import { readApiDocument } from '../../http/responses.js';
 import { SourceError } from '../../http/sourceError.js';
 import { parseText } from '../../parsing/text.js';
 import { listRows } from '../../parsing/values.js';
-import { DATA_GO_KR_CREDENTIAL } from '../adapter.js';
 import { saveWithDetails } from '../details.js';
 import { fetchAllPages, PAGE_SIZE, readTotalCount } from '../paging.js';
 import { selectValidPayloads } from '../validation.js';
-import { getListDeadline, HOUSING_UPPER_TYPES, parseLhPayload } from './parse.js';
+import { getListDeadline, HOUSING_UPPER_TYPES } from './parse.js';
+
+export { parseLhPayload as parsePayload } from './parse.js';
 
 // Rolling notices stay open for well over a year, and the list filters on the posting date.
 const HISTORY_MONTHS = 24;
@@ -67,12 +68,12 @@ function defineDetail(name, path, datasetNamePattern) {
   return { name, dataset, fetchContent };
 }
 
-// The patterns leave out attachments and the `…Nm` datasets, which hold column labels.
+// The patterns leave out the `…Nm` datasets, which hold column labels.
 const DETAILS = [
   defineDetail(
     'detail',
     '/B552555/lhLeaseNoticeDtlInfo1/getLeaseNoticeDtlInfo1',
-    /^ds(SplScdl|Sbd|EtcInfo|EtcList|CtrtPlc)$/,
+    /^ds(SplScdl|Sbd|EtcInfo|EtcList|CtrtPlc|AhflInfo|SbdAhfl)$/,
   ),
   defineDetail('supply', '/B552555/lhLeaseNoticeSplInfo1/getLeaseNoticeSplInfo1', /^dsList\d+$/),
 ];
@@ -83,7 +84,7 @@ function createPayload(listRow) {
   return { row };
 }
 
-async function collect(run) {
+export async function collect(run) {
   const rows = [];
   for (const upperType of HOUSING_UPPER_TYPES) {
     const list = await fetchAllPages(run, LIST_DATASET, (pageNumber) => fetchListPage(run, upperType, pageNumber));
@@ -97,7 +98,7 @@ async function collect(run) {
   await saveWithDetails(run, entries, { details: DETAILS, getListDeadline });
 }
 
-async function checkAccess(check) {
+export async function checkAccess(check) {
   const rows = await check.checkDataset(LIST_DATASET, fetchListPage(check, HOUSING_UPPER_TYPES[0], 1));
   // The gateway checks the key before the parameters, so a refusal shows even without a list row.
   const [row = {}] = listRows(rows);
@@ -106,13 +107,3 @@ async function checkAccess(check) {
     await check.checkDataset(dataset, fetchContent(check.client, row).then(toPage));
   }
 }
-
-export const lhSource = {
-  source: 'LH',
-  origin: 'https://apis.data.go.kr',
-  credential: DATA_GO_KR_CREDENTIAL,
-  limits: { requestIntervalMs: 100, concurrency: 4 },
-  parsePayload: parseLhPayload,
-  collect,
-  checkAccess,
-};

@@ -1,10 +1,11 @@
 import { createResultCodeError, readApiDocument } from '../../http/responses.js';
 import { SourceError } from '../../http/sourceError.js';
 import { groupBy, sortByContent } from '../../parsing/values.js';
-import { DATA_GO_KR_CREDENTIAL } from '../adapter.js';
 import { fetchAllPages, PAGE_SIZE, readTotalCount } from '../paging.js';
 import { saveValidPayloads } from '../validation.js';
-import { getSourceId, parseMyhomePayload } from './parse.js';
+import { getSourceId } from './parse.js';
+
+export { parseMyhomePayload as parsePayload } from './parse.js';
 
 const DATASET = { name: 'MYHOME', dailyQuota: 1_000 };
 const PATHS = { rental: '/1613000/HWSPR02/rsdtRcritNtcList', sale: '/1613000/HWSPR02/ltRsdtRcritNtcList' };
@@ -39,13 +40,8 @@ async function collectKind(run, kind) {
   await saveValidPayloads(run, DATASET, payloads);
 }
 
-export const myhomeSource = {
-  source: 'MYHOME',
-  origin: 'https://apis.data.go.kr',
-  credential: DATA_GO_KR_CREDENTIAL,
-  parsePayload: parseMyhomePayload,
-  async collect(run) {
-    for (const kind of Object.keys(PATHS)) await collectKind(run, kind);
-  },
-  checkAccess: ({ client, checkDataset }) => checkDataset(DATASET, fetchPage(client, 'rental', 1)),
-};
+export async function collect(run) {
+  for (const kind of Object.keys(PATHS)) await collectKind(run, kind);
+}
+
+export const checkAccess = ({ client, checkDataset }) => checkDataset(DATASET, fetchPage(client, 'rental', 1));
