@@ -3,6 +3,9 @@ import { formatCompactKrw, formatInteger, getRegion, getRentalProgram, REGION_CO
 
 const MAX_LISTED_REGION_COUNT = 3;
 
+/** Joins the texts that are not empty with a middle dot. */
+export const joinTexts = (texts) => texts.filter(Boolean).join(' · ');
+
 export function formatRegion({ locale }, regionCode) {
   const region = getRegion(regionCode);
   return (locale === 'ko' ? region?.shortName : region?.englishName) ?? '';

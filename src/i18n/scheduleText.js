@@ -2,7 +2,7 @@
 // Without `today`, every date has its year and none is written as "today".
 import { buildTimeline, FINAL_WINDOW_ID, formatDate, formatWindowLabel, hasMultipleDeadlines } from '@munpae/domain';
 
-function formatMoment({ t, locale }, date, time, today) {
+export function formatMoment({ t, locale }, date, time, today) {
   const day = date === today ? t('schedule.today') : formatDate(date, locale, today);
   return time ? `${day} ${time}` : day;
 }
@@ -22,6 +22,9 @@ export function formatPeriod(i18n, { startDate, startTime, endDate, endTime }, t
 
 export const formatDeadlineLabel = ({ t, locale }, { label }) =>
   formatWindowLabel(label, locale) ?? t('schedule.finalDeadline');
+
+/** Whether a result of `useDeadline` is one that the user chose or that their profile suggests. */
+export const isOwnDeadline = ({ origin }) => origin === 'CHOSEN' || origin === 'SUGGESTED';
 
 function getPeriodNoteKey(notice, { date, hasPassed, today }, bookmark) {
   if (hasPassed) return date === today ? 'closingTimePassed' : 'deadlinePassed';
@@ -58,11 +61,20 @@ export function formatStageLabel({ t, locale }, notice, { kind, label, windowId 
   return label.includes('접수') ? windowLabel : t('stage.window', { label: windowLabel });
 }
 
-/** Returns the title, every application window, the winners' date and the official link. */
-export function formatShareMessage(i18n, notice) {
+/** Returns the title, every application window, the winners' date, the official link and that under `publicWebUrl`. */
+export function formatShareMessage(i18n, notice, publicWebUrl) {
+  const { t } = i18n;
   const dateLines = buildTimeline(notice)
     .filter(({ kind }) => kind === 'APPLICATION' || kind === 'WINNERS')
     .map((stage) => `${formatStageLabel(i18n, notice, stage)}: ${formatPeriod(i18n, stage)}`);
-  const title = notice.withdrawn ? `[${i18n.t('notice.withdrawn')}] ${notice.title}` : notice.title;
-  return [title, ...dateLines, notice.originalUrl].join('\n');
+  const linkLines = publicWebUrl
+    ? [
+        t('detail.summaryLink', {
+          url: `${publicWebUrl.replace(/\/+$/, '')}/notices/${encodeURIComponent(notice.id)}`,
+        }),
+        t('detail.originalLink', { url: notice.originalUrl }),
+      ]
+    : [notice.originalUrl];
+  const title = notice.withdrawn ? `[${t('notice.withdrawn')}] ${notice.title}` : notice.title;
+  return [title, ...(notice.isPostponed ? [t('schedule.postponed')] : dateLines), ...linkLines].join('\n');
 }

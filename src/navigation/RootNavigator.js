@@ -17,6 +17,7 @@ const THEME = {
 const SCREEN_LOADERS = {
   NoticeDetail: () => require('../screens/detail/NoticeDetailScreen').default,
   OriginalNotice: () => require('../screens/detail/OriginalNoticeScreen').default,
+  Compare: () => require('../screens/compare/CompareScreen').default,
   Settings: () => require('../screens/settings/SettingsScreen').default,
   Licenses: () => require('../screens/settings/LicensesScreen').default,
   Profile: () => require('../screens/profile/ProfileScreen').default,

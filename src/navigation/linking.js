@@ -11,6 +11,11 @@ export const createLinking = () => ({
     screens: {
       Tabs: { screens: { Calendar: '', Browse: 'browse', Map: 'map', Bookmarks: 'bookmarks' } },
       NoticeDetail: 'notices/:noticeId',
+      Compare: {
+        path: 'compare',
+        parse: { noticeIds: (text) => text.split(',') },
+        stringify: { noticeIds: (ids) => ids.join(',') },
+      },
       Settings: 'settings',
       Licenses: 'licenses',
       Profile: 'profile',

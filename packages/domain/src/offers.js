@@ -1,5 +1,8 @@
 import { memoizeByArgument } from './cache.js';
 
+export * from './applicationMethods.js';
+export * from './comparison.js';
+
 /**
  * @typedef {object} Offer One element of a unit type's `amounts`, with the fields of that unit type.
  * @property {?string} siteName
@@ -85,15 +88,23 @@ function findLeadOffer(offers) {
   return median ?? [...offers].sort(compareOffers)[0] ?? null;
 }
 
-const MINIMUM_FIELDS = { priceKrw: 'priceMinKrw', depositKrw: 'depositMinKrw', monthlyRentKrw: 'monthlyRentMinKrw' };
+const FALLBACK_AMOUNTS = [
+  { noticeField: 'priceMinKrw', field: 'priceKrw', basis: 'MINIMUM' },
+  { noticeField: 'depositMedianKrw', field: 'depositKrw', basis: 'MEDIAN' },
+  { noticeField: 'depositMinKrw', field: 'depositKrw', basis: 'MINIMUM' },
+  { noticeField: 'monthlyRentMinKrw', field: 'monthlyRentKrw', basis: 'MINIMUM' },
+];
 
 /** Returns at most one amount, because `depositMinKrw` and `monthlyRentMinKrw` can belong to different homes. */
-function listFallbackOffers(notice) {
-  const [field, noticeField] = Object.entries(MINIMUM_FIELDS).find(([, name]) => notice[name]) ?? [];
-  if (!field) return [];
-  const documentPage = notice.document?.pages[noticeField];
-  return [{ applicantGroups: [], [field]: notice[noticeField], basis: 'MINIMUM', documentPage }];
-}
+const listFallbackOffers = (notice) =>
+  FALLBACK_AMOUNTS.filter(({ noticeField }) => notice[noticeField])
+    .slice(0, 1)
+    .map(({ noticeField, field, basis }) => ({
+      applicantGroups: [],
+      [field]: notice[noticeField],
+      basis,
+      documentPage: notice.document?.pages[noticeField],
+    }));
 
 /**
  * Returns what a card leads with. `offer` is null if only the notice's document has the user's amounts. `group` is

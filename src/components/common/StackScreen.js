@@ -9,7 +9,8 @@ import IconButton from './IconButton';
 import StyledText from './StyledText';
 
 /** A screen above the tabs: a white header, optional `banner`, content that scrolls, and an optional fixed `footer`. */
-export default function StackScreen({ title, action, banner, footer, isScrollable = true, children }) {
+export default function StackScreen(props) {
+  const { title, titleLineCount, titleStyle, action, banner, footer, isScrollable = true, children } = props;
   const { t } = useI18n();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -20,7 +21,14 @@ export default function StackScreen({ title, action, banner, footer, isScrollabl
       {isFocused && <StatusBar style="dark" />}
       <View style={[styles.header, { paddingTop: top + spacing.xs }]}>
         <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
-        <StyledText role="heading" aria-level={1} variant="title" maxScale={1.5} style={styles.title}>
+        <StyledText
+          role="heading"
+          aria-level={1}
+          variant="title"
+          maxScale={1.5}
+          numberOfLines={titleLineCount}
+          style={[styles.title, titleStyle]}
+        >
           {title}
         </StyledText>
         <View style={styles.action}>{action}</View>
@@ -53,6 +61,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   title: { flex: 1, textAlign: 'center' },
-  action: { minWidth: sizes.touchTarget },
+  action: { minWidth: sizes.touchTarget, flexDirection: 'row' },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
 });

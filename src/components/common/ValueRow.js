@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, staticPosition } from '../../theme';
 import StyledText from './StyledText';
 
 /** A label with its value at the right. The value moves to its own line when both do not fit. */
-export default function ValueRow({ label, value, variant = 'body', valueVariant = variant, color, style }) {
+export default function ValueRow({ label, value, variant = 'body', valueVariant = variant, color, style, role }) {
   return (
-    <View accessible style={[styles.row, style]}>
+    <View accessible role={role} style={[styles.row, style]}>
       <StyledText variant={variant} color={color} style={styles.label}>
         {label}
       </StyledText>
@@ -17,7 +17,7 @@ export default function ValueRow({ label, value, variant = 'body', valueVariant 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  row: { ...staticPosition, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   label: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

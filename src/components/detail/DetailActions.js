@@ -2,42 +2,43 @@ import { isWebUrl } from '@munpae/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/stores';
-import useDialNumber from '../../hooks/useDialNumber';
 import useI18n from '../../hooks/useI18n';
-import { BAR_TEXT_SCALE } from '../../theme';
+import useOpenLink from '../../hooks/useOpenLink';
+import { BAR_TEXT_SCALE, spacing } from '../../theme';
 import ActionButton from '../common/ActionButton';
-import IconButton from '../common/IconButton';
 import BookmarkButton from '../notices/BookmarkButton';
+import { findMainDocument } from './attachments';
 
 export default function DetailActions({ notice }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const { links } = useServices();
-  const dialNumber = useDialNumber();
-  const { id, contact, originalUrl } = notice;
+  const openLink = useOpenLink();
+  const mainDocument = findMainDocument(notice);
 
   function openOriginal() {
-    if (links.hasInAppBrowser) navigation.navigate('OriginalNotice', { noticeId: id });
-    else links.openExternalUrl(originalUrl);
+    if (links.hasInAppBrowser) navigation.navigate('OriginalNotice', { noticeId: notice.id });
+    else openLink(notice.originalUrl);
   }
 
   return (
     <>
       <BookmarkButton notice={notice} />
-      {contact ? (
-        <IconButton
+      {mainDocument && (
+        <ActionButton
           variant="outline"
-          icon="call-outline"
-          label={t('detail.call', { number: contact })}
-          onPress={() => dialNumber(contact)}
+          label={t(mainDocument.isPdf ? 'files.noticePdf' : 'files.noticeFile')}
+          maxScale={BAR_TEXT_SCALE}
+          onPress={() => openLink(mainDocument.url)}
+          style={styles.button}
         />
-      ) : null}
-      {isWebUrl(originalUrl) && (
+      )}
+      {isWebUrl(notice.originalUrl) && (
         <ActionButton
           label={t('detail.viewOriginal')}
           maxScale={BAR_TEXT_SCALE}
           onPress={openOriginal}
-          style={styles.original}
+          style={styles.button}
         />
       )}
     </>
@@ -45,5 +46,5 @@ export default function DetailActions({ notice }) {
 }
 
 const styles = StyleSheet.create({
-  original: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
 });

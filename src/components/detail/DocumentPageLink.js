@@ -1,6 +1,6 @@
 import useI18n from '../../hooks/useI18n';
 import useOpenLink from '../../hooks/useOpenLink';
-import TextLink from './TextLink';
+import TextLink from '../common/TextLink';
 
 /** Cites the `page` of the notice's PDF that a value was read from, and opens the file. Null without a `page`. */
 export default function DocumentPageLink({ notice, page, style }) {

@@ -1,57 +1,81 @@
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue, useRef } from 'react';
 import useBookmark from '../../hooks/useBookmark';
 import useDeadline from '../../hooks/useDeadline';
-import useI18n from '../../hooks/useI18n';
-import { tones } from '../../theme';
-import BulletList from '../common/BulletList';
-import Card from '../common/Card';
-import CalendarExportButton from '../calendarExport/CalendarExportButton';
-import EligibilityCheck from '../eligibility/EligibilityCheck';
-import StandardLimits from '../eligibility/StandardLimits';
-import ReminderControls from '../reminders/ReminderControls';
 import ApplicationCard from '../application/ApplicationCard';
 import ChangesCard from '../changes/ChangesCard';
+import DocumentChecklist from '../eligibility/DocumentChecklist';
+import EligibilitySection from '../eligibility/EligibilitySection';
+import { listAttachments } from './attachments';
+import CautionsCard from './CautionsCard';
 import ContactCard from './ContactCard';
-import EligibilityCard from './EligibilityCard';
-import FactStrip from './FactStrip';
+import FactCard from './FactCard';
+import { hasHomeDetails } from './homeRows';
+import HomesCard from './HomesCard';
+import MethodsCard from './MethodsCard';
 import NoticeHero from './NoticeHero';
 import ScheduleCard from './ScheduleCard';
-import SitesCard from './SitesCard';
+import SectionScrollView from './SectionScrollView';
 import SourceCard from './SourceCard';
-import SupplyCard from './SupplyCard';
+
+/** Renders content that starts below the first screen in a transition after it. */
+function DeferredContent({ children }) {
+  return useDeferredValue(true, false) && children;
+}
 
 /** The summary card's sections. Each is hidden when the notice has no data for it. */
-export default function NoticeSections({ notice }) {
-  const { t } = useI18n();
+function NoticeSections({ notice, onHeroHiddenChange }) {
   const bookmark = useBookmark(notice.id);
   const deadline = useDeadline(notice, bookmark);
-  // The screen opens with the sections that fit on it.
-  const isFirstRender = useDeferredValue(false, true);
-  return (
+  const scrollRef = useRef(null);
+  const hasMethods = notice.applicationMethods?.length > 0 || listAttachments(notice).length > 0;
+  const checklist = <DocumentChecklist notice={notice} />;
+
+  const header = (
     <>
       <NoticeHero notice={notice} bookmark={bookmark} deadline={deadline} />
-      <FactStrip notice={notice} />
-      <ReminderControls notice={notice} />
-      <ScheduleCard notice={notice} ownWindowId={bookmark?.isWindowConfirmed && deadline.windowId} />
-      <ChangesCard notice={notice} today={deadline.today} />
-      <CalendarExportButton notices={[notice]} />
-      <ApplicationCard notice={notice} bookmark={bookmark} today={deadline.today} />
-      <EligibilityCard notice={notice} />
-      {!isFirstRender && (
-        <>
-          <EligibilityCheck notice={notice} />
-          <StandardLimits notice={notice} />
-          <SupplyCard notice={notice} />
-          <SitesCard notice={notice} />
-          {notice.cautions.length > 0 && (
-            <Card title={t('detail.cautions')} tone={tones.caution}>
-              <BulletList lines={notice.cautions} color={tones.caution.text} />
-            </Card>
-          )}
-          {notice.contact ? <ContactCard contact={notice.contact} /> : null}
-          <SourceCard source={notice.source} />
-        </>
-      )}
+      <FactCard notice={notice} onShowEligibility={() => scrollRef.current.scrollToSection('eligibility')} />
     </>
   );
+  const sections = {
+    schedule: (
+      <>
+        <ScheduleCard notice={notice} deadline={deadline} />
+        <ChangesCard notice={notice} today={deadline.today} />
+        <ApplicationCard notice={notice} bookmark={bookmark} today={deadline.today} />
+      </>
+    ),
+    ...(hasHomeDetails(notice) && {
+      homes: (
+        <DeferredContent>
+          <HomesCard notice={notice} />
+        </DeferredContent>
+      ),
+    }),
+    eligibility: (
+      <DeferredContent>
+        <EligibilitySection notice={notice} />
+        {!hasMethods && checklist}
+      </DeferredContent>
+    ),
+    ...(hasMethods && {
+      methods: (
+        <DeferredContent>
+          <MethodsCard notice={notice} deadline={deadline} />
+          {checklist}
+        </DeferredContent>
+      ),
+    }),
+    [notice.cautions.length > 0 || notice.contact ? 'cautions' : 'source']: (
+      <DeferredContent>
+        <CautionsCard notice={notice} />
+        <ContactCard notice={notice} />
+        <SourceCard notice={notice} />
+      </DeferredContent>
+    ),
+  };
+  return (
+    <SectionScrollView ref={scrollRef} header={header} sections={sections} onHeaderHiddenChange={onHeroHiddenChange} />
+  );
 }
+
+export default memo(NoticeSections);

@@ -1,66 +1,105 @@
-import { buildTimeline, getStageProgress, hasMultipleDeadlines } from '@munpae/domain';
+import { buildTimeline, getStageProgress } from '@munpae/domain';
 import { StyleSheet, View } from 'react-native';
 import { useClockStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
-import { formatPeriod, formatStageLabel } from '../../i18n/scheduleText';
-import { colors, sizes, spacing } from '../../theme';
+import { formatPeriod, formatStageLabel, isOwnDeadline } from '../../i18n/scheduleText';
+import { colors, spacing, surfaces } from '../../theme';
+import CalendarExportButton from '../calendarExport/CalendarExportButton';
 import Card from '../common/Card';
-import Icon from '../common/Icon';
 import StyledText from '../common/StyledText';
 import ValueRow from '../common/ValueRow';
+import WrapRow from '../common/WrapRow';
+import ReminderControls from '../reminders/ReminderControls';
+import DocumentPageLink from './DocumentPageLink';
 
-const PROGRESS_ICONS = { PAST: 'checkmark-circle', CURRENT: 'radio-button-on', FUTURE: 'ellipse-outline' };
+const DOCUMENT_FIELDS = ['applyStart', 'applyEnd', 'applyEndTime', 'winnersAt'];
 
-/** `ownWindowId` is the window that the user confirmed, if any. */
-export default function ScheduleCard({ notice, ownWindowId }) {
+const isFollowUpStage = ({ kind }) => kind !== 'POSTED' && kind !== 'APPLICATION';
+
+/** Names the dates that were read from the notice's PDF, one row per page. */
+function ScheduleCitations({ notice }) {
+  const { t } = useI18n();
+  const pages = notice.document?.pages ?? {};
+  const fields = DOCUMENT_FIELDS.filter((field) => pages[field]);
+  return [...new Set(fields.map((field) => pages[field]))].map((page) => (
+    <WrapRow key={page} style={styles.citation}>
+      <StyledText variant="caption">
+        {t('detail.citedFields', {
+          fields: fields.flatMap((field) => (pages[field] === page ? t(`detail.field.${field}`) : [])).join(', '),
+        })}
+      </StyledText>
+      <DocumentPageLink notice={notice} page={page} />
+    </WrapRow>
+  ));
+}
+
+/** The timeline, with the reminder controls under the application windows. `deadline` is that of `useDeadline`. */
+export default function ScheduleCard({ notice, deadline }) {
   const i18n = useI18n();
   const { t } = i18n;
   const now = useClockStore((state) => state.now);
-  const today = useClockStore((state) => state.today);
-  const hasSeveralDeadlines = hasMultipleDeadlines(notice);
+  const { isPostponed } = notice;
+  const stages = buildTimeline(notice).filter(({ kind }) => !isPostponed || kind === 'POSTED');
+  const followUpStages = stages.filter(isFollowUpStage);
   const notes = [
-    hasSeveralDeadlines && t('detail.datesDiffer'),
     !notice.applyStart && t('detail.startInOriginal'),
-    !notice.applyEndTime && t('detail.closingTimeInOriginal'),
+    !deadline.time && t('detail.closingTimeInOriginal'),
     t('detail.koreaTime'),
   ];
 
   function renderStage(stage, index) {
     const progress = getStageProgress(stage, now);
-    const isOwn = hasSeveralDeadlines && stage.kind === 'APPLICATION' && stage.windowId === ownWindowId;
+    const isOwn = isOwnDeadline(deadline) && stage.windowId === deadline.windowId;
+    const isDeadline = stage.kind === 'APPLICATION' && stage.endDate === deadline.date && !isOwnDeadline(deadline);
+    const isHighlighted = !notice.withdrawn && progress !== 'PAST' && (isOwn || isDeadline);
     const label = formatStageLabel(i18n, notice, stage);
     return (
-      <View key={index} role="listitem" style={styles.stage}>
-        <Icon
-          name={PROGRESS_ICONS[progress]}
-          size={sizes.iconSmall}
-          color={progress === 'FUTURE' ? colors.textMuted : colors.primary}
-          style={styles.icon}
-        />
-        <ValueRow
-          label={isOwn ? t('detail.ownWindow', { label }) : label}
-          value={formatPeriod(i18n, stage, today)}
-          variant={isOwn || progress === 'CURRENT' ? 'bodyStrong' : 'body'}
-          color={isOwn ? colors.primary : undefined}
-          style={styles.text}
-        />
-      </View>
+      <ValueRow
+        key={index}
+        role="listitem"
+        label={isOwn ? t('detail.ownWindow', { label }) : label}
+        value={formatPeriod(i18n, stage, deadline.today)}
+        variant={isHighlighted || progress === 'CURRENT' ? 'bodyStrong' : 'body'}
+        color={(isHighlighted && colors.primary) || (progress === 'PAST' ? colors.textMuted : undefined)}
+      />
     );
   }
 
   return (
-    <Card title={t('detail.schedule')}>
-      <View role="list" testID="timeline" style={styles.stages}>
-        {buildTimeline(notice).map(renderStage)}
+    <Card
+      testID="timeline"
+      title={t('detail.schedule')}
+      accessory={!isPostponed && !notice.withdrawn && <CalendarExportButton notices={[notice]} />}
+    >
+      <View role="list" style={styles.stages}>
+        {stages.filter((stage) => !isFollowUpStage(stage)).map(renderStage)}
+        {isPostponed && (
+          <ValueRow
+            role="listitem"
+            label={t('stage.APPLICATION')}
+            value={t('schedule.postponed')}
+            variant="bodyStrong"
+          />
+        )}
       </View>
-      <StyledText variant="caption">{notes.filter(Boolean).join(' ')}</StyledText>
+      <ReminderControls notice={notice} />
+      {followUpStages.length > 0 && (
+        <View role="list" style={[styles.stages, styles.divided]}>
+          {followUpStages.map(renderStage)}
+        </View>
+      )}
+      {!isPostponed && (
+        <>
+          <StyledText variant="caption">{notes.filter(Boolean).join(' ')}</StyledText>
+          <ScheduleCitations notice={notice} />
+        </>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   stages: { gap: spacing.sm },
-  stage: { flexDirection: 'row', gap: spacing.sm },
-  icon: { marginTop: spacing.xs / 2 },
-  text: { flex: 1 },
+  divided: surfaces.dividedRow,
+  citation: { justifyContent: 'space-between' },
 });

@@ -1,26 +1,54 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import StackScreen from '../../components/common/StackScreen';
 import DetailActions from '../../components/detail/DetailActions';
 import NoticeLoader from '../../components/detail/NoticeLoader';
 import NoticeSections from '../../components/detail/NoticeSections';
 import ShareButton from '../../components/detail/ShareButton';
+import GlossaryButton from '../../components/glossary/GlossaryButton';
 import StatusBanners from '../../components/sync/StatusBanners';
 import useI18n from '../../hooks/useI18n';
 import useNotice from '../../hooks/useNotice';
+import { sizes } from '../../theme';
 
-export default function NoticeDetailScreen({ route }) {
+function NoticeDetail({ noticeId }) {
   const { t } = useI18n();
-  const { noticeId } = route.params;
   const notice = useNotice(noticeId);
-  // A link or a notification can replace `noticeId` while this screen is open; the key resets its scroll and state.
+  const [isHeroHidden, setIsHeroHidden] = useState(false);
+  if (!notice) {
+    return (
+      <StackScreen title={t('detail.title')} banner={<StatusBanners />}>
+        <NoticeLoader noticeId={noticeId} />
+      </StackScreen>
+    );
+  }
   return (
     <StackScreen
-      key={noticeId}
-      title={t('detail.title')}
-      action={notice && <ShareButton notice={notice} />}
+      title={isHeroHidden ? notice.title : t('detail.title')}
+      titleLineCount={isHeroHidden ? 1 : undefined}
+      titleStyle={!isHeroHidden && styles.centeredTitle}
+      action={
+        <>
+          <GlossaryButton notice={notice} />
+          <ShareButton title={notice.title} notices={[notice]} />
+        </>
+      }
       banner={<StatusBanners />}
-      footer={notice && <DetailActions notice={notice} />}
+      footer={<DetailActions notice={notice} />}
+      isScrollable={false}
     >
-      {notice ? <NoticeSections notice={notice} /> : <NoticeLoader noticeId={noticeId} />}
+      <NoticeSections notice={notice} onHeroHiddenChange={setIsHeroHidden} />
     </StackScreen>
   );
 }
+
+export default function NoticeDetailScreen({ route }) {
+  const { noticeId } = route.params;
+  // A link or a notification can replace `noticeId` while this screen is open; the key resets its scroll and state.
+  return <NoticeDetail key={noticeId} noticeId={noticeId} />;
+}
+
+const styles = StyleSheet.create({
+  // The header has one button on the left and two on the right.
+  centeredTitle: { marginLeft: sizes.touchTarget },
+});

@@ -24,7 +24,7 @@ async function openDetail(options) {
 
 test('a link opens the notice from a cold start, in Korean', async () => {
   await openDetail({ locale: 'ko' });
-  expect(screen.getByTestId('notice-hero')).toHaveTextContent(/접수 중D-10.*1\.6\(수\) ~ 1\.17\(일\) 17:00/);
+  expect(screen.getByTestId('notice-hero')).toHaveTextContent(/접수 중마감 D-10.*1\.6\(수\) ~ 1\.17\(일\) 17:00/);
 });
 
 test('the contact opens the dialler, and a device without one shows the number', async () => {
