@@ -36,8 +36,12 @@ export const GLOSSARY_TERMS = [
 ];
 
 /** Returns the catalog keys that may hold the name of a term. Programmes and traits keep the name that cards show. */
-export const listTermNameKeys = (term) =>
-  ['glossary.term', 'housingType', 'program', 'trait'].map((prefix) => `${prefix}.${term}`);
+export const listTermNameKeys = (term) => [
+  `glossary.term.${term}`,
+  `housingType.${term}`,
+  `program.${term}`,
+  `trait.${term}`,
+];
 
 /** Returns the term that must accompany the notice's price, or undefined. */
 export const findPriceTerm = ({ title, programName }) =>
