@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, SOURCES } from '@munpae/domain';
+import { DAY_MS } from '@munpae/domain';
 import { createApartmentRow } from '../../../server/src/ingestion/sources/applyhome/fixtures.js';
 import { API_KEY, assertFields, createGatewayError } from '../../../server/src/ingestion/sources/fixtures.js';
 import { createPost } from '../../../server/src/ingestion/sources/gh/fixtures.js';
@@ -20,6 +20,7 @@ const NEW_IDS = {
   GH: 'GH:902',
   HUG: 'HUG:20270107-11',
 };
+const SOURCES = Object.keys(NEW_IDS);
 
 function addNewRows(state) {
   state.applyhomeRows.unshift(createApartmentRow({ HOUSE_MANAGE_NO: '2', PBLANC_NO: '2' }));
@@ -32,6 +33,18 @@ function addNewRows(state) {
 function replyWithRenamedField({ query }) {
   const { CLSG_DT, ...row } = createLhRow(1, { ALL_CNT: '1' });
   return createReply(query, { dsList: [{ ...row, CLOSE_DT: CLSG_DT }] });
+}
+
+function replyInEucKr({ query }) {
+  const [status, body] = createReply(query, { dsList: [createLhRow(1, { ALL_CNT: '1', PAN_NM: '|' })] });
+  const [head, tail] = JSON.stringify(body)
+    .split('|')
+    .map((text) => Buffer.from(text));
+  return [
+    status,
+    Buffer.concat([head, Buffer.from('c7e0baba', 'hex'), tail]),
+    { 'Content-Type': 'application/json; charset=UTF-8' },
+  ];
 }
 
 function dropConnection(_request, response) {
@@ -50,7 +63,16 @@ const FAULTS = [
   ['a plain-text error', 'LH', 'AUTH', () => [200, 'Unauthorized\n']],
   ['an error that echoes the key', 'APPLYHOME', 'AUTH', () => [401, { code: -401, msg: `${API_KEY} 오류` }]],
   ['an empty dataset', 'APPLYHOME', 'UNAVAILABLE', () => [200, { data: [], matchCount: 0, totalCount: 0 }]],
-  ['an empty array', 'HUG', 'AUTH', () => [200, []]],
+  ['EUC-KR that is declared as UTF-8', 'LH', 'FORMAT', replyInEucKr],
+  ['an empty list after a full one', 'MYHOME', 'UNAVAILABLE', () => [200, { header: { resultCode: '03' } }]],
+  ['NO_DATA during a round', 'HUG', 'UNAVAILABLE', () => [200, [{ ERROR_CODE: '03' }]]],
+  [
+    'an empty page 2',
+    'LH',
+    'FORMAT',
+    ({ query }) => query.PAGE === '2' && createReply(query, { dsList: [] }),
+    { isPartial: true },
+  ],
   ['a maintenance page', 'GH', '(FORMAT|UNAVAILABLE)', () => [200, MAINTENANCE_PAGE]],
   ['a maintenance page', 'LH', '(FORMAT|UNAVAILABLE)', () => [200, MAINTENANCE_PAGE]],
   ['truncated JSON', 'HUG', 'FORMAT', () => [200, JSON.stringify([createDwelling()]).slice(0, -20)]],
@@ -90,6 +112,20 @@ for (const [name, failingSource, errorCode, reply, { isPartial } = {}] of FAULTS
     assert.deepEqual(listFailedSources(await readStatus()), []);
   });
 }
+
+test('a 4 MB page of tables is refused within the heap of the worker, and every source is published', async (context) => {
+  const page = `<html><body>${'<table><tr><td>1</td></tr></table>'.repeat(120_000)}</body></html>`;
+  const intercept = (_source, { path }) => path.endsWith('DetailView.do') && [200, page];
+  const { startCommand } = await setUpIngestion(context, { ...createHealthyState(), intercept });
+  const { exitCode } = await startCommand([], { NODE_OPTIONS: '--max-old-space-size=256' }).result;
+  assert.equal(exitCode, 0);
+  assert.deepEqual(
+    Object.values(await readNotices())
+      .map(({ source }) => source)
+      .sort(),
+    SOURCES.toSorted(),
+  );
+});
 
 test('when every connection stalls, the run ends and lastIngestAt stays', async (context) => {
   const { ingest, state } = await setUpIngestion(context, createHealthyState());

@@ -23,6 +23,15 @@ function toSourceError(error, { timeoutMs, maxResponseBytes }) {
   return new SourceError('UNAVAILABLE', `the connection failed (${error.code})`, { isRetryable: true });
 }
 
+function assertMarkupSize(text, { maxMarkupLength, maxTagCount }) {
+  if (text.length > maxMarkupLength && !/^\s*[[{]/.test(text)) {
+    throw new SourceError('FORMAT', `the page exceeds ${maxMarkupLength} characters`);
+  }
+  if (text.split('<', maxTagCount + 2).length - 1 > maxTagCount) {
+    throw new SourceError('FORMAT', `the page exceeds ${maxTagCount} tags`);
+  }
+}
+
 const isProviderFault = (error) => error instanceof SourceError || axios.isAxiosError(error);
 
 function createRetryingAxios({ origin, key, limits, signal, logger, beginAttempt }) {
@@ -48,6 +57,7 @@ function createRetryingAxios({ origin, key, limits, signal, logger, beginAttempt
   instance.interceptors.response.use(({ status, headers, data, config }) => {
     try {
       const text = decodeBody({ status, body: data, contentType: headers['content-type'] });
+      assertMarkupSize(text, limits);
       return { data: config.readResponse({ status, text: redactKey(text, key) }) };
     } catch (error) {
       if (error instanceof SourceError) throw Object.assign(error, { config });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inspect } from 'node:util';
 import { gzipSync } from 'node:zlib';
+import { createCapturingLogger } from '../../../../test/support/logs.js';
 import { API_KEY, createGatewayError, startProvider } from '../sources/fixtures.js';
 import { readApiDocument } from './responses.js';
 import { createSourceClient } from './sourceClient.js';
@@ -14,17 +15,19 @@ const LIMITS = {
   retryDelayMs: 0,
   maxConsecutiveFailures: 2,
   maxResponseBytes: 10_000,
+  maxMarkupLength: 5_000,
+  maxTagCount: 100,
 };
 
-async function startClient(testContext, handleRequest, { limits, signal, reserveRequest = async () => true } = {}) {
+async function startClient(testContext, handleRequest, { limits, ...options } = {}) {
   const { origin, requests } = await startProvider(testContext, handleRequest);
   const client = createSourceClient({
     origin,
     keyParameter: 'serviceKey',
     key: API_KEY,
     limits: { ...LIMITS, ...limits },
-    signal,
-    reserveRequest,
+    reserveRequest: async () => true,
+    ...options,
   });
   return {
     ...client,
@@ -68,6 +71,8 @@ const FAULTS = [
   ['an empty body', 200, '', 'UNAVAILABLE', 3],
   ['truncated JSON', 200, `[{"dsSch":[{"serviceKey":"${API_KEY}"}]},{"dsList":[{"PAN`, 'FORMAT', 3],
   ['an oversized body', 200, JSON.stringify(['x'.repeat(20_000)]), 'FORMAT', 1],
+  ['a page that is too long', 200, `<p>${'x'.repeat(5_000)}`, 'FORMAT', 1],
+  ['a page with too many tags', 200, '<td>'.repeat(101), 'FORMAT', 1],
   ['HTTP 503', 503, '<html>Service Unavailable</html>', 'UNAVAILABLE', 3],
 ];
 for (const [name, status, body, kind, requestCount] of FAULTS) {
@@ -172,4 +177,76 @@ test('the rate limit holds back a concurrent request, and an abort ends both', a
     ['AbortError', 'AbortError'],
   );
   assert.equal(client.getRequestCount(), 1);
+});
+
+// ["더샾"], whose second syllable exists only in the CP949 extension of EUC-KR.
+const EUC_KR_BODY = Buffer.from('5b22b4f598de225d', 'hex');
+const UTF_8_BODY = Buffer.from('["더샾 모집"]');
+const replyWithCharset = (body, charset) => () => [200, body, { 'Content-Type': `application/json${charset}` }];
+
+test('a body is decoded by its declared charset', async (t) => {
+  for (const charset of ['; charset=EUC-KR', ';charset="ks_c_5601-1987"']) {
+    assert.deepEqual(await (await startClient(t, replyWithCharset(EUC_KR_BODY, charset))).fetchList(), ['더샾']);
+  }
+});
+
+test('a body that is not in its declared charset is rejected', async (t) => {
+  for (const [body, charset] of [
+    [EUC_KR_BODY, ''],
+    [EUC_KR_BODY, '; charset=utf-8'],
+    [UTF_8_BODY, '; charset=euc-kr'],
+    [UTF_8_BODY, '; charset=iso-8859-1'],
+  ]) {
+    const client = await startClient(t, replyWithCharset(body, charset));
+    await assert.rejects(client.fetchList(), { kind: 'FORMAT', message: /does not decode/ }, charset);
+  }
+});
+
+test("an exception of a response's reader is logged with its stack", async (t) => {
+  const { logger, lines } = createCapturingLogger();
+  const client = await startClient(t, () => [200, {}], { logger });
+  const readResponse = (response) => response.rows.length;
+  await assert.rejects(client.sendRequest({ dataset: DATASET, path: '/list', readResponse }), { kind: 'FORMAT' });
+  assert.match(JSON.parse(lines[0]).err.stack, /^TypeError.*readResponse/s);
+});
+
+const ROBOTS_CASES = [
+  ['rules for other paths', [200, 'User-agent: *\nDisallow: /admin'], null],
+  ['no file', [404, 'Not Found'], null],
+  ['a forbidden file', [403, 'Forbidden'], null],
+  ['a rule for the path', [200, 'User-agent: *\nDisallow: /list'], 'AUTH'],
+  ['a rule for this job', [200, 'User-agent: *\nAllow: /\n\nUser-agent: munpae\nDisallow: /'], 'AUTH'],
+  ['a server error', [503, 'Service Unavailable'], 'UNAVAILABLE'],
+];
+for (const [name, robotsReply, expectedKind] of ROBOTS_CASES) {
+  test(`robots.txt with ${name} is read once and ${expectedKind ? 'stops' : 'allows'} requests`, async (t) => {
+    const client = await startClient(t, ({ path }) => (path === '/robots.txt' ? robotsReply : [200, {}]), {
+      isWebsite: true,
+    });
+    const results = await Promise.allSettled([client.fetchList(), client.fetchList()]);
+    assert.deepEqual(
+      results.map(({ reason }) => reason?.kind ?? null),
+      [expectedKind, expectedKind],
+    );
+    assert.deepEqual(
+      client.requests.map(({ path }) => path),
+      ['/robots.txt', ...(expectedKind ? [] : ['/list', '/list'])],
+    );
+  });
+}
+
+test('Crawl-delay holds back the next request, and every request names the job', async (t) => {
+  const controller = new AbortController();
+  const userAgents = [];
+  function handleRequest({ path }, response) {
+    userAgents.push(response.req.headers['user-agent']);
+    return path === '/robots.txt' ? [200, 'User-agent: *\nCrawl-delay: 3600'] : controller.abort();
+  }
+  const client = await startClient(t, handleRequest, { isWebsite: true, signal: controller.signal });
+  await Promise.allSettled([client.fetchList(), client.fetchList()]);
+  assert.equal(client.getRequestCount(), 2);
+  assert.deepEqual(
+    userAgents.map((userAgent) => userAgent.split('/')[0]),
+    ['Munpae', 'Munpae'],
+  );
 });

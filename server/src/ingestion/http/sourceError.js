@@ -3,7 +3,7 @@
  * never a URL, a response body or another error's message, any of which can contain the key.
  */
 export class SourceError extends Error {
-  /** @param {'AUTH'|'QUOTA'|'UNAVAILABLE'|'FORMAT'|'CONFIG'} kind */
+  /** @param {'AUTH'|'QUOTA'|'UNAVAILABLE'|'FORMAT'} kind */
   constructor(kind, message, { isRetryable = false } = {}) {
     super(message);
     this.name = 'SourceError';

@@ -14,6 +14,9 @@ const DEFAULT_LIMITS = {
   maxConsecutiveFailures: 5,
   maxResponseBytes: 8 * 1024 * 1024,
   maxPageCount: 300,
+  // Parsing markup takes about 40 bytes of heap a character and 1.5 KB a tag. These are thrice the largest known page.
+  maxMarkupLength: 1_500_000,
+  maxTagCount: 25_000,
 };
 
 /**
@@ -113,7 +116,7 @@ export function createAdapter(definition, sourceModule, { config, clock, logger,
     return { error, warnings, counts: { requests: client.getRequestCount(), ...counts } };
   }
 
-  /** Sends one request per dataset, stores nothing, and resolves to `[{ dataset, error, rowCount }]`. */
+  /** Sends one request per dataset, stores nothing, and resolves to `[{ dataset, error, warning, rowCount }]`. */
   async function checkAccess() {
     const results = [];
     await sourceModule.checkAccess({
@@ -124,9 +127,9 @@ export function createAdapter(definition, sourceModule, { config, clock, logger,
       }),
       today: toKoreaDate(clock.now()),
       async checkDataset(dataset, pagePromise) {
-        const { value: { rows } = { rows: [] }, error } = await catchSourceError(pagePromise);
+        const { value: { rows, warning } = { rows: [] }, error } = await catchSourceError(pagePromise);
         const message = error ? formatSourceError(dataset, error) : null;
-        results.push({ dataset: dataset.name, error: message, rowCount: rows.length });
+        results.push({ dataset: dataset.name, error: message, warning: warning?.message, rowCount: rows.length });
         return rows;
       },
     });

@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
-import { addMonths, compareStrings, getWeekday } from '@munpae/domain';
+import { addMonths, compareStrings, countDaysBetween, getWeekday } from '@munpae/domain';
 import PQueue from 'p-queue';
 import { catchSourceError } from '../http/sourceError.js';
 import { findMaximum } from '../parsing/values.js';
 import { wouldClearDeadline } from './validation.js';
 
 const UNDATED_REFRESH_MONTHS = 3;
+const DAILY_REFRESH_DAYS = 14;
 const MIN_REPORTED_FAILURE_COUNT = 2;
 
 const hashValue = (value) => createHash('sha256').update(JSON.stringify(value)).digest();
@@ -16,10 +17,17 @@ function canStillApply({ postedAt, applyEnd, listDeadline }, today) {
   return lastDay >= today;
 }
 
-// Results follow months after the deadline and their dates rarely move, so each notice is read on one day a week.
-function isResultRefreshDue({ sourceId, documentEnd, winnersAt }, today) {
-  const isAwaitingResults = findMaximum([documentEnd, winnersAt]) >= today;
-  return isAwaitingResults && hashValue(sourceId).readUInt32BE() % 7 === getWeekday(today);
+// A closed notice is read daily around each later stage, because an extension is often posted after the old date.
+// Stages that are months away rarely move, so each such notice is read on one day a week.
+function isFollowUpRefreshDue({ sourceId, followUpDates }, today) {
+  if (followUpDates.some((date) => Math.abs(countDaysBetween(today, date)) <= DAILY_REFRESH_DAYS)) return true;
+  return findMaximum(followUpDates) >= today && hashValue(sourceId).readUInt32BE() % 7 === getWeekday(today);
+}
+
+/** Returns the details that the provider has answered for today, as an object that the caller adds keys to. */
+function getDailyReads({ state, today }) {
+  if (state.detailReads?.date !== today) state.detailReads = { date: today, keys: {} };
+  return state.detailReads.keys;
 }
 
 /** Orders notices that can still be applied for first, closing soonest, then the most recently closed. */
@@ -36,7 +44,11 @@ function compareUrgency(first, second) {
 async function refreshDetail(run, entry, { name, dataset, fetchContent }, outcome) {
   const { row, [name]: storedDetail } = entry.payload;
   const rowHash = hashRow(row);
-  const isDue = storedDetail?.rowHash !== rowHash || entry.isActive || isResultRefreshDue(entry, run.today);
+  const [dailyReads, readKey] = [getDailyReads(run), `${name}:${entry.sourceId}`];
+  const isDue =
+    storedDetail?.rowHash !== rowHash ||
+    entry.isActive ||
+    (!dailyReads[readKey] && isFollowUpRefreshDue(entry, run.today));
   if (!isDue) return storedDetail;
   if (run.client.getStopError(dataset)) {
     run.counts.deferredDetails += 1;
@@ -45,21 +57,26 @@ async function refreshDetail(run, entry, { name, dataset, fetchContent }, outcom
 
   const { value: content, error } = await catchSourceError(fetchContent(run.client, row));
   if (error) {
-    outcome.errors.push(error);
+    outcome.failures.push({ sourceId: entry.sourceId, error });
     run.counts[run.client.getStopError(dataset) ? 'deferredDetails' : 'missingDetails'] += 1;
     return storedDetail;
   }
+  dailyReads[readKey] = true;
   outcome.hasContent ||= Boolean(content);
   if (content) return { rowHash, content, listDeadline: entry.listDeadline };
   run.counts.missingDetails += 1;
   return { ...storedDetail, rowHash };
 }
 
-// One notice's failure is only counted. A dataset is reported when it was stopped, or failed and gave nothing.
-function reportDatasetFailure(run, dataset, { errors, hasContent }) {
-  const hasAlwaysFailed = !hasContent && errors.length >= MIN_REPORTED_FAILURE_COUNT;
-  const error = run.client.getStopError(dataset) ?? (hasAlwaysFailed ? errors[0] : null);
-  if (error) run.reportError(dataset, error);
+// A dataset fails when it was stopped, or failed and gave nothing. One notice's failure is only counted, unless its
+// response is unreadable, which no later run will repair.
+function reportFailures(run, dataset, { failures, hasContent }) {
+  const hasAlwaysFailed = !hasContent && failures.length >= MIN_REPORTED_FAILURE_COUNT;
+  const datasetError = run.client.getStopError(dataset) ?? (hasAlwaysFailed ? failures[0].error : null);
+  if (datasetError) return run.reportError(dataset, datasetError);
+  for (const { sourceId, error } of failures.filter((failure) => failure.error.kind === 'FORMAT')) {
+    run.reportWarning({ code: 'UNREADABLE_DETAIL', sourceId, message: `${dataset.name}: ${error.message}` });
+  }
 }
 
 /**
@@ -70,7 +87,7 @@ function reportDatasetFailure(run, dataset, { errors, hasContent }) {
  * @param details `{ name, dataset, fetchContent(client, row) }`; the content is null when the source has none
  */
 export async function saveWithDetails(run, entries, { details, getListDeadline }) {
-  const outcomes = details.map(() => ({ errors: [], hasContent: false }));
+  const outcomes = details.map(() => ({ failures: [], hasContent: false }));
   const sortedEntries = entries
     .map((entry) => ({ ...entry, listDeadline: getListDeadline(entry.payload.row) }))
     .map((entry) => ({ ...entry, isActive: canStillApply(entry, run.today) }))
@@ -94,5 +111,5 @@ export async function saveWithDetails(run, entries, { details, getListDeadline }
   // After an abort or a database failure, no further request starts and no task outlives the run.
   queue.on('error', () => queue.clear());
   await queue.addAll(sortedEntries.map((entry) => () => processEntry(entry))).finally(() => queue.onIdle());
-  details.forEach(({ dataset }, index) => reportDatasetFailure(run, dataset, outcomes[index]));
+  details.forEach(({ dataset }, index) => reportFailures(run, dataset, outcomes[index]));
 }

@@ -21,7 +21,7 @@ export const createGatewayError = (returnReasonCode) => ({
 });
 
 /**
- * Starts a loopback provider for one test. `handleRequest({ path, query }, response)` returns `[status, body]`,
+ * Starts a loopback provider for one test. `handleRequest({ path, query }, response)` returns `[status, body, headers?]`,
  * or nothing when it writes `response` itself.
  */
 export async function startProvider(testContext, handleRequest) {
@@ -31,8 +31,9 @@ export async function startProvider(testContext, handleRequest) {
     const form = new URLSearchParams(incomingMessage.method === 'POST' ? await readText(incomingMessage) : '');
     const request = { path: pathname, query: Object.fromEntries([...searchParams, ...form]) };
     requests.push(request);
-    const [status, body] = handleRequest(request, response) ?? [];
-    if (status) response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
+    const [status, body, headers] = handleRequest(request, response) ?? [];
+    const isSerialized = typeof body === 'string' || Buffer.isBuffer(body);
+    if (status) response.writeHead(status, headers).end(isSerialized ? body : JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   testContext.after(() => server.close().closeAllConnections());

@@ -1,8 +1,10 @@
+import { FOLLOW_UP_FIELDS } from '@munpae/domain';
 import { SourceError } from '../http/sourceError.js';
 
 /** Whether `record` has an impossible or placeholder date where applicants already rely on a stored deadline. */
 export const wouldClearDeadline = (run, record, storedPayload) =>
   !record?.applyEnd &&
+  !record?.isPostponed &&
   record?.revisionKind !== 'CANCELLATION' &&
   Boolean(storedPayload && run.parsePayload(storedPayload).record?.applyEnd);
 
@@ -17,13 +19,13 @@ async function parseListPayload(run, payload) {
 }
 
 // Two years of stored details would not fit in memory, so an entry keeps only what decides on a refresh.
-const createEntry = (payload, { sourceId, postedAt, applyEnd, documentEnd, winnersAt }) => ({
+const createEntry = (payload, record) => ({
   payload,
-  sourceId,
-  postedAt,
-  applyEnd,
-  documentEnd,
-  winnersAt,
+  sourceId: record.sourceId,
+  postedAt: record.postedAt,
+  applyEnd: record.applyEnd,
+  isPostponed: record.isPostponed,
+  followUpDates: FOLLOW_UP_FIELDS.flatMap((field) => record[field] ?? []),
 });
 
 /**
@@ -36,23 +38,23 @@ export async function selectValidPayloads(run, dataset, payloads) {
   for (const payload of payloads) {
     const { record, skipReason, isExcluded } = await parseListPayload(run, payload);
     if (record) entriesById.set(record.sourceId, createEntry(payload, record));
-    else if (isExcluded ?? skipReason.startsWith('EXCLUDED')) run.counts.excludedRows += 1;
+    else if (isExcluded) run.counts.excludedRows += 1;
     else invalidReasons.push(skipReason);
   }
   run.counts.invalidRows += invalidReasons.length;
 
   const entries = [...entriesById.values()];
   const noticeCount = entries.length + invalidReasons.length;
-  if (noticeCount > 0 && !entries.some(({ applyEnd }) => applyEnd)) {
+  if (noticeCount > 0 && !entries.some(({ applyEnd, isPostponed }) => applyEnd || isPostponed)) {
     const reason = invalidReasons[0] ?? 'INVALID_DEADLINE';
     run.reportError(dataset, new SourceError('FORMAT', `none of ${noticeCount} notices is usable (${reason})`));
   }
   return entries;
 }
 
-/** Saves the valid payloads of a source whose list rows are complete records. */
+/** Saves the valid payloads of a source whose list rows are complete records, and returns their entries. */
 export async function saveValidPayloads(run, dataset, payloads) {
-  for (const { sourceId, payload } of await selectValidPayloads(run, dataset, payloads)) {
-    await run.savePayload(sourceId, payload);
-  }
+  const entries = await selectValidPayloads(run, dataset, payloads);
+  for (const { sourceId, payload } of entries) await run.savePayload(sourceId, payload);
+  return entries;
 }

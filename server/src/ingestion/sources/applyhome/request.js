@@ -4,6 +4,7 @@ import { SourceError } from '../../http/sourceError.js';
 import { parseIdentifier } from '../../parsing/text.js';
 import { listRows, sortByContent } from '../../parsing/values.js';
 import { saveWithDetails } from '../details.js';
+import { checkListSize } from '../listSize.js';
 import { fetchAllPages, PAGE_SIZE, readTotalCount } from '../paging.js';
 import { selectValidPayloads } from '../validation.js';
 import { getListDeadline } from './parse.js';
@@ -52,7 +53,8 @@ async function fetchUnitTypes(client, family, row) {
 }
 
 async function fetchEntries(run, family) {
-  const { rows } = await fetchAllPages(run, DATASET, (page) => fetchListPage(run, family, page));
+  const { rows, isComplete } = await fetchAllPages(run, DATASET, (page) => fetchListPage(run, family, page));
+  if (isComplete) checkListSize(run, DATASET, family, listRows(rows).map(getListDeadline));
   run.counts.rows += rows.length;
   const payloads = rows.map((row) => ({ family, row }));
   return selectValidPayloads(run, DATASET, payloads);

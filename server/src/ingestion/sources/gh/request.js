@@ -2,6 +2,7 @@ import { addMonths } from '@munpae/domain';
 import { catchSourceError, SourceError } from '../../http/sourceError.js';
 import { parseDate } from '../../parsing/dates.js';
 import { saveWithDetails } from '../details.js';
+import { checkListSize } from '../listSize.js';
 import { fetchAllPages } from '../paging.js';
 import { selectValidPayloads } from '../validation.js';
 import { readDetailPage, readListPage, readMainPage } from './pages.js';
@@ -55,6 +56,7 @@ export async function collect(run) {
   const rows = [];
   for (const board of [RENTAL_BOARD, PURCHASED_RENTAL_BOARD]) {
     const list = await fetchAllPages(run, LIST_DATASET, (pageIndex) => fetchListPage(run, board, pageIndex));
+    if (list.isComplete) checkListSize(run, LIST_DATASET, board, list.rows.map(getListDeadline));
     rows.push(...list.rows);
   }
   run.counts.rows = rows.length;

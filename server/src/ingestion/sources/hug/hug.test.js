@@ -66,7 +66,6 @@ test('a dwelling without a province does not stop the others', async (t) => {
 
 const { SBSR_RCVI_EDT, ...RENAMED_ROW } = createDwelling();
 const FAULTS = [
-  ['an empty array', [], /^AUTH: /],
   [
     'another error code',
     [{ ERROR_CODE: '30', ERROR_MSG: API_KEY }],

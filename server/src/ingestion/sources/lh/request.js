@@ -4,6 +4,7 @@ import { SourceError } from '../../http/sourceError.js';
 import { parseText } from '../../parsing/text.js';
 import { listRows } from '../../parsing/values.js';
 import { saveWithDetails } from '../details.js';
+import { checkListSize } from '../listSize.js';
 import { fetchAllPages, PAGE_SIZE, readTotalCount } from '../paging.js';
 import { selectValidPayloads } from '../validation.js';
 import { getListDeadline, HOUSING_UPPER_TYPES } from './parse.js';
@@ -88,6 +89,7 @@ export async function collect(run) {
   const rows = [];
   for (const upperType of HOUSING_UPPER_TYPES) {
     const list = await fetchAllPages(run, LIST_DATASET, (pageNumber) => fetchListPage(run, upperType, pageNumber));
+    if (list.isComplete) checkListSize(run, LIST_DATASET, upperType, listRows(list.rows).map(getListDeadline));
     rows.push(...list.rows);
   }
   run.counts.rows = rows.length;

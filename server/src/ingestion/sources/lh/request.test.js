@@ -139,6 +139,22 @@ describe('details', () => {
     assert.deepEqual(detailIds, [PAN_ID]);
   });
 
+  test('are fetched once a day while a stage of a closed notice is within two weeks', async (t) => {
+    const createDetail = (documentEnd) => ({ dsSplScdl: [{ ACP_DTTM: '~', PPR_ACP_CLSG_DT: documentEnd }] });
+    const lh = await startLh(t, { rows: createRows([-1]), detail: createDetail(addDays(TODAY, 15)) });
+    await lh.collect();
+    for (let dayOffset = 1; dayOffset <= 7; dayOffset += 1) {
+      const [today, documentEnd] = [addDays(TODAY, dayOffset), addDays(TODAY, 15 - dayOffset)];
+      lh.state.detail = createDetail(documentEnd);
+      await lh.collect({ today });
+      assert.equal(lh.getRecord('-1').documentEnd, documentEnd);
+      await lh.collect({ today });
+      assert.deepEqual(lh.listDetailIds(), []);
+    }
+    await lh.collect({ today: addDays(TODAY, 23) });
+    assert.deepEqual(lh.listDetailIds(), []);
+  });
+
   test("a repeat run over a year's notices needs at most a quarter of the requests", async (t) => {
     const rows = createRows(Array.from({ length: 73 }, (_value, index) => 20 - index * 5));
     const intercept = (name, query) =>

@@ -63,7 +63,12 @@ test('a rental and a sale with the same number are separate records', async (t) 
 
 const SECOND_PAGE_FAULTS = [
   ['a failure', [500, 'Unexpected errors'], 'UNAVAILABLE: MYHOME: unexpected status HTTP 500', 0],
-  ['no rows', [200, { response: { header: { resultCode: '03' } } }], null, 1],
+  [
+    'no rows',
+    [200, { response: { header: { resultCode: '03' } } }],
+    'FORMAT: MYHOME: the list ends after 2 of its 3 rows',
+    1,
+  ],
 ];
 for (const [name, reply, expectedError, emptyPages] of SECOND_PAGE_FAULTS) {
   test(`${name} on page 2 keeps the notices that are complete on page 1`, async (t) => {
@@ -141,7 +146,7 @@ test('types come from the supply type, the building type and the LH link', () =>
   assert.equal(parseRow({ houseTyNm: '오피스텔' }, 'sale').housingType, 'OFFICETEL');
   assert.equal(parseRow({ url: 'https://lh.example/?uppAisTpCd=39' }, 'sale').housingType, 'NEWLYWED_HOPE');
   const privateRental = { kind: 'rental', rows: [createRow({ suplyTyNm: '공공지원민간임대' })] };
-  assert.deepEqual(parseMyhomePayload(privateRental), { skipReason: 'EXCLUDED_PRIVATE' });
+  assert.deepEqual(parseMyhomePayload(privateRental), { skipReason: 'EXCLUDED_PRIVATE', isExcluded: true });
 });
 
 test("a deadline after the winners' date gets a caution", () => {

@@ -1,6 +1,8 @@
 import { createResultCodeError, readApiDocument } from '../../http/responses.js';
 import { SourceError } from '../../http/sourceError.js';
-import { groupBy, sortByContent } from '../../parsing/values.js';
+import { groupBy } from '../../parsing/values.js';
+import { restoreAbsentRows } from '../absentRows.js';
+import { checkListSize } from '../listSize.js';
 import { fetchAllPages, PAGE_SIZE, readTotalCount } from '../paging.js';
 import { saveValidPayloads } from '../validation.js';
 import { getSourceId } from './parse.js';
@@ -10,6 +12,10 @@ export { parseMyhomePayload as parsePayload } from './parse.js';
 const DATASET = { name: 'MYHOME', dailyQuota: 1_000 };
 const PATHS = { rental: '/1613000/HWSPR02/rsdtRcritNtcList', sale: '/1613000/HWSPR02/ltRsdtRcritNtcList' };
 const NO_DATA_CODE = 3;
+const ROW_FIELDS = {
+  keyFields: ['houseSn', 'brtcNm', 'signguNm'],
+  noticeFields: ['pblancNm', 'sttusNm', 'beforePblancId', 'url', 'beginDe', 'endDe', 'przwnerPresnatnDe'],
+};
 
 function readPage(response) {
   const document = readApiDocument(response);
@@ -29,6 +35,14 @@ const fetchPage = (client, kind, pageNo) =>
     readResponse: readPage,
   });
 
+async function createPayload(run, kind, sourceId, receivedRows) {
+  const { rows, absentCount } = await restoreAbsentRows(run, sourceId, receivedRows, ROW_FIELDS);
+  if (absentCount > 0) {
+    run.reportWarning({ code: 'ABSENT_ROWS', sourceId, message: `${absentCount} of ${rows.length} rows are absent` });
+  }
+  return { kind, rows };
+}
+
 async function collectKind(run, kind) {
   const { rows, isComplete } = await fetchAllPages(run, DATASET, (pageNo) => fetchPage(run.client, kind, pageNo));
   run.counts.rows += rows.length;
@@ -36,8 +50,11 @@ async function collectKind(run, kind) {
   const rowsBySourceId = groupBy(rows, getRowSourceId);
   // A notice's rows are adjacent, so only the last notice can continue on a page that was not read.
   if (!isComplete) rowsBySourceId.delete(getRowSourceId(rows.at(-1)));
-  const payloads = [...rowsBySourceId.values()].map((noticeRows) => ({ kind, rows: sortByContent(noticeRows) }));
-  await saveValidPayloads(run, DATASET, payloads);
+  const payloads = [];
+  for (const [sourceId, noticeRows] of rowsBySourceId)
+    payloads.push(await createPayload(run, kind, sourceId, noticeRows));
+  const deadlines = (await saveValidPayloads(run, DATASET, payloads)).map(({ applyEnd }) => applyEnd);
+  if (isComplete) checkListSize(run, DATASET, kind, deadlines);
 }
 
 export async function collect(run) {
