@@ -1,25 +1,19 @@
-import { findNextEventDate, toMonth } from '@munpae/domain';
-import { useMemo } from 'react';
-import { getShiftedMonth } from '../stores/calendarStore';
+import { addMonths, findNextEventDate, toMonth } from '@munpae/domain';
+import { useCallback } from 'react';
+import { getSelectedDate } from '../stores/calendarStore';
 import { useStores } from './stores';
 
-/** Returns `shiftMonth(monthStep)`, and `prepareMonth(monthStep)` for when the gesture that leads to it begins. */
+/** Returns `shiftMonth(monthStep)`. It selects today, else the month's first day with events, else its first day. */
 export default function useMonthNavigation(today, eventsByDate) {
   const { calendar } = useStores();
-  return useMemo(() => {
-    const { selectDate, prepareDate } = calendar.getState();
-
-    /** Returns null (today) for the current month, otherwise the month's first day with events, or its first day. */
-    function getShiftedDate(monthStep) {
-      const month = getShiftedMonth(calendar.getState(), today, monthStep);
-      if (month === toMonth(today)) return null;
+  return useCallback(
+    (monthStep) => {
+      const state = calendar.getState();
+      const month = toMonth(addMonths(getSelectedDate(state, today), monthStep));
+      if (month === toMonth(today)) return state.selectDate(null);
       const eventDate = findNextEventDate(eventsByDate, `${month}-01`);
-      return eventDate && toMonth(eventDate) === month ? eventDate : `${month}-01`;
-    }
-
-    return {
-      shiftMonth: (monthStep) => selectDate(getShiftedDate(monthStep), { monthStep }),
-      prepareMonth: (monthStep) => prepareDate(getShiftedDate(monthStep) ?? today),
-    };
-  }, [calendar, today, eventsByDate]);
+      state.selectDate(eventDate && toMonth(eventDate) === month ? eventDate : `${month}-01`);
+    },
+    [calendar, today, eventsByDate],
+  );
 }

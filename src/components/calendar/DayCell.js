@@ -31,7 +31,7 @@ function getDayColor({ isSelected, isInMonth, isHoliday, weekday }) {
 function DayCell({ date, weekday, events = [], today, isInMonth }) {
   const { t, locale } = useI18n();
   const { calendar } = useStores();
-  const { prepareDate, selectDate } = calendar.getState();
+  const { selectDate } = calendar.getState();
   const isSelected = useCalendarStore((state) => getSelectedDate(state, today) === date);
   const cellRef = useRef(null);
   useEffect(() => {
@@ -53,7 +53,6 @@ function DayCell({ date, weekday, events = [], today, isInMonth }) {
       aria-label={label.filter(Boolean).join(', ')}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
-      onPressIn={() => prepareDate(date)}
       onPress={() => selectDate(date, { shouldMoveFocus: !isInMonth })}
       style={styles.cell}
     >

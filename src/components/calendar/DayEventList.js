@@ -2,21 +2,17 @@ import { listDayEvents } from '@munpae/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useStores } from '../../hooks/stores';
-import useDeferredStore from '../../hooks/useDeferredStore';
+import { useCalendarStore } from '../../hooks/stores';
 import useRefresh from '../../hooks/useRefresh';
 import { getSelectedDate } from '../../stores/calendarStore';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
 import CalendarFooter from './CalendarFooter';
 import DayHeading from './DayHeading';
-import DeferredEventRow from './DeferredEventRow';
+import EventRow from './EventRow';
 import FilterChipBar from './FilterChipBar';
-import LeadingEventRows, { LEADING_ROW_COUNT } from './LeadingEventRows';
 
 const FILTER_CHIP_BAR = <FilterChipBar />;
-
-const selectChosenDate = ({ chosenDate }) => ({ chosenDate });
 
 // Rows are keyed by position, so selecting another day updates them instead of mounting new ones.
 const getRowKey = (_event, index) => String(index);
@@ -24,8 +20,7 @@ const getRowKey = (_event, index) => String(index);
 /** The selected day's events, under the filter chips and a card that holds `children`, the month view. */
 export default function DayEventList({ today, eventsByDate, children }) {
   const { isRefreshing, refreshNotices } = useRefresh();
-  // The header follows the selection at once, and the list's own rows in a transition.
-  const date = getSelectedDate(useDeferredStore(useStores().calendar, selectChosenDate), today);
+  const date = useCalendarStore((state) => getSelectedDate(state, today));
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -37,7 +32,6 @@ export default function DayEventList({ today, eventsByDate, children }) {
         <CalendarFooter today={today} isRefreshing={isRefreshing} onRefresh={refreshNotices} />
       </Card>
       <DayHeading today={today} eventsByDate={eventsByDate} />
-      <LeadingEventRows today={today} eventsByDate={eventsByDate} />
     </>
   );
 
@@ -45,14 +39,12 @@ export default function DayEventList({ today, eventsByDate, children }) {
     <FlatList
       ref={listRef}
       testID="agenda"
-      data={listDayEvents(eventsByDate, date).slice(LEADING_ROW_COUNT)}
+      data={listDayEvents(eventsByDate, date)}
       keyExtractor={getRowKey}
-      renderItem={({ item }) => <DeferredEventRow event={item} today={today} />}
+      renderItem={({ item }) => <EventRow event={item} today={today} />}
       ListHeaderComponent={header}
-      initialNumToRender={0}
-      maxToRenderPerBatch={1}
-      updateCellsBatchingPeriod={10}
-      windowSize={2}
+      initialNumToRender={3}
+      windowSize={5}
       refreshing={isRefreshing}
       onRefresh={refreshNotices}
       contentContainerStyle={styles.content}

@@ -11,11 +11,11 @@ import WeekdayRow from './WeekdayRow';
 export default function MonthAgenda() {
   const today = useClockStore((state) => state.today);
   const eventsByDate = useCalendarEvents();
-  const { prepareMonth, shiftMonth } = useMonthNavigation(today, eventsByDate);
+  const shiftMonth = useMonthNavigation(today, eventsByDate);
   return (
     <DayEventList today={today} eventsByDate={eventsByDate}>
-      <MonthToolbar today={today} onPrepareMonth={prepareMonth} onShiftMonth={shiftMonth} />
-      <MonthSwipe onPrepareMonth={prepareMonth} onShiftMonth={shiftMonth}>
+      <MonthToolbar today={today} onShiftMonth={shiftMonth} />
+      <MonthSwipe onShiftMonth={shiftMonth}>
         <WeekdayRow />
         <MonthGrid today={today} eventsByDate={eventsByDate} />
       </MonthSwipe>

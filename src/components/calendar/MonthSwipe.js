@@ -5,10 +5,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 const ACTIVATION_DISTANCE = 16;
 const COMMIT_DISTANCE = 40;
 
-const getMonthStep = (movementX) => (movementX < 0 ? 1 : -1);
-
 /** Changes the month when `children` are swiped horizontally. */
-export default function MonthSwipe({ onPrepareMonth, onShiftMonth, children }) {
+export default function MonthSwipe({ onShiftMonth, children }) {
   const gesture = useMemo(
     () =>
       Gesture.Pan()
@@ -16,12 +14,10 @@ export default function MonthSwipe({ onPrepareMonth, onShiftMonth, children }) {
         .runOnJS(true)
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-        // The translation is zero at activation.
-        .onStart(({ velocityX }) => onPrepareMonth(getMonthStep(velocityX)))
         .onEnd(({ translationX }, isSuccessful) => {
-          if (isSuccessful && Math.abs(translationX) >= COMMIT_DISTANCE) onShiftMonth(getMonthStep(translationX));
+          if (isSuccessful && Math.abs(translationX) >= COMMIT_DISTANCE) onShiftMonth(translationX < 0 ? 1 : -1);
         }),
-    [onPrepareMonth, onShiftMonth],
+    [onShiftMonth],
   );
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -6,25 +6,20 @@ import ActionButton from '../common/ActionButton';
 import IconButton from '../common/IconButton';
 import MonthTitle from './MonthTitle';
 
-export default function MonthToolbar({ today, onPrepareMonth, onShiftMonth }) {
+export default function MonthToolbar({ today, onShiftMonth }) {
   const { t } = useI18n();
-  const { prepareDate, selectDate } = useStores().calendar.getState();
-  const getArrowProps = (monthStep) => ({
-    onPressIn: () => onPrepareMonth(monthStep),
-    onPress: () => onShiftMonth(monthStep),
-  });
+  const { selectDate } = useStores().calendar.getState();
   return (
     <View style={styles.toolbar}>
       <View style={styles.stepper}>
-        <IconButton icon="chevron-back" label={t('calendar.previousMonth')} {...getArrowProps(-1)} />
+        <IconButton icon="chevron-back" label={t('calendar.previousMonth')} onPress={() => onShiftMonth(-1)} />
         <MonthTitle today={today} />
-        <IconButton icon="chevron-forward" label={t('calendar.nextMonth')} {...getArrowProps(1)} />
+        <IconButton icon="chevron-forward" label={t('calendar.nextMonth')} onPress={() => onShiftMonth(1)} />
       </View>
       <ActionButton
         variant="text"
         maxScale={BAR_TEXT_SCALE}
         label={t('calendar.today')}
-        onPressIn={() => prepareDate(today)}
         onPress={() => selectDate(null)}
       />
     </View>

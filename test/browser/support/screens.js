@@ -2,8 +2,7 @@
 
 export const getCards = (page) => page.getByTestId('notice-card').filter({ visible: true });
 
-// The role excludes prerendered rows, which are aria-hidden.
-export const getEventRows = (page) => page.getByRole('button').and(page.getByTestId('event-row'));
+export const getEventRows = (page) => page.getByTestId('event-row').filter({ visible: true });
 
 export const getCard = (page, title) => getCards(page).filter({ hasText: title });
 
