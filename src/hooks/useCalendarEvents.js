@@ -1,17 +1,17 @@
 import { buildEventIndex, getEffectiveDeadline, toTimestamp } from '@munpae/domain';
-import { useMemo } from 'react';
-import { useClockStore, useNoticeStore, useStores } from './stores';
-import useDeferredFilters, { selectCalendarFilters } from './useDeferredFilters';
-import useDeferredStore from './useDeferredStore';
+import { useDeferredValue, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useBookmarkStore, useClockStore, useFilterStore, useNoticeStore } from './stores';
 import useMatchingNotices from './useMatchingNotices';
 
-const selectBookmarks = (state) => state.bookmarksById;
+// The query and the status filter belong to Browse and Map.
+const selectCalendarFilters = ({ filters: { query, statuses, sort, ...filters } }) => filters;
 
 /** Returns a Map from date to the events of the notices that match the Calendar's filters. */
 export default function useCalendarEvents() {
   const today = useClockStore((state) => state.today);
-  const filters = useDeferredFilters(selectCalendarFilters);
-  const bookmarksById = useDeferredStore(useStores().bookmarks, selectBookmarks);
+  const filters = useDeferredValue(useFilterStore(useShallow(selectCalendarFilters)));
+  const bookmarksById = useBookmarkStore((state) => state.bookmarksById);
   const notices = useMatchingNotices(
     useNoticeStore((state) => state.listedNotices),
     filters,

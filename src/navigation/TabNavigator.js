@@ -13,7 +13,11 @@ const renderScene = ({ children }) => <TabScene>{children}</TabScene>;
 export default function TabNavigator() {
   useNotificationTaps(useOpenNotice());
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenLayout={renderScene} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScene}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
       <Tabs.Screen name="Calendar" component={CalendarScreen} />
       <Tabs.Screen name="Browse" getComponent={() => require('../screens/browse/BrowseScreen').default} />
       <Tabs.Screen name="Map" getComponent={() => require('../screens/map/MapScreen').default} />

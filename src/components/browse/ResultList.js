@@ -26,7 +26,6 @@ function ResultList({ notices }) {
   const { filters: filterStore } = useStores();
   const { isRefreshing, refreshNotices } = useRefresh();
   const [pageCount, setPageCount] = useState(1);
-  const [isAtTop, setIsAtTop] = useState(true);
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const visibleNotices = useMemo(() => notices.slice(0, pageCount * PAGE_SIZE), [notices, pageCount]);
@@ -69,11 +68,7 @@ function ResultList({ notices }) {
       onEndReached={showNextPage}
       onEndReachedThreshold={1}
       initialNumToRender={5}
-      maxToRenderPerBatch={1}
-      updateCellsBatchingPeriod={10}
-      // New results replace every mounted card in one commit, so few are mounted until the user scrolls.
-      windowSize={isAtTop ? 2 : 5}
-      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       refreshing={isRefreshing}

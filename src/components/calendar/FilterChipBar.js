@@ -1,7 +1,6 @@
 import { HOUSING_TYPES, parseDistrictKey } from '@munpae/domain';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFilterStore, useProfileStore, useStores } from '../../hooks/stores';
-import useDeferredFilters, { selectCalendarFilters } from '../../hooks/useDeferredFilters';
 import useI18n from '../../hooks/useI18n';
 import { formatRegion } from '../../i18n/noticeText';
 import { spacing } from '../../theme';
@@ -15,8 +14,7 @@ export default function FilterChipBar() {
   const i18n = useI18n();
   const { t } = i18n;
   const { toggleFilter, updateFilters } = useStores().filters.getState();
-  const types = useFilterStore((state) => state.filters.types);
-  const { regions, districts, groups, hideIneligible } = useDeferredFilters(selectCalendarFilters);
+  const { types, regions, districts, groups, hideIneligible } = useFilterStore((state) => state.filters);
   const hasProfile = useProfileStore((state) => state.profile !== null);
 
   const removableFilters = [

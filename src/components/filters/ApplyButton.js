@@ -1,19 +1,18 @@
 import { formatInteger } from '@munpae/domain';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { useNoticeStore } from '../../hooks/stores';
-import useDeferredStore from '../../hooks/useDeferredStore';
 import useI18n from '../../hooks/useI18n';
 import useMatchingNotices from '../../hooks/useMatchingNotices';
 import { BAR_TEXT_SCALE } from '../../theme';
 import ActionButton from '../common/ActionButton';
 
-const selectDraft = (draft) => draft;
-
 /** The filter sheet's main button, with the number of notices that match the draft. */
 export default function ApplyButton({ draftStore, onPress }) {
   const { t } = useI18n();
   const notices = useNoticeStore((state) => state.listedNotices);
-  const count = useMatchingNotices(notices, useDeferredStore(draftStore, selectDraft)).length;
+  const count = useMatchingNotices(notices, useDeferredValue(useStore(draftStore))).length;
   return (
     <ActionButton
       maxScale={BAR_TEXT_SCALE}

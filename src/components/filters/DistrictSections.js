@@ -1,9 +1,7 @@
-import useDeferredStore from '../../hooks/useDeferredStore';
+import { useStore } from 'zustand';
 import DistrictSection from './DistrictSection';
 
-const selectRegions = (draft) => draft.regions;
-
 export default function DistrictSections({ draftStore }) {
-  const regionCodes = useDeferredStore(draftStore, selectRegions);
+  const regionCodes = useStore(draftStore, (draft) => draft.regions);
   return regionCodes.map((code) => <DistrictSection key={code} regionCode={code} draftStore={draftStore} />);
 }

@@ -1,7 +1,6 @@
 import { useStore } from 'zustand';
 import useEligibilityStatus from '../../hooks/useEligibilityStatus';
 import useI18n from '../../hooks/useI18n';
-import usePrecomputation from '../../hooks/usePrecomputation';
 import SettingRow from '../common/SettingRow';
 import ToggleSwitch from '../common/ToggleSwitch';
 
@@ -10,7 +9,6 @@ export default function EligibilityFilterRow({ draftStore, onCreateProfile }) {
   const { t } = useI18n();
   const isSelected = useStore(draftStore, (draft) => draft.hideIneligible);
   const getEligibilityStatus = useEligibilityStatus();
-  usePrecomputation(getEligibilityStatus);
   if (!getEligibilityStatus) {
     return (
       <SettingRow
