@@ -7,6 +7,7 @@ import ErrorBoundary from './components/common/ErrorBoundary';
 import ToastHost from './components/common/ToastHost';
 import { AppContext } from './hooks/stores';
 import useAppFonts from './hooks/useAppFonts';
+import useBrowserInput from './hooks/useBrowserInput';
 import useDocumentLanguage from './hooks/useDocumentLanguage';
 import { getTranslator } from './i18n';
 import RootNavigator from './navigation/RootNavigator';
@@ -25,6 +26,7 @@ export default function App({ services }) {
     [services, stores, locale],
   );
   useDocumentLanguage(locale);
+  useBrowserInput();
 
   useEffect(() => {
     loadStores(stores);
