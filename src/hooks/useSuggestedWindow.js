@@ -1,14 +1,10 @@
-import { suggestWindowId } from '@munpae/domain';
 import { useCallback } from 'react';
-import { useNoticeStore, useProfileStore, useServices } from './stores';
+import { getSuggestedWindowId } from '../stores/reminders/selectors';
+import { useNoticeStore, useProfileStore } from './stores';
 
-/** Returns a stable `getSuggestedWindowId(notice)`, which gives null when the profile does not tell. */
+/** Returns a stable `getSuggestedWindowId(notice, now)`, which gives null when the profile does not tell. */
 export default function useSuggestedWindow() {
-  const { clock } = useServices();
   const profile = useProfileStore((state) => state.profile);
   const ruleSets = useNoticeStore((state) => state.ruleSets);
-  return useCallback(
-    (notice) => profile && suggestWindowId(notice, profile, ruleSets, clock.now()),
-    [profile, ruleSets, clock],
-  );
+  return useCallback((notice, now) => getSuggestedWindowId(notice, { profile, ruleSets }, now), [profile, ruleSets]);
 }

@@ -1,26 +1,39 @@
-import { getDefaultWindowId } from '@munpae/domain';
-import { showToast } from '../feedback/toast';
-import { useServices, useStores } from './stores';
+import { listSelectedReminders } from '@munpae/domain';
+import { hideToast, showToast } from '../feedback/toast';
+import { useStores } from './stores';
 import useI18n from './useI18n';
 
-/** Returns a function that bookmarks a notice with the default reminders, or removes its bookmark with Undo. */
+/**
+ * Returns a function that bookmarks a notice or removes its bookmark. Removals accumulate while their toast is
+ * visible, and its Undo restores them all.
+ */
 export default function useToggleBookmark() {
   const { t } = useI18n();
-  const { clock } = useServices();
-  const { bookmarks, reminders } = useStores();
-  return (notice) => {
-    const { bookmarksById, addBookmark, removeBookmark, restoreBookmark } = bookmarks.getState();
-    const bookmark = bookmarksById[notice.id];
-    if (!bookmark) {
-      const windowId = getDefaultWindowId(notice, clock.now());
-      addBookmark(notice, { offsets: reminders.getState().getDefaultOffsets(notice, windowId) });
-      return;
-    }
-    removeBookmark(notice.id);
+  const { bookmarks } = useStores();
+
+  function showUndoToast(singleRemovalKey) {
+    const { undoableIds, undoRemovals, commitRemovals } = bookmarks.getState();
+    if (undoableIds.length === 0) return hideToast();
     showToast({
-      message: t(bookmark.offsets.length > 0 ? 'bookmarks.removedWithReminders' : 'bookmarks.removed'),
+      message:
+        undoableIds.length > 1 ? t('bookmarks.removedSeveral', { count: undoableIds.length }) : t(singleRemovalKey),
       actionLabel: t('common.undo'),
-      onAction: () => restoreBookmark(bookmark),
+      onAction: undoRemovals,
+      onClose: commitRemovals,
     });
+  }
+
+  return (notice) => {
+    const { bookmarksById, undoableIds, addBookmark, removeBookmark } = bookmarks.getState();
+    const bookmark = bookmarksById[notice.id];
+    if (bookmark) {
+      removeBookmark(notice.id);
+      showUndoToast(
+        listSelectedReminders(bookmark).length > 0 ? 'bookmarks.removedWithReminders' : 'bookmarks.removed',
+      );
+    } else {
+      addBookmark(notice);
+      if (undoableIds.includes(notice.id)) showUndoToast('bookmarks.removed');
+    }
   };
 }

@@ -1,68 +1,85 @@
-import { getDefaultWindowId, REMINDER_OFFSETS } from '@munpae/domain';
-import * as v from 'valibot';
+import { createScheduleSnapshot, getDisplayedAlias, getReminderKey, listSelectedReminders } from '@munpae/domain';
+import isEqual from 'fast-deep-equal';
+import { shallow } from 'zustand/vanilla/shallow';
+import { relocateBookmarks } from './bookmarkMerging.js';
+import { defaults, EMPTY_CHOICES, migrations, schema } from './bookmarkSchema.js';
 import { createPersistedStore } from './persistence.js';
 
-const schema = v.object({
-  bookmarksById: v.record(
-    v.string(),
-    v.object({
-      noticeId: v.string(),
-      createdAt: v.string(),
-      windowId: v.nullable(v.string()),
-      isWindowConfirmed: v.boolean(),
-      offsets: v.array(v.picklist(REMINDER_OFFSETS)),
-      isApplied: v.boolean(),
-    }),
-  ),
-});
+const listReminderKeys = (bookmark) => (bookmark ? listSelectedReminders(bookmark).map(getReminderKey) : []);
 
-/** Keeps every choice of two bookmarks of one notice. A window that the user confirmed wins over a default. */
-const combineBookmarks = (moved, existing) => ({
-  ...(moved.isWindowConfirmed && !existing.isWindowConfirmed ? moved : existing),
-  offsets: REMINDER_OFFSETS.filter((offset) => moved.offsets.includes(offset) || existing.offsets.includes(offset)),
-  isApplied: moved.isApplied || existing.isApplied,
-});
+export const createBookmarkStore = ({ services, stores }) =>
+  createPersistedStore({ services, name: 'bookmarks', schema, defaults, migrations }, (set, get) => {
+    // Kept until the app closes, so that bookmarking a notice again restores its choices.
+    const removedById = new Map();
 
-export const createBookmarkStore = ({ services }) =>
-  createPersistedStore({ services, name: 'bookmarks', schema, defaults: { bookmarksById: {} } }, (set, get) => {
     const getBookmark = (noticeId) => get().bookmarksById[noticeId];
     const putBookmark = (bookmark) => set({ bookmarksById: { ...get().bookmarksById, [bookmark.noticeId]: bookmark } });
 
+    /** Stores a user's edit. Choosing a reminder ends the pause that follows "Delete server data". */
+    function saveChoices(bookmark) {
+      const previousKeys = listReminderKeys(getBookmark(bookmark.noticeId));
+      const hasNewReminder = listReminderKeys(bookmark).some((key) => !previousKeys.includes(key));
+      if (hasNewReminder) stores.reminders.getState().resumeUploads();
+      putBookmark(bookmark);
+    }
+
+    function createBookmark(notice) {
+      const removed = removedById.get(notice.id);
+      set({ undoableIds: get().undoableIds.filter((noticeId) => noticeId !== notice.id) });
+      return {
+        noticeId: notice.id,
+        originAlias: getDisplayedAlias(notice),
+        createdAt: new Date(services.clock.now()).toISOString(),
+        ...EMPTY_CHOICES,
+        origins: [],
+        ...removed,
+        // Whether a default chip is in time, or can be delivered, is derived later.
+        offsets: removed?.offsets.length > 0 ? removed.offsets : stores.settings.getState().defaultOffsets,
+        seenSnapshot: createScheduleSnapshot(notice),
+      };
+    }
+
     return {
-      /** Applies `patch` to the notice's bookmark, which is created if there is none. */
-      addBookmark(notice, patch) {
-        const now = services.clock.now();
-        const bookmark = getBookmark(notice.id) ?? {
-          noticeId: notice.id,
-          createdAt: new Date(now).toISOString(),
-          windowId: getDefaultWindowId(notice, now),
-          isWindowConfirmed: false,
-          offsets: [],
-          isApplied: false,
-        };
-        putBookmark({ ...bookmark, ...patch });
-      },
+      /** The notice ids of the removed bookmarks that `undoRemovals` restores. */
+      undoableIds: [],
+
+      /** Applies `patch` to the notice's bookmark, which is created with the default chips if there is none. */
+      addBookmark: (notice, patch) => saveChoices({ ...(getBookmark(notice.id) ?? createBookmark(notice)), ...patch }),
 
       updateBookmark(noticeId, patch) {
-        if (getBookmark(noticeId)) putBookmark({ ...getBookmark(noticeId), ...patch });
+        if (getBookmark(noticeId)) saveChoices({ ...getBookmark(noticeId), ...patch });
       },
 
-      /** Returns the removed bookmark, for `restoreBookmark`. */
+      /** Records that the user has looked at this version of a bookmarked notice. */
+      markNoticeSeen(notice) {
+        const [bookmark, seenSnapshot] = [getBookmark(notice.id), createScheduleSnapshot(notice)];
+        if (bookmark && !isEqual(bookmark.seenSnapshot, seenSnapshot)) putBookmark({ ...bookmark, seenSnapshot });
+      },
+
       removeBookmark(noticeId) {
         const { [noticeId]: removed, ...bookmarksById } = get().bookmarksById;
-        if (removed) set({ bookmarksById });
-        return removed;
+        if (!removed) return;
+        removedById.set(noticeId, removed);
+        set({ bookmarksById, undoableIds: [...get().undoableIds, noticeId] });
       },
 
-      restoreBookmark: putBookmark,
-
-      moveBookmark(noticeId, targetId) {
-        const { [noticeId]: moved, [targetId]: existing, ...others } = get().bookmarksById;
-        if (!moved) return;
-        const bookmark = existing ? combineBookmarks(moved, existing) : moved;
-        set({ bookmarksById: { ...others, [targetId]: { ...bookmark, noticeId: targetId } } });
+      /** Restores every bookmark removed since `commitRemovals`. It never replaces an existing bookmark. */
+      undoRemovals() {
+        const restored = get().undoableIds.map((noticeId) => [noticeId, removedById.get(noticeId)]);
+        set({ bookmarksById: { ...Object.fromEntries(restored), ...get().bookmarksById }, undoableIds: [] });
       },
 
-      clearBookmarks: () => set({ bookmarksById: {} }),
+      commitRemovals: () => set({ undoableIds: [] }),
+
+      /** Follows merges and splits. `findNotice(id)` returns the notice that an id refers to now, or undefined. */
+      followNotices(findNotice) {
+        const bookmarksById = relocateBookmarks(get().bookmarksById, findNotice);
+        if (!shallow(bookmarksById, get().bookmarksById)) set({ bookmarksById });
+      },
+
+      clearBookmarks() {
+        removedById.clear();
+        set({ bookmarksById: {}, undoableIds: [] });
+      },
     };
   });

@@ -18,8 +18,8 @@ function selectCopies(notices) {
 }
 
 /**
- * Moves each bookmark to the notice that its own was merged into, fetches a bookmarked notice that is abridged, and
- * keeps copies of the bookmarked notices outside the cache, where they survive its loss.
+ * Moves the bookmarks when their notices merge or split, fetches a bookmarked notice that is abridged, and keeps copies
+ * of the bookmarked notices outside the cache, where they survive its loss.
  */
 export function trackBookmarkedNotices({ bookmarks, notices }) {
   // Once per version of a notice. Each sync retries a failure.
@@ -27,11 +27,11 @@ export function trackBookmarkedNotices({ bookmarks, notices }) {
 
   function reconcileBookmarks() {
     if (![bookmarks, notices].every((store) => isStoreLoaded(store.getState()))) return;
+    bookmarks.getState().followNotices((noticeId) => findNotice(notices.getState(), noticeId));
     const copies = new Set();
     for (const noticeId of Object.keys(bookmarks.getState().bookmarksById)) {
       const notice = findNotice(notices.getState(), noticeId);
       if (!notice) continue;
-      if (notice.id !== noticeId) bookmarks.getState().moveBookmark(noticeId, notice.id);
       if (notice.isAbridged) fetchWholeNotice(notice);
       copies.add(notice);
     }

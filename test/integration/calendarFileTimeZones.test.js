@@ -5,7 +5,7 @@ import { createNotice, NOW } from '../support/notices.js';
 
 test('a calendar file is the same in every device time zone', () => {
   // The alarms span the start of daylight saving time in the United States.
-  const entries = [{ notice: createNotice({ applyEnd: '2027-03-16' }), windowId: null, offsets: [7, 1] }];
+  const entries = [{ notice: createNotice({ applyEnd: '2027-03-16' }), bookmark: { windowId: null, offsets: [7, 1] } }];
   const results = ['Asia/Seoul', 'America/Los_Angeles', 'Pacific/Kiritimati', 'Asia/Kathmandu'].map((timeZone) => {
     process.env.TZ = timeZone;
     const { text } = buildCalendarFile({ entries, locale: 'ko', reminderTime: '09:00', now: NOW });

@@ -36,15 +36,16 @@ async function listServerOffsets({ installId }) {
 
 for (const pushToken of [null, 'token']) {
   describe(pushToken ? 'with a push token' : 'without a push token', () => {
-    test('revealed and vanished windows are pinned, announced once and asked again', async () => {
+    test('revealed and vanished windows are announced once, and leave the stored choice unchanged', async () => {
       const device = await followNotice({ ...sale, applicationWindows: [] }, [1], { pushToken });
       const getBookmark = () => device.stores.bookmarks.getState().bookmarksById[sale.id];
       await publishAndSync(device, sale);
-      assert.equal(getBookmark().windowId, 'special');
+      assert.equal(getBookmark().windowId, null);
       getState(device).chooseWindow(sale, 'special');
       await device.settle();
       await publishAndSync(device, { ...sale, applicationWindows: sale.applicationWindows.toSpliced(1, 1) });
-      assert.deepEqual([getBookmark().windowId, getBookmark().isWindowConfirmed], ['general', false]);
+      assert.equal(getBookmark().windowId, 'special');
+      assert.equal(getState(device).remindersByNoticeId[sale.id][0].deadlineDate, '2027-01-20');
       assert.deepEqual(listDisplayedKinds(device), ['DEADLINE_CHANGED', 'DEADLINE_CHANGED']);
     });
 
@@ -136,20 +137,21 @@ describe('handover', () => {
 });
 
 describe('upload queue', () => {
-  test('survives a restart, collapses toggles and drops a reminder that fired locally', async () => {
+  test('survives a restart, collapses toggles and reports a reminder that fired locally as sent', async () => {
     const device = await followNotice(notice, []);
     device.getFault = () => 'OFFLINE';
     for (const isSelected of [true, false, true]) await device.setReminders(notice, [7, 3, 1], isSelected);
     await device.setReminders(notice, [3], false);
     await device.restart();
-    assert.deepEqual([getState(device).queuedCount, getState(device).isUploadDelayed], [2, true]);
+    assert.deepEqual([getState(device).queuedCount, getState(device).uploadFailureCount > 0], [2, true]);
     await device.advanceTo(D7_FIRE_AT);
     device.getFault = () => null;
     await device.sync();
     assert.deepEqual(
       device.requests.filter((request) => !request.startsWith('GET')),
-      ['PUT /devices', 'PUT /reminders'],
+      ['PUT /devices', 'PUT /reminders', 'PUT /reminders'],
     );
+    assert.equal(getState(device).serverReminders[`7:${notice.id}`].state, 'SENT');
     assert.deepEqual([await listServerOffsets(device), getState(device).queuedCount], [[1], 0]);
   });
 

@@ -162,18 +162,18 @@ test('bookmarks follow a merge with all their choices, also through an Undo', as
   const [target, duplicate, removed] = ['LH:1', 'MYHOME:2', 'GH:3'].map((id) => createMultiWindowNotice({ id }));
   const { app, server } = await launchSyncedApp([target, duplicate, removed]);
   app.bookmarks.addBookmark(target, { offsets: [1] });
-  assert.equal(app.bookmarks.bookmarksById['LH:1'].windowId, 'special');
-  app.bookmarks.addBookmark(duplicate, { offsets: [7], windowId: 'general', isWindowConfirmed: true });
+  assert.equal(app.bookmarks.bookmarksById['LH:1'].windowId, null);
+  app.bookmarks.addBookmark(duplicate, { offsets: [7], windowId: 'general' });
   app.bookmarks.addBookmark(removed, { offsets: [3], isApplied: true });
-  const removedBookmark = app.bookmarks.removeBookmark(removed.id);
+  app.bookmarks.removeBookmark(removed.id);
 
   server.publish([
     { ...duplicate, mergedIntoId: target.id },
     { ...removed, mergedIntoId: duplicate.id },
   ]);
   await app.forceSync();
-  app.bookmarks.restoreBookmark(removedBookmark);
-  assert.deepEqual(app.bookmarks.bookmarksById, {
-    'LH:1': { ...removedBookmark, noticeId: 'LH:1', windowId: 'general', isWindowConfirmed: true, offsets: [7, 3, 1] },
-  });
+  app.bookmarks.undoRemovals();
+  assert.deepEqual(listBookmarkIds(app), ['LH:1']);
+  const { noticeId, windowId, offsets, isApplied } = app.bookmarks.bookmarksById['LH:1'];
+  assert.deepEqual([noticeId, windowId, offsets, isApplied], ['LH:1', 'general', [7, 3, 1], true]);
 });

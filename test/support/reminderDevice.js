@@ -15,6 +15,9 @@ export async function startDevice(server, overrides) {
     pushGateway: { register: async () => device.pushToken, onReceive: () => () => {} },
   });
 
+  // Timers run only in the foreground.
+  services.appState.setActive(false);
+
   services.httpClient.defaults.adapter = async (config) => {
     const [method, url] = [config.method.toUpperCase(), services.httpClient.getUri(config)];
     const path = `/${url.split(/[/?]/)[1]}`;

@@ -1,9 +1,10 @@
-import { DEFAULT_REMINDER_TIME, parseReminderId, planReminder } from '@munpae/domain';
+import { DEFAULT_REMINDER_TIME, getReminderKey, parseReminderId, planReminder } from '@munpae/domain';
 import { requireOwnDevice } from '../../../server/src/api/routes/devices.js';
 import * as schemas from '../../../server/src/api/schemas/reminders.js';
 import { getLocalOutcome } from '../../../server/src/reminders/devices.js';
 import { toReminder } from '../../../server/src/reminders/reminders.js';
-import { planRequestedReminder } from '../../../server/src/reminders/requests.js';
+import { getOriginAlias, planRequestedReminder } from '../../../server/src/reminders/requests.js';
+import { toNullableDate } from '../../../server/src/reminders/rescheduling.js';
 
 const createDevice = (installId) => ({
   installId,
@@ -16,7 +17,7 @@ const createDevice = (installId) => ({
   rowsByKey: new Map(),
 });
 
-const getRowKey = (notice, offsetDays) => `${offsetDays}:${notice?.id}`;
+const getRowKey = (notice, { kind, offsetDays }) => getReminderKey({ noticeId: notice?.id, kind, offsetDays });
 
 /** Holds devices and reminders in memory. It keeps reminders in step with notices and settings, and pushes nothing. */
 export function createInstallStore({ clock, findNotice, isPushAvailable }) {
@@ -31,9 +32,9 @@ export function createInstallStore({ clock, findNotice, isPushAvailable }) {
     const rows = [...rowsByKey.values()];
     rowsByKey.clear();
     for (const row of rows) {
-      const notice = findNotice(row.noticeId);
+      const notice = findNotice(row.originAlias) ?? findNotice(row.noticeId);
       const plan = row.isSelected && planReminder({ ...row, notice, reminderTime, previous: row, now: clock.now() });
-      const key = getRowKey(notice, row.offsetDays);
+      const key = getRowKey(notice, row);
       if (!rowsByKey.get(key)?.isSelected) rowsByKey.set(key, { ...row, ...plan, noticeId: notice.id });
     }
   }
@@ -45,15 +46,21 @@ export function createInstallStore({ clock, findNotice, isPushAvailable }) {
   }
 
   function formatReminder({ installId, channel }, row) {
-    const timestamps = { fireAt: new Date(row.fireAt), noticeUpdatedAt: new Date(findNotice(row.noticeId).updatedAt) };
-    const pushHistory = { pushedDeadlines: [], notified: null, changeAttemptAt: null };
+    const timestamps = {
+      fireAt: toNullableDate(row.fireAt),
+      noticeUpdatedAt: new Date(findNotice(row.noticeId).updatedAt),
+    };
+    const pushHistory = { notified: null, changeAttemptAt: null };
     return toReminder({ ...row, ...timestamps, ...pushHistory, installId, channel }, isPushAvailable);
   }
 
-  const listReminders = (device) =>
-    [...device.rowsByKey.values()]
-      .sort((first, second) => first.fireAt - second.fireAt)
+  function listReminders(device) {
+    // There is no worker to roll reminders over to the next deadline.
+    rescheduleReminders(device);
+    return [...device.rowsByKey.values()]
+      .sort((first, second) => (first.fireAt ?? Number.MAX_VALUE) - (second.fireAt ?? Number.MAX_VALUE))
       .map((row) => formatReminder(device, row));
+  }
 
   async function saveDevice({ installId, body }) {
     const previous = getDevice(installId);
@@ -75,17 +82,17 @@ export function createInstallStore({ clock, findNotice, isPushAvailable }) {
     const device = getDevice(installId);
     const { rowsByKey, reminderTime } = device;
     const notice = findNotice(request.noticeId);
-    const key = getRowKey(notice, request.offsetDays);
-    const scheduledCount = [...rowsByKey.values()].filter(({ state }) => state === 'SCHEDULED').length;
+    const key = getRowKey(notice, request);
+    const states = [...rowsByKey.values()].map(({ state }) => state);
     const existing = rowsByKey.get(key);
-    const plan = planRequestedReminder({ request, notice, existing, reminderTime, scheduledCount, now: clock.now() });
-    rowsByKey.set(key, { ...plan, isSelected: true });
+    const plan = planRequestedReminder({ request, notice, existing, reminderTime, states, now: clock.now() });
+    rowsByKey.set(key, { ...plan, originAlias: getOriginAlias(request, notice), isSelected: true });
     return formatReminder(device, rowsByKey.get(key));
   }
 
   async function cancelReminder({ installId, params }, reply) {
-    const { noticeId, offsetDays } = parseReminderId(params.id, installId) ?? {};
-    const row = getDevice(installId).rowsByKey.get(getRowKey(findNotice(noticeId), offsetDays));
+    const target = parseReminderId(params.id, installId) ?? {};
+    const row = getDevice(installId).rowsByKey.get(getRowKey(findNotice(target.noticeId), target));
     if (row) Object.assign(row, { isSelected: false, state: row.state === 'SENT' ? 'SENT' : 'CANCELLED' });
     return reply.code(204).send();
   }

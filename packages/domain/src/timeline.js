@@ -53,7 +53,7 @@ function listApplicationStages({ applicationWindows, applyStart, applyEnd, apply
 }
 
 /** Returns the stages that follow the application, in date order. */
-const listFollowUpStages = (notice) =>
+export const listFollowUpStages = (notice) =>
   sortStages([
     createStage('SHORTLIST', notice.shortlistAt, notice.shortlistAt),
     createStage('WINNERS', notice.winnersAt, notice.winnersAt),

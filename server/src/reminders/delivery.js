@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { getLocalOutcome } from './devices.js';
 import { loadNoticesByAlias } from './notices.js';
 import { changeQueue, reminderQueue } from './queues.js';
+import { rollOverReminders } from './rescheduling.js';
 import { lockRows, runReminderTransaction } from './transactions.js';
 
 export const BATCH_SIZE = 200;
@@ -106,6 +107,7 @@ export async function deliverDueNotifications({ db, clock, logger, pushGateway, 
     while (await deliverNextBatch(queue));
   }
 
+  await rollOverReminders(db, clock.now());
   for (const queue of [changeQueue, reminderQueue]) {
     if (!(await deliverNextBatch(queue))) continue;
     const otherLoops = Array.from({ length: CONCURRENT_BATCH_COUNT - 1 }, () => drainQueue(queue));

@@ -33,6 +33,7 @@ const settleLocalReminders = (trx, device, now) =>
 export async function saveDevice(trx, { installId, settings, hasGateway, now }) {
   const previous = await lockDevice(trx, installId, now);
   await lockNotificationRows(trx, installId);
+  await rescheduleReminders(trx, sql`r.install_id = ${installId} AND r.rollover_at <= ${new Date(now)}`, now);
   const requested = { ...previous, ...settings };
   const pushToken = requested.pushToken === previous.rejectedPushToken ? null : requested.pushToken;
   const channel = hasGateway && pushToken && requested.notificationsEnabled ? 'PUSH' : 'LOCAL';

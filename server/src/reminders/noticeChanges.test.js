@@ -69,7 +69,7 @@ test('a change published during the push of another is pushed next', async () =>
 test("revealed and vanished windows move the default deadline, and another group's date does not", async () => {
   const client = await followNotice({ ...sale, applicationWindows: [] }, [1]);
   await server.publish(sale);
-  assert.equal((await client.listReminders())[0].windowId, 'special');
+  assert.equal((await client.listReminders())[0].deadlineDate, '2027-01-18');
   assert.deepEqual(await deliverChanges(), [
     'Special supply (특별공급): Wed, Jan 20 17:00 → Mon, Jan 18 17:00 · 11 days left',
   ]);
@@ -80,7 +80,7 @@ test("revealed and vanished windows move the default deadline, and another group
   assert.deepEqual(await deliverChanges(), []);
 
   await server.publish({ ...sale, applyEnd: '2027-01-22', applicationWindows: [first, extended] });
-  assert.equal((await client.listReminders())[0].windowId, 'general');
+  assert.equal((await client.listReminders())[0].deadlineDate, '2027-01-22');
   assert.deepEqual(await deliverChanges(), [
     'General supply (일반공급): Mon, Jan 18 17:00 → Fri, Jan 22 17:00 · 15 days left',
   ]);

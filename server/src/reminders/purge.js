@@ -30,7 +30,8 @@ export async function purgeExpiredData(db, now) {
     db,
     sql`
       WITH expired AS (
-        SELECT id, install_id, notice_id FROM reminders WHERE deadline_date < ${startDate}
+        SELECT id, install_id, notice_id FROM reminders
+        WHERE coalesce(deadline_date, (SELECT apply_end FROM notices WHERE id = notice_id)) < ${startDate}
         LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED
       ), changes AS (
         DELETE FROM change_notifications WHERE (install_id, notice_id) IN (SELECT install_id, notice_id FROM expired)

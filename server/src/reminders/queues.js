@@ -5,8 +5,10 @@ import {
   createDeadlineSnapshot,
   createReminderNotification,
   getClosingTimestamp,
-  getEffectiveDeadline,
+  getReminderDeadline,
   hasDeadlinePassed,
+  isSuspended,
+  REMINDER_KINDS,
 } from '@munpae/domain';
 import { sql } from 'kysely';
 
@@ -15,13 +17,14 @@ const toRecordset = (records) => sql`jsonb_to_recordset(${JSON.stringify(records
 export const reminderQueue = {
   table: 'reminders',
   pendingCondition: sql`state = 'SCHEDULED'`,
-  columns: sql`q.offset_days, q.deadline_date`,
+  columns: sql`q.kind, q.offset_days, q.deadline_date`,
 
-  createMessage({ windowId, offsetDays, deadlineDate, locale }, notice, now) {
-    const deadline = getEffectiveDeadline(notice, windowId, now);
-    if (notice.withdrawn || deadline.date !== deadlineDate || hasDeadlinePassed(deadline, now)) return null;
+  createMessage({ kind, windowId, offsetDays, deadlineDate, locale }, notice, now) {
+    const target = { notice, kind, windowId };
+    const deadline = getReminderDeadline(target, now);
+    if (isSuspended(notice) || deadline?.date !== deadlineDate || hasDeadlinePassed(deadline, now)) return null;
     const expiresAt = new Date(getClosingTimestamp(deadline)).toISOString();
-    return { payload: { ...createReminderNotification({ notice, windowId, offsetDays, locale, now }), expiresAt } };
+    return { payload: { ...createReminderNotification({ ...target, offsetDays, locale, now }), expiresAt } };
   },
 
   // A reminder that was cancelled or moved to another deadline during the send keeps its new state.
@@ -47,12 +50,14 @@ export const reminderQueue = {
 export const changeQueue = {
   table: 'change_notifications',
   pendingCondition: sql`next_attempt_at IS NOT NULL`,
-  columns: sql`q.known, q.revision, EXISTS (
-    SELECT FROM reminders WHERE install_id = q.install_id AND notice_id = q.notice_id AND is_selected) AS is_followed`,
+  columns: sql`q.known, q.revision, ARRAY(
+    SELECT DISTINCT kind FROM reminders
+    WHERE install_id = q.install_id AND notice_id = q.notice_id AND is_selected) AS selected_kinds`,
 
-  createMessage({ windowId, known, locale, isFollowed }, notice, now) {
-    const payload = isFollowed && createChangeNotification({ notice, windowId, known, locale, now });
-    return payload ? { payload, snapshot: createDeadlineSnapshot(notice, windowId, now) } : null;
+  createMessage({ selectedKinds, windowId, known, locale }, notice, now) {
+    const subscription = { notice, kinds: REMINDER_KINDS.filter((kind) => selectedKinds.includes(kind)), windowId };
+    const payload = selectedKinds.length > 0 && createChangeNotification({ ...subscription, known, locale, now });
+    return payload ? { payload, snapshot: createDeadlineSnapshot(subscription, now) } : null;
   },
 
   // A change that was published during the send stays pending, and starts from what has just been pushed.

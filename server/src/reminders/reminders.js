@@ -1,7 +1,15 @@
-import { getReminderId } from '@munpae/domain';
+import { APPLICATION_KIND, getReminderDeadline, getReminderId } from '@munpae/domain';
 import { lockDevice } from './devices.js';
+import { UPSERTED_ORIGINS } from './merging.js';
 import { loadNoticesByAlias } from './notices.js';
-import { planRequestedReminder } from './requests.js';
+import { getOriginAlias, planRequestedReminder } from './requests.js';
+import { toNullableDate, toPreviousPlan } from './rescheduling.js';
+
+function getNotifiedDeadline(notified, kind) {
+  if (!notified || !(notified.choice?.kinds ?? [APPLICATION_KIND]).includes(kind)) return null;
+  const deadline = kind === APPLICATION_KIND ? notified : getReminderDeadline({ notice: notified.schedule, kind });
+  return deadline?.date ?? null;
+}
 
 /** Returns the API's Reminder for a row of `selectReminders`. */
 export function toReminder({ notified, changeAttemptAt, ...row }, hasGateway) {
@@ -9,10 +17,10 @@ export function toReminder({ notified, changeAttemptAt, ...row }, hasGateway) {
   return {
     ...row,
     id: getReminderId(row),
-    fireAt: row.fireAt.toISOString(),
+    fireAt: row.fireAt?.toISOString() ?? null,
     noticeUpdatedAt: row.noticeUpdatedAt.toISOString(),
     channel,
-    notifiedDeadline: notified?.date ?? null,
+    notifiedDeadline: getNotifiedDeadline(notified, row.kind),
     notifiedSnapshot: notified,
     isChangePending: channel === 'PUSH' && changeAttemptAt !== null,
   };
@@ -26,7 +34,16 @@ const selectReminders = (db, installId) =>
     .leftJoin('changeNotifications as c', (join) =>
       join.onRef('c.installId', '=', 'r.installId').onRef('c.noticeId', '=', 'r.noticeId'),
     )
-    .select(['r.installId', 'r.noticeId', 'r.offsetDays', 'r.windowId', 'r.deadlineDate', 'r.fireAt', 'r.state'])
+    .select([
+      'r.installId',
+      'r.noticeId',
+      'r.kind',
+      'r.offsetDays',
+      'r.windowId',
+      'r.deadlineDate',
+      'r.fireAt',
+      'r.state',
+    ])
     .select(['r.isSelected', 'r.pushedDeadlines', 'd.channel', 'notices.updatedAt as noticeUpdatedAt'])
     .select(['c.notified', 'c.nextAttemptAt as changeAttemptAt'])
     .where('r.installId', '=', installId);
@@ -37,7 +54,7 @@ export async function listReminders(db, { installId, hasGateway }) {
   return rows.map((row) => toReminder(row, hasGateway));
 }
 
-/** Creates or updates the reminder of `request`, `{ noticeId, offsetDays, windowId? }`, and returns the Reminder. */
+/** Creates or updates the reminder of `request`, the body of `PUT /reminders`, and returns the Reminder. */
 export async function saveReminder(trx, { installId, request, hasGateway, now }) {
   const { reminderTime } = await lockDevice(trx, installId, now);
   const notice = (await loadNoticesByAlias(trx, [request.noticeId])).get(request.noticeId);
@@ -45,28 +62,31 @@ export async function saveReminder(trx, { installId, request, hasGateway, now })
   const existing = await ownReminders
     .selectAll()
     .where('noticeId', '=', notice?.id ?? request.noticeId)
+    .where('kind', '=', request.kind ?? APPLICATION_KIND)
     .where('offsetDays', '=', request.offsetDays)
     .forUpdate()
     .executeTakeFirst();
-  const scheduled = await ownReminders.select('id').where('state', '=', 'SCHEDULED').execute();
   const plan = planRequestedReminder({
     request,
     notice,
-    existing,
+    existing: existing && toPreviousPlan(existing),
     reminderTime,
-    scheduledCount: scheduled.length,
+    states: (await ownReminders.select('state').execute()).map(({ state }) => state),
     now,
   });
 
-  const fireAt = new Date(plan.fireAt);
-  const values = { ...plan, installId, fireAt, isSelected: true, nextAttemptAt: fireAt, attemptCount: 0 };
+  const fireAt = toNullableDate(plan.fireAt);
+  const choice = { windowId: plan.windowId, isSelected: true, rolloverAt: toNullableDate(plan.rolloverAt) };
+  const values = { ...plan, ...choice, installId, fireAt, nextAttemptAt: fireAt, attemptCount: 0 };
+  const originAlias = getOriginAlias(request, notice);
+  const origins = originAlias === notice.id ? null : JSON.stringify({ [originAlias]: plan.windowId });
   // A repeated request must not release the lease of a delivery in progress.
-  const isUnchanged = existing?.state === plan.state && existing.fireAt.getTime() === plan.fireAt;
-  const update = isUnchanged ? { windowId: plan.windowId, isSelected: true } : values;
+  const isUnchanged = existing?.state === plan.state && existing.fireAt?.getTime() === plan.fireAt;
+  const update = { ...(isUnchanged ? choice : values), origins: UPSERTED_ORIGINS };
   const { id } = await trx
     .insertInto('reminders')
-    .values(values)
-    .onConflict((conflict) => conflict.columns(['installId', 'noticeId', 'offsetDays']).doUpdateSet(update))
+    .values({ ...values, origins })
+    .onConflict((conflict) => conflict.columns(['installId', 'noticeId', 'kind', 'offsetDays']).doUpdateSet(update))
     .returning('id')
     .executeTakeFirstOrThrow();
   // A pending change concerns the window that the user has just left.
@@ -81,7 +101,7 @@ export async function saveReminder(trx, { installId, request, hasGateway, now })
 }
 
 /** Deselects a reminder, if the install has it. `noticeId` may be an alias. One that was delivered stays SENT. */
-export const cancelReminder = (trx, { installId, noticeId, offsetDays }) =>
+export const cancelReminder = (trx, { installId, noticeId, kind, offsetDays }) =>
   trx
     .updateTable('reminders')
     .set((builder) => ({
@@ -90,5 +110,6 @@ export const cancelReminder = (trx, { installId, noticeId, offsetDays }) =>
     }))
     .where('installId', '=', installId)
     .where('noticeId', '=', trx.selectFrom('noticeAliases').select('noticeId').where('alias', '=', noticeId))
+    .where('kind', '=', kind)
     .where('offsetDays', '=', offsetDays)
     .execute();

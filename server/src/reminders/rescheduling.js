@@ -1,6 +1,20 @@
 import { planReminder } from '@munpae/domain';
 import { sql } from 'kysely';
 import { loadNoticesByAlias } from './notices.js';
+import { runReminderTransaction } from './transactions.js';
+
+const ROLLOVER_BATCH_SIZE = 5000;
+
+const PLAN_INPUTS = sql`r.notice_id, r.kind, r.window_id, r.offset_days, d.reminder_time, r.state, r.deadline_date,
+  r.pushed_deadlines, r.rollover_at`;
+
+// The text of a row value compares nulls as equal, and can be hashed for a join.
+const PLAN_INPUT_KEY = sql`ROW(${PLAN_INPUTS})::text`;
+
+export const toNullableDate = (timestamp) => (timestamp === null ? null : new Date(timestamp));
+
+/** Returns a stored row as the `previous` of `planReminder`. */
+export const toPreviousPlan = (row) => ({ ...row, rolloverAt: row.rolloverAt?.getTime() });
 
 /**
  * Reconciles the selected reminders that match `condition` (over `r`) to `planReminder`.
@@ -8,9 +22,10 @@ import { loadNoticesByAlias } from './notices.js';
  */
 export async function rescheduleReminders(trx, condition, now) {
   const { rows: groups } = await sql`
-    SELECT DISTINCT r.notice_id, r.window_id, r.offset_days, d.reminder_time, r.state, r.deadline_date, r.pushed_deadlines
+    SELECT ${PLAN_INPUTS}, ${PLAN_INPUT_KEY} AS input_key
     FROM reminders r JOIN devices d USING (install_id)
-    WHERE r.is_selected AND ${condition}`.execute(trx);
+    WHERE r.is_selected AND ${condition}
+    GROUP BY ${PLAN_INPUTS}`.execute(trx);
   if (groups.length === 0) return;
 
   const notices = await loadNoticesByAlias(
@@ -18,18 +33,12 @@ export async function rescheduleReminders(trx, condition, now) {
     groups.map(({ noticeId }) => noticeId),
   );
   const plans = groups.map((group) => {
-    const plan = planReminder({ ...group, notice: notices.get(group.noticeId), previous: group, now });
+    const plan = planReminder({ ...group, notice: notices.get(group.noticeId), previous: toPreviousPlan(group), now });
     return {
-      notice_id: group.noticeId,
-      offset_days: group.offsetDays,
-      reminder_time: group.reminderTime,
-      pushed_deadlines: group.pushedDeadlines,
-      old_window_id: group.windowId ?? '',
-      old_deadline_date: group.deadlineDate,
-      old_state: group.state,
-      window_id: plan.windowId,
+      input_key: group.inputKey,
       deadline_date: plan.deadlineDate,
-      fire_at: new Date(plan.fireAt),
+      fire_at: toNullableDate(plan.fireAt),
+      rollover_at: toNullableDate(plan.rolloverAt),
       state: plan.state,
     };
   });
@@ -37,15 +46,25 @@ export async function rescheduleReminders(trx, condition, now) {
   const isInProgress = sql`r.attempt_count > 0 AND r.state = p.state AND r.deadline_date = p.deadline_date`;
   await sql`
     UPDATE reminders r
-    SET window_id = p.window_id, deadline_date = p.deadline_date, fire_at = p.fire_at, state = p.state,
+    SET deadline_date = p.deadline_date, fire_at = p.fire_at, rollover_at = p.rollover_at, state = p.state,
       next_attempt_at = CASE WHEN ${isInProgress} THEN greatest(r.next_attempt_at, p.fire_at) ELSE p.fire_at END,
       attempt_count = CASE WHEN ${isInProgress} THEN r.attempt_count ELSE 0 END
-    FROM devices d, jsonb_to_recordset(${JSON.stringify(plans)}::jsonb) AS p (
-      notice_id text, offset_days smallint, reminder_time text, pushed_deadlines text[], old_window_id text,
-      old_deadline_date date, old_state text, window_id text, deadline_date date, fire_at timestamptz, state text)
-    WHERE r.is_selected AND ${condition} AND d.install_id = r.install_id
-      AND (r.notice_id, r.offset_days, d.reminder_time, r.pushed_deadlines)
-        = (p.notice_id, p.offset_days, p.reminder_time, p.pushed_deadlines)
-      AND (coalesce(r.window_id, ''), r.deadline_date, r.state) = (p.old_window_id, p.old_deadline_date, p.old_state)
-      AND (r.window_id, r.fire_at, r.state) IS DISTINCT FROM (p.window_id, p.fire_at, p.state)`.execute(trx);
+    FROM devices d, jsonb_to_recordset(${JSON.stringify(plans)}::jsonb)
+      AS p (input_key text, deadline_date date, fire_at timestamptz, rollover_at timestamptz, state text)
+    WHERE r.is_selected AND ${condition} AND d.install_id = r.install_id AND ${PLAN_INPUT_KEY} = p.input_key
+      AND (r.fire_at, r.rollover_at, r.state) IS DISTINCT FROM (p.fire_at, p.rollover_at, p.state)`.execute(trx);
+}
+
+/** Moves each reminder without a chosen window from a deadline that has passed to the next one. */
+export async function rollOverReminders(db, now) {
+  let rowCount;
+  do {
+    rowCount = await runReminderTransaction(db, async (trx) => {
+      const { rows } = await sql`
+        SELECT id FROM reminders WHERE is_selected AND rollover_at <= ${new Date(now)}
+        LIMIT ${ROLLOVER_BATCH_SIZE} FOR UPDATE SKIP LOCKED`.execute(trx);
+      if (rows.length > 0) await rescheduleReminders(trx, sql`r.id = ANY (${rows.map(({ id }) => id)}::bigint[])`, now);
+      return rows.length;
+    });
+  } while (rowCount === ROLLOVER_BATCH_SIZE);
 }

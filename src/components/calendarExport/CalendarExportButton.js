@@ -4,9 +4,8 @@ import { showToast } from '../../feedback/toast';
 import { useServices, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useSuggestedWindow from '../../hooks/useSuggestedWindow';
-import ActionButton from '../common/ActionButton';
 import IconButton from '../common/IconButton';
-import StyledText from '../common/StyledText';
+import TextLink from '../common/TextLink';
 
 /** Exports the dates of `notices` as a calendar file. `variant="header"` is an icon for a navy header. */
 export default function CalendarExportButton({ notices, variant }) {
@@ -16,11 +15,11 @@ export default function CalendarExportButton({ notices, variant }) {
   const getSuggestedWindowId = useSuggestedWindow();
   const [isExporting, setIsExporting] = useState(false);
 
-  function createEntry(notice) {
-    const bookmark = bookmarks.getState().bookmarksById[notice.id];
-    const { windowId, offsets } = bookmark ?? { windowId: getSuggestedWindowId(notice), offsets: [] };
-    return { notice, windowId, offsets };
-  }
+  const createEntry = (notice) => ({
+    notice,
+    bookmark: bookmarks.getState().bookmarksById[notice.id],
+    suggestedWindowId: getSuggestedWindowId(notice, clock.now()),
+  });
 
   async function handlePress() {
     setIsExporting(true);
@@ -33,15 +32,13 @@ export default function CalendarExportButton({ notices, variant }) {
       });
     setIsExporting(false);
     if (result !== 'SHARED') showToast({ message: t(`calendarExport.${result}`) });
+    else if (Platform.OS === 'ios') showToast({ message: t('calendarExport.iosHint') });
   }
 
-  const buttonProps = { icon: 'calendar-outline', onPress: handlePress };
+  const buttonProps = { icon: 'calendar-outline', disabled: isExporting, onPress: handlePress };
   return variant === 'header' ? (
-    <IconButton variant="header" label={t('calendarExport.exportAll')} disabled={isExporting} {...buttonProps} />
+    <IconButton variant="header" label={t('calendarExport.exportAll')} {...buttonProps} />
   ) : (
-    <>
-      <ActionButton variant="outline" label={t('calendarExport.export')} isBusy={isExporting} {...buttonProps} />
-      {Platform.OS === 'ios' && <StyledText variant="caption">{t('calendarExport.iosHint')}</StyledText>}
-    </>
+    <TextLink label={t('calendarExport.export')} {...buttonProps} />
   );
 }

@@ -43,10 +43,10 @@ test('shares one notice as a calendar file, and again after a failure', async ()
   await screen.findByTestId('notice-hero');
   expect(screen.queryByText(/^For Apple Calendar/) === null).toBe(isAndroid);
   offerFile.mockRejectedValueOnce(new Error('No app can open the file'));
-  await exportDeadlines('Add dates to my calendar');
+  await exportDeadlines('Add to calendar');
   expect(await screen.findByText('The calendar file could not be exported. Try again.')).toBeOnTheScreen();
 
-  expect(await exportDeadlines('Add dates to my calendar')).toEqual(['2027-01-17T08:00:00Z']);
+  expect(await exportDeadlines('Add to calendar')).toEqual(['2027-01-17T08:00:00Z']);
   expect(offerFile.mock.lastCall).toEqual(
     isAndroid
       ? [

@@ -9,8 +9,8 @@ function renderMessage({ isVisible, text1, props: { actionLabel, onAction }, hid
   // The library keeps a hidden toast mounted, where its action would still take keyboard focus.
   if (!isVisible) return null;
   const handleAction = () => {
-    hide();
     onAction();
+    hide();
   };
   return (
     <View role="status" style={styles.toast}>

@@ -1,12 +1,12 @@
-import { formatCountdown, getEffectiveDeadline, hasMultipleDeadlines, isOffsetTooLate } from '@munpae/domain';
+import { formatCountdown, hasMultipleDeadlines, isOffsetTooLate, isSuspended, needsWindowChoice } from '@munpae/domain';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useClockStore, useReminderStore, useSettingsStore, useStores } from '../../hooks/stores';
 import useBookmark from '../../hooks/useBookmark';
+import useDeadline from '../../hooks/useDeadline';
 import useI18n from '../../hooks/useI18n';
-import { isReminderPending, selectNoticeReminders } from '../../stores/reminders/selectors';
-import { sizes } from '../../theme';
-import Card from '../common/Card';
+import { isApplicationReminder, isReminderPending, selectNoticeReminders } from '../../stores/reminders/selectors';
+import { sizes, spacing } from '../../theme';
 import Chip from '../common/Chip';
 import WrapRow from '../common/WrapRow';
 import { listChipStates } from './chipStates';
@@ -16,12 +16,13 @@ import ReminderSchedule from './ReminderSchedule';
 import WindowButton from './WindowButton';
 import WindowSheet from './WindowSheet';
 
-/** The reminder card of Notice Detail. */
+/** The user's window and the reminder chips, inside the schedule card of Notice Detail. */
 export default function ReminderControls({ notice }) {
   const { t } = useI18n();
   const { requestPermission, setReminder, chooseWindow } = useStores().reminders.getState();
   const bookmark = useBookmark(notice.id);
-  const reminders = useReminderStore((state) => selectNoticeReminders(state, notice.id));
+  const deadline = useDeadline(notice, bookmark);
+  const reminders = useReminderStore((state) => selectNoticeReminders(state, notice.id)).filter(isApplicationReminder);
   const reminderTime = useSettingsStore((state) => state.reminderTime);
   const notificationsEnabled = useSettingsStore((state) => state.notificationsEnabled);
   const now = useClockStore((state) => state.now);
@@ -29,11 +30,11 @@ export default function ReminderControls({ notice }) {
   // `offsetDays` is the chip that raised the question, if one did.
   const [windowQuestion, setWindowQuestion] = useState(null);
 
-  const isActive = !notice.withdrawn && !bookmark?.isApplied;
-  const hasWindows = isActive && hasMultipleDeadlines(notice);
-  const currentDeadline = getEffectiveDeadline(notice, bookmark?.windowId, now);
+  const isActive = !isSuspended(notice) && !bookmark?.isApplied;
+  const isChosenWindowAbsent = Boolean(bookmark?.windowId) && deadline.origin !== 'CHOSEN';
+  const hasWindows = isActive && (hasMultipleDeadlines(notice) || isChosenWindowAbsent);
   const pendingReminders = reminders.filter(isReminderPending);
-  const chips = listChipStates({ notice, bookmark, reminders, reminderTime, now });
+  const chips = listChipStates({ notice, bookmark, deadline, reminders, reminderTime, now });
   // The screen's banner already reports a revoked permission, but not the master switch.
   const hasHint = wasRefused || (!notificationsEnabled && pendingReminders.length > 0);
 
@@ -42,23 +43,23 @@ export default function ReminderControls({ notice }) {
     const isAllowed = notificationsEnabled && (await requestPermission());
     setWasRefused(!isAllowed);
     if (!isAllowed) return;
-    // Saved before the question, so that leaving it unanswered keeps the reminder, for the earliest deadline.
+    // Saved before the question, so that leaving it unanswered keeps the reminder, for the default deadline.
     if (hint !== 'OTHER_WINDOW') setReminder(notice, offsetDays, true);
-    const isFirstChip = !bookmark?.isWindowConfirmed && !bookmark?.offsets.length;
-    if (hasWindows && (isFirstChip || hint === 'OTHER_WINDOW')) setWindowQuestion({ offsetDays });
+    const isFirstChip = deadline.origin !== 'CHOSEN' && !bookmark?.offsets.length;
+    if (hint === 'OTHER_WINDOW' || (isFirstChip && needsWindowChoice(notice))) setWindowQuestion({ offsetDays });
   }
 
-  function answerWindowQuestion(deadline) {
+  function answerWindowQuestion(answer) {
     const { offsetDays } = windowQuestion;
     setWindowQuestion(null);
-    chooseWindow(notice, deadline.windowId);
-    if (offsetDays) setReminder(notice, offsetDays, !isOffsetTooLate(deadline, offsetDays, reminderTime, now));
+    chooseWindow(notice, answer.windowId);
+    if (offsetDays) setReminder(notice, offsetDays, !isOffsetTooLate(answer, offsetDays, reminderTime, now));
   }
 
   return (
-    <Card title={t('reminders.title')}>
+    <View style={styles.controls}>
       {hasWindows && (
-        <WindowButton deadline={currentDeadline} bookmark={bookmark} onPress={() => setWindowQuestion({})} />
+        <WindowButton notice={notice} deadline={deadline} bookmark={bookmark} onPress={() => setWindowQuestion({})} />
       )}
       <WrapRow role="group" aria-label={t('reminders.title')}>
         {chips.map((chip) => (
@@ -78,18 +79,18 @@ export default function ReminderControls({ notice }) {
       {windowQuestion && (
         <WindowSheet
           notice={notice}
-          currentDeadline={currentDeadline}
-          isConfirmed={bookmark?.isWindowConfirmed ?? false}
+          currentDeadline={deadline}
           offsetDays={windowQuestion.offsetDays}
           onSelect={answerWindowQuestion}
           onClose={() => setWindowQuestion(null)}
         />
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  controls: { gap: spacing.sm },
   // A full pill would cut through the hint at large text sizes.
   chip: { borderRadius: sizes.touchTarget / 2 },
 });

@@ -2,7 +2,7 @@ import { formatCountdown, REMINDER_OFFSETS } from '@munpae/domain';
 import { useState } from 'react';
 import { useReminderStore, useServices, useSettingsStore, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
-import { listPendingReminders } from '../../stores/reminders/selectors';
+import { hasPendingChip } from '../../stores/reminders/selectors';
 import Chip from '../common/Chip';
 import Section from '../common/Section';
 import SettingRow from '../common/SettingRow';
@@ -22,7 +22,7 @@ export default function ReminderSettings() {
   const isPermissionRelevant = useReminderStore(
     (state) => state.permission !== 'UNDETERMINED' || state.hasPrompted || defaultOffsets.length > 0,
   );
-  const hasScreenBanner = useReminderStore((state) => listPendingReminders(state).length > 0);
+  const hasScreenBanner = useReminderStore(hasPendingChip);
   const [isChoosingTime, setIsChoosingTime] = useState(false);
 
   async function toggleDefaultOffset(offsetDays) {

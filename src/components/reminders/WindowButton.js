@@ -1,44 +1,29 @@
-import { formatDateTime } from '@munpae/domain';
-import { StyleSheet } from 'react-native';
-import { useClockStore } from '../../hooks/stores';
+import { formatDateTime, isClosed, needsWindowChoice } from '@munpae/domain';
 import useI18n from '../../hooks/useI18n';
 import { formatDeadlineLabel } from '../../i18n/scheduleText';
-import { colors, sizes, spacing } from '../../theme';
-import Icon from '../common/Icon';
-import StyledText from '../common/StyledText';
-import Touchable from '../common/Touchable';
+import TextLink from '../common/TextLink';
 import InlineBanner from './InlineBanner';
 
-/** Shows the deadline that reminders count from, and asks for the user's window while they rely on the default. */
-export default function WindowButton({ deadline, bookmark, onPress }) {
+function getQuestionKey(notice, bookmark, { origin, today }) {
+  if (!bookmark || origin === 'CHOSEN' || isClosed(notice, today)) return null;
+  if (bookmark.windowId) return 'absent';
+  return needsWindowChoice(notice) ? 'unconfirmed' : null;
+}
+
+/** Shows the deadline that reminders count from, and asks for the user's window while they rely on a default. */
+export default function WindowButton({ notice, deadline, bookmark, onPress }) {
   const { t, locale } = useI18n();
-  const today = useClockStore((state) => state.today);
-  const isConfirmed = bookmark?.isWindowConfirmed;
+  const questionKey = getQuestionKey(notice, bookmark, deadline);
+  const label = t(`reminders.window.${deadline.origin}`, {
+    label: formatDeadlineLabel({ t, locale }, deadline),
+    date: formatDateTime(deadline, locale, deadline.today),
+  });
   return (
     <>
-      <Touchable onPress={onPress} style={styles.button}>
-        <StyledText variant="label" color={colors.primary} style={styles.label}>
-          {t(isConfirmed ? 'reminders.window.own' : 'reminders.window.default', {
-            label: formatDeadlineLabel({ t, locale }, deadline),
-            date: formatDateTime(deadline, locale, today),
-          })}
-        </StyledText>
-        <Icon name="chevron-down" size={sizes.iconSmall} color={colors.primary} />
-      </Touchable>
-      {bookmark && !isConfirmed && (
-        <InlineBanner icon="help-circle-outline" message={t('reminders.window.unconfirmed')} onPress={onPress} />
+      <TextLink label={label} icon="chevron-down" onPress={onPress} />
+      {questionKey && (
+        <InlineBanner icon="help-circle-outline" message={t(`reminders.window.${questionKey}`)} onPress={onPress} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    marginVertical: -spacing.sm,
-  },
-  label: { flexShrink: 1, paddingVertical: spacing.sm },
-});

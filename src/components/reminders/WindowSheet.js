@@ -13,12 +13,12 @@ import Touchable from '../common/Touchable';
 import WrapRow from '../common/WrapRow';
 
 /** Asks which application window is the user's. `offsetDays` is the chip that raised the question, if one did. */
-export default function WindowSheet({ notice, currentDeadline, isConfirmed, offsetDays, onSelect, onClose }) {
+export default function WindowSheet({ notice, currentDeadline, offsetDays, onSelect, onClose }) {
   const i18n = useI18n();
   const { t } = i18n;
   const { now, today } = useClockStore();
   const reminderTime = useSettingsStore((state) => state.reminderTime);
-  const suggestedWindowId = useSuggestedWindow()(notice);
+  const suggestedWindowId = useSuggestedWindow()(notice, now);
 
   const getLabel = (deadline) => formatDeadlineLabel(i18n, deadline);
 
@@ -29,8 +29,8 @@ export default function WindowSheet({ notice, currentDeadline, isConfirmed, offs
   }
 
   function renderOption(deadline) {
-    const { windowId, date, time } = deadline;
-    const isSelected = isConfirmed && windowId === currentDeadline.windowId;
+    const { windowId, date, time, isRestricted } = deadline;
+    const isSelected = currentDeadline.origin === 'CHOSEN' && windowId === currentDeadline.windowId;
     const warning = getWarning(deadline);
     return (
       <Touchable
@@ -48,6 +48,7 @@ export default function WindowSheet({ notice, currentDeadline, isConfirmed, offs
           <WrapRow>
             <StyledText variant="bodyStrong">{getLabel(deadline)}</StyledText>
             {windowId === suggestedWindowId && <Badge tone={tones.positive} label={t('reminders.window.suggested')} />}
+            {isRestricted && <Badge label={t('reminders.window.restricted')} />}
             {warning && <Badge tone={tones.muted} label={warning} />}
           </WrapRow>
           <StyledText variant="detail">{formatPeriod(i18n, { endDate: date, endTime: time }, today)}</StyledText>

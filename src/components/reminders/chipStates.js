@@ -1,23 +1,25 @@
-import { getEffectiveDeadline, isOffsetTooLate, listDeadlines, REMINDER_OFFSETS } from '@munpae/domain';
+import { isOffsetTooLate, listDeadlines, REMINDER_OFFSETS } from '@munpae/domain';
 
 /**
- * Returns `{ offsetDays, isSelected, hint }` for each chip. `hint` is SENT, FAILED, TOO_LATE, null, or OTHER_WINDOW
- * for a chip that is too late for the default window but not for one that the user may still choose.
+ * Returns `{ offsetDays, isSelected, hint }` for each chip. `deadline` is the result of `useDeadline`, and `reminders`
+ * are the notice's application reminders. `hint` is SENT, FAILED, TOO_LATE, null, or OTHER_WINDOW for a chip that is
+ * too late for the default window but not for one that the user may still choose.
  */
-export function listChipStates({ notice, bookmark, reminders, reminderTime, now }) {
-  const deadline = getEffectiveDeadline(notice, bookmark?.windowId, now);
-  const otherDeadlines = bookmark?.isWindowConfirmed ? [] : listDeadlines(notice);
+export function listChipStates({ notice, bookmark, deadline, reminders, reminderTime, now }) {
+  const otherDeadlines = deadline.origin === 'CHOSEN' ? [] : listDeadlines(notice);
 
-  function getHint(offsetDays, isSelected) {
-    const state = reminders.find((reminder) => reminder.offsetDays === offsetDays)?.state;
-    if (state === 'SENT' || state === 'FAILED') return state;
+  function getHint(offsetDays) {
+    const states = reminders.filter((reminder) => reminder.offsetDays === offsetDays).map(({ state }) => state);
+    const reportedState = ['FAILED', 'SENT'].find((state) => states.includes(state));
+    if (reportedState) return reportedState;
     const isInTime = (candidate) => !isOffsetTooLate(candidate, offsetDays, reminderTime, now);
-    if (isInTime(deadline) || state === 'SCHEDULED') return null;
-    return !isSelected && otherDeadlines.some(isInTime) ? 'OTHER_WINDOW' : 'TOO_LATE';
+    if (isInTime(deadline) || states.includes('SCHEDULED')) return null;
+    return otherDeadlines.some(isInTime) ? 'OTHER_WINDOW' : 'TOO_LATE';
   }
 
-  return REMINDER_OFFSETS.map((offsetDays) => {
-    const isSelected = bookmark?.offsets.includes(offsetDays) ?? false;
-    return { offsetDays, isSelected, hint: getHint(offsetDays, isSelected) };
-  });
+  return REMINDER_OFFSETS.map((offsetDays) => ({
+    offsetDays,
+    isSelected: bookmark?.offsets.includes(offsetDays) ?? false,
+    hint: getHint(offsetDays),
+  }));
 }

@@ -1,4 +1,4 @@
-import { groupBookmarks, toTimestamp } from '@munpae/domain';
+import { groupBookmarks } from '@munpae/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -7,34 +7,32 @@ import SwipeToRemove from '../../components/bookmarks/SwipeToRemove';
 import StatePanel from '../../components/common/StatePanel';
 import TabHeader from '../../components/common/TabHeader';
 import CalendarExportButton from '../../components/calendarExport/CalendarExportButton';
+import CompareButton from '../../components/compare/CompareButton';
 import NoticeListState from '../../components/notices/NoticeListState';
 import StatusBanners from '../../components/sync/StatusBanners';
-import { useBookmarkStore, useClockStore, useNoticeStore } from '../../hooks/stores';
+import { useBookmarkStore } from '../../hooks/stores';
+import useBookmarkEntries from '../../hooks/useBookmarkEntries';
 import useI18n from '../../hooks/useI18n';
 import useRefresh from '../../hooks/useRefresh';
-import useValueWhileFocused from '../../hooks/useValueWhileFocused';
 import { spacing } from '../../theme';
 
 const PAST_GROUP_ROW = { id: 'past-group' };
 
 export default function BookmarksScreen({ navigation }) {
   const { t } = useI18n();
-  const today = useClockStore((state) => state.today);
-  const noticesById = useNoticeStore((state) => state.noticesById);
-  const bookmarksById = useValueWhileFocused(useBookmarkStore((state) => state.bookmarksById));
-  const isLoading = useBookmarkStore((state) => state.loadStatus === 'LOADING');
+  const { entries, now } = useBookmarkEntries();
+  const isEmpty = useBookmarkStore(
+    ({ loadStatus, bookmarksById }) => loadStatus !== 'LOADING' && Object.keys(bookmarksById).length === 0,
+  );
   const { isRefreshing, refreshNotices } = useRefresh();
   const [isPastExpanded, setIsPastExpanded] = useState(false);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
   const [activeNotices, pastNotices] = useMemo(() => {
-    const entries = Object.values(bookmarksById)
-      .map((bookmark) => ({ bookmark, notice: noticesById.get(bookmark.noticeId) }))
-      .filter(({ notice }) => notice);
-    const { active, past } = groupBookmarks(entries, toTimestamp(today));
+    const { active, past } = groupBookmarks(entries, now);
     return [active, past].map((group) => group.map(({ notice }) => notice));
-  }, [bookmarksById, noticesById, today]);
+  }, [entries, now]);
 
   const notices = [...activeNotices, ...pastNotices];
   const pastRows = pastNotices.length === 0 ? [] : [PAST_GROUP_ROW, ...(isPastExpanded ? pastNotices : [])];
@@ -49,6 +47,13 @@ export default function BookmarksScreen({ navigation }) {
     </View>
   );
 
+  const headerActions = (
+    <>
+      <CompareButton notices={notices} />
+      <CalendarExportButton variant="header" notices={notices} />
+    </>
+  );
+
   const emptyPanel = (
     <StatePanel
       icon="bookmark-outline"
@@ -60,16 +65,13 @@ export default function BookmarksScreen({ navigation }) {
 
   return (
     <View style={styles.screen}>
-      <TabHeader
-        title={t('tabs.Bookmarks')}
-        action={notices.length > 0 && <CalendarExportButton variant="header" notices={notices} />}
-      />
+      <TabHeader title={t('tabs.Bookmarks')} action={notices.length > 0 && headerActions} />
       <StatusBanners />
       <FlatList
         ref={listRef}
         data={[...activeNotices, ...pastRows]}
         renderItem={renderRow}
-        ListEmptyComponent={isLoading || Object.keys(bookmarksById).length > 0 ? NoticeListState : emptyPanel}
+        ListEmptyComponent={isEmpty ? emptyPanel : NoticeListState}
         refreshing={isRefreshing}
         onRefresh={refreshNotices}
         contentContainerStyle={styles.content}

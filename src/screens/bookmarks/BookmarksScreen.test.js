@@ -16,7 +16,7 @@ test('a notice found through search and filters is bookmarked, swiped away and r
   await pressElement(screen.getByText('Apply · 1 notice'));
   await pressElement(screen.getByLabelText(`Bookmark: ${SALE.title}`));
   const { bookmarksById } = stores.bookmarks.getState();
-  expect(bookmarksById[SALE.id]).toMatchObject({ windowId: 'special', offsets: [] });
+  expect(bookmarksById[SALE.id]).toMatchObject({ windowId: null, offsets: [] });
 
   await pressElement(screen.getByLabelText('Bookmarks'));
   await act(async () => fireEvent(screen.getByTestId('notice-card'), 'swipeableOpen'));

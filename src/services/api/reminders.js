@@ -15,8 +15,8 @@ export const createRemindersApi = (httpClient) => ({
     return v.parse(v.array(serverReminderSchema), data.reminders);
   },
 
-  async putReminder({ noticeId, offsetDays, windowId }) {
-    const { data } = await httpClient.put('/reminders', { noticeId, offsetDays, windowId: windowId ?? undefined });
+  async putReminder(request) {
+    const { data } = await httpClient.put('/reminders', request);
     return v.parse(serverReminderSchema, data);
   },
 

@@ -1,7 +1,8 @@
-import { addDays, getClosingTimestamp, getFireTimestamp, HOUR_MS, toTimestamp } from '@munpae/domain';
+import { addDays, getClosingTimestamp, HOUR_MS, isSuspended, toTimestamp } from '@munpae/domain';
 import ical from 'ical-generator';
 import { getTranslator } from '../../i18n/index.js';
 import { formatShareMessage } from '../../i18n/scheduleText.js';
+import { listAlarmTimestamps } from './listAlarmTimestamps.js';
 import { listCalendarEvents } from './listCalendarEvents.js';
 
 // SEQUENCE counts seconds from this instant: it grows with every export and fits 32 bits until 2088.
@@ -23,16 +24,15 @@ function getPeriod(event) {
 }
 
 // Triggers are relative because many calendar apps drop absolute ones.
-function listAlarms(event, { allDay, start }, reminderTime) {
+function listAlarms(event, { allDay, start }, { reminderTime, now }) {
   const startTimestamp = allDay ? toTimestamp(event.date) : start.getTime();
-  const timestamps = event.alarmOffsets.map((offsetDays) => getFireTimestamp(event, offsetDays, reminderTime));
-  if (!allDay) timestamps.push(startTimestamp);
-  return timestamps.map((timestamp) => ({ type: 'display', trigger: (startTimestamp - timestamp) / 1000 }));
+  const toAlarm = (timestamp) => ({ type: 'display', trigger: (startTimestamp - timestamp) / 1000 });
+  return listAlarmTimestamps(event, reminderTime, now).map(toAlarm);
 }
 
 function formatSummary({ t }, notice, { kind, time, label }) {
   const words = [
-    notice.withdrawn && `[${t('notice.withdrawn')}]`,
+    isSuspended(notice) && `[${t(notice.withdrawn ? 'notice.withdrawn' : 'calendarExport.postponed')}]`,
     t(`calendarExport.event.${kind}`),
     time && t('calendarExport.time', { time }),
     label && `· ${label}`,
@@ -46,7 +46,7 @@ const getFileName = (entries) =>
   `munpae-${entries.length === 1 ? entries[0].notice.id.replace(/[^\w-]/g, '-') : 'bookmarks'}.ics`;
 
 /**
- * Returns the iCalendar file `{ name, mimeType, text }` of `entries`, each `{ notice, windowId, offsets }`.
+ * Returns the iCalendar file `{ name, mimeType, text }` of `entries`, each `{ notice, bookmark?, suggestedWindowId? }`.
  * A UID depends only on the notice and the kind of date, so a later file updates the events of an earlier one.
  */
 export function buildCalendarFile({ entries, locale, reminderTime, now }) {
@@ -64,10 +64,10 @@ export function buildCalendarFile({ entries, locale, reminderTime, now }) {
         stamp: new Date(now),
         summary: removeControlCharacters(formatSummary(i18n, notice, event)),
         description: removeControlCharacters(description),
-        status: notice.withdrawn ? 'CANCELLED' : 'CONFIRMED',
+        status: isSuspended(notice) ? 'CANCELLED' : 'CONFIRMED',
         transparency: 'TRANSPARENT',
       });
-      const alarms = notice.withdrawn ? [] : listAlarms(event, period, reminderTime);
+      const alarms = listAlarms(event, period, { reminderTime, now });
       alarms.forEach((alarm) => calendarEvent.createAlarm(alarm).relatesTo('START'));
     }
   }

@@ -10,8 +10,10 @@ const FOLLOW_UP_DATES = {
   contractEnd: '2027-03-17',
 };
 
-const buildText = (notice, { windowId = null, offsets = [], locale = 'ko', now = NOW } = {}) =>
-  buildCalendarFile({ entries: [{ notice, windowId, offsets }], locale, reminderTime: '09:00', now }).text;
+function buildText(notice, { locale = 'ko', now = NOW, reminderTime = '09:00', suggestedWindowId, ...choices } = {}) {
+  const entries = [{ notice, bookmark: { windowId: null, offsets: [], ...choices }, suggestedWindowId }];
+  return buildCalendarFile({ entries, locale, reminderTime, now }).text;
+}
 
 /** Parses a file with ical.js and returns its events by kind. */
 function parseEvents(text) {
@@ -112,4 +114,49 @@ test('a document deadline with a closing time ends at that time', () => {
     end: '2027-01-31T07:00:00Z',
     alarms: ['2027-01-30T00:00:00Z', '2027-01-31T06:00:00Z'],
   });
+});
+
+test('without a choice, the suggested window is exported', () => {
+  const { APPLY_END } = parseEvents(buildText(createMultiWindowNotice(), { suggestedWindowId: 'general' }));
+  expect(APPLY_END.end).toBe('2027-01-20T08:00:00Z');
+});
+
+test('with an evening reminder time, the opening alarm of a one-day period still precedes its closing', () => {
+  const notice = createNotice({
+    applyStart: '2027-01-17',
+    applyEndTime: '16:00',
+    documentStart: '2027-01-25',
+    documentEnd: '2027-01-25',
+  });
+  const events = parseEvents(buildText(notice, { reminderTime: '20:00' }));
+  expect(events.APPLY_START.alarms).toEqual(['2027-01-17T09:00:00']);
+  expect(events.DOCUMENT_START.alarms).toEqual(['2027-01-25T09:00:00']);
+  const sale = parseEvents(buildText(createMultiWindowNotice(), { windowId: 'special', reminderTime: '20:00' }));
+  expect(sale.APPLY_START.alarms).toEqual(['2027-01-18T10:00:00']);
+});
+
+test('applying removes the application alarms, and not being selected removes the rest', () => {
+  const listAlarmKinds = (choices) =>
+    Object.entries(parseEvents(buildText(createMultiWindowNotice({ documentEnd: '2027-03-10' }), choices)))
+      .filter(([, { alarms }]) => alarms.length > 0)
+      .map(([kind]) => kind);
+  expect(listAlarmKinds({})).toEqual(['APPLY_START', 'APPLY_END', 'DOCUMENT_END', 'WINNERS']);
+  expect(listAlarmKinds({ isApplied: true })).toEqual(['DOCUMENT_END', 'WINNERS']);
+  expect(listAlarmKinds({ isApplied: true, outcomes: { WINNERS: 'NOT_SELECTED' } })).toEqual([]);
+});
+
+test.each([
+  ['2027-01-16T15:00', null, ['2027-01-17T09:00:00']],
+  ['2027-01-17T10:00', null, ['2027-01-17T10:10:00']],
+  ['2027-01-17T10:00', '17:00', ['2027-01-17T07:00:00Z']],
+  ['2027-01-17T16:20', '17:00', ['2027-01-17T07:30:00Z']],
+  ['2027-01-17T17:00', '17:00', []],
+])('an export at %s with closing time %s has only alarms that are ahead', (koreaTime, applyEndTime, expectedAlarms) => {
+  const events = parseEvents(buildText(createNotice({ applyEndTime }), { now: Date.parse(`${koreaTime}:00+09:00`) }));
+  expect([events.APPLY_START.alarms, events.APPLY_END.alarms]).toEqual([[], expectedAlarms]);
+});
+
+test('a postponed notice cancels its superseded events', () => {
+  const { APPLY_END } = parseEvents(buildText(createNotice({ isPostponed: true })));
+  expect(APPLY_END).toMatchObject({ status: 'CANCELLED', alarms: [], summary: expect.stringMatching(/^\[연기\] /) });
 });

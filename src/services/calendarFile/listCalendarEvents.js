@@ -1,4 +1,4 @@
-import { formatWindowLabel, getEffectiveDeadline, hasMultipleDeadlines } from '@munpae/domain';
+import { formatWindowLabel, getEffectiveDeadline, isNotSelected, isSuspended, needsWindowChoice } from '@munpae/domain';
 
 const DEFAULT_DEADLINE_OFFSETS = [1];
 
@@ -9,38 +9,45 @@ function getStartTime({ applicationWindows }, { windowId, startDate }) {
   return startTimes.size === 1 ? windows[0].startTime : null;
 }
 
-/**
- * Returns the known dates of a notice as `{ kind, date, time, isDeadline, label, alarmOffsets }`.
- * A start and an end are separate events, so that a long period does not fill the calendar.
- * `alarmOffsets` are days before `date`.
- */
-export function listCalendarEvents({ notice, windowId, offsets }, { t, locale }, now) {
-  const deadline = getEffectiveDeadline(notice, windowId, now);
-  const label = hasMultipleDeadlines(notice)
-    ? (formatWindowLabel(deadline.label, locale) ?? t('calendarExport.allWindows'))
-    : null;
-  const events = [
-    { kind: 'APPLY_START', date: deadline.startDate, time: getStartTime(notice, deadline), label, alarmOffsets: [0] },
-    {
-      kind: 'APPLY_END',
-      date: deadline.date,
-      time: deadline.time,
-      isDeadline: true,
-      label,
-      alarmOffsets: offsets.length > 0 ? offsets : DEFAULT_DEADLINE_OFFSETS,
-    },
+function listApplicationEvents({ notice, bookmark, suggestedWindowId }, { t, locale }, now) {
+  const deadline = getEffectiveDeadline(notice, bookmark?.windowId, now, suggestedWindowId);
+  const { startDate, date, time } = deadline;
+  const label =
+    needsWindowChoice(notice) || deadline.isRestricted
+      ? (formatWindowLabel(deadline.label, locale) ?? t('calendarExport.allWindows'))
+      : null;
+  const alarmOffsets = bookmark?.offsets.length > 0 ? bookmark.offsets : DEFAULT_DEADLINE_OFFSETS;
+  const startTime = getStartTime(notice, deadline);
+  return [
+    { kind: 'APPLY_START', date: startDate, time: startTime, end: { date, time }, label, alarmOffsets: [0] },
+    { kind: 'APPLY_END', date, time, isDeadline: true, label, alarmOffsets },
+  ];
+}
+
+function listFollowUpEvents(notice) {
+  const documentEnd = { date: notice.documentEnd, time: notice.documentEndTime };
+  return [
     { kind: 'SHORTLIST', date: notice.shortlistAt, alarmOffsets: [0] },
-    { kind: 'DOCUMENT_START', date: notice.documentStart, alarmOffsets: [notice.documentEnd ? 0 : 1] },
-    {
-      kind: 'DOCUMENT_END',
-      date: notice.documentEnd,
-      time: notice.documentEndTime,
-      isDeadline: true,
-      alarmOffsets: DEFAULT_DEADLINE_OFFSETS,
-    },
+    { kind: 'DOCUMENT_START', date: notice.documentStart, end: documentEnd, alarmOffsets: [documentEnd.date ? 0 : 1] },
+    { kind: 'DOCUMENT_END', ...documentEnd, isDeadline: true, alarmOffsets: DEFAULT_DEADLINE_OFFSETS },
     { kind: 'WINNERS', date: notice.winnersAt, alarmOffsets: [0] },
     { kind: 'CONTRACT_START', date: notice.contractStart, alarmOffsets: DEFAULT_DEADLINE_OFFSETS },
-    { kind: 'CONTRACT_END', date: notice.contractEnd, alarmOffsets: DEFAULT_DEADLINE_OFFSETS },
+    { kind: 'CONTRACT_END', date: notice.contractEnd, isDeadline: true, alarmOffsets: DEFAULT_DEADLINE_OFFSETS },
   ];
-  return events.filter(({ date }) => date);
+}
+
+/**
+ * Returns the known dates of a notice as `{ kind, date, time, isDeadline, end, label, alarmOffsets }`.
+ * A start and an end are separate events, so that a long period does not fill the calendar; a start's `end` is the
+ * `{ date, time }` of the other. `alarmOffsets` are days before `date`, and empty if it no longer concerns the user.
+ */
+export function listCalendarEvents(entry, i18n, now) {
+  const { notice, bookmark } = entry;
+  const isEnded = isSuspended(notice) || isNotSelected(bookmark);
+  const removeAlarmsIf = (condition, events) =>
+    condition ? events.map((event) => ({ ...event, alarmOffsets: [] })) : events;
+  return [
+    ...removeAlarmsIf(isEnded || bookmark?.isApplied, listApplicationEvents(entry, i18n, now)),
+    ...removeAlarmsIf(isEnded, listFollowUpEvents(notice)),
+  ].filter(({ date }) => date);
 }

@@ -1,58 +1,93 @@
-import { createChangeNotification, createDeadlineSnapshot } from '@munpae/domain';
+import {
+  APPLICATION_KIND,
+  createChangeNotification,
+  createDeadlineSnapshot,
+  DAY_MS,
+  getEffectiveDeadline,
+  getSnapshotSchedule,
+  isSuspended,
+} from '@munpae/domain';
+import isEqual from 'fast-deep-equal';
 
-const listRemoteReminders = ({ serverReminders }, notice) =>
-  Object.values(serverReminders).filter(({ noticeId }) => noticeId === notice.id);
+const listRemoteReminders = ({ serverReminders }, noticeIds) =>
+  Object.values(serverReminders).filter(({ noticeId }) => noticeIds.includes(noticeId));
 
-/** Whether the server may have pushed, or may yet push, a change to `notice` that the device has no report of. */
-export function isAwaitingServer(inputs, notice) {
+// A snapshot is also stored under the bookmark's origins, so that it is found after a merge or a split.
+const listSnapshotKeys = ({ notice, bookmark }) => [
+  notice.id,
+  ...[bookmark, ...bookmark.origins].map(({ originAlias }) => originAlias),
+];
+
+const findStoredSnapshot = ({ knownDeadlines }, subscription) =>
+  listSnapshotKeys(subscription)
+    .map((key) => knownDeadlines[key])
+    .find(Boolean);
+
+/** Whether the server may have pushed, or may yet push, a change for `subscription` that the device has no report of. */
+export function isAwaitingServer(inputs, subscription) {
   if (!inputs.state.registration?.isPushPossible) return false;
-  const remotes = listRemoteReminders(inputs, notice).filter(
+  const { notice } = subscription;
+  // After a split, the last report has the reminders under the notice that this one was merged into.
+  const previousNoticeId = findStoredSnapshot(inputs.state, subscription)?.schedule?.id;
+  const remotes = listRemoteReminders(inputs, [notice.id, previousNoticeId]).filter(
     ({ isSelected, isUncertain }) => isSelected || isUncertain,
   );
-  const isSettled = ({ noticeUpdatedAt, isChangePending }) => noticeUpdatedAt === notice.updatedAt && !isChangePending;
+  const isSettled = ({ noticeId, noticeUpdatedAt, isChangePending }) =>
+    noticeId === notice.id && noticeUpdatedAt === notice.updatedAt && !isChangePending;
   return remotes.length > 0 && !remotes.some(isSettled);
 }
 
-/** Returns the latest of `known` and the snapshots that the server pushed, ignoring a window that the user has left. */
-function includePushedChanges(known, current, remotes) {
-  const isRelevant = ({ windowId, date, isWithdrawn }) =>
-    isWithdrawn || date === current.date || [known.windowId, current.windowId].includes(windowId);
-  return remotes
-    .map(({ notifiedSnapshot }) => notifiedSnapshot)
-    .filter((pushed) => pushed && isRelevant(pushed))
-    .reduce((latest, pushed) => (pushed.noticeUpdatedAt > latest.noticeUpdatedAt ? pushed : latest), known);
+/** Whether the push that the snapshot `pushed` records was about the deadlines of `subscription`. */
+function coversSubscription(pushed, { kinds, windowId, suggestedWindowId }, now) {
+  const schedule = getSnapshotSchedule(pushed);
+  if (!pushed.choice || isSuspended(schedule)) return true;
+  if (!kinds.every((kind) => pushed.choice.kinds.includes(kind))) return false;
+  return (
+    !kinds.includes(APPLICATION_KIND) ||
+    pushed.choice.windowId === (windowId ?? suggestedWindowId) ||
+    pushed.date === getEffectiveDeadline(schedule, windowId, now, suggestedWindowId).date
+  );
 }
 
-/** Returns the known deadline of each chosen notice. For a new choice of notice or window, it is the one on screen. */
-export function selectKnownDeadlines({ state, choices, missingNoticeIds, resolveNoticeId, now }) {
-  const storedEntries = Object.entries(state.knownDeadlines);
-  const entries = choices.map(({ notice, bookmark: { windowId, isWindowConfirmed } }) => {
-    const candidates = [
-      state.knownDeadlines[notice.id],
-      ...storedEntries.filter(([noticeId]) => resolveNoticeId(noticeId) === notice.id).map(([, known]) => known),
-    ];
-    const known = candidates.find((candidate) => candidate && (!isWindowConfirmed || candidate.windowId === windowId));
-    return [notice.id, known ?? createDeadlineSnapshot(notice, windowId, now)];
+/** Returns the latest of `known` and the snapshots that the server pushed for `subscription`. */
+function includePushedChanges(known, subscription, inputs) {
+  const { notice } = subscription;
+  // A publication under a wrong server clock leaves snapshots from the future after its notices are restamped.
+  const maxVersion = Math.max(inputs.now + DAY_MS, Date.parse(notice.updatedAt));
+  const getVersion = ({ noticeUpdatedAt }) =>
+    Date.parse(noticeUpdatedAt) > maxVersion ? 0 : Date.parse(noticeUpdatedAt);
+  return listRemoteReminders(inputs, [notice.id])
+    .map(({ notifiedSnapshot }) => notifiedSnapshot)
+    .filter((pushed) => pushed && coversSubscription(pushed, subscription, inputs.now))
+    .reduce((latest, pushed) => (getVersion(pushed) > getVersion(latest) ? pushed : latest), known);
+}
+
+/** Returns the deadline snapshot of each subscription. After a new choice, it is that of the version on screen. */
+export function selectKnownDeadlines({ state, subscriptions, missingNoticeIds, now }) {
+  const entries = subscriptions.flatMap((subscription) => {
+    const { kinds, windowId } = subscription;
+    const stored = findStoredSnapshot(state, subscription);
+    const hasSameChoice = stored && (!stored.choice || isEqual(stored.choice, { kinds, windowId }));
+    const known = hasSameChoice ? stored : createDeadlineSnapshot(subscription, now);
+    return listSnapshotKeys(subscription).map((key) => [key, known]);
   });
-  return Object.fromEntries([...storedEntries.filter(([noticeId]) => missingNoticeIds.includes(noticeId)), ...entries]);
+  const retainedEntries = Object.entries(state.knownDeadlines).filter(([key]) => missingNoticeIds.includes(key));
+  return Object.fromEntries([...retainedEntries, ...entries]);
 }
 
 /** Presents each change that the server has not pushed, and records it in `knownDeadlines`. */
 export async function announceChanges({ notifications, inputs, knownDeadlines }) {
-  const { choices, settings, isEnabled, now } = inputs;
-  for (const { notice, bookmark } of choices) {
-    if (isAwaitingServer(inputs, notice)) continue;
-    const { windowId, isApplied } = bookmark;
-    const current = createDeadlineSnapshot(notice, windowId, now);
-    const known = includePushedChanges(knownDeadlines[notice.id], current, listRemoteReminders(inputs, notice));
+  const { subscriptions, settings, isEnabled, now } = inputs;
+  for (const subscription of subscriptions) {
+    const { notice } = subscription;
+    if (isAwaitingServer(inputs, subscription)) continue;
+    const known = includePushedChanges(knownDeadlines[notice.id], subscription, inputs);
     // The push was about a version that the next sync will bring.
     if (known !== knownDeadlines[notice.id] && known.noticeUpdatedAt > notice.updatedAt) continue;
 
-    const notification = createChangeNotification({ notice, windowId, known, locale: settings.locale, now });
-    // The deadline no longer concerns someone who has applied, but a withdrawal does.
-    if (notification && isEnabled && !(isApplied && notification.kind === 'DEADLINE_CHANGED')) {
-      await notifications.presentNotification(notification);
-    }
-    knownDeadlines[notice.id] = current;
+    const notification = createChangeNotification({ ...subscription, known, locale: settings.locale, now });
+    if (notification && isEnabled) await notifications.presentNotification(notification);
+    const current = createDeadlineSnapshot(subscription, now);
+    for (const key of listSnapshotKeys(subscription)) knownDeadlines[key] = current;
   }
 }

@@ -1,21 +1,15 @@
-import { coalesceCalls, getEffectiveDeadline, isOffsetTooLate, REMINDER_OFFSETS } from '@munpae/domain';
+import { coalesceCalls, REMINDER_OFFSETS } from '@munpae/domain';
 import { createPersistedStore } from '../persistence.js';
-import { readInputs } from './inputs.js';
-import { reconcileDevice, updateState } from './reconciliation.js';
-import { defaults, schema } from './schema.js';
+import { areInputsLoaded } from './inputs.js';
+import { isFulfilled, reconcileDevice, updateState } from './reconciliation.js';
+import { defaults, migrations, schema } from './schema.js';
 import { createServerSync } from './serverSync.js';
 import { subscribeToTriggers } from './triggers.js';
-
-const isFulfilled = (promise) =>
-  promise.then(
-    () => true,
-    () => false,
-  );
 
 const setOffset = (offsets, offsetDays, isSelected) =>
   REMINDER_OFFSETS.filter((offset) => (offset === offsetDays ? isSelected : offsets.includes(offset)));
 
-/** Derives reminders from the bookmarks, the settings and the notices, and keeps the system and the server in step. */
+/** Derives reminders from the bookmarks, settings, profile and notices, and reconciles the system and the server. */
 export function createReminderStore(context) {
   const { services, stores } = context;
   // Two separate sequences, so that a slow request never delays local scheduling.
@@ -23,24 +17,26 @@ export function createReminderStore(context) {
   const serverSync = createServerSync(context, reconcile);
   const uploadChanges = coalesceCalls(async () => {
     await reconcile();
-    if (!readInputs(context) || store.getState().permission === null) return;
-    const isUploaded = await isFulfilled(serverSync.uploadChanges());
+    if (!areInputsLoaded(stores) || store.getState().permission === null) return;
+    const isUploaded = await isFulfilled(serverSync.uploadChanges(), context, 'Uploading reminders failed');
     await reconcile();
-    updateState(store, { isUploadDelayed: !isUploaded });
+    updateState(store, { uploadFailureCount: isUploaded ? 0 : store.getState().uploadFailureCount + 1 });
   });
 
   async function syncReminders() {
     await Promise.all([reconcile(), uploadChanges()]);
   }
 
-  const store = createPersistedStore({ services, name: 'reminders', schema, defaults }, (set, get) => ({
+  const options = { services, name: 'reminders', schema, defaults, migrations };
+  const store = createPersistedStore(options, (set, get) => ({
     /** GRANTED, DENIED, UNDETERMINED or UNSUPPORTED; null until it has been read. */
     permission: null,
     hasPrompted: false,
-    /** Lists of `{ noticeId, offsetDays, windowId, deadlineDate, fireAt, state, channel }`, earliest first. */
+    /** Lists of ExpectedReminders without their `subscription`, earliest first. */
     remindersByNoticeId: {},
     queuedCount: 0,
-    isUploadDelayed: false,
+    /** The number of consecutive uploads that failed. */
+    uploadFailureCount: 0,
     hasSchedulingError: false,
 
     start: () => subscribeToTriggers(context, { reconcile, syncReminders }),
@@ -62,26 +58,18 @@ export function createReminderStore(context) {
 
     /** Selects or clears one chip, and bookmarks the notice. */
     setReminder(notice, offsetDays, isSelected) {
-      const { bookmarksById, addBookmark } = stores.bookmarks.getState();
-      if (isSelected) set({ isUploadPaused: false });
-      addBookmark(notice, { offsets: setOffset(bookmarksById[notice.id]?.offsets ?? [], offsetDays, isSelected) });
+      stores.bookmarks.getState().addBookmark(notice);
+      const { bookmarksById, updateBookmark } = stores.bookmarks.getState();
+      updateBookmark(notice.id, { offsets: setOffset(bookmarksById[notice.id].offsets, offsetDays, isSelected) });
     },
 
-    chooseWindow: (notice, windowId) =>
-      stores.bookmarks.getState().addBookmark(notice, { windowId, isWindowConfirmed: true }),
+    chooseWindow: (notice, windowId) => stores.bookmarks.getState().addBookmark(notice, { windowId }),
+
+    resumeUploads: () => set({ isUploadPaused: false }),
 
     setDefaultOffset(offsetDays, isSelected) {
       const { defaultOffsets, updateSettings } = stores.settings.getState();
       updateSettings({ defaultOffsets: setOffset(defaultOffsets, offsetDays, isSelected) });
-    },
-
-    /** Returns the default chips that apply to a new bookmark. */
-    getDefaultOffsets(notice, windowId) {
-      const { defaultOffsets, reminderTime, notificationsEnabled } = stores.settings.getState();
-      if (!notificationsEnabled || get().permission !== 'GRANTED' || notice.withdrawn) return [];
-      const now = services.clock.now();
-      const deadline = getEffectiveDeadline(notice, windowId, now);
-      return defaultOffsets.filter((offsetDays) => !isOffsetTooLate(deadline, offsetDays, reminderTime, now));
     },
 
     retryFailures() {
@@ -94,7 +82,7 @@ export function createReminderStore(context) {
       const wasPaused = get().isUploadPaused;
       set({ isUploadPaused: true });
       await uploadChanges();
-      const isDeleted = await isFulfilled(serverSync.deleteServerData());
+      const isDeleted = await isFulfilled(serverSync.deleteServerData(), context, 'Deleting server data failed');
       if (!isDeleted) set({ isUploadPaused: wasPaused });
       await reconcile();
       return isDeleted;

@@ -21,26 +21,26 @@ const needsScheduling = (notification, scheduled, now) =>
 export async function deliverLocally({ notifications, inputs, deliveries, scheduledById, canPresent }) {
   const { settings, missingNoticeIds, isEnabled, now } = inputs;
   const createNotification = (reminder, displayedAt) =>
-    createReminderNotification({ ...reminder, locale: settings.locale, now: displayedAt });
+    createReminderNotification({ ...reminder.subscription, ...reminder, locale: settings.locale, now: displayedAt });
   const isAlarmImminent = ({ id }) => {
     const delayMs = now - scheduledById.get(id)?.fireAt;
     return delayMs >= 0 && delayMs < MAX_ALARM_DELAY_MS;
   };
 
-  const owed = listExpectedReminders(inputs, deliveries)
+  const pending = listExpectedReminders(inputs, deliveries)
     .filter(({ state }) => isEnabled && state === 'SCHEDULED')
     .map((reminder) => ({ ...reminder, id: getReminderNotificationId(reminder) }));
-  const local = owed.filter(({ channel }) => channel === 'LOCAL');
+  const local = pending.filter(({ channel }) => channel === 'LOCAL');
   const upcoming = local
     .filter(({ fireAt }) => fireAt > now)
     .slice(0, notifications.canSchedule ? MAX_SCHEDULED_COUNT : 0);
   const due = local.filter(({ fireAt }) => fireAt <= now);
 
-  const owedIds = new Set(owed.map(({ id }) => id));
+  const pendingIds = new Set(pending.map(({ id }) => id));
   for (const [id, { state, noticeId }] of Object.entries(deliveries)) {
-    if (state === 'SCHEDULED' && !owedIds.has(id) && !missingNoticeIds.includes(noticeId)) delete deliveries[id];
+    if (state === 'SCHEDULED' && !pendingIds.has(id) && !missingNoticeIds.includes(noticeId)) delete deliveries[id];
   }
-  for (const reminder of owed) {
+  for (const reminder of pending) {
     deliveries[reminder.id] = createDelivery(reminder, 'SCHEDULED', scheduledById.get(reminder.id)?.fireAt);
   }
 
@@ -58,13 +58,12 @@ export async function deliverLocally({ notifications, inputs, deliveries, schedu
     deliveries[reminder.id] = createDelivery(reminder, 'SCHEDULED', reminder.fireAt);
   }
 
-  // A notice's overdue reminders have the same text, so one stands for all.
-  const presentedNoticeIds = new Set();
+  // The overdue reminders of one deadline have the same text, so only the first is presented.
+  const presentedKeys = new Set();
   for (const reminder of due.filter((candidate) => canPresent && !isAlarmImminent(candidate))) {
-    if (!presentedNoticeIds.has(reminder.noticeId)) {
-      await notifications.presentNotification(createNotification(reminder, now));
-    }
-    presentedNoticeIds.add(reminder.noticeId);
+    const deadlineKey = `${reminder.kind}:${reminder.noticeId}`;
+    if (!presentedKeys.has(deadlineKey)) await notifications.presentNotification(createNotification(reminder, now));
+    presentedKeys.add(deadlineKey);
     deliveries[reminder.id] = createDelivery(reminder, 'SENT');
   }
 }

@@ -1,26 +1,27 @@
-import { resolveWindowId } from '@munpae/domain';
+import { getReminderKey } from '@munpae/domain';
 import isEqual from 'fast-deep-equal';
 import { announceChanges, selectKnownDeadlines } from './changeAnnouncements.js';
 import { listExpectedReminders, settleDeliveries } from './expectedReminders.js';
-import { getReminderKey, readInputs } from './inputs.js';
+import { areInputsLoaded, readInputs } from './inputs.js';
 import { deliverLocally } from './localDelivery.js';
 import { detectReboot } from './rebootDetection.js';
 import { createDevice, DEVICE_KEY, isDeviceOutdated, listWrites } from './uploadQueue.js';
+
+/** Resolves to whether `promise` was fulfilled. A rejection is logged under `failureMessage`. */
+export async function isFulfilled(promise, { services }, failureMessage) {
+  try {
+    await promise;
+    return true;
+  } catch (error) {
+    services.logger.logError(failureMessage, error);
+    return false;
+  }
+}
 
 /** Sets the fields of `patch` that differ in value, so that an idle reconciliation renders and writes nothing. */
 export function updateState(store, patch) {
   const changes = Object.entries(patch).filter(([field, value]) => !isEqual(store.getState()[field], value));
   if (changes.length > 0) store.setState(Object.fromEntries(changes));
-}
-
-/** Stores the default window where a bookmark has none or a vanished one, so that it does not drift with time. */
-function pinWindows({ services, stores }) {
-  const { bookmarksById, updateBookmark } = stores.bookmarks.getState();
-  for (const bookmark of Object.values(bookmarksById)) {
-    const notice = stores.notices.getState().noticesById.get(bookmark.noticeId);
-    const windowId = notice ? resolveWindowId(notice, bookmark.windowId, services.clock.now()) : bookmark.windowId;
-    if (windowId !== bookmark.windowId) updateBookmark(bookmark.noticeId, { windowId, isWindowConfirmed: false });
-  }
 }
 
 /** Returns the fields that screens read. */
@@ -32,10 +33,18 @@ function summarizeReminders(inputs) {
   if (isDeviceQueued && state.refusals[DEVICE_KEY]) refusedKeys.push(DEVICE_KEY);
   const hasQueuedSettings = isDeviceQueued && state.registration.device !== null;
 
+  const sentDeliveries = Object.values(state.deliveries).filter((delivery) => delivery.state === 'SENT');
+  const sentKeys = new Set(sentDeliveries.map(getReminderKey));
+
+  function getDisplayedState(reminder) {
+    const key = getReminderKey(reminder);
+    if (reminder.state === 'SCHEDULED') return refusedKeys.includes(key) ? 'FAILED' : 'SCHEDULED';
+    return sentKeys.has(key) ? 'SENT' : reminder.state;
+  }
+
   const remindersByNoticeId = {};
-  for (const { notice, ...reminder } of listExpectedReminders(inputs, state.deliveries)) {
-    const isFailed = reminder.state === 'SCHEDULED' && refusedKeys.includes(getReminderKey(reminder));
-    (remindersByNoticeId[notice.id] ??= []).push(isFailed ? { ...reminder, state: 'FAILED' } : reminder);
+  for (const { subscription, ...reminder } of listExpectedReminders(inputs, state.deliveries)) {
+    (remindersByNoticeId[reminder.noticeId] ??= []).push({ ...reminder, state: getDisplayedState(reminder) });
   }
   // Unchanged lists keep their identity, so a toggle renders one card.
   for (const [noticeId, reminders] of Object.entries(state.remindersByNoticeId)) {
@@ -55,10 +64,9 @@ async function updateNotifications(context) {
   const scheduled = notifications.canSchedule ? await notifications.listScheduled() : [];
   const { uptimeMinutes, mayBeDropped } = await detectReboot(notifications, stores.reminders.getState().uptimeMinutes);
   updateState(stores.reminders, { permission });
-  if (!readInputs(context)) return;
-  pinWindows(context);
-
   const inputs = readInputs(context);
+  if (!inputs) return;
+
   const scheduledById = new Map(scheduled.map((notification) => [notification.id, notification]));
   const deliveries = settleDeliveries(inputs, scheduledById, mayBeDropped);
   const knownDeadlines = selectKnownDeadlines(inputs);
@@ -72,14 +80,11 @@ async function updateNotifications(context) {
   }
 }
 
-/** Brings the device's notifications in line with the stores. It makes no request, and does not reject. */
+/** Reconciles the device's notifications with the stores. It makes no request, and does not reject. */
 export async function reconcileDevice(context) {
   const store = context.stores.reminders;
-  if (!readInputs(context)) return;
-  const hasSchedulingError = await updateNotifications(context).then(
-    () => false,
-    () => true,
-  );
+  if (!areInputsLoaded(context.stores)) return;
+  const hasSchedulingError = !(await isFulfilled(updateNotifications(context), context, 'Scheduling reminders failed'));
   const inputs = readInputs(context);
   if (inputs) updateState(store, { ...summarizeReminders(inputs), hasSchedulingError });
   await store.getState().flush();

@@ -1,14 +1,15 @@
-import { deadlineSnapshotSchema } from '@munpae/domain';
+import { APPLICATION_KIND, deadlineSnapshotSchema } from '@munpae/domain';
 import * as v from 'valibot';
 import { serverReminderSchema } from '../../services/api/reminders.js';
 
 export const schema = v.object({
-  // By notification id: the reminders that are owed to the user (SCHEDULED) or were delivered (SENT).
+  // By notification id: the reminders that are pending (SCHEDULED) or were delivered (SENT).
   // `localFireAt` is set while the system's scheduler holds the notification.
   deliveries: v.record(
     v.string(),
     v.object({
       noticeId: v.string(),
+      kind: v.optional(v.string(), APPLICATION_KIND),
       offsetDays: v.number(),
       deadlineDate: v.string(),
       state: v.picklist(['SCHEDULED', 'SENT']),
@@ -46,3 +47,6 @@ export const defaults = {
   isUploadPaused: false,
   uptimeMinutes: 0,
 };
+
+// Version 2 adds reminder kinds. The schema reads version 1 as it is, but version 1 apps must not read version 2.
+export const migrations = [(data) => data];

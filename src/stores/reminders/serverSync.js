@@ -15,8 +15,9 @@ const isRefusal = (error) => isClientError(error) && !RETRYABLE_STATUSES.include
 // Any other 5xx can follow a commit, as when a proxy times out.
 const wasNotApplied = (error) => isClientError(error) || error.response?.status === 503;
 
-const createUnsentReminder = ({ noticeId, offsetDays, windowId, deadlineDate }) => ({
+const createUnsentReminder = ({ noticeId, kind, offsetDays, windowId, deadlineDate }) => ({
   noticeId,
+  kind,
   offsetDays,
   windowId,
   deadlineDate,
@@ -37,7 +38,7 @@ const createUnsentReminder = ({ noticeId, offsetDays, windowId, deadlineDate }) 
  */
 export function createServerSync(context, reconcile) {
   const { services, stores } = context;
-  const { api, clock, identity, pushGateway } = services;
+  const { api, clock, identity, logger, pushGateway } = services;
   const getState = () => stores.reminders.getState();
   const setState = (patch) => stores.reminders.setState(patch);
   let lastReportAt = -Infinity;
@@ -61,7 +62,7 @@ export function createServerSync(context, reconcile) {
     await reconcile();
   }
 
-  /** Forgets the acknowledgements of another install or dataset, so that everything is uploaded again. */
+  /** Discards the acknowledgements of another install or dataset, so that everything is uploaded again. */
   function dropForeignState({ installHash, datasetId }) {
     const { registration } = getState();
     if (!registration) return;
@@ -75,11 +76,11 @@ export function createServerSync(context, reconcile) {
   /** Whether the server may have pushed, or failed to push, something since its last report. */
   function isReportOutdated() {
     const inputs = requireInputs();
-    const { state, choices, now } = inputs;
+    const { state, subscriptions, now } = inputs;
     const pushReminders = listPendingReminders(state).filter(({ channel }) => channel === 'PUSH');
     return (
       pushReminders.some(({ fireAt }) => fireAt <= now || Math.abs(now - lastReportAt) > MAX_REPORT_AGE_MS) ||
-      choices.some(({ notice }) => isAwaitingServer(inputs, notice))
+      subscriptions.some((subscription) => isAwaitingServer(inputs, subscription))
     );
   }
 
@@ -110,12 +111,13 @@ export function createServerSync(context, reconcile) {
     } catch (error) {
       if (wasNotApplied(error) && registration) setState({ registration, serverReminders });
       if (!isRefusal(error)) throw error;
+      logger.logError('The server refused the device settings', error);
       saveRefusal(DEVICE_KEY, JSON.stringify(device));
     }
   }
 
-  async function uploadWrite(installId, { key, method, reminder, signature }) {
-    const { noticeId, offsetDays } = reminder;
+  async function uploadWrite(installId, { key, method, reminder, request, signature }) {
+    const { noticeId, kind, offsetDays } = reminder;
     const previous = requireInputs().serverReminders[key] ?? createUnsentReminder(reminder);
     const saveReminder = (value) => setState({ serverReminders: { ...requireInputs().serverReminders, [key]: value } });
     saveReminder({ ...previous, isUncertain: true });
@@ -123,14 +125,15 @@ export function createServerSync(context, reconcile) {
     try {
       if (method === 'PUT') {
         // The answer names the surviving notice after a merge that the device has not seen yet.
-        saveReminder({ ...(await api.reminders.putReminder(reminder)), noticeId, isUncertain: false });
+        saveReminder({ ...(await api.reminders.putReminder(request)), noticeId, isUncertain: false });
       } else {
-        await api.reminders.deleteReminder(getReminderId({ installId, noticeId, offsetDays }));
+        await api.reminders.deleteReminder(getReminderId({ installId, noticeId, kind, offsetDays }));
         saveReminder({ ...previous, state: 'CANCELLED', isSelected: false, isUncertain: false });
       }
     } catch (error) {
       if (wasNotApplied(error)) saveReminder(previous);
       if (!isRefusal(error)) throw error;
+      logger.logError(`The server refused ${method} /reminders`, error);
       saveRefusal(key, signature);
       // The usual cause is a notice that changed after the last sync.
       await stores.notices.getState().fetchNotice(noticeId);

@@ -1,7 +1,17 @@
-import { getEffectiveDeadline, hasDeadlinePassed } from '../deadlines.js';
+import { getEffectiveDeadline, hasDeadlinePassed, hasWindow } from '../deadlines.js';
+import { createScheduleSnapshot } from '../scheduleChanges.js';
+import { APPLICATION_KIND, getReminderDeadline } from './kinds.js';
 
-/** Returns what a user knows after seeing, or being told about, this version of a notice. */
-export function createDeadlineSnapshot(notice, windowId, now) {
+/**
+ * @typedef {object} Subscription The deadlines of one notice that a user is reminded of.
+ * @property {object} notice
+ * @property {string[]} [kinds] APPLICATION by default.
+ * @property {string | null} [windowId]
+ * @property {string | null} [suggestedWindowId]
+ */
+
+/** Returns the record of the version of a Subscription's notice that the user has seen or been told about. */
+export function createDeadlineSnapshot({ notice, kinds = [APPLICATION_KIND], windowId = null }, now) {
   const deadline = getEffectiveDeadline(notice, windowId, now);
   return {
     windowId: deadline.windowId,
@@ -9,17 +19,60 @@ export function createDeadlineSnapshot(notice, windowId, now) {
     time: deadline.time,
     isWithdrawn: notice.withdrawn,
     noticeUpdatedAt: notice.updatedAt,
+    choice: { kinds, windowId },
+    schedule: createScheduleSnapshot(notice),
   };
 }
 
+/** Returns the schedule in a deadline snapshot. One from the first release has only the application deadline. */
+export const getSnapshotSchedule = ({ schedule, date, time, isWithdrawn }) =>
+  schedule ?? { applyEnd: date, applyEndTime: time, withdrawn: isWithdrawn };
+
+/** A closing time that only became known or unknown is no move, nor is a correction between two past deadlines. */
+function hasMoved({ previous, current }, now) {
+  if (hasDeadlinePassed(current, now) && (!previous || hasDeadlinePassed(previous, now))) return false;
+  return previous?.date !== current.date || Boolean(previous.time && current.time && previous.time !== current.time);
+}
+
+// Both versions are read at the same instant, so a default that has only rolled over is no move.
+function listDeadlineMoves(target, knownSchedule, now) {
+  const compareVersions = (windowId) => ({
+    kind: target.kind,
+    previous: getReminderDeadline({ ...target, windowId, notice: knownSchedule }, now),
+    current: getReminderDeadline({ ...target, windowId }, now),
+  });
+  const move = compareVersions(target.windowId);
+  if (!move.current || !hasMoved(move, now)) return [];
+
+  // Where a correction has made another window the default, each window is compared with itself.
+  const windowIds = [move.current.windowId, move.previous?.windowId];
+  const isInBothVersions = (windowId) => hasWindow(knownSchedule, windowId) && hasWindow(target.notice, windowId);
+  if (windowIds[0] === windowIds[1] || !windowIds.every(isInBothVersions)) return [move];
+  const [first, second] = windowIds.map(compareVersions).filter((windowMove) => hasMoved(windowMove, now));
+  if (!first) return [move];
+  return second && second.current.date !== first.current.date ? [first, second] : [first];
+}
+
 /**
- * Compares two deadline snapshots. Returns WITHDRAWN, REINSTATED, DEADLINE_CHANGED, or null if there is nothing to
- * announce: a closing time that only became known or unknown, or a correction between two past deadlines.
+ * Compares a Subscription's notice with the deadline snapshot `known`. Returns null if there is nothing to announce,
+ * or `{ kind, moves }`: WITHDRAWN, POSTPONED, REINSTATED, RESCHEDULED or DEADLINE_CHANGED, and the deadlines to state,
+ * each `{ kind, previous?, current }`.
  */
-export function getChangeKind(known, current, now) {
-  if (current.isWithdrawn) return known.isWithdrawn ? null : 'WITHDRAWN';
-  if (known.isWithdrawn) return hasDeadlinePassed(current, now) ? null : 'REINSTATED';
-  if (hasDeadlinePassed(known, now) && hasDeadlinePassed(current, now)) return null;
-  const hasTimeChanged = known.time !== null && current.time !== null && known.time !== current.time;
-  return known.date !== current.date || hasTimeChanged ? 'DEADLINE_CHANGED' : null;
+export function detectChange({ kinds = [APPLICATION_KIND], ...target }, known, now) {
+  const { notice } = target;
+  const knownSchedule = getSnapshotSchedule(known);
+  if (notice.withdrawn) return knownSchedule.withdrawn ? null : { kind: 'WITHDRAWN', moves: [] };
+  if (notice.isPostponed) {
+    return knownSchedule.isPostponed && !knownSchedule.withdrawn ? null : { kind: 'POSTPONED', moves: [] };
+  }
+  if (knownSchedule.withdrawn || knownSchedule.isPostponed) {
+    const deadlines = kinds
+      .map((kind) => ({ kind, current: getReminderDeadline({ ...target, kind }, now) }))
+      .filter(({ current }) => current);
+    const moves = deadlines.filter(({ current }) => !hasDeadlinePassed(current, now));
+    if (deadlines.length > 0 && moves.length === 0) return null;
+    return { kind: knownSchedule.withdrawn ? 'REINSTATED' : 'RESCHEDULED', moves };
+  }
+  const moves = kinds.flatMap((kind) => listDeadlineMoves({ ...target, kind }, knownSchedule, now));
+  return moves.length > 0 ? { kind: 'DEADLINE_CHANGED', moves } : null;
 }

@@ -1,4 +1,5 @@
 export * from './changes.js';
 export * from './ids.js';
+export * from './kinds.js';
 export * from './notifications.js';
 export * from './plan.js';

@@ -28,12 +28,32 @@ describe('planReminder', () => {
     assert.equal(plan.fireAt, Date.parse('2028-02-28T15:15:00Z'));
   });
 
-  test('pins a missing or vanished window to the earliest deadline, never to pre-subscription', () => {
+  test('keeps the requested window, and without one counts to the next deadline until its rollover', () => {
     for (const windowId of [null, 'vanished']) {
       const plan = createPlan({ notice: createMultiWindowNotice(), windowId });
-      assert.deepEqual([plan.windowId, plan.deadlineDate], ['special', '2027-01-18']);
+      assert.deepEqual([plan.windowId, plan.deadlineDate], [windowId, '2027-01-18']);
+      assert.equal(plan.rolloverAt, toTimestamp('2027-01-18', '17:00'));
     }
-    assert.equal(createPlan({ windowId: 'vanished' }).windowId, null);
+    assert.equal(createPlan({ notice: createMultiWindowNotice(), windowId: 'special' }).rolloverAt, null);
+    assert.equal(createPlan().rolloverAt, null);
+  });
+
+  test('a late rollover schedules only the reminders whose time followed it', () => {
+    const notice = createMultiWindowNotice();
+    const states = [3, 1].map((offsetDays) => {
+      const previous = { ...createPlan({ notice, offsetDays }), state: 'SENT' };
+      return createPlan({ notice, offsetDays, previous, now: toTimestamp('2027-01-19', '12:00') }).state;
+    });
+    assert.deepEqual(states, ['CANCELLED', 'SCHEDULED']);
+  });
+
+  test('a follow-up reminder counts to the end of its stage, or to its start, or has no date', () => {
+    const notice = createNotice({ documentStart: '2027-02-01', documentEnd: '2027-02-05' });
+    assert.equal(createPlan({ notice, kind: 'DOCUMENTS', offsetDays: 3 }).fireAt, toTimestamp('2027-02-02', '09:00'));
+    const { fireAt, state } = createPlan({ notice, kind: 'CONTRACT' });
+    assert.deepEqual([fireAt, state], [null, 'CANCELLED']);
+    const withStart = createNotice({ contractStart: '2027-03-15' });
+    assert.equal(createPlan({ notice: withStart, kind: 'CONTRACT' }).deadlineDate, '2027-03-15');
   });
 
   const fireAt = toTimestamp('2027-01-10', '09:00');
@@ -58,6 +78,7 @@ describe('planReminder', () => {
       { previous: createPrevious('SCHEDULED', '2027-01-30', ['2027-01-17']) },
       'SENT',
     ],
+    ['a postponed notice', { notice: createNotice({ isPostponed: true }) }, 'CANCELLED'],
     ['a withdrawn notice', { notice: createNotice({ withdrawn: true }) }, 'CANCELLED'],
   ]) {
     test(`${name} is ${expectedState}`, () => assert.equal(createPlan(overrides).state, expectedState));
@@ -66,11 +87,14 @@ describe('planReminder', () => {
 
 test('a reminder id belongs to one install and does not contain its credential', () => {
   const installId = '7d1f0c52-3b7e-4a55-9d0e-6f2b8c1a4e01';
-  const target = { noticeId: 'HUG:20260930-11', offsetDays: 3 };
+  const target = { noticeId: 'HUG:20260930-11', kind: 'APPLICATION', offsetDays: 3 };
   const id = getReminderId({ installId, ...target });
   assert.deepEqual(parseReminderId(id, installId.toUpperCase()), target);
   assert.equal(parseReminderId(id, installId.replace(/1$/, '2')), null);
   assert.equal(parseReminderId('malformed', installId), null);
+  assert.match(id, /^[0-9a-f]{8}-3-HUG:20260930-11$/);
+  const documents = { ...target, kind: 'DOCUMENTS' };
+  assert.deepEqual(parseReminderId(getReminderId({ installId, ...documents }), installId), documents);
   assert.ok(!id.includes(installId.slice(0, 8)));
 });
 
@@ -118,12 +142,25 @@ describe('notification text', () => {
     ],
     ['a withdrawal', {}, { withdrawn: true, applyEnd: '2027-01-20' }, 'Notice withdrawn: Its reminders are cancelled.'],
     ['a reinstatement', { withdrawn: true }, {}, 'Notice posted again: Apply by Sun, Jan 17 17:00 · 10 days left'],
+    [
+      'a postponement',
+      {},
+      { isPostponed: true },
+      'Postponed, date to be announced: Its reminders resume when the new dates are published.',
+    ],
+    ['an edit of a postponed notice', { isPostponed: true }, { isPostponed: true, applyEnd: '2027-01-20' }, null],
+    [
+      'the end of a postponement',
+      { isPostponed: true },
+      { applyEnd: '2027-01-20' },
+      'New dates announced: Apply by Wed, Jan 20 17:00 · 13 days left',
+    ],
     ['a closing time that becomes known', { applyEndTime: undefined }, {}, null],
     ['a correction between past dates', { applyEnd: '2027-01-02' }, { applyEnd: '2027-01-03' }, null],
     ['a new date on a withdrawn notice', { withdrawn: true }, { withdrawn: true, applyEnd: '2027-01-20' }, null],
   ]) {
     test(`${name} ${expectedText ? 'is' : 'is not'} announced`, () => {
-      const known = createDeadlineSnapshot(createNotice(previous), null, NOW);
+      const known = createDeadlineSnapshot({ notice: createNotice(previous) }, NOW);
       const change = createChangeNotification({ notice: createNotice(current), known, locale: 'en', now: NOW });
       assert.equal(change && `${change.title}: ${change.body.split('\n')[1]}`, expectedText);
     });

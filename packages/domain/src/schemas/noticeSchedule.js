@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { WINDOW_CHANGE_FIELDS } from '../scheduleChanges.js';
 import { FOLLOW_UP_FIELDS } from '../timeline.js';
 import { applicantGroupsSchema, dateSchema, describeSchema, textSchema, timeSchema, webUrlSchema } from './values.js';
 
@@ -22,7 +23,7 @@ const DATE_ENTRIES = {
 };
 
 const dateChangeSchema = v.strictObject({
-  field: v.picklist([...Object.keys(DATE_ENTRIES), 'windowStart', 'windowEnd']),
+  field: v.picklist([...Object.keys(DATE_ENTRIES), ...Object.keys(WINDOW_CHANGE_FIELDS)]),
   label: describeSchema(v.nullish(textSchema), 'Label of the application window.'),
   previous: textSchema,
   current: textSchema,
@@ -40,3 +41,16 @@ export const NOTICE_SCHEDULE_ENTRIES = {
   resultsUrl: describeSchema(v.nullish(webUrlSchema), 'Where the shortlist and the winners are published.'),
   dateChanges: v.nullish(v.array(dateChangeSchema)),
 };
+
+/** The result of `createScheduleSnapshot`. */
+export const scheduleSnapshotSchema = v.object({
+  ...v.entriesFromList(['id', 'source', 'sourceId', 'correctedAt', 'correctionReason'], v.optional(textSchema)),
+  ...v.entriesFromList(['withdrawn', 'isPostponed', 'isCorrected'], v.optional(v.boolean())),
+  ...DATE_ENTRIES,
+  applicationWindows: v.array(
+    v.object({
+      ...v.pick(applicationWindowSchema, ['id', 'startDate', 'endDate', 'endTime', 'isRestricted']).entries,
+      label: v.optional(textSchema),
+    }),
+  ),
+});

@@ -35,6 +35,6 @@ export const listRemindersSchema = {
 
 export const deleteReminderSchema = {
   summary: 'Cancel a reminder, idempotently',
-  params: v.object({ id: createInputTextSchema(220) }),
+  params: v.object({ id: createInputTextSchema(240) }),
   response: { 204: v.null() },
 };

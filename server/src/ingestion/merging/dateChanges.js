@@ -1,24 +1,8 @@
-import { DATE_FIELDS } from './scheduleFields.js';
+import { listDateAccessors, listScheduleChanges } from '@munpae/domain';
+import { findMaximum } from '../parsing/values.js';
 
-const WINDOW_FIELDS = { windowStart: 'startDate', windowEnd: 'endDate' };
-
-/** Returns `{ field, label, getValue(schedule) }` for each date of a schedule. A lone window repeats the period. */
-function listDateAccessors({ applicationWindows }) {
-  const windowAccessors = (applicationWindows.length > 1 ? applicationWindows : []).flatMap(({ id, label }) =>
-    Object.entries(WINDOW_FIELDS).map(([field, windowField]) => ({
-      field,
-      label,
-      getValue: (schedule) => schedule.applicationWindows.find((window) => window.id === id)?.[windowField],
-    })),
-  );
-  return [...DATE_FIELDS.map((field) => ({ field, getValue: (schedule) => schedule[field] })), ...windowAccessors];
-}
-
-/** Whether a date that both schedules give differs between them. A filled gap is not a change. */
-export const hasMovedDate = (previous, current) =>
-  listDateAccessors(current).some(
-    ({ getValue }) => getValue(previous) && getValue(current) && getValue(previous) !== getValue(current),
-  );
+/** Whether a date or time that both schedules give differs between them. A filled gap is not a change. */
+export const hasMovedDate = (previous, current) => listScheduleChanges(previous, current).length > 0;
 
 // A detail can give an earlier deadline than the list row, which has not moved.
 const lacksOnlyDetail = (earlier, latest) =>
@@ -49,3 +33,13 @@ export const listDateChanges = (schedule, records) =>
     const previous = current && findPreviousValue(records, getValue, current);
     return previous ? [{ field, label, previous, current }] : [];
   });
+
+/** Returns the date of the latest correction in `records`: a revision's posting, or an edit that a run observed. */
+export const findCorrectionDate = (records) =>
+  findMaximum(
+    records.flatMap(({ revisionKind, revisedAt, earlierSchedules }) => [
+      // A source that repeats the original's posting date on a correction does not say when that was made.
+      revisionKind === 'CORRECTION' && records.some(({ postedAt }) => revisedAt > postedAt) ? revisedAt : null,
+      earlierSchedules[0]?.replacedAt,
+    ]),
+  );

@@ -4,6 +4,7 @@ import { parseGroups } from './groups.js';
 import { findMinimum, groupBy, listUnique, sortByContent } from './values.js';
 
 // Bookmarks store a window's id, so it derives from who applies in the window and never from its dates.
+// `getWindowKind` reads the kind back from the id, which lets a choice survive a split or a join of the kind's periods.
 const WINDOW_KINDS = [
   { id: 'pre-subscription', label: '사전청약 당첨자', pattern: /사전청약/ },
   { id: 'special', label: '특별공급', pattern: /특별|기관추천|협의양도/ },
@@ -40,6 +41,7 @@ const createWindow = (id, label, entries) => ({
   startTime: findMinimum(listValues(entries, 'startTime')),
   endDate: entries[0].endDate,
   endTime: findMinimum(listValues(entries, 'endTime')),
+  ...(entries.every(({ isRestricted }) => isRestricted) && { isRestricted: true }),
 });
 
 function splitByPeriod(entries) {
@@ -62,8 +64,9 @@ function buildKindWindows(entries) {
 }
 
 /**
- * Builds application windows from entries `{ label?, siteName?, groupLabels?, ...period }`. Entries of one kind form
- * one window while their periods agree, and one window each otherwise. One unlabelled period needs no window.
+ * Builds application windows from entries `{ label?, siteName?, groupLabels?, isRestricted?, ...period }`. Entries of
+ * one kind form one window while their periods agree, and one window each otherwise. One unlabelled period needs no
+ * window. A window is restricted if all its entries are.
  */
 export function buildWindows(entries) {
   const datedEntries = sortByContent(entries.filter(({ endDate }) => endDate));
