@@ -51,7 +51,7 @@ test('after a failed read nothing is overwritten, and later changes merge with t
 
 test('data in a newer format is left untouched', async () => {
   const { services, storage } = await launchWithBookmark();
-  for (const [key, text] of storage.values) storage.values.set(key, text.replace('"version":1', '"version":2'));
+  for (const [key, text] of storage.values) storage.values.set(key, text.replace(/"version":\d+/, '"version":99'));
   const newerValues = new Map(storage.values);
 
   const app = await launchApp(services);

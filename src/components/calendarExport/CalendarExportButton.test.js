@@ -41,12 +41,12 @@ async function exportDeadlines(buttonName) {
 test('shares one notice as a calendar file, and again after a failure', async () => {
   await renderApp({ notices: NOTICES, url: 'munpae://notices/LH:1001' });
   await screen.findByTestId('notice-hero');
-  expect(screen.queryByText(/^For Apple Calendar/) === null).toBe(isAndroid);
   offerFile.mockRejectedValueOnce(new Error('No app can open the file'));
   await exportDeadlines('Add to calendar');
   expect(await screen.findByText('The calendar file could not be exported. Try again.')).toBeOnTheScreen();
 
   expect(await exportDeadlines('Add to calendar')).toEqual(['2027-01-17T08:00:00Z']);
+  expect(screen.queryByText(/^For Apple Calendar/) === null).toBe(isAndroid);
   expect(offerFile.mock.lastCall).toEqual(
     isAndroid
       ? [

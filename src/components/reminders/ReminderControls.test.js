@@ -99,11 +99,11 @@ test('acceptance 12, with a token: the push starts a sync, and the device neithe
   expect([listTriggers(), mockDevice.presented]).toEqual([[], []]);
 });
 
-test('the first chip asks for the window, and a dismissed question leaves the earliest deadline', async () => {
+test('the first chip asks for the window, and a dismissed question reminds of each deadline in turn', async () => {
   await renderNotice(createMultiWindowNotice());
   await pressControl('D-1');
   await pressControl('Close', 'button');
-  expect(listTriggers()).toEqual(createTriggers('01-17T09:00'));
+  expect(listTriggers()).toEqual(createTriggers('01-17T09:00', '01-19T09:00'));
   await pressControl(/Choose your window/, 'button');
   await pressControl(/일반공급/, 'radio');
   await pressControl('D-3');

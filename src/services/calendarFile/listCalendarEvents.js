@@ -1,4 +1,10 @@
-import { formatWindowLabel, getEffectiveDeadline, isNotSelected, isSuspended, needsWindowChoice } from '@munpae/domain';
+import {
+  formatWindowLabel,
+  getEffectiveDeadline,
+  hasMultipleDeadlines,
+  isNotSelected,
+  isSuspended,
+} from '@munpae/domain';
 
 const DEFAULT_DEADLINE_OFFSETS = [1];
 
@@ -12,10 +18,9 @@ function getStartTime({ applicationWindows }, { windowId, startDate }) {
 function listApplicationEvents({ notice, bookmark, suggestedWindowId }, { t, locale }, now) {
   const deadline = getEffectiveDeadline(notice, bookmark?.windowId, now, suggestedWindowId);
   const { startDate, date, time } = deadline;
-  const label =
-    needsWindowChoice(notice) || deadline.isRestricted
-      ? (formatWindowLabel(deadline.label, locale) ?? t('calendarExport.allWindows'))
-      : null;
+  const label = hasMultipleDeadlines(notice)
+    ? (formatWindowLabel(deadline.label, locale) ?? t('calendarExport.allWindows'))
+    : null;
   const alarmOffsets = bookmark?.offsets.length > 0 ? bookmark.offsets : DEFAULT_DEADLINE_OFFSETS;
   const startTime = getStartTime(notice, deadline);
   return [

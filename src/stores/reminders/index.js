@@ -58,9 +58,8 @@ export function createReminderStore(context) {
 
     /** Selects or clears one chip, and bookmarks the notice. */
     setReminder(notice, offsetDays, isSelected) {
-      stores.bookmarks.getState().addBookmark(notice);
-      const { bookmarksById, updateBookmark } = stores.bookmarks.getState();
-      updateBookmark(notice.id, { offsets: setOffset(bookmarksById[notice.id].offsets, offsetDays, isSelected) });
+      const { bookmarksById, addBookmark } = stores.bookmarks.getState();
+      addBookmark(notice, { offsets: setOffset(bookmarksById[notice.id]?.offsets ?? [], offsetDays, isSelected) });
     },
 
     chooseWindow: (notice, windowId) => stores.bookmarks.getState().addBookmark(notice, { windowId }),

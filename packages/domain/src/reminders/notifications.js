@@ -1,6 +1,6 @@
 // A notification is `{ id, kind, noticeId, title, body }`, whether the device schedules it or the server pushes it.
 import { toKoreaDate } from '../dates.js';
-import { getDaysLeft, hasDeadlinePassed, needsWindowChoice } from '../deadlines.js';
+import { getDaysLeft, hasDeadlinePassed, hasMultipleDeadlines } from '../deadlines.js';
 import { formatDate, formatDateTime } from '../formatting.js';
 import { formatCountdown } from '../status.js';
 import { formatWindowLabel } from '../windowLabels.js';
@@ -55,7 +55,7 @@ const TEXTS = {
 
 function getDeadlineLabel({ notice, kind, current, locale }) {
   if (kind !== APPLICATION_KIND) return TEXTS[locale].stageNames[kind];
-  if (!needsWindowChoice(notice) && !current.isRestricted) return null;
+  if (!hasMultipleDeadlines(notice)) return null;
   return formatWindowLabel(current.label, locale) ?? TEXTS[locale].finalWindow;
 }
 
