@@ -1,0 +1,2 @@
+export { applyDocument } from './applying/applyDocument.js';
+export { loadDocuments } from './documentStore.js';

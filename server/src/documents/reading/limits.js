@@ -1,0 +1,103 @@
+import { parseAmount } from '@munpae/domain';
+import { listUnique } from '../../ingestion/parsing/values.js';
+import { readIncomePercents } from './incomePercents.js';
+import { createFinding, findUnanimous, getSentenceStart, getTitle, searchPages } from './textSearch.js';
+import { findWaivers } from './waivers.js';
+
+const ASSET_RANGE_KRW = [50_000_000, 1_000_000_000];
+const CAR_RANGE_KRW = [20_000_000, 80_000_000];
+const BIRTH_BONUS_FACTORS = [1.1, 1.2];
+// Amounts with the bonus are rounded to a million won.
+const BIRTH_BONUS_TOLERANCE = 0.008;
+// Annexed forms can repeat an earlier year's limit, which is this close to the current one.
+const MAX_YEARLY_CHANGE = 0.1;
+
+const LIMIT = '\\(?((?:\\d+억)?[\\d,]*\\)?(?:백만|천|만)?원)\\)?이하';
+const WORD_CHARACTER = '[^\\d■▪•※]';
+// GH lists the base limits last, after those with birth bonuses.
+const LAST_ROW = '그밖의경우-?';
+
+/** Returns a pattern that captures `label` and the amount of the limit that follows it. */
+const createLimitPattern = (label) => new RegExp(`(${label})${LIMIT}`, 'g');
+
+const ASSET_PATTERN = createLimitPattern(
+  `총자산(?:\\(부동산.{0,30}?\\)가액|(?!자동차)${WORD_CHARACTER}){0,30}?|${LAST_ROW}`,
+);
+const CAR_PATTERN = createLimitPattern(
+  `(?:자동차|차량)(?:(?!자산)${WORD_CHARACTER}){0,14}?|${LAST_ROW}[\\d,]+만원이하`,
+);
+const REAL_ESTATE_PATTERN = createLimitPattern(`부동산(?:(?!자동차)${WORD_CHARACTER}){0,14}?`);
+// Sales give the limit as a formula, beside a table of the same formulas with birth bonuses.
+const SALE_ASSET_PATTERNS = ['차감한금액이', '청년특별공급.{0,8}?본인'].map(createLimitPattern);
+const INCOME_PATTERN = /(?:월평균|중위)소득(?:\(원\))?[^\d■▪•※]{0,6}\d{2,3}(?:%|퍼센트)/g;
+
+const LATER_STAGE_PATTERN = /재계약|갱신|할증|분양전환(자격|대상|시점)/;
+const BIRTH_BONUS_PATTERN = /(출산|출생)한?자녀.{0,12}\d(명|인)/;
+// The limits in these notices concern only a later purchase of the home.
+const UNTESTED_PROGRAM_PATTERN = /든든전세/;
+
+const concernsApplication = (match) => !LATER_STAGE_PATTERN.test(getSentenceStart(match));
+const followsBirthCondition = ({ before, groups: [label] }) =>
+  !label.match(LAST_ROW) && BIRTH_BONUS_PATTERN.test(before.slice(-40) + label);
+
+function searchLimits(pages, pattern, [minimum, maximum]) {
+  return searchPages(pages, pattern)
+    .filter((match) => concernsApplication(match) && !followsBirthCondition(match))
+    .map((match) => ({ ...match, value: parseAmount(match.groups[1].replace(')', '')).value }))
+    .filter(({ value }) => value >= minimum && value <= maximum);
+}
+
+/** Drops the limits that are another with a birth bonus, or an earlier year's value of one that precedes them. */
+function listBaseLimits(limits) {
+  const isNear = (value, expected, tolerance) => Math.abs(value / expected - 1) < tolerance;
+  const hasBonus = ({ value }) =>
+    limits.some((base) =>
+      BIRTH_BONUS_FACTORS.some((factor) => isNear(value, base.value * factor, BIRTH_BONUS_TOLERANCE)),
+    );
+  const baseLimits = limits.filter((limit) => !hasBonus(limit));
+  const isRepetition = ({ value, page }) =>
+    baseLimits.some((other) => other.page < page && isNear(value, other.value, MAX_YEARLY_CHANGE));
+  return baseLimits.filter((limit) => !isRepetition(limit));
+}
+
+function listAssetLimits(pages) {
+  const saleLimits = SALE_ASSET_PATTERNS.flatMap((pattern) =>
+    searchLimits(pages, pattern, ASSET_RANGE_KRW)
+      .sort((first, second) => first.value - second.value)
+      .slice(0, 1),
+  );
+  return saleLimits.length > 0 ? saleLimits : listBaseLimits(searchLimits(pages, ASSET_PATTERN, ASSET_RANGE_KRW));
+}
+
+function readIncomeFacts(pages, waivers) {
+  if (waivers.income) return { isIncomeTestWaived: createFinding(true, waivers.income) };
+  const incomeLimitPercents = readIncomePercents(pages, waivers.isRelaxed);
+  // A relaxed notice still prints the limits that it waives, possibly in words that no rule knows.
+  const match = waivers.isRelaxed ? incomeLimitPercents : searchPages(pages, INCOME_PATTERN).find(concernsApplication);
+  return { isIncomeTestWaived: createFinding(false, incomeLimitPercents ?? match), incomeLimitPercents };
+}
+
+function readAssetFacts(pages, waivers) {
+  if (waivers.assets) return { isAssetTestWaived: createFinding(true, waivers.assets) };
+  const [realEstateLimit] = searchLimits(pages, REAL_ESTATE_PATTERN, ASSET_RANGE_KRW);
+  const limits = listAssetLimits(pages).filter(({ value }) => value !== realEstateLimit?.value);
+  // One merged cell can waive both tests, and then only the income test stands beside it in the text.
+  if (waivers.income && !limits.some(({ after }) => /^\(.{0,6}동일/.test(after))) return {};
+  const amounts = listUnique(limits.map(({ value }) => value)).sort((first, second) => first - second);
+  return {
+    isAssetTestWaived: createFinding(false, limits[0] ?? realEstateLimit),
+    totalAssetLimitsKrw: createFinding(amounts, limits[0]),
+  };
+}
+
+/** Returns a Finding for each waiver and limit of the income, asset and car tests that the pages state. */
+export function readLimits(pages) {
+  const waivers = findWaivers(pages);
+  if (waivers.hasException || UNTESTED_PROGRAM_PATTERN.test(getTitle(pages))) return {};
+  const carLimits = waivers.car ? [] : listBaseLimits(searchLimits(pages, CAR_PATTERN, CAR_RANGE_KRW));
+  return {
+    ...readIncomeFacts(pages, waivers),
+    ...readAssetFacts(pages, waivers),
+    carLimitKrw: findUnanimous(carLimits),
+  };
+}

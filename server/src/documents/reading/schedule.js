@@ -1,0 +1,59 @@
+import { findMaximum, findMinimum, groupBy } from '../../ingestion/parsing/values.js';
+import { listPrintedDates, readPostingDate } from './scheduleDates.js';
+import { listScheduleEntries } from './scheduleTables.js';
+import { createFinding, findUnanimous } from './textSearch.js';
+
+function toPeriod(entries) {
+  const dates = entries.flatMap((entry) => entry.dates);
+  const values = dates.map(({ date }) => date);
+  return { start: findMinimum(values), end: findMaximum(values), dates, page: entries[0].page };
+}
+
+/** Returns the period that contains those of all other pages, each of which can list a single rank or channel. */
+function findOverallPeriod(entries) {
+  const periods = [...groupBy(entries, ({ page }) => page).values()].map(toPeriod);
+  if (periods.some(({ dates }) => dates.some(({ date }) => !date))) return undefined;
+  return periods.find(({ start, end }) => periods.every((other) => start <= other.start && other.end <= end));
+}
+
+// Visits often end earlier than online applications on the same day.
+function findClosingTime(entries, applyEnd) {
+  const lastDays = entries.flatMap(({ dates }) => dates).filter(({ date }) => date === applyEnd);
+  const onlineDays = lastDays.filter(({ isOffline }) => !isOffline);
+  const timedDays = (onlineDays.length > 0 ? onlineDays : lastDays).filter(({ closingTime }) => closingTime);
+  return findUnanimous(timedDays.map((day) => createFinding(day.closingTime, day)));
+}
+
+function readPeriod(entries) {
+  // A labelled line can stand in the section of one supply type, or of a later stage.
+  const tableEntries = entries.filter(({ isInline }) => !isInline);
+  const period = findOverallPeriod(tableEntries.length > 0 ? tableEntries : entries);
+  if (!period) return {};
+  const applyStart = createFinding(period.start, period);
+  const isOpenEnded = entries.some(({ dates }) => dates.some((day) => day.isOpenEnded && day.date >= period.end));
+  if (isOpenEnded) return { applyStart };
+  return {
+    applyStart,
+    applyEnd: createFinding(period.end, period),
+    applyEndTime: findClosingTime(entries, period.end),
+  };
+}
+
+/** Returns a Finding for each of `applyStart`, `applyEnd`, `applyEndTime` and `winnersAt` that is certain. */
+export function readSchedule(pages, cells) {
+  const postedAt = readPostingDate(pages);
+  const entries = listScheduleEntries(cells)
+    .map((entry) => ({
+      ...entry,
+      dates: listPrintedDates(entry.text, postedAt).map((day) => ({ ...day, page: entry.page })),
+    }))
+    .filter(({ dates }) => dates.length > 0);
+  const listEntries = (stage) => entries.filter((entry) => entry.stage === stage);
+  const period = readPeriod(listEntries('APPLICATION'));
+  const announcements = listEntries('WINNERS').flatMap(({ dates }) => dates);
+  const winnersAt = findUnanimous(announcements.map((day) => createFinding(day.date, day)));
+  // The application column has then taken in the announcement.
+  if (winnersAt && winnersAt.value === period.applyEnd?.value) return { applyStart: period.applyStart };
+  const lastApplicationDate = (period.applyEnd ?? period.applyStart)?.value ?? postedAt;
+  return { ...period, winnersAt: winnersAt?.value > lastApplicationDate ? winnersAt : undefined };
+}
