@@ -14,6 +14,11 @@ export const isValidDate = (value) =>
 
 export const isValidTime = (value) => typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
 
+/** The closing time of a period that includes its whole last day. `toTimestamp` reads it as the next midnight. */
+export const END_OF_DAY = '24:00';
+
+export const isValidClosingTime = (value) => isValidTime(value) || value === END_OF_DAY;
+
 export const toKoreaDate = (timestamp) => formatUtcDate(timestamp + KOREA_OFFSET_MS);
 
 export const toKoreaTime = (timestamp) => new Date(timestamp + KOREA_OFFSET_MS).toISOString().slice(11, 16);

@@ -7,6 +7,7 @@ import {
   addMonths,
   countDaysBetween,
   getWeekday,
+  isValidClosingTime,
   isValidDate,
   isValidTime,
   MINUTE_MS,
@@ -59,4 +60,9 @@ test('impossible dates and times are invalid', () => {
     '2028-02-29',
   ]);
   assert.deepEqual(['00:00', '23:59', '24:00', '9:00', '09:60', null].filter(isValidTime), ['00:00', '23:59']);
+});
+
+test('a closing time can be 24:00, which is the next midnight', () => {
+  assert.deepEqual(['23:59', '24:00', '24:01', '25:00'].filter(isValidClosingTime), ['23:59', '24:00']);
+  assert.equal(toTimestamp('2026-12-31', '24:00'), toTimestamp('2027-01-01'));
 });
