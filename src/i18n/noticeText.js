@@ -40,6 +40,8 @@ export function formatLocation(i18n, { regionCodes, sites }) {
     : location;
 }
 
+export const formatGroups = ({ t }, groups) => groups.map((group) => t(`group.${group}`)).join(', ');
+
 export const formatUnits = ({ t }, units) => t('notice.units', { count: units, formattedCount: formatInteger(units) });
 
 /** Returns `min~max`, or the one value where both are equal or one is unknown. */

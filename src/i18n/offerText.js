@@ -1,12 +1,12 @@
 // Text for unit types and their amounts. Each formatter takes the `{ t, locale }` of `useI18n` first.
 import { formatCompactKrw, formatInteger, formatKrw, formatTierLabel } from '@munpae/domain';
-import { formatRange, formatUnits, joinTexts } from './noticeText';
+import { formatGroups, formatRange, formatUnits, joinTexts } from './noticeText';
 
 const AMOUNT_FIELDS = ['priceKrw', 'depositKrw', 'monthlyRentKrw'];
 const PYEONG_PER_M2 = 0.3025;
 
-// A code such as 16A, optionally followed by 형 and by the groups in parentheses.
-const TYPE_NAME_PATTERN = /^(\d[\w.-]*)형?\s*(\(.*\))?$/;
+// A code such as 16A or 26A/B, optionally followed by 형 and by a qualifier in brackets or after a space.
+const TYPE_NAME_PATTERN = /^(\d[\w.,/~-]*)형?(?:\s*[([](.+)[)\]]|\s+(.+))?$/;
 
 export const listAmountFields = (offer) => AMOUNT_FIELDS.filter((field) => offer[field]);
 
@@ -14,12 +14,12 @@ export const listAmountFields = (offer) => AMOUNT_FIELDS.filter((field) => offer
 export const getLeadAreas = ({ offer, areaRange }) =>
   offer?.areaM2 ? [offer.areaM2, offer.areaMaxM2] : (areaRange ?? []);
 
-/** Returns `16A형` or `Type 16A`, with the source's text in parentheses unless `isShort`. */
-export function formatTypeName({ t, locale }, name, { isShort = false } = {}) {
-  const [, code, suffix] = TYPE_NAME_PATTERN.exec(name) ?? [];
-  if (!code) return name;
-  const typeName = t('offer.typeName', { name: code });
-  return suffix && !isShort ? `${typeName} ${formatTierLabel(suffix, locale)}` : typeName;
+/** Splits the `name` of a unit type into `{ typeName, qualifier }`: `16A형` and, if it has one, `대학생, 청년`. */
+export function splitTypeName({ t, locale }, name) {
+  const [, code, bracketedText, trailingText] = TYPE_NAME_PATTERN.exec(name) ?? [];
+  if (!code) return { typeName: name };
+  const qualifier = (bracketedText ?? trailingText)?.replace(/,\s*/g, ', ');
+  return { typeName: t('offer.typeName', { name: code }), qualifier: formatTierLabel(qualifier, locale) };
 }
 
 /** Korean unit types are named by the integer part of their area: 84.98 m² is an "84". */
@@ -41,37 +41,52 @@ export const formatOfferAmounts = ({ t, locale }, offer) =>
     listAmountFields(offer).map((field) => t(`offer.${field}`, { amount: formatCompactKrw(offer[field], locale) })),
   );
 
-function formatExactAmount({ t, locale }, field, amountKrw) {
+/** Formats `field` of one element of `amounts`, or its range over two. */
+function formatExactAmount(i18n, field, amounts) {
+  const { t, locale } = i18n;
   const isKoreanRent = locale === 'ko' && field === 'monthlyRentKrw';
-  const amount = isKoreanRent ? `${formatInteger(amountKrw)}원` : formatKrw(amountKrw, locale).replace(/ 원$/, '');
   // A line break within an amount would read as two amounts.
-  return t(`offer.${field}`, { amount }).replaceAll(' ', '\u00a0');
+  const formatValue = (amountKrw) =>
+    isKoreanRent
+      ? `${formatInteger(amountKrw)}원`
+      : formatKrw(amountKrw, locale).replace(/ 원$/, '').replaceAll(' ', '\u00a0');
+  const values = amounts.map((amount) => amount[field]);
+  return t(`offer.${field}`, { amount: formatRange(i18n, values, formatValue) });
 }
 
-/** Returns `{ label, value }` with the exact figures for each of a unit type's `amounts`, a median first. */
-export const listAmountLines = (i18n, amounts) =>
-  [...amounts]
-    .sort((first, second) => (second.basis === 'MEDIAN') - (first.basis === 'MEDIAN'))
-    .map((amount) => ({
-      label: joinTexts([
-        formatTierLabel(amount.label, i18n.locale),
-        amount.basis !== 'EXACT' && i18n.t(`offer.shortBasis.${amount.basis}`),
-      ]),
-      value: joinTexts(listAmountFields(amount).map((field) => formatExactAmount(i18n, field, amount[field]))),
-    }));
+/** Returns `{ label, value }` with the exact figures of a unit type's `amounts`. Bounds of one field form a range. */
+export function listAmountLines(i18n, amounts) {
+  const createLine = (members, basis) => ({
+    label: joinTexts([
+      formatTierLabel(members[0].label, i18n.locale),
+      basis !== 'EXACT' && i18n.t(`offer.shortBasis.${basis}`),
+    ]),
+    value: joinTexts(listAmountFields(members[0]).map((field) => formatExactAmount(i18n, field, members))),
+  });
+  const bounds = ['MINIMUM', 'MAXIMUM'].map((basis) =>
+    amounts.find((amount) => amount.basis === basis && !amount.label && !amount.monthlyRentKrw),
+  );
+  const range = bounds.every(Boolean) ? bounds : [];
+  return [
+    ...amounts.filter((amount) => !range.includes(amount)).map((amount) => createLine([amount], amount.basis)),
+    ...(range.length > 0 ? [createLine(range, 'RANGE')] : []),
+  ];
+}
 
 /** Says which homes the result of `summarizeOffers` describes and on which basis, or that it has no amounts. */
 export function formatOfferScope(i18n, notice, { offer, group }) {
   const { t, locale } = i18n;
   const groupName = group && t(`group.${group}`);
+  if (!offer && notice.isAbridged) return '';
   if (!offer) return group ? t('offer.groupInDocument', { group: groupName }) : t('offer.inDocument');
   const { siteName, name, label, units, applicantGroups, basis } = offer;
   const hasOtherSites = notice.unitTypes?.some((unitType) => unitType.siteName && unitType.siteName !== siteName);
+  const { typeName, qualifier } = splitTypeName(i18n, name);
+  const groupNames = applicantGroups.includes(group) ? groupName : formatGroups(i18n, applicantGroups);
   const scope = joinTexts([
     hasOtherSites && siteName,
-    name && formatTypeName(i18n, name, { isShort: true }),
-    formatTierLabel(label, locale) ??
-      (applicantGroups.includes(group) ? groupName : applicantGroups.map((id) => t(`group.${id}`)).join(', ')),
+    typeName,
+    formatTierLabel(label, locale) || groupNames || qualifier,
     basis === 'MEDIAN' && units && formatUnits(i18n, units),
   ]);
   if (scope) return t(`offer.scope.${basis}`, { scope });

@@ -30,6 +30,11 @@ test('the median of the whole notice precedes its minimum and the medians of its
   assert.deepEqual(getLeadAmounts(createMedianNotice(), { groups: ['GENERAL'] }), [185_000_000, undefined, 'MEDIAN']);
 });
 
+test('a notice that a sync abridged still leads with its median', () => {
+  const notice = createMedianNotice({ unitTypes: undefined, depositMedianKrw: 185_000_000 });
+  assert.deepEqual(getLeadAmounts(notice), [185_000_000, undefined, 'MEDIAN']);
+});
+
 test("the lead offer is of the user's best group and income tier", () => {
   const getDeposit = (groups, hasIncome) => getLeadAmounts(createDocumentedNotice(), { groups, hasIncome })[0];
   assert.equal(getDeposit(['GENERAL', 'NEWLYWED', 'YOUTH'], true), 120_000_000);

@@ -24,23 +24,32 @@ const AGENCY_TERMS = [
   ['선착순', 'First come, first served'],
   ['예비신혼부부', 'Engaged couples'],
   ['신혼부부', 'Newlyweds'],
-  ['한부모가족', 'Single parents'],
+  ['한부모(?:가족)?', 'Single parents'],
+  ['주거약자용?', 'accessible home'],
+  ['(?:산업단지|산단)근로자', 'Industrial complex workers'],
+  ['장기근속자', 'Long-serving workers'],
   ['대학생', 'Students'],
   ['청년', 'Youth'],
   ['고령자', 'Seniors'],
   ['주거급여\\s*수급자', 'Housing benefit recipients'],
   ['소득 있음', 'with income'],
   ['소득 없음', 'no income'],
+  ['초기 분납금 별도', 'First instalment not included'],
   ['가군', 'Tier A'],
   ['나군', 'Tier B'],
   ['(\\d)구간', 'Income band $1'],
 ];
 
-const HANGUL_PATTERN = /[가-힣]/;
+// Includes 外, which negates the word before it.
+const KOREAN_LETTER = '[가-힣外]';
+const KOREAN_PATTERN = new RegExp(KOREAN_LETTER);
 
 /** Returns a function that replaces each of `terms` where it is a whole word. */
 function createTranslator(terms) {
-  const rules = terms.map(([source, english]) => [new RegExp(`(?<![가-힣])${source}(?![가-힣])`, 'g'), english]);
+  const rules = terms.map(([source, english]) => [
+    new RegExp(`(?<!${KOREAN_LETTER})${source}(?!${KOREAN_LETTER})`, 'g'),
+    english,
+  ]);
   return (label) => rules.reduce((text, [pattern, english]) => text.replace(pattern, english), label);
 }
 
@@ -50,7 +59,7 @@ const replaceAgencyTerms = createTranslator(AGENCY_TERMS);
 /** Returns `label` unchanged unless every word of it is known, since the other words are proper names. */
 function translateAgencyTerms(label) {
   const translation = replaceAgencyTerms(label);
-  return translation === label || HANGUL_PATTERN.test(translation) ? label : translation.replace(/(\w)\(/g, '$1 (');
+  return translation === label || KOREAN_PATTERN.test(translation) ? label : translation.replace(/(\w)\(/g, '$1 (');
 }
 
 /** In English an agency's label is translated and followed by the Korean, which is what the agency's site shows. */

@@ -17,7 +17,7 @@ export default function ValueRow({ label, value, variant = 'body', valueVariant 
 }
 
 const styles = StyleSheet.create({
-  row: { ...staticPosition, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  row: { ...staticPosition, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   label: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

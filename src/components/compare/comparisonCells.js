@@ -8,7 +8,7 @@ import useEligibility from '../../hooks/useEligibility';
 import useI18n from '../../hooks/useI18n';
 import useOfferSummary from '../../hooks/useOfferSummary';
 import useOpenNotice from '../../hooks/useOpenNotice';
-import { formatHousingType, formatLocation } from '../../i18n/noticeText';
+import { formatGroups, formatHousingType, formatLocation } from '../../i18n/noticeText';
 import { formatAreaRange, formatOfferScope, getLeadAreas, listAmountFields } from '../../i18n/offerText';
 import { formatDeadlineLabel, formatMoment } from '../../i18n/scheduleText';
 import { colors, sizes, tones } from '../../theme';
@@ -91,10 +91,10 @@ export function LocationCell({ notice }) {
 }
 
 export function EligibilityCell({ notice }) {
-  const { t } = useI18n();
+  const i18n = useI18n();
   const result = useEligibility(notice);
   if (result) return <EligibilityStatusBadge eligibilityStatus={result.eligibilityStatus} />;
-  return <CellText value={notice.applicantGroups.map((group) => t(`group.${group}`)).join(', ')} />;
+  return <CellText value={formatGroups(i18n, notice.applicantGroups)} />;
 }
 
 export function RankCell({ notice }) {

@@ -59,6 +59,7 @@ export default function FactCard({ notice, onShowEligibility }) {
           <DocumentPageLink notice={notice} page={page} />
         </WrapRow>
       ) : null}
+      {notice.isAbridged && <StyledText variant="caption">{i18n.t('detail.abridged')}</StyledText>}
       {priceTerm && (
         <IconRow
           icon="information-circle-outline"
@@ -73,6 +74,6 @@ export default function FactCard({ notice, onShowEligibility }) {
 
 const styles = StyleSheet.create({
   fact: { ...staticPosition, flexGrow: 1, maxWidth: '100%', alignItems: 'center' },
-  scope: { justifyContent: 'center', rowGap: spacing.xs },
-  scopeText: { flexShrink: 1, textAlign: 'center' },
+  scope: { justifyContent: 'space-between', rowGap: spacing.xs },
+  scopeText: { flexShrink: 1 },
 });

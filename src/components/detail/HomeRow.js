@@ -1,30 +1,36 @@
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
-import { formatUnits, joinTexts } from '../../i18n/noticeText';
-import { formatExactArea, formatTypeName, listAmountLines } from '../../i18n/offerText';
+import { formatGroups, formatUnits, joinTexts } from '../../i18n/noticeText';
+import { formatExactArea, listAmountLines, splitTypeName } from '../../i18n/offerText';
 import { colors, radius, spacing, staticPosition } from '../../theme';
+import IconRow from '../common/IconRow';
 import StyledText from '../common/StyledText';
 import ValueRow from '../common/ValueRow';
 
+function formatTitle(i18n, { kind, name, unitType }) {
+  if (kind === 'SUMMARY') return i18n.t('homes.all');
+  const { typeName, qualifier } = kind === 'TYPE' ? splitTypeName(i18n, name) : { typeName: name };
+  return joinTexts([typeName, qualifier ?? formatGroups(i18n, unitType?.applicantGroups ?? [])]);
+}
+
 /** One `HomeRow` of `listHomeRows`, with its exact amounts. */
-export default function HomeRow({ row: { isSite, name, address, unitType } }) {
+export default function HomeRow({ row }) {
   const i18n = useI18n();
-  const title = isSite || !name ? name : formatTypeName(i18n, name);
-  const details =
-    unitType &&
-    joinTexts([
-      formatExactArea(i18n, unitType),
-      unitType.units && formatUnits(i18n, unitType.units),
-      unitType.applicantGroups.map((group) => i18n.t(`group.${group}`)).join(', '),
-    ]);
+  const { kind, name, address, unitType } = row;
+  if (kind === 'LOCATION') {
+    return (
+      <View role="listitem">
+        <IconRow icon="location-outline" text={[name, address].filter(Boolean).join('\n')} />
+      </View>
+    );
+  }
+  const title = formatTitle(i18n, row);
+  const size =
+    unitType && joinTexts([formatExactArea(i18n, unitType), unitType.units && formatUnits(i18n, unitType.units)]);
   return (
-    <View role="listitem" style={[styles.row, isSite && styles.site]}>
-      {title || details ? (
-        <StyledText variant="detail">
-          {title ? <StyledText variant="bodyStrong">{`${title}  `}</StyledText> : null}
-          {details}
-        </StyledText>
-      ) : null}
+    <View role="listitem" style={[styles.row, kind !== 'TYPE' && styles.site]}>
+      {size ? <ValueRow label={title} value={size} variant="bodyStrong" valueVariant="detail" /> : null}
+      {!size && title ? <StyledText variant="bodyStrong">{title}</StyledText> : null}
       {address ? (
         <StyledText variant="caption" selectable>
           {address}

@@ -9,9 +9,8 @@ import TextLink from '../common/TextLink';
 import WrapRow from '../common/WrapRow';
 import DocumentPageLink from './DocumentPageLink';
 import HomeRow from './HomeRow';
-import { listHomeRows } from './homeRows';
+import { collapseHomeRows, listHomeRows } from './homeRows';
 
-const COLLAPSED_ROW_COUNT = 3;
 const ALL_GROUPS = 'ALL';
 
 const countTypes = (unitTypes) => unitTypes.filter(({ name }) => name).length || unitTypes.length;
@@ -41,8 +40,9 @@ export default function HomeTable({ notice }) {
   const filter = filters.find(({ id }) => id === filterId) ?? filters[0];
   const rows = listHomeRows(notice, filter.unitTypes, summary.offer?.siteName);
   if (rows.length === 0) return null;
-  const isCollapsible = rows.length > COLLAPSED_ROW_COUNT + 1;
-  const visibleRows = isCollapsible && !isExpanded ? rows.slice(0, COLLAPSED_ROW_COUNT) : rows;
+  const collapsedRows = collapseHomeRows(rows);
+  const isCollapsible = collapsedRows.length < rows.length;
+  const visibleRows = isExpanded ? rows : collapsedRows;
   const pages = listPages(visibleRows);
 
   function selectFilter(id) {

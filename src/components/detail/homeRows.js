@@ -1,12 +1,15 @@
 import { isNoticeSummaryRow } from '@munpae/domain';
 
 /**
- * @typedef {object} HomeRow A row of the homes table: a site, or one of the unit types under it.
- * @property {boolean} isSite
- * @property {?string} name
+ * @typedef {object} HomeRow A row of the homes table.
+ * @property {'SUMMARY'|'SITE'|'TYPE'|'LOCATION'} kind The whole notice; a complex or district; a unit type of the SITE
+ *   above it; a site that no unit type names.
+ * @property {?string} [name]
  * @property {?string} [address]
- * @property {object} [unitType] For a site, the element of `unitTypes` that summarises it.
+ * @property {object} [unitType] The element of `unitTypes` that has the row's figures.
  */
+
+const COLLAPSED_ROW_COUNT = 3;
 
 const getSiteName = ({ name, district }) => name ?? district;
 
@@ -20,37 +23,56 @@ const listSiteNames = (unitTypes) => [
   ...new Set(unitTypes.filter((unitType) => !isNoticeSummaryRow(unitType)).map(({ siteName }) => siteName ?? null)),
 ];
 
+const removeSpaces = (text) => text?.replaceAll(' ', '');
+
+// Similar names are not matched: a wrong address is worse than a separate LOCATION row.
+const isNamedSite = (site, siteName) =>
+  removeSpaces(getSiteName(site)) === removeSpaces(siteName) || (!site.name && siteName?.endsWith(` ${site.district}`));
+
 /**
- * Returns the rows for `unitTypes`, by site, starting with `firstSiteName`. Sites of the notice that have no unit type
- * at all follow.
+ * Returns the rows for `unitTypes`, by site: `firstSiteName`, then the others in the order of the notice's `sites`.
  * @returns {HomeRow[]}
  */
 export function listHomeRows(notice, unitTypes, firstSiteName) {
   const sites = listDescribedSites(notice);
   const allSiteNames = listSiteNames(notice.unitTypes ?? []);
-  const findSite = (siteName) =>
-    sites.length === 1 && allSiteNames.length === 1 ? sites[0] : sites.find((site) => getSiteName(site) === siteName);
+  const isSingleSite = sites.length === 1 && allSiteNames.length === 1;
+  const sitesByName = new Map(
+    allSiteNames.map((siteName) => [siteName, sites.find((site) => isSingleSite || isNamedSite(site, siteName))]),
+  );
+
+  function getSortIndex(siteName) {
+    if (siteName === firstSiteName) return -1;
+    return sitesByName.get(siteName) ? sites.indexOf(sitesByName.get(siteName)) : sites.length;
+  }
 
   function listSiteRows(siteName) {
-    const site = findSite(siteName);
-    const members = unitTypes.filter((unitType) => (unitType.siteName ?? null) === siteName);
-    const summary = siteName ? members.find(({ name }) => !name) : undefined;
+    const site = sitesByName.get(siteName);
+    const members = unitTypes.filter((row) => (row.siteName ?? null) === siteName && !isNoticeSummaryRow(row));
+    const summary = members.find(({ name }) => !name);
     const name = siteName ?? (site && getSiteName(site));
     return [
-      ...(name || site ? [{ isSite: true, name, address: site?.address, unitType: summary }] : []),
-      ...members
-        .filter((unitType) => unitType !== summary && !isNoticeSummaryRow(unitType))
-        .map((unitType) => ({ isSite: false, name: unitType.name, unitType })),
+      ...(name || site ? [{ kind: 'SITE', name, address: site?.address, unitType: summary }] : []),
+      ...members.filter((row) => row !== summary).map((unitType) => ({ kind: 'TYPE', name: unitType.name, unitType })),
     ];
   }
 
-  const matchedSites = allSiteNames.map(findSite);
+  const matchedSites = new Set(sitesByName.values());
   return [
+    ...unitTypes.filter(isNoticeSummaryRow).map((unitType) => ({ kind: 'SUMMARY', unitType })),
     ...listSiteNames(unitTypes)
-      .sort((first, second) => (second === firstSiteName) - (first === firstSiteName))
+      .sort((first, second) => getSortIndex(first) - getSortIndex(second))
       .flatMap(listSiteRows),
     ...sites
-      .filter((site) => !matchedSites.includes(site))
-      .map((site) => ({ isSite: true, name: getSiteName(site), address: site.address })),
+      .filter((site) => !matchedSites.has(site))
+      .map((site) => ({ kind: 'LOCATION', name: site.address ? site.name : getSiteName(site), address: site.address })),
   ];
+}
+
+/** Returns the rows of a collapsed table. It neither ends between a site and its first type nor omits just one row. */
+export function collapseHomeRows(rows) {
+  const isBeforeFirstType =
+    rows[COLLAPSED_ROW_COUNT - 1]?.kind === 'SITE' && rows[COLLAPSED_ROW_COUNT]?.kind === 'TYPE';
+  const rowCount = COLLAPSED_ROW_COUNT + (isBeforeFirstType ? 1 : 0);
+  return rows.length > rowCount + 1 ? rows.slice(0, rowCount) : rows;
 }

@@ -9,12 +9,14 @@ import GlossaryButton from '../../components/glossary/GlossaryButton';
 import StatusBanners from '../../components/sync/StatusBanners';
 import useI18n from '../../hooks/useI18n';
 import useNotice from '../../hooks/useNotice';
+import useWholeNotice from '../../hooks/useWholeNotice';
 import { sizes } from '../../theme';
 
 function NoticeDetail({ noticeId }) {
   const { t } = useI18n();
   const notice = useNotice(noticeId);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
+  useWholeNotice(notice);
   if (!notice) {
     return (
       <StackScreen title={t('detail.title')} banner={<StatusBanners />}>

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Linking, Share } from 'react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { AccessibilityInfo, BackHandler, Linking, Platform, ScrollView, Share } from 'react-native';
 import { renderApp } from '../../../test/jest/renderApp';
+import { createOfficeNotice, OFFICE_ADDRESS } from '../../../test/support/applicationMethods';
 import { createNotice } from '../../../test/support/notices';
 
 const mockGoBack = jest.fn();
@@ -41,6 +43,60 @@ test('sharing passes the title, dates and official link to the share sheet', asy
   fireEvent.press(screen.getByLabelText('Share'));
   const [{ message }] = shareSpy.mock.calls[0];
   expect(message).toMatch(/^수원 새빛마을.*\n.*Sun, Jan 17, 2027 17:00\n.*\nhttps:\/\/notices\.example\/1001$/);
+});
+
+test("the notice's PDF and its forms open in the system's browser, not in the WebView", async () => {
+  await openDetail({ notices: [createOfficeNotice()] });
+  fireEvent.press(screen.getByText('Notice PDF'));
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://notices.example/files/notice');
+  expect(screen.queryByTestId('original-notice')).toBeNull();
+
+  fireEvent.press(screen.getByText('Forms and files (3)'));
+  Linking.openURL.mockRejectedValueOnce(new Error('No handler for https:'));
+  fireEvent.press(await screen.findByText('위임장.hwp'));
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://notices.example/files/form');
+  expect(await screen.findByText('Could not open the link')).toBeOnTheScreen();
+});
+
+test("the office's address is copied whole, and searched without its floor in the phone's map app", async () => {
+  await openDetail({ notices: [createOfficeNotice()] });
+  fireEvent.press(screen.getByText('Copy address'));
+  expect(await screen.findByText('Address copied')).toBeOnTheScreen();
+  expect(setStringAsync).toHaveBeenLastCalledWith(OFFICE_ADDRESS);
+
+  fireEvent.press(screen.getByText('Open in a map app'));
+  const prefix = Platform.select({ ios: 'https://maps.apple.com/?q=', android: 'geo:0,0?q=' });
+  expect(Linking.openURL).toHaveBeenLastCalledWith(prefix + encodeURIComponent('경기도 수원시 영통구 새빛로 10'));
+});
+
+test('a report is a mail to the operator that identifies the notice', async () => {
+  const title = '새빛 A&B블록 #1 모집?';
+  await openDetail({ notices: [createNotice({ title })], apiOptions: { reportEmail: 'reports@munpae.example' } });
+  fireEvent.press(screen.getByText('Report wrong information'));
+  const [, address, subject, body] = /^mailto:([^?]+)\?subject=([^&#]+)&body=([^&#]+)$/.exec(
+    Linking.openURL.mock.lastCall[0],
+  );
+  expect(address).toBe('reports@munpae.example');
+  expect(decodeURIComponent(subject)).toBe(`[Munpae] Wrong information: ${title}`);
+  expect(decodeURIComponent(body)).toMatch(/^What is wrong:\r\n.*LH:1001.*https:\/\/notices\.example\/1001$/s);
+});
+
+test('there is no report link without an address', async () => {
+  await openDetail();
+  expect(screen.getByText('LH Cheongyak Plus')).toBeOnTheScreen();
+  expect(screen.queryByText('Report wrong information')).toBeNull();
+});
+
+test("a tab of the section bar scrolls to its section and moves the screen reader's focus", async () => {
+  await openDetail();
+  const heightsByTestId = { 'notice-hero': 400, 'section-schedule': 350, 'section-homes': 200 };
+  for (const [testId, height] of Object.entries(heightsByTestId)) {
+    fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: { height } } });
+  }
+  fireEvent.press(screen.getByRole('tab', { name: 'Eligibility' }));
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 950 });
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(expect.anything(), 'focus');
+  expect(screen.getByRole('tab', { name: 'Eligibility' })).toBeSelected();
 });
 
 test('the in-app browser loads only http and https, and recovers from an error', async () => {
