@@ -2,16 +2,21 @@ import { parseText, truncateText } from './text.js';
 
 const MAX_TITLE_LENGTH = 200;
 const BRACKETED_TEXT_PATTERN = /[[(【<〈（［★]([^[\]()【】<>〈〉（）［］★]*)[\])】>〉）］★]/g;
+const LEADING_MARKER_PATTERN = /^ *((?:정정|수정|변경|취소) ?공고)[ _:-]+/;
+// `수정` is also a district and `계약 취소` a kind of supply, so a bare word must follow the end of a title.
+const TRAILING_MARKER_PATTERN =
+  /(?:(?<=모집|공고|[\])])[ _-]*|[ _-]+(?=\S\S ?공고))((?:(?:접수|신청)? ?(?:기간|일정) ?)?(?:재?정정|수정|변경|취소)(?: ?공고)?)(?= *(?:\([^()]*\))? *$)/;
 
+const REVISED_SUBJECT = '(모집|공고문?|접수|신청|청약|공급|당첨자|발표|마감|일정|기간|일자?|호수|물량|내용|일부|및)*';
 // A marker is the whole bracketed text, apart from a date or an ordinal: `(조합원 취소분)` is part of a title.
 const MARKER_PATTERNS = {
   CANCELLATION: /^(모집|공고)*취소(공고)?$/,
-  CORRECTION: /^(공고|재)?정정(공고)?$/,
+  CORRECTION: new RegExp(`^${REVISED_SUBJECT}(재?정정|수정|변경|연장|연기)(공고|게시)?$`),
   EARLY_CLOSURE: /^(접수)?조기(접수)?마감$/,
 };
 
-function findMarker(bracketedText) {
-  const words = bracketedText.replace(/\d+ ?[차년월일]?|[\s.,:/'‘’-]/g, '');
+function findMarker(text) {
+  const words = text.replace(/\d+ ?(?:[차년월]|일(?![정자부]))?|[\s.,:/'‘’·-]/g, '');
   return Object.keys(MARKER_PATTERNS).find((marker) => MARKER_PATTERNS[marker].test(words));
 }
 
@@ -19,13 +24,18 @@ function findMarker(bracketedText) {
 export function parseTitle(value) {
   const rawTitle = parseText(value);
   const markers = new Set();
-  const unmarkedTitle = rawTitle?.replace(BRACKETED_TEXT_PATTERN, (match, bracketedText) => {
-    const marker = findMarker(bracketedText);
+  function removeMarker(match, text) {
+    const marker = findMarker(text);
     if (!marker) return match;
     markers.add(marker);
     return ' ';
-  });
-  const title = parseText(unmarkedTitle);
+  }
+  const title = parseText(
+    rawTitle
+      ?.replace(BRACKETED_TEXT_PATTERN, removeMarker)
+      .replace(LEADING_MARKER_PATTERN, removeMarker)
+      .replace(TRAILING_MARKER_PATTERN, removeMarker),
+  );
   const revisedKind = markers.has('CANCELLATION') ? 'CANCELLATION' : 'CORRECTION';
   return {
     rawTitle,
