@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { after, describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { SOURCES } from '@munpae/domain';
+import { SOURCE_NAMES } from '../../server/src/ingestion/sources/definitions.js';
 import { createApiClient } from '../support/api.js';
 import { createScratchDatabase } from '../support/scratchDatabase.js';
 
@@ -14,8 +14,9 @@ await once(sourceServer, 'listening');
 const sourcePort = sourceServer.address().port;
 const BASE_ENV = {
   ...process.env,
-  ...Object.fromEntries(SOURCES.map((source) => [`${source}_ORIGIN`, `http://127.0.0.1:${sourcePort}`])),
+  ...Object.fromEntries(SOURCE_NAMES.map((source) => [`${source}_ORIGIN`, `http://127.0.0.1:${sourcePort}`])),
   DATABASE_URL: databaseUrl,
+  DATA_GO_KR_SERVICE_KEY: 'test-key',
   HOST: '127.0.0.1',
   PORT: 0,
   LOG_LEVEL: 'info',

@@ -38,10 +38,10 @@ export function createRecord(alias, overrides = {}) {
 }
 
 /** Returns the sorted aliases of each group. `publishedGroups` lists the aliases that are published together now. */
-export function listAliasGroups(records, publishedGroups = []) {
+export function listAliasGroups(records, publishedGroups = [], operatorLinks = []) {
   const noticeIdsByAlias = new Map(publishedGroups.flatMap((aliases) => aliases.map((alias) => [alias, aliases[0]])));
-  return groupRecords(records.map(createMatchKey), noticeIdsByAlias)
-    .map((group) => group.map(({ alias }) => alias).sort())
+  return groupRecords(records.map(createMatchKey), noticeIdsByAlias, operatorLinks)
+    .groups.map((group) => group.map(({ alias }) => alias).sort())
     .sort();
 }
 

@@ -4,7 +4,7 @@ const LOCK_KEY = "hashtext('munpae.ingestion')";
  * Returns the result of `callback(lockSignal)`, or null without calling it if another session holds the lock.
  * PostgreSQL frees the lock when its connection ends, so a killed process blocks nobody; `lockSignal` aborts then.
  */
-export async function runWithIngestionLock(pool, callback) {
+export async function runWithIngestionLock({ pool, logger }, callback) {
   const client = await pool.connect();
   const controller = new AbortController();
   client.on('error', (error) => controller.abort(error));
@@ -13,7 +13,9 @@ export async function runWithIngestionLock(pool, callback) {
     return rows[0].is_locked ? await callback(controller.signal) : null;
   } finally {
     // Closing the connection frees the lock too, but later than a run that starts at once would need.
-    await client.query('SELECT pg_advisory_unlock_all()').catch(() => {});
+    await client
+      .query('SELECT pg_advisory_unlock_all()')
+      .catch((err) => logger.warn({ err }, 'Ingestion lock not released'));
     client.release(true);
   }
 }

@@ -1,4 +1,4 @@
-import { listRuns } from './runHistory.js';
+import { findLatestFullRun } from './runHistory.js';
 import { runIngestion } from './runIngestion.js';
 import { isIngestionDue } from './schedule.js';
 
@@ -6,13 +6,12 @@ const INGESTION_TASK = 'ingestNotices';
 
 /**
  * Returns the graphile-worker task and schedule of ingestion. The task runs every five minutes and compares the run
- * history with `clock`, so it catches up after downtime, and a manual run counts as the scheduled one.
+ * history with `clock`, so it catches up after downtime, and a manual run of all sources counts as the scheduled one.
  */
 export function createIngestionJobs({ db, pool, config, clock, logger }) {
   async function ingestNotices(_payload, { abortSignal }) {
     try {
-      const [latestRun] = await listRuns(db, 1);
-      if (!isIngestionDue(latestRun, clock.now())) return;
+      if (!isIngestionDue(await findLatestFullRun(db), clock.now())) return;
       await runIngestion({ db, pool, config, clock, logger, signal: abortSignal });
     } catch (error) {
       // The schedule retries. graphile-worker would keep a failed job for ever.

@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
+import { listRecordLinks } from './corrections/correctionStore.js';
 import { assignIds } from './grouping/assignIds.js';
 import { groupRecords } from './grouping/groupRecords.js';
 import { createMatchKey } from './grouping/matchKeys.js';
 import { rankRecords } from './grouping/rankRecords.js';
+import { groupBy } from './parsing/values.js';
 import { iterateStoredRecords, loadRecords } from './sourceRecords.js';
 
 const listPublishedNotices = (db) =>
@@ -21,11 +23,31 @@ const listPublishedNotices = (db) =>
 export const findPublishedContent = async (db, id) =>
   (await db.selectFrom('notices').select('content').where('id', '=', id).executeTakeFirst())?.content;
 
+/** Gives each group `uncertainLinks`: `{ isEarlier, revisionKind, otherId, otherApplyEnd }` per possible revision. */
+function addUncertainLinks(groups, keyPairs) {
+  const idsByAlias = new Map(groups.flatMap(({ id, members }) => members.map(({ alias }) => [alias, id])));
+  const createLink = (key, other, later) => ({
+    id: idsByAlias.get(key.alias),
+    isEarlier: key !== later,
+    revisionKind: later.revisionKind,
+    otherId: idsByAlias.get(other.alias),
+    otherApplyEnd: other.applyEnd,
+  });
+  const linksById = groupBy(
+    keyPairs.flatMap(({ earlier, later }) => [createLink(earlier, later, later), createLink(later, earlier, later)]),
+    ({ id }) => id,
+  );
+  return groups.map((group) => ({ ...group, uncertainLinks: linksById.get(group.id) ?? [] }));
+}
+
 /**
- * Groups all stored records. Returns `groups`, as `assignIds` gives them, and `{ alias, source, skipReason }` for each
- * of the `unparsedRecords`.
+ * Groups all stored records.
+ *
+ * @param regroupedAliases their notices are grouped as if they had never been published
+ * @returns `groups`, as `assignIds` gives them and with their `uncertainLinks`; `unparsedRecords`, the other results of
+ *   `iterateStoredRecords`; and `orphanIds`, the published notices that have no parsed record left
  */
-export async function loadGroups(db) {
+export async function loadGroups(db, regroupedAliases = []) {
   const matchKeys = [];
   const unparsedRecords = [];
   for await (const { record, ...result } of iterateStoredRecords(db)) {
@@ -34,10 +56,15 @@ export async function loadGroups(db) {
   }
   const publishedNotices = await listPublishedNotices(db);
   const noticeIdsByAlias = new Map(
-    publishedNotices.flatMap(({ id, aliases, mergedIntoId }) => aliases.map((alias) => [alias, mergedIntoId ?? id])),
+    publishedNotices
+      .filter(({ aliases }) => !regroupedAliases.some((alias) => aliases.includes(alias)))
+      .flatMap(({ id, aliases, mergedIntoId }) => aliases.map((alias) => [alias, mergedIntoId ?? id])),
   );
-  const groups = assignIds(groupRecords(matchKeys, noticeIdsByAlias).map(rankRecords), publishedNotices);
-  return { groups, unparsedRecords };
+  const { groups: keyLists, uncertainLinks } = groupRecords(matchKeys, noticeIdsByAlias, await listRecordLinks(db));
+  const groups = addUncertainLinks(assignIds(keyLists.map(rankRecords), publishedNotices), uncertainLinks);
+  const groupedAliases = new Set(groups.flatMap(({ aliases }) => aliases));
+  const orphans = publishedNotices.filter(({ id, mergedIntoId }) => !mergedIntoId && !groupedAliases.has(id));
+  return { groups, unparsedRecords, orphanIds: orphans.map(({ id }) => id) };
 }
 
 /** Returns the record of each of `members`, the result of `rankRecords`, with that member's flags. */

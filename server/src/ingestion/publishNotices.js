@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { affectsReminders, applyNoticeChanges } from '../reminders/noticeChanges.js';
 import { iterateBatches } from './batches.js';
+import { resetFutureTimestamps } from './futureTimestamps.js';
 import { findNoticeDefect } from './noticeValidation.js';
 
 const NOTICE_BATCH_SIZE = 200;
@@ -54,11 +55,6 @@ async function upsertAliases(trx, noticeIdsByAlias) {
   }
 }
 
-function assertValidNotice(notice) {
-  const defect = findNoticeDefect(notice);
-  if (defect) throw new Error(`Notice ${notice.id} is invalid: ${defect.detail}`);
-}
-
 async function writeNotices(trx, notices, { now, updatedAt }) {
   const noticeIdsByAlias = new Map();
   const updates = [];
@@ -68,7 +64,6 @@ async function writeNotices(trx, notices, { now, updatedAt }) {
     const changes = await findChanges(trx, batch, updatedAt);
     if (changes.length === 0) continue;
     const changedNotices = changes.map(({ current }) => current);
-    changedNotices.forEach(assertValidNotice);
     await upsertNotices(trx, changedNotices);
     for (const { id, aliases, mergedIntoId } of changedNotices) {
       for (const alias of mergedIntoId ? [id] : [id, ...aliases]) noticeIdsByAlias.set(alias, mergedIntoId ?? id);
@@ -90,15 +85,25 @@ async function writeNotices(trx, notices, { now, updatedAt }) {
  * `writeNotices(notices)` stores the new and changed ones among a synchronous or asynchronous iterable of valid Notices,
  * updates the reminders that they affect, and returns their count. It sets `updatedAt` and `publishedAt` itself.
  */
-export function runPublication({ db, clock }, callback) {
+export function runPublication({ db, clock, logger }, callback) {
   return db.transaction().execute(async (trx) => {
     // The row lock serialises publications, so `updatedAt` increases in commit order even if the clock steps back.
     const { syncedAt } = await trx.selectFrom('dataset').select('syncedAt').forUpdate().executeTakeFirstOrThrow();
     const now = clock.now();
-    const updatedAt = new Date(Math.max(now, (syncedAt?.getTime() ?? 0) + 1)).toISOString();
+    const lastUpdatedAt = await resetFutureTimestamps(trx, syncedAt?.getTime() ?? 0, { now, logger });
+    const updatedAt = new Date(Math.max(now, lastUpdatedAt + 1)).toISOString();
     return callback(trx, (notices) => writeNotices(trx, notices, { now, updatedAt }));
   });
 }
 
+async function* iterateValidatedNotices(notices) {
+  for await (const notice of notices) {
+    const defect = findNoticeDefect(notice);
+    if (defect) throw new Error(`Notice ${notice.id} is invalid: ${defect.detail}`);
+    yield notice;
+  }
+}
+
 /** Publishes finished Notices, and returns the number written. Rejects, writing nothing, if one is invalid. */
-export const publishNotices = (dependencies, notices) => runPublication(dependencies, (_trx, write) => write(notices));
+export const publishNotices = (dependencies, notices) =>
+  runPublication(dependencies, (_trx, write) => write(iterateValidatedNotices(notices)));

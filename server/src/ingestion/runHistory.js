@@ -1,39 +1,56 @@
 import { DAY_MS } from '@munpae/domain';
+import { sql } from 'kysely';
 
 const RETENTION_MS = 90 * DAY_MS;
 
-/** Records the start of a run and returns its id. */
-export async function startRun(db, now) {
+/** Records the start of a run and returns its id. A partial run collects only some of the enabled sources. */
+export async function startRun(db, now, { isPartial = false } = {}) {
   await db
     .deleteFrom('ingestionRuns')
     .where('startedAt', '<', new Date(now - RETENTION_MS))
     .execute();
   const run = await db
     .insertInto('ingestionRuns')
-    .values({ startedAt: new Date(now) })
+    .values({ startedAt: new Date(now), isPartial })
     .returning('id')
     .executeTakeFirst();
   return run.id;
 }
 
-/** Records a published run with each source's status. `last_ingest_at` advances only if a source succeeded. */
+/** Stores the status of each of `sources`, whose records are published. `last_ingest_at` advances only on a success. */
+export async function saveSourceStatuses(db, sources, now) {
+  const updatedAt = new Date(now);
+  // A success that was recorded under a clock that was ahead would never become stale.
+  await db.updateTable('sourceStatuses').set({ updatedAt }).where('updatedAt', '>', updatedAt).execute();
+  for (const [source, { error }] of Object.entries(sources)) {
+    const status = error ? { error } : { error, updatedAt };
+    await db
+      .insertInto('sourceStatuses')
+      .values({ source, ...status })
+      .onConflict((conflict) => conflict.column('source').doUpdateSet(status))
+      .execute();
+  }
+  await db
+    .updateTable('dataset')
+    .set({ lastIngestAt: updatedAt })
+    .$if(
+      Object.values(sources).every(({ error }) => error),
+      (query) => query.where('lastIngestAt', '>', updatedAt),
+    )
+    .execute();
+}
+
+/** Deletes the status of every source that is not among `enabledSources`, so that it is never reported as stale. */
+export const deleteDisabledStatuses = (db, enabledSources) =>
+  sql`DELETE FROM source_statuses WHERE source <> ALL (${enabledSources})`.execute(db);
+
+/** Records a published run with each source's status. */
 export function finishRun(db, runId, { sources, publishedCount }, now) {
-  const finishedAt = new Date(now);
   return db.transaction().execute(async (trx) => {
-    for (const [source, { error }] of Object.entries(sources)) {
-      const status = error ? { error } : { error, updatedAt: finishedAt };
-      await trx
-        .insertInto('sourceStatuses')
-        .values({ source, ...status })
-        .onConflict((conflict) => conflict.column('source').doUpdateSet(status))
-        .execute();
-    }
-    if (Object.values(sources).some(({ error }) => !error)) {
-      await trx.updateTable('dataset').set({ lastIngestAt: finishedAt }).execute();
-    }
+    await saveSourceStatuses(trx, sources, now);
     await trx
       .updateTable('ingestionRuns')
-      .set({ finishedAt, sources: JSON.stringify(sources), publishedCount })
+      .set({ finishedAt: new Date(now), sources: JSON.stringify(sources), publishedCount })
       .where('id', '=', runId)
       .execute();
   });
@@ -49,5 +66,14 @@ export const failRun = (db, runId, error, now) =>
 /** Returns the latest runs, newest first. */
 export const listRuns = (db, runCount) =>
   db.selectFrom('ingestionRuns').selectAll().orderBy('id', 'desc').limit(runCount).execute();
+
+export const findLatestFullRun = (db) =>
+  db
+    .selectFrom('ingestionRuns')
+    .selectAll()
+    .where('isPartial', '=', false)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
 
 export const isRunComplete = ({ finishedAt, error }) => finishedAt !== null && error === null;

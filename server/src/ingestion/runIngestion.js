@@ -1,53 +1,98 @@
-import { toKoreaDate } from '@munpae/domain';
+import { setTimeout as delay } from 'node:timers/promises';
+import { MINUTE_MS } from '@munpae/domain';
+import { collectSource } from './collectSource.js';
 import { runWithIngestionLock } from './ingestionLock.js';
 import { publishStoredRecords } from './publishStoredRecords.js';
-import { reserveRequest } from './requestQuota.js';
-import { failRun, finishRun, startRun } from './runHistory.js';
-import { openRecordStore } from './sourceRecords.js';
+import { deleteDisabledStatuses, failRun, finishRun, saveSourceStatuses, startRun } from './runHistory.js';
+import { listEnabledSources } from './sources/definitions.js';
 import { createSourceAdapters } from './sources/index.js';
 
-// Every client can read a source's error, so an exception's own text goes to the log only.
-const INTERNAL_ERROR = 'INTERNAL: Collection stopped on an unexpected error; see the server log.';
+const DEFAULT_RUN_LIMITS = {
+  // The 23:00 run must end before the nightly reload of the sources.
+  runTimeoutMs: 30 * MINUTE_MS,
+  // A publication parses every stored record, so sources that finish within this time share one.
+  publicationDelayMs: 5_000,
+};
 
-async function collectSource({ db, clock, logger }, { source, collect }, signal) {
-  try {
-    const { getStoredPayload, saveRecord, counts: recordCounts } = await openRecordStore({ db, clock }, source);
-    const { error, counts } = await collect({
-      getStoredPayload,
-      saveRecord,
-      reserveRequest: (dataset, dailyQuota) => reserveRequest({ db, clock }, dataset, dailyQuota),
-      today: toKoreaDate(clock.now()),
-    });
-    if (error) logger.warn({ source, error }, 'Source failed');
-    return { error, counts: { ...counts, ...recordCounts }, skipCounts: {} };
-  } catch (error) {
-    if (!signal.aborted) logger.error({ source, err: error }, 'Source collection threw');
-    return { error: INTERNAL_ERROR, counts: {}, skipCounts: {} };
+/** Publishes whenever a source has finished and the others are slow, and once more when all have finished. */
+async function publishCollections(dependencies, collectionsBySource, publicationDelayMs) {
+  const { db, clock } = dependencies;
+  const results = {};
+  const pendingBySource = new Map();
+  for (const [source, collection] of collectionsBySource) {
+    const recordResult = (result) => {
+      results[source] = result;
+      pendingBySource.delete(source);
+    };
+    pendingBySource.set(source, collection.then(recordResult));
+  }
+
+  let publishedCount = 0;
+  for (;;) {
+    const pendingCollections = [...pendingBySource.values()];
+    await Promise.race([Promise.all(pendingCollections), delay(publicationDelayMs, null, { ref: false })]);
+    const [finishedResults, pendingSources] = [{ ...results }, [...pendingBySource.keys()]];
+    const nextCollection = Promise.race(pendingBySource.values());
+    const publication = await publishStoredRecords(dependencies, { pendingSources });
+    publishedCount += publication.publishedCount;
+    if (pendingSources.length === 0) {
+      const createEntry = (source) => [
+        source,
+        { ...results[source], skipCounts: publication.skipCounts[source] ?? {} },
+      ];
+      return { sources: Object.fromEntries([...collectionsBySource.keys()].map(createEntry)), publishedCount };
+    }
+    await saveSourceStatuses(db, finishedResults, clock.now());
+    await nextCollection;
   }
 }
 
-async function collectAndPublish({ db, config, clock, logger, limits }, signal) {
-  const adapters = createSourceAdapters({ config: config.ingestion, clock, logger, signal, limits });
-  const collectEntry = async (adapter) => [adapter.source, await collectSource({ db, clock, logger }, adapter, signal)];
-  const sources = Object.fromEntries(await Promise.all(adapters.map(collectEntry)));
-
-  const { publishedCount, skipCounts } = await publishStoredRecords({ db, clock, logger, signal });
-  for (const [source, result] of Object.entries(sources)) result.skipCounts = skipCounts[source] ?? {};
-  return { sources, publishedCount };
+async function collectAndPublish({ config, limits, selectedSources, ...dependencies }) {
+  const { clock, logger, signal } = dependencies;
+  const { runTimeoutMs, publicationDelayMs, ...adapterLimits } = { ...DEFAULT_RUN_LIMITS, ...limits };
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), runTimeoutMs);
+  const adapterSignal = AbortSignal.any([signal, deadline.signal]);
+  const collectionsBySource = new Map(
+    createSourceAdapters({ config: config.ingestion, clock, logger, signal: adapterSignal, limits: adapterLimits })
+      .filter(({ source }) => selectedSources?.includes(source) ?? true)
+      .map((adapter) => [adapter.source, collectSource({ ...dependencies, deadlineSignal: deadline.signal }, adapter)]),
+  );
+  try {
+    return await publishCollections(dependencies, collectionsBySource, publicationDelayMs);
+  } finally {
+    // After a failed publication, no adapter may outlive the ingestion lock.
+    clearTimeout(timer);
+    deadline.abort();
+    await Promise.all(collectionsBySource.values());
+  }
 }
 
 /**
- * Collects all sources concurrently, then merges every stored record and publishes what changed. `config` is the result
- * of `loadConfig`; `limits` overrides the adapters' timeouts and caps. Returns
- * `{ isSkipped, sources: { [source]: { error, counts, skipCounts } }, publishedCount }`, skipped while another run is
- * in progress. Rejects if `signal` aborts or the database fails; records that were already saved stay.
+ * Collects the enabled sources concurrently, and publishes what changed without waiting for a slow one.
+ * Rejects if `signal` aborts or the database fails; records that were already saved stay.
+ *
+ * @param options.config the result of `loadConfig`
+ * @param options.limits overrides of DEFAULT_RUN_LIMITS and of the adapters' timeouts and caps
+ * @param options.selectedSources restricts the run to these sources
+ * @returns `{ isSkipped, sources: { [source]: { error, warnings, counts, skipCounts } }, publishedCount }`, skipped
+ *   while another run is in progress
  */
-export async function runIngestion({ db, pool, config, clock, logger, signal, limits }) {
-  const result = await runWithIngestionLock(pool, async (lockSignal) => {
-    const runId = await startRun(db, clock.now());
+export async function runIngestion({ db, pool, config, clock, logger, signal, limits, selectedSources }) {
+  const result = await runWithIngestionLock({ pool, logger }, async (lockSignal) => {
+    const runId = await startRun(db, clock.now(), { isPartial: Boolean(selectedSources) });
     try {
+      await deleteDisabledStatuses(db, listEnabledSources(config.ingestion));
       const runSignal = signal ? AbortSignal.any([signal, lockSignal]) : lockSignal;
-      const summary = await collectAndPublish({ db, config, clock, logger, limits }, runSignal);
+      const summary = await collectAndPublish({
+        db,
+        config,
+        clock,
+        logger,
+        limits,
+        selectedSources,
+        signal: runSignal,
+      });
       await finishRun(db, runId, summary, clock.now());
       logger.info({ runId, ...summary }, 'Ingestion finished');
       return { isSkipped: false, ...summary };

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
+import { toKoreaDate } from '@munpae/domain';
 import { getAlias } from './aliases.js';
 import { hasMovedDate } from './merging/dateChanges.js';
-import { pickSchedule } from './merging/scheduleFields.js';
+import { pickFields, SCHEDULE_FIELDS } from './merging/scheduleFields.js';
 import { parseRecord } from './sources/index.js';
 
 const READ_BATCH_SIZE = 200;
@@ -10,11 +11,16 @@ const MAX_EARLIER_SCHEDULES = 10;
 const selectRows = (db) => db.selectFrom('sourceRecords').select(['alias', 'source', 'payload', 'earlierSchedules']);
 
 // Both payloads pass through the current parser, so a parser fix never looks like a change by the agency.
-function listEarlierSchedules(source, storedRow, payload) {
+function listEarlierSchedules(storedRow, payload, today) {
+  const { source, earlierSchedules } = storedRow;
   const { record: previous } = parseRecord(source, storedRow.payload);
   const { record: current } = parseRecord(source, payload);
-  const isMoved = previous && current && previous.hasDetail === current.hasDetail && hasMovedDate(previous, current);
-  return [...(isMoved ? [pickSchedule(previous)] : []), ...storedRow.earlierSchedules].slice(0, MAX_EARLIER_SCHEDULES);
+  if (!previous || !current) return earlierSchedules;
+  const isMoved = previous.hasDetail === current.hasDetail && hasMovedDate(previous, current);
+  const isDeadlineRemoved = previous.applyEnd && !current.applyEnd;
+  if (!isMoved && !isDeadlineRemoved) return earlierSchedules;
+  const schedule = { ...pickFields(previous, SCHEDULE_FIELDS), replacedAt: today };
+  return [schedule, ...earlierSchedules].slice(0, MAX_EARLIER_SCHEDULES);
 }
 
 /** Returns an adapter's `getStoredPayload` and `saveRecord`, and the `counts` of records that the latter wrote. */
@@ -39,7 +45,9 @@ export async function openRecordStore({ db, clock }, source) {
     if (hashesByAlias.get(alias) === payloadHash) return;
 
     const storedRow = await findRow(alias);
-    const earlierSchedules = JSON.stringify(storedRow ? listEarlierSchedules(source, storedRow, payload) : []);
+    const earlierSchedules = JSON.stringify(
+      storedRow ? listEarlierSchedules(storedRow, payload, toKoreaDate(clock.now())) : [],
+    );
     const values = { payload: payloadJson, payloadHash, earlierSchedules, changedAt: new Date(clock.now()) };
     await db
       .insertInto('sourceRecords')

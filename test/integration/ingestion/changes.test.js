@@ -6,19 +6,12 @@ import { assertFields } from '../../../server/src/ingestion/sources/fixtures.js'
 import { createPost } from '../../../server/src/ingestion/sources/gh/fixtures.js';
 import { createDwelling } from '../../../server/src/ingestion/sources/hug/fixtures.js';
 import { getDatasetName, SALE_TYPE } from '../../../server/src/ingestion/sources/lh/fixtures.js';
-import { readNotices, readStatus, setUpIngestion } from './harness.js';
+import { assertNotices, readFindings, readNotices, readStatus, setUpIngestion } from './harness.js';
 import { createHealthyState, createLhRevision, createLhRow, createLhUrl, createMyhomeRow } from './providers.js';
 
 const DEADLINE_CHANGE = { field: 'applyEnd', previous: '2027-01-20', current: '2027-01-27' };
 const CORRECTION = createLhRevision(2, '[정정공고]', { CLSG_DT: '2027.01.27' });
 const CANCELLATION = createLhRevision(2, '[취소공고]');
-
-/** Asserts the ids of all stored notices, and the given fields of each. */
-async function assertNotices(expected) {
-  const notices = await readNotices();
-  assert.deepEqual(Object.keys(notices).sort(), Object.keys(expected).sort());
-  for (const [id, fields] of Object.entries(expected)) assertFields(notices[id], fields);
-}
 
 test('an unchanged run changes no updatedAt, and absence withdraws nothing', async (context) => {
   const { ingest, state } = await setUpIngestion(context, createHealthyState());
@@ -153,9 +146,11 @@ test('a record without a deadline is counted, and published when it gets one', a
   const { ingest } = await setUpIngestion(context, { ghPosts: [post] });
   assert.deepEqual((await ingest()).sources.GH.skipCounts, { NO_DEADLINE: 1 });
   await assertNotices({});
+  assert.deepEqual(await readFindings(), ['GH:901 NO_DEADLINE']);
   post.closingDate = '2027-01-20';
   await ingest();
   await assertNotices({ 'GH:901': { applyEnd: '2027-01-20' } });
+  assert.deepEqual(await readFindings(), []);
 });
 
 test('two published notices merge into the earlier one, and part again if the link was wrong', async (context) => {

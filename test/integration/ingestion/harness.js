@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
@@ -5,6 +6,8 @@ import { fileURLToPath } from 'node:url';
 import { MINUTE_MS } from '@munpae/domain';
 import { createFakePushGateway } from '../../../dev/push/fakePushGateway.js';
 import { loadConfig } from '../../../server/src/config.js';
+import { loadFindings } from '../../../server/src/ingestion/findings.js';
+import { pickFields } from '../../../server/src/ingestion/merging/scheduleFields.js';
 import { runIngestion } from '../../../server/src/ingestion/runIngestion.js';
 import { deliverDueNotifications } from '../../../server/src/reminders/delivery.js';
 import { saveDevice } from '../../../server/src/reminders/devices.js';
@@ -15,23 +18,20 @@ import { NOW } from '../../support/notices.js';
 import { createScratchDatabase } from '../../support/scratchDatabase.js';
 import { startProviders } from './providers.js';
 
-const COMMAND_PATH = fileURLToPath(new URL('../../../server/bin/ingest.js', import.meta.url));
-const TABLE_NAMES = [
-  'devices',
-  'noticeAliases',
-  'notices',
-  'sourceRecords',
-  'sourceRequestCounts',
-  'sourceStatuses',
-  'ingestionRuns',
-];
+// A run publishes once however slow the machine is, unless a test shortens the delay.
+const TEST_LIMITS = { retryDelayMs: 0, publicationDelayMs: 10 * MINUTE_MS };
 
 // One scratch database serves the tests of one file, which run one at a time.
 const { db, pool, databaseUrl, drop } = await createScratchDatabase();
 after(drop);
 
+// Other tables refer to `notices`, so it is emptied last.
+const { rows: tables } = await pool.query(`
+  SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename NOT IN ('dataset', 'schema_migrations')
+  ORDER BY tablename = 'notices'`);
+
 export async function clearDatabase() {
-  for (const tableName of TABLE_NAMES) await db.deleteFrom(tableName).execute();
+  await pool.query(tables.map(({ tablename }) => `DELETE FROM ${tablename}`).join(';'));
   await db.updateTable('dataset').set({ syncedAt: null, lastIngestAt: null }).execute();
 }
 
@@ -43,17 +43,30 @@ export async function readNotices() {
   );
 }
 
+/** Asserts the ids of all stored notices, and the given fields of each. Null stands for an absent field. */
+export async function assertNotices(expected) {
+  const notices = await readNotices();
+  assert.deepEqual(Object.keys(notices).sort(), Object.keys(expected).sort());
+  for (const [id, fields] of Object.entries(expected)) {
+    assert.deepEqual(pickFields(notices[id], Object.keys(fields)), fields);
+  }
+}
+
+/** Returns `<notice id> <code>` for each finding that `npm run status` names. */
+export const readFindings = async () => (await loadFindings(db)).map(({ noticeId, code }) => `${noticeId} ${code}`);
+
 export async function readStatus() {
   const statuses = await db.selectFrom('sourceStatuses').selectAll().execute();
   const dataset = await db.selectFrom('dataset').select(['syncedAt', 'lastIngestAt']).executeTakeFirst();
   return { ...dataset, ...Object.fromEntries(statuses.map(({ source, ...status }) => [source, status])) };
 }
 
-/** Starts `npm run ingest`'s script. Returns `{ child, result }`, where `result` resolves to `{ exitCode, output }`. */
-function startCommand(env, argumentList) {
+/** Starts a script of server/bin. Returns `{ child, result }`, where `result` resolves to `{ exitCode, output }`. */
+function startCommand(name, env, argumentList) {
+  const path = fileURLToPath(new URL(`../../../server/bin/${name}.js`, import.meta.url));
   let child;
   const result = new Promise((resolve) => {
-    child = execFile(process.execPath, [COMMAND_PATH, ...argumentList], { env }, (_error, stdout, stderr) =>
+    child = execFile(process.execPath, [path, ...argumentList], { env }, (_error, stdout, stderr) =>
       resolve({ exitCode: child.exitCode, output: stdout + stderr }),
     );
   });
@@ -61,18 +74,21 @@ function startCommand(env, argumentList) {
 }
 
 /** Sets a D-1 push reminder for a new install. Returns `{ readReminders, receivePushKinds }`. */
-async function addReminder({ clock, logger }, noticeId, windowId) {
-  const pushGateway = createFakePushGateway();
+async function addReminder({ clock, logger, pushGateway }, noticeId, windowId) {
   const options = { installId: randomUUID(), hasGateway: true, now: clock.now() };
+  const pushToken = `token-${options.installId}`;
   await runReminderTransaction(db, async (trx) => {
-    await saveDevice(trx, { ...options, settings: { pushToken: 'token', notificationsEnabled: true } });
+    await saveDevice(trx, { ...options, settings: { pushToken, notificationsEnabled: true } });
     await saveReminder(trx, { ...options, request: { noticeId, offsetDays: 1, windowId } });
   });
+  let receivedCount = 0;
   return {
     readReminders: () => listReminders(db, options),
     async receivePushKinds() {
       await deliverDueNotifications({ db, clock, logger, pushGateway });
-      return pushGateway.sentMessages.splice(0).map(({ payload }) => payload.kind);
+      const messages = pushGateway.sentMessages.filter(({ token }) => token === pushToken).slice(receivedCount);
+      receivedCount += messages.length;
+      return messages.map(({ payload }) => payload.kind);
     },
   };
 }
@@ -84,19 +100,21 @@ export async function setUpIngestion(testContext, state = {}) {
   const env = { ...environment, DATABASE_URL: databaseUrl };
   const { logger, lines: logLines } = createCapturingLogger();
   const clock = { time: NOW, now: () => clock.time };
-  const dependencies = { db, pool, config: loadConfig(env), clock, logger };
+  const dependencies = { db, pool, config: loadConfig(env), clock, logger, pushGateway: createFakePushGateway() };
   return {
     ...dependencies,
+    env,
     state,
     requests,
     logLines,
     ingest({ limits, ...overrides } = {}) {
       clock.time += MINUTE_MS;
       requests.length = 0;
-      return runIngestion({ ...dependencies, limits: { retryDelayMs: 0, ...limits }, ...overrides });
+      return runIngestion({ ...dependencies, limits: { ...TEST_LIMITS, ...limits }, ...overrides });
     },
     startCommand: (argumentList = [], overrides = {}) =>
-      startCommand({ ...process.env, ...env, ...overrides }, argumentList),
+      startCommand('ingest', { ...process.env, ...env, ...overrides }, argumentList),
+    runScript: (name, ...argumentList) => startCommand(name, { ...process.env, ...env }, argumentList).result,
     addReminder: (noticeId, windowId) => addReminder(dependencies, noticeId, windowId),
   };
 }

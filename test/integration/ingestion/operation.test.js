@@ -4,6 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { DAY_MS, MINUTE_MS } from '@munpae/domain';
 import { createIngestionJobs } from '../../../server/src/ingestion/jobs.js';
 import { getIngestionReport } from '../../../server/src/ingestion/report.js';
+import { findLatestFullRun } from '../../../server/src/ingestion/runHistory.js';
 import { API_KEY } from '../../../server/src/ingestion/sources/fixtures.js';
 import { readNotices, readStatus, setUpIngestion } from './harness.js';
 import { createHealthyState, createLhRow } from './providers.js';
@@ -141,13 +142,28 @@ test('the command prints counts per source, and exits 1 if one failed', async (c
 
 test('--dry-run checks each dataset, needs no database and writes nothing', async (context) => {
   const { db, startCommand } = await setUpIngestion(context, createHealthyState());
-  const [success, failure, misspelt] = await Promise.all([
+  const [success, withoutKey, misspelt] = await Promise.all([
     startCommand(['--dry-run'], { DATABASE_URL: '' }).result,
     startCommand([], { npm_config_dry_run: 'true', HUG_API_KEY: '' }).result,
     startCommand(['--dryrun']).result,
   ]);
   assert.match(success.output, /LH supply +\d+ +ok/);
-  assert.match(failure.output, /CONFIG: HUG_API_KEY is not set/);
-  assert.deepEqual([success.exitCode, failure.exitCode, misspelt.exitCode], [0, 1, 2]);
+  assert.match(withoutKey.output, /HUG is off: HUG_API_KEY is not set/);
+  assert.deepEqual([success.exitCode, withoutKey.exitCode, misspelt.exitCode], [0, 0, 2]);
   assert.deepEqual((await getIngestionReport(db)).runs, []);
+});
+
+test('--source collects one source, and does not count as the scheduled run', async (context) => {
+  const { db, startCommand, requests } = await setUpIngestion(context, createHealthyState());
+  const [success, disabled, unknown] = await Promise.all([
+    startCommand(['--source', 'LH']).result,
+    startCommand(['--source', 'HUG'], { HUG_API_KEY: '' }).result,
+    startCommand(['--source', 'XH']).result,
+  ]);
+  assert.deepEqual([success.exitCode, disabled.exitCode, unknown.exitCode], [0, 1, 2]);
+  assert.equal(disabled.output, 'HUG is off: HUG_API_KEY is not set.\n');
+  assert.match(unknown.output, /'XH' is invalid.*LH/);
+  assert.deepEqual(Object.keys(await readNotices()), ['LH:1']);
+  assert.ok(requests.every(({ path }) => path.startsWith('/B552555/')));
+  assert.equal(await findLatestFullRun(db), undefined);
 });

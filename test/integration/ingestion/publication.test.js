@@ -33,3 +33,10 @@ test('records in different batches merge, and none is lost between batches', asy
   assert.equal((await ingest()).publishedCount, 210);
   assert.ok(Object.values(await readNotices()).every(({ aliases }) => aliases.length === 2));
 });
+
+test('a finished notice that breaks the schema is rejected, and nothing is written', async (context) => {
+  const ingestion = await setUpIngestion(context);
+  const notices = [createNotice(), createNotice({ id: 'LH:2', units: 0, undeclaredField: true })];
+  await assert.rejects(publishNotices(ingestion, notices), /Notice LH:2 is invalid: units: .*; undeclaredField: /);
+  assert.deepEqual(await readNotices(), {});
+});

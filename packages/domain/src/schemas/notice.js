@@ -6,6 +6,7 @@ import { NOTICE_SCHEDULE_ENTRIES } from './noticeSchedule.js';
 import { overrideTolerance } from './tolerance.js';
 import {
   applicantGroupsSchema,
+  dateSchema,
   describeSchema,
   regionCodeSchema,
   textSchema,
@@ -52,6 +53,7 @@ export const noticeSchema = describeSchema(
     originalUrl: overrideTolerance(webUrlSchema, v.string()),
     withdrawn: v.boolean(),
     isCorrected: v.nullish(v.boolean()),
+    correctedAt: describeSchema(v.nullish(dateSchema), 'Date of the latest correction.'),
     correctionReason: v.nullish(textSchema),
     publishedAt: timestampSchema,
     updatedAt: describeSchema(timestampSchema, 'Changes only when the content does.'),

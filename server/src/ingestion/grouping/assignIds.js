@@ -8,7 +8,7 @@ function findOwner({ id, preferredAlias }, groupsByAlias) {
 }
 
 /**
- * Gives each list of ranked members `{ id, aliases, mergedIds, members }`. `publishedNotices` holds
+ * Gives each list of ranked members `{ id, aliases, mergedIds, members, isPublished }`. `publishedNotices` holds
  * `{ id, preferredAlias, mergedIntoId }` in order of first publication; `mergedIds` are those that merge into `id`.
  */
 export function assignIds(memberLists, publishedNotices) {
@@ -24,6 +24,6 @@ export function assignIds(memberLists, publishedNotices) {
     // An alias that is a notice's id always resolves to that notice, even after its record has moved to another.
     const otherAliases = members.map(({ alias }) => alias).filter((alias) => !publishedIds.has(alias));
     const mergedIds = ownIds.filter((ownId) => ownId !== id);
-    return { id, aliases: [...ownIds, ...otherAliases].sort(), mergedIds, members };
+    return { id, aliases: [...ownIds, ...otherAliases].sort(), mergedIds, members, isPublished: Boolean(survivor) };
   });
 }

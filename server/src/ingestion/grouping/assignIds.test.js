@@ -7,7 +7,7 @@ const assignAliases = (aliasLists, publishedNotices) =>
   assignIds(
     aliasLists.map((aliases) => aliases.map((alias) => ({ alias }))),
     publishedNotices,
-  ).map(({ members, ...identity }) => identity);
+  ).map(({ members, isPublished, ...identity }) => identity);
 
 const createPublished = (id, preferredAlias = id, mergedIntoId = null) => ({ id, preferredAlias, mergedIntoId });
 

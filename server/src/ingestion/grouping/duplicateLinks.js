@@ -1,15 +1,15 @@
-import { findUnique, hasCommonRegion, listBuckets } from './matchKeys.js';
+import { getSourceDefinition } from '../sources/definitions.js';
+import { findUnique, hasCommonRegion, hasPair, listBuckets } from './matchKeys.js';
 import { includesProjectName } from './titleKeys.js';
 
 const isCancelled = (group) => group.some(({ revisionKind }) => revisionKind === 'CANCELLATION');
 
-const hasPair = (firstGroup, secondGroup, predicate) =>
-  firstGroup.some((first) => secondGroup.some((second) => predicate(first, second)));
+const hasOwnTitle = ({ source }) => Boolean(getSourceDefinition(source).hasOwnTitles);
 
 const hasSamePostingDate = (firstGroup, secondGroup) =>
   hasPair(firstGroup, secondGroup, (first, second) => first.postedAt === second.postedAt);
 
-export const hasCommonSource = (firstGroup, secondGroup) =>
+const hasCommonSource = (firstGroup, secondGroup) =>
   hasPair(firstGroup, secondGroup, (first, second) => first.source === second.source);
 
 // A source that lists both, or two agency identifiers that no link has joined, prove that these are two notices.
@@ -51,17 +51,17 @@ export function linkByTitle(partition, keys) {
 
 // Block numbers repeat in every project, and an agency announces several projects on one day.
 function isSameProject(first, second) {
-  const [portalKey, otherKey] = first.source === 'APPLYHOME' ? [first, second] : [second, first];
+  const [portalKey, otherKey] = hasOwnTitle(first) ? [first, second] : [second, first];
   const { projectName } = otherKey.block;
   return (
-    portalKey.source === 'APPLYHOME' &&
+    hasOwnTitle(portalKey) &&
     hasCommonRegion(first, second) &&
     Boolean(projectName) &&
     includesProjectName(portalKey.block.text, projectName)
   );
 }
 
-/** Joins APPLYHOME's records, whose titles are its own, by agency, posting date, kind of housing and block. */
+/** Joins the records of a portal that writes its own titles by agency, posting date, kind of housing and block. */
 export function linkByBlock(partition, keys) {
   const getFields = (key) => [key.agency, key.postedAt, key.tenure, key.housingType, key.block?.token];
   for (const bucket of listBuckets(keys, getFields)) linkMutualMatches(partition, bucket, isSameProject);

@@ -9,12 +9,12 @@ const linkTo = (...linkedAliases) => ({ linkedAliases });
 const createSale = (title, overrides) => ({ ...SALE, title, ...overrides });
 
 /** Each of `expectedGroups` maps the aliases of one notice to their record's overrides. */
-function testGroups(name, expectedGroups, publishedGroups) {
+function testGroups(name, expectedGroups, ...options) {
   test(name, () => {
     const records = expectedGroups.flatMap(Object.entries).map(([alias, overrides]) => createRecord(alias, overrides));
     const expected = expectedGroups.map((group) => Object.keys(group).sort()).sort();
-    assert.deepEqual(listAliasGroups(records, publishedGroups), expected);
-    assert.deepEqual(listAliasGroups(records.toReversed(), publishedGroups), expected);
+    assert.deepEqual(listAliasGroups(records, ...options), expected);
+    assert.deepEqual(listAliasGroups(records.toReversed(), ...options), expected);
   });
 }
 
@@ -57,7 +57,62 @@ describe('revisions', () => {
   ]);
 });
 
+describe('revisions with another title', () => {
+  const atSite = (name) => ({ sites: [{ name }] });
+  testGroups('an equal title takes precedence over an equivalent one', [
+    { 'LH:1': { title: '새빛 행복주택 모집' }, 'LH:3': { ...CORRECTION, title: '새빛 행복주택 모집' } },
+    { 'LH:2': { title: '새빛 행복주택 예비입주자 모집' } },
+  ]);
+  testGroups("a correction whose original is absent does not join its sibling block's", [
+    { 'LH:1': {} },
+    { 'LH:3': { ...CORRECTION, title: '수원새빛 A-14블록 행복주택 입주자 모집' } },
+  ]);
+  testGroups('an equivalent title at another site is a sibling', [
+    { 'LH:1': { title: '수원시 행복주택 모집', ...atSite('새빛') } },
+    { 'LH:2': { ...CORRECTION, title: '수원시 행복주택 예비입주자 모집', ...atSite('솔내') } },
+  ]);
+  testGroups('one jamo in a name is a typo only at the same site', [
+    { 'LH:1': { title: '청주 행복주택', ...atSite('가경') } },
+    {
+      'LH:2': { title: '충쥬 행복주택', ...atSite('호암') },
+      'LH:3': { ...CORRECTION, title: '충주 행복주택', ...atSite('호암') },
+    },
+  ]);
+  testGroups('the site chooses between two originals with one title', [
+    { 'LH:1': atSite('새빛'), 'LH:3': { ...CORRECTION, ...atSite('새빛'), applyEnd: '2027-01-13' } },
+    { 'LH:2': { ...atSite('솔내'), applyEnd: '2027-01-13' } },
+  ]);
+  testGroups('a date in the title tells two GH rounds apart', [
+    { 'GH:1': { title: '새빛 행복주택 모집(2027.01.04)' } },
+    { 'GH:3': { ...CORRECTION, title: '새빛 행복주택 모집(2027.01.11)', postedAt: '2027-01-12' } },
+  ]);
+  testGroups("a portal's correction without identifiers joins its own issuer's original", [
+    {
+      'MYHOME:rental-1': { issuer: '가평군' },
+      'MYHOME:rental-3': { ...CORRECTION, issuer: '가평군', applyEnd: '2027-01-13' },
+    },
+    { 'MYHOME:rental-2': { issuer: '양평군' } },
+  ]);
+});
+
 describe('identifiers', () => {
+  testGroups('beforePblancId does not join sibling blocks', [
+    { 'MYHOME:rental-1': {} },
+    {
+      'MYHOME:rental-2': {
+        ...CORRECTION,
+        ...linkTo('MYHOME:rental-1'),
+        title: '수원새빛 A-14블록 행복주택 입주자 모집',
+      },
+    },
+  ]);
+  testGroups('a correction that an identifier links does not also join an original with its deadline', [
+    {
+      'MYHOME:rental-1': {},
+      'MYHOME:rental-3': { ...CORRECTION, ...linkTo('MYHOME:rental-1'), applyEnd: '2027-01-13' },
+    },
+    { 'MYHOME:rental-2': { applyEnd: '2027-01-13' } },
+  ]);
   testGroups('panId and beforePblancId join records whatever their titles and dates', [
     {
       'LH:1': {},
@@ -149,5 +204,23 @@ describe('published notices', () => {
     "split when the portal's link moves to a sibling",
     [{ 'LH:1': {} }, { 'LH:2': { title: '수원새빛 A-2블록' }, 'MYHOME:rental-1': linkTo('LH:2') }],
     [['LH:1', 'MYHOME:rental-1']],
+  );
+});
+
+describe("an operator's link", () => {
+  testGroups(
+    'joins a reissue',
+    [{ 'LH:1': {}, 'LH:2': { postedAt: '2027-01-06' } }],
+    [],
+    [{ kind: 'JOIN', aliases: ['LH:1', 'LH:2'] }],
+  );
+  testGroups(
+    'separates records whatever else links them',
+    [
+      { 'LH:1': {}, 'MYHOME:rental-1': linkTo('LH:1') },
+      { 'LH:2': CORRECTION, 'MYHOME:rental-2': linkTo('LH:2', 'MYHOME:rental-1') },
+    ],
+    [['LH:1', 'LH:2', 'MYHOME:rental-1', 'MYHOME:rental-2']],
+    [{ kind: 'SEPARATE', aliases: ['LH:1', 'LH:2'] }],
   );
 });

@@ -1,9 +1,8 @@
 import { getAlias, getRevisionAlias } from '../aliases.js';
 import { resolveProvince } from '../location/index.js';
-import { groupBy } from '../parsing/values.js';
+import { getAgencyKey } from '../parsing/issuer.js';
+import { groupBy, listUnique } from '../parsing/values.js';
 import { getBlockToken, getProjectName, normalizeTitle } from './titleKeys.js';
-
-const PUBLIC_AGENCY = /^(?:LH|GH|HUG|SH)$|[가-힣]+공사/;
 
 function getBlockKey({ title, complexName, sites }) {
   const texts = [title, complexName, sites.length === 1 ? sites[0].address : null].filter(Boolean);
@@ -18,19 +17,41 @@ export const createMatchKey = (record) => ({
   linkedAliases: record.linkedAliases,
   revisionAlias: getRevisionAlias(record),
   revisionKind: record.revisionKind,
-  agency: record.issuer?.match(PUBLIC_AGENCY)?.[0],
+  issuer: record.issuer,
+  agency: getAgencyKey(record.issuer),
   title: normalizeTitle(record.title),
   housingType: record.housingType,
   programName: record.programName,
   tenure: record.tenure,
   regionCodes: [...new Set(record.provinceNames.flatMap((name) => resolveProvince(name).regionCodes))],
   postedAt: record.originalPostedAt ?? record.postedAt,
+  originalPostedAt: record.originalPostedAt,
   applyStart: record.applyStart,
   applyEnd: record.applyEnd,
   block: getBlockKey(record),
+  titleBlockToken: getBlockToken(record.title),
+  siteNames: listUnique(record.sites.map(({ name }) => name && normalizeTitle(name))),
 });
 
-export const hasCommonRegion = (first, second) => first.regionCodes.some((code) => second.regionCodes.includes(code));
+const hasCommonItem = (firstItems, secondItems) => firstItems.some((item) => secondItems.includes(item));
+
+/** Whether both lists are known and share no item. */
+const areDisjoint = (firstItems = [], secondItems = []) =>
+  firstItems.length > 0 && secondItems.length > 0 && !hasCommonItem(firstItems, secondItems);
+
+export const hasCommonRegion = (first, second) => hasCommonItem(first.regionCodes, second.regionCodes);
+
+export const hasCommonSite = (first, second) => hasCommonItem(first.siteNames, second.siteNames);
+
+// Sources name one complex differently.
+export const hasDifferentSites = (first, second) =>
+  first.source === second.source && areDisjoint(first.siteNames, second.siteNames);
+
+export const hasDifferentBlocks = (first, second) =>
+  areDisjoint(first.titleBlockToken?.split(','), second.titleBlockToken?.split(','));
+
+export const hasPair = (firstGroup, secondGroup, predicate) =>
+  firstGroup.some((first) => secondGroup.some((second) => predicate(first, second)));
 
 /** Returns the lists of two or more keys for which `getFields` gives equal values, none of them missing. */
 export function listBuckets(keys, getFields) {

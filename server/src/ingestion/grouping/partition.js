@@ -1,26 +1,33 @@
-const findLhKey = (group) => group.find(({ source }) => source === 'LH');
+import { hasPair } from './matchKeys.js';
 
-// LH reissues a notice under the same title, often with the same deadline. Only the announcement date differs.
-function isReissue(firstGroup, secondGroup) {
-  const [first, second] = [findLhKey(firstGroup), findLhKey(secondGroup)];
-  return Boolean(first && second) && first.postedAt !== second.postedAt;
-}
+// An agency reissues a notice under the same title, often with the same deadline. Only the announcement date differs.
+const isReissue = (first, second) =>
+  first.source === second.source &&
+  Boolean(first.originalPostedAt && second.originalPostedAt) &&
+  first.originalPostedAt !== second.originalPostedAt;
 
-/** Returns disjoint groups of match keys, in which each key starts alone. */
-export function createPartition(keys) {
+const getPairId = (aliases) => aliases.toSorted().join(' ');
+
+/** Returns disjoint groups of match keys, in which each key starts alone. No group takes both of `separatedAliasPairs`. */
+export function createPartition(keys, separatedAliasPairs) {
   const groupsByKey = new Map(keys.map((key) => [key, [key]]));
-  return {
-    getGroup: (key) => groupsByKey.get(key),
-    listGroups: () => [...new Set(groupsByKey.values())],
+  const separatedPairIds = new Set(separatedAliasPairs.map(getPairId));
+  const isExclusive = (first, second) =>
+    isReissue(first, second) || separatedPairIds.has(getPairId([first.alias, second.alias]));
+  const getGroup = (key) => groupsByKey.get(key);
 
-    /** Joins the groups of two keys, unless they hold LH notices with different announcement dates. */
-    joinGroups(firstKey, secondKey) {
-      const [target, other] = [groupsByKey.get(firstKey), groupsByKey.get(secondKey)];
-      if (target === other || isReissue(target, other)) return;
-      for (const key of other) {
-        target.push(key);
-        groupsByKey.set(key, target);
-      }
-    },
-  };
+  const canJoinGroups = (firstKey, secondKey) =>
+    getGroup(firstKey) !== getGroup(secondKey) && !hasPair(getGroup(firstKey), getGroup(secondKey), isExclusive);
+
+  /** Joins the groups of two keys if `canJoinGroups` allows it, or in any case if `isForced`. */
+  function joinGroups(firstKey, secondKey, { isForced = false } = {}) {
+    const [target, other] = [getGroup(firstKey), getGroup(secondKey)];
+    if (target === other || !(isForced || canJoinGroups(firstKey, secondKey))) return;
+    for (const key of other) {
+      target.push(key);
+      groupsByKey.set(key, target);
+    }
+  }
+
+  return { getGroup, canJoinGroups, joinGroups, listGroups: () => [...new Set(groupsByKey.values())] };
 }

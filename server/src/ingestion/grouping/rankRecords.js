@@ -1,4 +1,5 @@
 import { compareAliases, isAgencySource } from '../aliases.js';
+import { getSourceDefinition } from '../sources/definitions.js';
 
 const compareLatestFirst = (first, second) => compareAliases(second.alias, first.alias);
 
@@ -18,8 +19,7 @@ export function rankRecords(group) {
       key === agencyKey,
       !isSuperseded && agencyKey && key.revisionAlias,
       isAgencySource(key.source),
-      // APPLYHOME has application windows, and MYHOME's end date can be a waiting list's expiry.
-      key.source === 'APPLYHOME',
+      getSourceDefinition(key.source).isPreferredPortal,
       true,
     ];
     return { rank: conditions.findIndex(Boolean), alias: key.alias, isSuperseded, isAhead: revisionOrder > 0 };

@@ -1,44 +1,111 @@
-import { compareAliases } from '../aliases.js';
-import { findUnique, hasCommonRegion, listBuckets } from './matchKeys.js';
+import { compareAliases, isAgencySource } from '../aliases.js';
+import { groupBy } from '../parsing/values.js';
+import { hasCommonRegion, hasCommonSite, hasDifferentBlocks, hasDifferentSites, listBuckets } from './matchKeys.js';
+import { areTitlesEquivalent, areTitlesSimilar, differsByOneJamo, removeDates } from './titleSimilarity.js';
 
-// A GH correction has its own posting date and titles recur yearly, so the original must be of the same round.
+/** A portal's record that names no agency's revision is a revision in the portal's own sequence. */
+const getRevisionId = (key) => key.revisionAlias ?? key.alias;
+const getSequenceName = (key) => getRevisionId(key).split(':')[0];
+
+export const isEarlierRevision = (earlier, later) =>
+  getSequenceName(earlier) === getSequenceName(later) &&
+  compareAliases(getRevisionId(earlier), getRevisionId(later)) < 0;
+
+const hasOwnPostingDate = (key) => isAgencySource(key.source) && !key.originalPostedAt;
+
+// Titles recur yearly, so a correction with its own posting date must be of the original's round.
 const isSameRound = (earlier, later) =>
-  later.source === 'GH'
-    ? !earlier.applyEnd ||
-      earlier.applyEnd >= later.postedAt ||
-      earlier.applyEnd === later.applyEnd ||
-      (earlier.applyStart != null && earlier.applyStart === later.applyStart)
-    : earlier.postedAt === later.postedAt;
+  !earlier.applyEnd ||
+  earlier.applyEnd >= later.postedAt ||
+  earlier.applyEnd === later.applyEnd ||
+  (earlier.applyStart != null && earlier.applyStart === later.applyStart);
 
 const canRevise = (earlier, later) =>
-  later.revisionKind !== 'ORIGINAL' &&
-  earlier.revisionKind !== 'CANCELLATION' &&
-  (earlier.source !== later.source || earlier.programName === later.programName) &&
-  hasCommonRegion(earlier, later) &&
-  isSameRound(earlier, later);
+  isEarlierRevision(earlier, later) &&
+  (earlier.source !== later.source || (earlier.programName === later.programName && earlier.issuer === later.issuer)) &&
+  hasCommonRegion(earlier, later);
 
-/** Returns one key per agency revision. A portal's record stands in for a revision that the agency does not list. */
+// A date in the title tells rounds apart, unless the posting date already shows that the round is the same.
+const listTitles = (...keys) =>
+  keys.map(({ title }) => (keys[0].postedAt === keys[1].postedAt ? removeDates(title) : title));
+
+const isSibling = (earlier, later) =>
+  earlier.programName !== later.programName || hasDifferentBlocks(earlier, later) || hasDifferentSites(earlier, later);
+
+const hasSameTitle = (earlier, later) => earlier.title === later.title;
+
+function hasEquivalentTitle(earlier, later) {
+  const titles = listTitles(earlier, later);
+  const isEquivalent = areTitlesEquivalent(...titles) || (hasCommonSite(earlier, later) && differsByOneJamo(...titles));
+  return isEquivalent && !isSibling(earlier, later);
+}
+
+const hasSimilarTitle = (earlier, later) =>
+  !hasDifferentBlocks(earlier, later) && areTitlesSimilar(...listTitles(earlier, later));
+
+/** Returns one key per revision. A portal's record stands in for a revision that the agency does not list. */
 function listRevisions(keys) {
   const keysByRevision = new Map();
-  for (const key of keys.filter(({ revisionAlias }) => revisionAlias)) {
-    const { revisionAlias } = key;
-    if (keysByRevision.get(revisionAlias)?.alias !== revisionAlias) keysByRevision.set(revisionAlias, key);
+  for (const key of keys) {
+    const revisionId = getRevisionId(key);
+    if (keysByRevision.get(revisionId)?.alias !== revisionId) keysByRevision.set(revisionId, key);
   }
   return [...keysByRevision.values()];
 }
 
-/** Joins each correction or cancellation to the revision that it replaces. Two originals are never joined. */
+/** Returns the earlier revisions of each other notice that `revision` could continue, one list per notice. */
+function listCandidates({ getGroup, canJoinGroups }, revision, roundRevisions) {
+  const hasOriginal = (key) =>
+    getGroup(key).some((other) => other.revisionKind === 'ORIGINAL' && roundRevisions.includes(other));
+  const earlierRevisions = roundRevisions.filter(
+    (earlier) =>
+      canRevise(earlier, revision) &&
+      canJoinGroups(earlier, revision) &&
+      !(hasOriginal(earlier) && hasOriginal(revision)),
+  );
+  return [...groupBy(earlierRevisions, getGroup).values()].filter(
+    (keys) => keys.at(-1).revisionKind !== 'CANCELLATION',
+  );
+}
+
+/** Joins `revision` to the notice that it revises. Returns the uncertain links that remain. */
+function linkRevision(partition, revision, candidates) {
+  const filterCandidates = (keyLists, isMatch) => keyLists.filter((keys) => keys.some((key) => isMatch(key, revision)));
+  const createLinks = (keyLists, isAlternative) =>
+    keyLists.map((keys) => ({ earlier: keys.at(-1), later: revision, isAlternative }));
+
+  const exactMatches = filterCandidates(candidates, hasSameTitle);
+  const titleMatches = exactMatches.length > 0 ? exactMatches : filterCandidates(candidates, hasEquivalentTitle);
+  if (titleMatches.length === 0) return createLinks(filterCandidates(candidates, hasSimilarTitle), false);
+
+  const siteMatches = filterCandidates(titleMatches, hasCommonSite);
+  const matches = siteMatches.length === 1 ? siteMatches : titleMatches;
+  const [match, ...others] =
+    matches.length > 1 ? filterCandidates(matches, ({ applyEnd }) => applyEnd === revision.applyEnd) : matches;
+  if (!match || others.length > 0) return createLinks(matches, false);
+
+  partition.joinGroups(match[0], revision);
+  // A correction can move one notice's deadline to the day on which another closes.
+  const alternatives = revision.revisionKind === 'CORRECTION' ? matches.filter((keys) => keys !== match) : [];
+  return createLinks(alternatives, true);
+}
+
+/**
+ * Joins each correction or cancellation to the revision that it replaces. Two originals are never joined.
+ * Returns `{ earlier, later, isAlternative }` for each pair of keys in which `later` may revise `earlier`;
+ * `isAlternative` says that `later` was joined to another candidate on weak evidence.
+ */
 export function linkRevisions(partition, keys) {
-  const getFields = (key) => [key.revisionAlias.split(':')[0], key.housingType, key.title];
-  for (const revisions of listBuckets(listRevisions(keys), getFields)) {
-    revisions.sort((first, second) => compareAliases(first.revisionAlias, second.revisionAlias));
-    const latestRevisions = new Set();
-    for (const revision of revisions) {
-      const candidates = [...latestRevisions].filter((earlier) => canRevise(earlier, revision));
-      const replaced = findUnique(candidates, ({ applyEnd }) => applyEnd === revision.applyEnd);
-      if (replaced) partition.joinGroups(replaced, revision);
-      latestRevisions.delete(replaced);
-      latestRevisions.add(revision);
-    }
-  }
+  return listBuckets(listRevisions(keys), (key) => [getSequenceName(key), key.housingType]).flatMap((revisions) => {
+    revisions.sort((first, second) => compareAliases(getRevisionId(first), getRevisionId(second)));
+    const revisionsByDate = groupBy(revisions, ({ postedAt }) => postedAt);
+    return revisions
+      .filter(({ revisionKind }) => revisionKind !== 'ORIGINAL')
+      .flatMap((revision) => {
+        const roundRevisions = hasOwnPostingDate(revision)
+          ? revisions.filter((earlier) => isSameRound(earlier, revision))
+          : revisionsByDate.get(revision.postedAt);
+        return linkRevision(partition, revision, listCandidates(partition, revision, roundRevisions));
+      });
+  });
 }

@@ -1,5 +1,5 @@
 import { isWebUrl } from '@munpae/domain';
-import { listDateChanges } from './dateChanges.js';
+import { findCorrectionDate, listDateChanges } from './dateChanges.js';
 import { CARD_RULES } from './mergeCard.js';
 import { mergeLocation } from './mergeLocation.js';
 import { pickFields, SCHEDULE_FIELDS } from './scheduleFields.js';
@@ -20,7 +20,7 @@ import { pickFields, SCHEDULE_FIELDS } from './scheduleFields.js';
 /** The Notice fields that no record gives: id assignment, the notice's document and publication set them. */
 export const UNMERGED_FIELDS = ['id', 'aliases', 'mergedIntoId', 'document', 'publishedAt', 'updatedAt'];
 
-export const LOCATION_FIELDS = ['complexName', 'regionCode', 'regionCodes', 'address', 'lat', 'lng', 'sites'];
+const LOCATION_FIELDS = ['complexName', 'regionCode', 'regionCodes', 'address', 'lat', 'lng', 'sites'];
 
 export const isKnown = (value) => (Array.isArray(value) ? value.length > 0 : value != null);
 export const isCancellation = ({ revisionKind }) => revisionKind === 'CANCELLATION';
@@ -73,8 +73,10 @@ function mergeCautions({ descriptiveRecords, schedule }) {
 
 function mergeRevisionFields({ records: [preferred], announcements, schedule }) {
   const dateChanges = listDateChanges(schedule, announcements);
+  const isCorrected = dateChanges.length > 0 || announcements.some(isCorrection) || null;
   return createResult(preferred, {
-    isCorrected: dateChanges.length > 0 || announcements.some(isCorrection) || null,
+    isCorrected,
+    correctedAt: isCorrected && findCorrectionDate(announcements),
     correctionReason: preferred.correctionReason,
     dateChanges: dateChanges.length > 0 ? dateChanges : null,
   });
@@ -111,6 +113,6 @@ export const MERGE_RULES = [
   createFirstKnownRule('contact'),
   createFirstKnownRule('resultsUrl'),
   { fields: ['cautions'], merge: mergeCautions },
-  { fields: ['isCorrected', 'correctionReason', 'dateChanges'], merge: mergeRevisionFields },
+  { fields: ['isCorrected', 'correctedAt', 'correctionReason', 'dateChanges'], merge: mergeRevisionFields },
   { fields: ['withdrawn'], merge: mergeWithdrawal },
 ];

@@ -1,0 +1,61 @@
+import { formatLongDate } from '@munpae/domain';
+import { applyDocument, loadDocuments } from '../documents/index.js';
+import { applyCorrections, isHidingCorrection } from './corrections/applyCorrections.js';
+import { mergeRecords } from './merging/mergeRecords.js';
+import { listMemberRecords } from './noticeGroups.js';
+import { findNoticeDefect } from './noticeValidation.js';
+import { listUnique } from './parsing/values.js';
+import { loadRecords } from './sourceRecords.js';
+
+/**
+ * @typedef {object} BuildResult
+ * @property {object} group One of the `groups` of `loadGroups`.
+ * @property {object[]} records Its ranked records.
+ * @property {import('./corrections/correctionStore.js').Correction[]} corrections
+ * @property {boolean} isHidden
+ * @property {{ code: string, detail: string, error?: Error } | null} defect Why `notice` must not be served.
+ * @property {object} [sourceNotice] The Notice before the corrections. This and the rest are absent if merging threw.
+ * @property {object} [notice]
+ * @property {Record<string, string>} [fieldAliases]
+ * @property {object} [schedule]
+ */
+
+function formatUncertainLinkCaution({ isEarlier, revisionKind, otherApplyEnd }) {
+  if (!isEarlier) return '제목이 비슷한 이전 공고를 대신하는 공고일 수 있어요. 원문에서 확인해 주세요.';
+  if (revisionKind === 'CANCELLATION')
+    return '제목이 비슷한 취소공고가 있어요. 이 공고가 취소됐는지 원문에서 꼭 확인해 주세요.';
+  const deadline = otherApplyEnd ? `(${formatLongDate(otherApplyEnd, 'ko')} 마감)` : '';
+  return `제목이 비슷한 정정공고${deadline}가 있어요. 이 공고의 일정이 바뀌었는지 원문에서 꼭 확인해 주세요.`;
+}
+
+function buildNotice({ group, records, corrections }, documentsByAlias) {
+  const { id, aliases, uncertainLinks } = group;
+  const { content, fieldAliases, schedule } = mergeRecords(records);
+  const documentedContent = applyDocument(content, { records, documentsByAlias, fieldAliases });
+  const cautions = [...listUnique(uncertainLinks.map(formatUncertainLinkCaution)), ...documentedContent.cautions];
+  const sourceNotice = { id, aliases, ...documentedContent, cautions };
+  const notice = applyCorrections(sourceNotice, corrections, schedule.cautions);
+  return { sourceNotice, notice, fieldAliases, schedule, defect: findNoticeDefect(notice) };
+}
+
+/**
+ * Merges each of `groups`, applies its document and then its corrections, and validates the result.
+ *
+ * @returns {Promise<BuildResult[]>}
+ */
+export async function buildGroupNotices(db, groups, allCorrections) {
+  const aliases = groups.flatMap(({ members }) => members.map(({ alias }) => alias));
+  const recordsByAlias = await loadRecords(db, aliases);
+  const documentsByAlias = await loadDocuments(db, aliases);
+  return groups.map((group) => {
+    const records = listMemberRecords(group.members, recordsByAlias);
+    const corrections = allCorrections.filter(({ alias }) => group.aliases.includes(alias));
+    const inputs = { group, records, corrections, isHidden: corrections.some(isHidingCorrection) };
+    try {
+      return { ...inputs, ...buildNotice(inputs, documentsByAlias) };
+    } catch (error) {
+      // One group that cannot be merged would otherwise stop every later publication.
+      return { ...inputs, defect: { code: 'MERGE_ERROR', detail: error.message, error } };
+    }
+  });
+}
