@@ -1,11 +1,13 @@
-import { addDays, countDaysBetween } from '@munpae/domain';
+import { addDays, addMonths, countDaysBetween } from '@munpae/domain';
 import { COMPLEX_NAMES, DISTRICTS } from './districts.js';
 import { HUG_PROGRAM, PROGRAMS } from './programs.js';
 import { createRandom } from './random.js';
 import { addBusinessDays, createSchedule, isBusinessDay, shiftSchedule } from './schedules.js';
 
 const EPOCH_DATE = '2020-01-06';
+const DEFAULT_NOTICES_PER_DAY = 4;
 const MAX_NOTICES_PER_DAY = 990;
+const MOVE_IN_DELAY_MONTHS = { SALE: [20, 36], RENTAL: [5, 14] };
 const HUG_ROUND_INTERVAL_DAYS = 14;
 const HUG_REGION_CODES = ['11', '28', '41'];
 
@@ -26,13 +28,13 @@ function createSite(random, program, district, blockNumber) {
     address: [district.provinceName, district.districtName, `${name}로 ${random.drawInteger(1, 240)}`]
       .filter(Boolean)
       .join(' '),
-    unitTypes: program.unitTypes.map(([size, group]) => ({
+    unitTypes: program.unitTypes.map(([size, group, tierRate = 1]) => ({
       code: `${size}A`,
       group,
       area: `${size}.${random.drawInteger(10, 99)}`,
       unitCount: random.drawInteger(8, 120),
-      amountKrw: roundTo(size * program.amountKrwPerM2 * priceLevel, 100_000),
-      monthlyRentKrw: roundTo(size * program.monthlyRentKrwPerM2 * priceLevel, 1000),
+      amountKrw: roundTo(size * program.amountKrwPerM2 * priceLevel * tierRate, 100_000),
+      monthlyRentKrw: roundTo(size * program.monthlyRentKrwPerM2 * priceLevel * tierRate, 1000),
     })),
   };
 }
@@ -63,9 +65,17 @@ function drawRevisions(random, program, postedAt) {
   return [original, { kind: 'CORRECTION', postedAt, schedule: postponedSchedule, reason: '접수 일정 변경' }];
 }
 
+// EPOCH_DATE is a Monday.
+function getProgram(seed, postedAt, index) {
+  const dayCount = countDaysBetween(EPOCH_DATE, postedAt);
+  const weekdayCount = dayCount - 2 * Math.floor(dayCount / 7);
+  const offset = createRandom(seed).drawInteger(0, PROGRAMS.length);
+  return PROGRAMS[(offset + weekdayCount * DEFAULT_NOTICES_PER_DAY + index) % PROGRAMS.length];
+}
+
 function createNotice(seed, postedAt, index) {
   const random = createRandom(`${seed}:${postedAt}:${index}`);
-  const program = random.drawItem(PROGRAMS);
+  const program = getProgram(seed, postedAt, index);
   // Distinct within a posting date, so that ingestion does not take two samples for one notice.
   const blockNumber = (countDaysBetween(EPOCH_DATE, postedAt) % 9) + index + 1;
   const sites = drawDistricts(random, program).map((district) => createSite(random, program, district, blockNumber));
@@ -79,9 +89,18 @@ function createNotice(seed, postedAt, index) {
     postedAt,
     sites,
     hasDetail,
-    closingTime: random.drawItem(['16:00', '17:00', '17:00', '17:00', null]),
+    closingTime: program.isInPersonOnly ? null : random.drawItem(['16:00', '17:00', '17:00', '17:00', null]),
     phoneNumber: random.drawBoolean(0.85) ? getCallCentreNumber(program) : '',
     revisions: drawRevisions(random, program, postedAt),
+    // Sources give an occupied complex the month of its first residents.
+    moveInMonth: addMonths(
+      postedAt,
+      sites.length > 1 ? -90 : random.drawInteger(...MOVE_IN_DELAY_MONTHS[program.tenure]),
+    ).slice(0, 7),
+    // The number of days, from the first, on which an office takes applications from seniors.
+    officeDayCount: random.drawItem([0, 1, 3]),
+    // GH usually refers to the document instead.
+    hasListedAmounts: random.drawBoolean(0.5),
   };
 }
 
@@ -103,7 +122,7 @@ function createHugRound(seed, date) {
  * Returns invented notices: `noticesPerDay` for each business day from `startDate` to `endDate`, and HUG's rounds.
  * A notice depends only on `seed`, its posting date and its index, so another range leaves it unchanged.
  */
-export function generateSampleNotices({ startDate, endDate, noticesPerDay = 4, seed = 1 }) {
+export function generateSampleNotices({ startDate, endDate, noticesPerDay = DEFAULT_NOTICES_PER_DAY, seed = 1 }) {
   if (!Number.isInteger(noticesPerDay) || noticesPerDay < 0 || noticesPerDay > MAX_NOTICES_PER_DAY) {
     throw new RangeError(
       `noticesPerDay must be an integer from 0 to ${MAX_NOTICES_PER_DAY}; received ${noticesPerDay}`,

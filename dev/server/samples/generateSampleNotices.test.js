@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, HOUSING_TYPES, REGION_CODES } from '@munpae/domain';
 import { generateSampleNotices } from './generateSampleNotices.js';
+import { PROGRAMS } from './programs.js';
 import { isBusinessDay } from './schedules.js';
 
 const YEAR = { startDate: '2026-01-08', endDate: '2027-01-07' };
@@ -29,6 +30,17 @@ test('ids are unique, and every deadline is a business day after the posting dat
     for (const { endDate } of schedule.windows) assert.ok(isBusinessDay(endDate) && endDate > postedAt, endDate);
   }
   assert.deepEqual(['2027-01-01', '2027-01-02', '2027-01-03', '2027-01-04'].filter(isBusinessDay), ['2027-01-04']);
+});
+
+test('nearly every program has an unclosed notice on any day', () => {
+  const notices = generateSampleNotices({ startDate: '2026-11-01', endDate: '2027-12-31' });
+  const programCount = new Set(PROGRAMS).size;
+  for (let today = '2027-01-01'; today < '2028'; today = addDays(today, 3)) {
+    const unclosedNotices = notices.filter(
+      ({ postedAt, revisions }) => postedAt <= today && revisions.at(-1).schedule.applyEnd >= today,
+    );
+    assert.ok(new Set(unclosedNotices.map(({ program }) => program)).size >= programCount * 0.8, today);
+  }
 });
 
 test('any hundred days have every type, region and kind of revision', () => {

@@ -1,10 +1,17 @@
 /** example.com is reserved for examples, so a sample never links to a real notice. */
 export const SAMPLE_URL = 'https://example.com/?sample=munpae';
 
-/** An axios response interceptor. GH and HUG send no link, so their adapters compose one on the agency's real site. */
+function replaceLinks(value) {
+  for (const [name, member] of Object.entries(value ?? {})) {
+    if (typeof member === 'object') replaceLinks(member);
+    else if (/url$/i.test(name) && !member.startsWith(SAMPLE_URL)) value[name] = SAMPLE_URL;
+  }
+}
+
+/** An axios response interceptor. Adapters compose the links that a source does not send, on the agency's real site. */
 export function replaceAgencyLinks(response) {
   for (const notice of response.data?.notices ?? [response.data]) {
-    if (notice?.originalUrl) notice.originalUrl = SAMPLE_URL;
+    if (notice?.originalUrl) replaceLinks(notice);
   }
   return response;
 }

@@ -1,6 +1,18 @@
-import { countUnits, formatAreaRange, formatDottedDate, formatPeriod, SAMPLE_CAUTIONS, slicePage } from './posts.js';
+import {
+  countUnits,
+  formatAreaRange,
+  formatDottedDate,
+  formatOfficePeriod,
+  formatPeriod,
+  getOfficeAddress,
+  OFFICE_GUIDANCE,
+  SAMPLE_CAUTIONS,
+  slicePage,
+} from './posts.js';
 
 const PAGE_SIZE = 10;
+// As on the real page. The worker downloads from GH_ORIGIN instead, which is this server.
+const FILE_ORIGIN = 'https://apply-cdn.gh.or.kr';
 const RENTAL_BOARD = 'sr7150';
 const LIST_HEADERS = ['번호', '유형', '공고명', '지역', '첨부', '게시일', '마감일', '상태', '경쟁률', '조회수'];
 
@@ -41,9 +53,15 @@ function renderList(posts, page) {
     </table>`;
 }
 
-const renderUnitType = ({ code, group = '', area, unitCount }) => `<tr class="tb_house_con">
+const renderAmount = ({ hasListedAmounts }, amountKrw) =>
+  `<td>${hasListedAmounts ? amountKrw.toLocaleString('en-US') : '공고문 확인'}</td>`;
+
+const renderUnitType = (
+  notice,
+  { code, group = '', area, unitCount, amountKrw, monthlyRentKrw },
+) => `<tr class="tb_house_con">
   <td><button type="button">${code} ${group}</button></td><td>${area}</td><td>${unitCount}</td>
-  <td>공고문 확인</td><td>공고문 확인</td><td></td>
+  ${renderAmount(notice, amountKrw)}${renderAmount(notice, monthlyRentKrw)}<td></td>
 </tr>`;
 
 function renderSiteTab({ notice, schedule }, site, index) {
@@ -52,28 +70,39 @@ function renderSiteTab({ notice, schedule }, site, index) {
     소재지: `<span>${site.address}</span>`,
     '전용면적(m²)': formatAreaRange(site),
     모집호수: countUnits(site),
+    입주예정월: notice.sites.length > 1 ? '별도안내' : formatDottedDate(notice.moveInMonth),
   };
+  const unitTypeRows = site.unitTypes.map((unitType) => renderUnitType(notice, unitType));
   const stages = Object.entries({
     온라인접수기간: formatPeriod(schedule.applyStart, schedule.applyEnd, notice.closingTime),
+    ...(notice.officeDayCount > 0 && { 현장접수기간: formatOfficePeriod({ notice, schedule }) }),
     '서류제출대상자 발표일': `${formatDottedDate(schedule.shortlistAt)} 17:00`,
     서류제출기간: formatPeriod(schedule.documentStart, schedule.documentEnd),
     당첨자발표일: `${formatDottedDate(schedule.winnersAt)} 17:00`,
   });
   return `<div id="tab${index + 1}">
     <table><caption>사업지구별 공급정보</caption><tbody>${renderFields(fields)}</tbody></table>
-    <h5>주택형 안내</h5><table><tbody class="tb_house">${site.unitTypes.map(renderUnitType).join('')}</tbody></table>
+    <h5>주택형 안내</h5><table><tbody class="tb_house">${unitTypeRows.join('')}</tbody></table>
     <h5>공급일정</h5>
     <ul class="bul_list">${stages.map(([label, text]) => `<li><span><b>${label} : </b>${text}</span></li>`).join('')}</ul>
   </div>`;
 }
 
+const renderFileLink = (post) =>
+  `<a href="${FILE_ORIGIN}/sr/${getBoard(post)}/selectFileDown.do?pbancNo=${post.id}&amp;atchFileDtlSn=1">
+    ${post.notice.title} 공고문.pdf (40000 Byte)</a>`;
+
 function renderDetail(post) {
   const { notice } = post;
+  const hasOffice = getBoard(post) === RENTAL_BOARD && notice.officeDayCount > 0;
+  const office = { 소재지: hasOffice ? getOfficeAddress(notice) : '', 전화번호: notice.phoneNumber };
+  const guidanceLines = ['※ 신청방법 : 인터넷 접수', ...(hasOffice ? [OFFICE_GUIDANCE] : []), ...SAMPLE_CAUTIONS];
   const fields = {
     공고명: `<b>${post.marker}${notice.title}</b>`,
     공고상태: getStatusText(post),
     유형: notice.program.name,
     공고일: formatDottedDate(post.postedAt),
+    공고문: renderFileLink(post),
   };
   // The purchased-rental board has no tabs; its application dates are on the main page.
   const tabs =
@@ -82,8 +111,8 @@ function renderDetail(post) {
     <h5>상세정보</h5><table><caption>청약공고 상세정보</caption><tbody>${renderFields(fields)}</tbody></table>
     ${tabs.join('')}
     <h5>접수처 정보</h5>
-    <table><tbody class="tb_infofc">${renderFields({ 소재지: '', 전화번호: notice.phoneNumber })}</tbody></table>
-    <h5>안내사항</h5><div class="bg_box"><span>${SAMPLE_CAUTIONS.join('<br>')}</span></div>
+    <table><tbody class="tb_infofc">${renderFields(office)}</tbody></table>
+    <h5>안내사항</h5><div class="bg_box"><span>${guidanceLines.join('<br>')}</span></div>
   </div>`;
 }
 

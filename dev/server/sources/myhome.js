@@ -4,6 +4,7 @@ import { countUnits, createSampleUrl, formatCompactDate, slicePage } from './pos
 
 const OPERATIONS = { RENTAL: 'rsdtRcritNtcList', SALE: 'ltRsdtRcritNtcList' };
 const REVISION_NAMES = { ORIGINAL: '일반공고', CORRECTION: '정정공고', CANCELLATION: '취소공고' };
+const SUPPLY_TYPE_NAMES = { 든든전세주택: '매입임대', '청년 매입임대': '매입임대', '10년 공공임대': '10년임대' };
 
 function createRow(post, site, index) {
   const { notice, schedule } = post;
@@ -33,10 +34,12 @@ function createRow(post, site, index) {
     pnu: '',
     sumSuplyCo: countUnits(site),
     ...(isRental && {
-      suplyTyNm: notice.program.housingType === 'SECURE_JEONSE' ? '매입임대' : notice.program.name,
+      suplyTyNm: SUPPLY_TYPE_NAMES[notice.program.name] ?? notice.program.name,
       rentGtn: site.unitTypes[0].amountKrw,
       mtRntchrg: site.unitTypes[0].monthlyRentKrw,
     }),
+    // Programs of scattered homes state terms instead of amounts, and have one row per district.
+    ...(notice.program.terms && { houseSn: 0, hsmpNm: '', fullAdres: '', rentGtn: 0, mtRntchrg: 0 }),
   };
 }
 

@@ -1,5 +1,6 @@
 // A post is one revision of a sample notice, as a source shows it on a given day.
 import { SAMPLE_URL } from '../samples/sampleLinks.js';
+import { addBusinessDays } from '../samples/schedules.js';
 
 const TITLE_MARKERS = { ORIGINAL: '', CORRECTION: '[정정공고]', CANCELLATION: '[취소공고]' };
 const MAX_REVISION_COUNT = 10;
@@ -9,6 +10,8 @@ export const SAMPLE_CAUTIONS = [
   '※ 1세대 1주택만 신청할 수 있으며, 중복 신청하면 모두 무효 처리됩니다.',
 ];
 
+export const OFFICE_GUIDANCE = '※ 인터넷 신청이 어려운 65세 이상 고령자와 장애인에 한하여 현장접수가 가능합니다.';
+
 export const createSampleUrl = (query) => `${SAMPLE_URL}&${new URLSearchParams(query)}`;
 
 export const formatCompactDate = (date = '') => date.replaceAll('-', '');
@@ -16,6 +19,15 @@ export const formatDottedDate = (date = '') => date.replaceAll('-', '.');
 
 export const formatPeriod = (startDate, endDate, closingTime) =>
   `${formatDottedDate(startDate)} 10:00 ~ ${formatDottedDate(endDate)} ${closingTime ?? '17:00'}`;
+
+export const getOfficeAddress = ({ sites: [site] }) => `${site.address} 관리동 1층 접수처`;
+
+/** Returns the period in which the office takes applications, or null if it takes none. */
+export function formatOfficePeriod({ notice: { officeDayCount }, schedule: { applyStart, applyEnd } }) {
+  if (!officeDayCount) return null;
+  const [endDate] = [addBusinessDays(applyStart, officeDayCount - 1), applyEnd].sort();
+  return formatPeriod(applyStart, endDate, '16:00');
+}
 
 export const formatAreaRange = ({ unitTypes }) => `${unitTypes[0].area} ~ ${unitTypes.at(-1).area}`;
 

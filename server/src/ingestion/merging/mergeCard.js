@@ -10,19 +10,25 @@ const hasAmounts = ({ amounts }) => amounts.length > 0;
 const GENERIC_NAME_PATTERN =
   /행복주택|(국민|영구|통합공공|공공)임대(주택)?|아파트|블[록럭]|단지|지구|BL|LH|[^가-힣A-Z\d]/g;
 
+const getSiteKey = (siteName) => siteName.toUpperCase().replace(GENERIC_NAME_PATTERN, '');
+
 const listSites = (unitTypes) =>
   [...groupBy(unitTypes, ({ siteName }) => siteName)].map(([siteName, rows]) => ({
     siteName,
-    key: (siteName ?? '').toUpperCase().replace(GENERIC_NAME_PATTERN, ''),
+    key: getSiteKey(siteName ?? ''),
+    baseKey: getSiteKey(siteName?.replace(/\(.*?\)/g, '') ?? ''),
     units: sumCounts(rows.map(({ units }) => units)),
   }));
 
 // `A1` must not match `A14`.
 const containsKey = (key, part) => part !== '' && new RegExp(`${part}(?!\\d)`).test(key);
 
-// Sources name a complex by its block or by its number, so an equal count of homes is the second criterion.
+const matchKeys = (first, second) => containsKey(first, second) || containsKey(second, first);
+
+// Sources name a complex by its block or by its number, so an equal count of homes is the last criterion.
 const SITE_CRITERIA = [
-  (first, second) => containsKey(first.key, second.key) || containsKey(second.key, first.key),
+  (first, second) => matchKeys(first.key, second.key),
+  (first, second) => matchKeys(first.baseKey, second.baseKey),
   (first, second) => first.units !== null && first.units === second.units,
 ];
 
