@@ -6,22 +6,23 @@ import { listUnique, removeDuplicates } from './values.js';
 // 모바일 alone is absent: `모바일 청약 불가` leaves the website open.
 const KIND_PATTERNS = { ONLINE: /인터넷|온라인|청약 ?플러스/, IN_PERSON: /현장|방문|센터에서/, POSTAL: /우편/ };
 
-const CHANNEL = '(?:인터넷|온라인|모바일|PC|현장|방문|(?:등기 ?)?우편|(?:주민|복지|지원)센터에서)';
-const CHANNEL_LIST = `${CHANNEL}(?:(?:[ ,·ㆍ/()]|및|또는){0,4}${CHANNEL}){0,4}`;
+const CHANNEL =
+  '(?:(?:인터넷|온라인)(?:\\((?:PC|모바일|[ ,·/])+\\))?|모바일|PC|현장|방문|(?:등기 ?)?(?<!전자 ?)우편|(?:주민|복지|지원)센터에서)';
+const CHANNEL_LIST = `${CHANNEL}(?:(?:[ ,·ㆍ/]|및|또는){0,4}${CHANNEL}){0,4}`;
 const ACTION = '(?:(?:청약|신청|접수) ?){1,3}';
 const NEGATION = '\\)?[은는이가을를도]? ?(?:일체 |절대 )?(?:불가|받지|하지 않|할 수 없|없)';
 // `방문 청약접수는 불가`, `인터넷·모바일 신청`
 const MENTION_PATTERN = new RegExp(`(${CHANNEL_LIST})\\)?(?:으?로만?)? ?${ACTION}(${NEGATION})?`, 'g');
 // `청약신청은 인터넷 …`, `신청방법 : 방문`
 const INVERTED_MENTION_PATTERN = new RegExp(
-  `(?:청약|신청|접수)(?:[은는(]| ?방법 ?:) ?(${CHANNEL_LIST}|LH ?청약 ?플러스)`,
+  `(?:청약|신청|접수)(?:[은는(]| ?방법 ?:) ?(${CHANNEL_LIST}|LH ?청약 ?플러스)((?:으?로)?${NEGATION})?`,
   'g',
 );
 const OTHER_STAGE_PATTERN = /서류|계약|당첨자/;
 
-const RESTRICTION_PATTERN = /^(.*?) ?(?:에 ?한(?:하여|해서|해|함|정)|만 (?=현장|방문))/;
+const RESTRICTION_PATTERN = /^(.*?) ?(?:에 ?한(?:하여|해서|해|함|정)|(?:만|[은는]|의 경우) (?=현장|방문))/;
 const RESTRICTED_APPLICANT_PATTERN = /고령|\d세|장애|취약|어려[운우]/;
-const RESTRICTION_PREFIX_PATTERN = /^.*(?:위하여|위해|접수는|신청은|하[며되나],?|다만,?|단,) /;
+const RESTRICTION_PREFIX_PATTERN = /^.*(?:위하여|위해|접수는|신청은|하[며되나],?|다만,?|단,) |^.*(?:접수|신청)\(/;
 const MAX_RESTRICTION_LENGTH = 80;
 
 const COMMUNITY_CENTER_PATTERN = /(주민|행정복지)센터/;
@@ -29,7 +30,7 @@ const COMMUNITY_CENTER_NOTE = '주소지 관할 행정복지센터(주민센터)
 const CONTACT_DEADLINE_PATTERN = /(\d{2,4}\.\d\d?\.\d\d?)\.?(?:\(.\))? ?까지 (?:사전 ?)?(?:연락|예약)/;
 const RESERVATION_PATTERN = /사전(에 연락| ?예약)/;
 
-const PERIOD_LINE_PATTERN = /^([^:\d]*)(?:기 ?간|일 ?시|일 ?정|일 ?자|접수일?) ?: ?(.+)$/;
+const PERIOD_LINE_PATTERN = /^([^:\d]*)(?:기 ?간|일 ?시|일 ?정|일 ?자|접수일?) ?: ?(.*\p{Nd}.*)$/u;
 const ADDRESS_LINE_PATTERN = /^([^:\d]*)(?:주 ?소|장 ?소|접수처) ?: ?(.+)$/;
 const UNQUALIFIED_LABEL_PATTERN = /^(?:신청|접수| )*$/;
 
@@ -65,7 +66,7 @@ function parseReservationNote(statement) {
  */
 function listLabelledValues(texts, linePattern, kind) {
   return texts.flatMap((text) => {
-    const lines = listLines(text).map(removeBullet);
+    const lines = listLines(text).map((line) => removeBullet(line).replaceAll('：', ':'));
     return lines.flatMap((line, index) => {
       const [, qualifier, value] = line.match(linePattern) ?? [];
       if (!value) return [];

@@ -1,4 +1,5 @@
 import { FOLLOW_UP_FIELDS, formatDate } from '@munpae/domain';
+import { IN_PERSON_WINDOW_LABEL } from './applicationMethods.js';
 import { findMaximum, findMinimum, listUnique } from './values.js';
 import { buildWindows } from './windows.js';
 
@@ -27,10 +28,15 @@ function resolveApplication(entries, otherDeadlines) {
   const firstStart = findMinimum(entries.map(({ startDate }) => startDate));
   const finalEntries = entries.filter(({ endDate }) => endDate === applyEnd);
   const closingTimes = listUnique(finalEntries.map(({ endTime }) => endTime)).sort();
+  // An office's hours say nothing about a website whose closing time is unknown.
+  const hasOnlyOfficeHours = finalEntries.every(
+    ({ label, endTime }) => Boolean(endTime) === (label === IN_PERSON_WINDOW_LABEL),
+  );
+  const isClosingTimeUnknown = hasOnlyOfficeHours && finalEntries.some(({ endTime }) => !endTime);
   return {
     applyStart: firstStart > applyEnd ? null : firstStart,
     applyEnd,
-    applyEndTime: closingTimes.at(-1) ?? null,
+    applyEndTime: isClosingTimeUnknown ? null : (closingTimes.at(-1) ?? null),
     applicationWindows: buildWindows(entries),
     scheduleCautions: [
       ...(laterDeadlines.length > 0 ? [describeLaterDeadlines(laterDeadlines)] : []),

@@ -1,5 +1,5 @@
 import { FOLLOW_UP_FIELDS } from '@munpae/domain';
-import { resolveSchedule } from '../parsing/schedule.js';
+import { isImplausibleDeadline, resolveSchedule } from '../parsing/schedule.js';
 import { findMaximum } from '../parsing/values.js';
 
 const STALE_DETAIL_CAUTION = '마감일이 바뀐 공고예요. 세부 일정은 공고문에서 다시 확인해 주세요.';
@@ -8,14 +8,18 @@ const STALE_DETAIL_CAUTION = '마감일이 바뀐 공고예요. 세부 일정은
  * Combines the schedule of a stored `detail` with the list's deadline. When that deadline has changed since the detail
  * was received, it replaces the detail's last day, and the closing time and later stages are no longer known for sure.
  */
-export function resolveDetailSchedule({ detail, listDeadline, entries, otherDeadlines = [], followUps, cautions }) {
-  const isStale = entries.length > 0 && detail?.content && listDeadline && listDeadline !== detail.listDeadline;
+export function resolveDetailSchedule({ detail, listDeadline: statedDeadline, otherDeadlines = [], ...fields }) {
+  const { entries, followUps, postedAt } = fields;
+  const endDates = entries.map(({ endDate }) => endDate);
+  const listDeadline = isImplausibleDeadline(statedDeadline, endDates, postedAt) ? null : statedDeadline;
+  const hasMoved =
+    listDeadline !== detail?.listDeadline && !isImplausibleDeadline(detail?.listDeadline, endDates, postedAt);
+  const isStale = entries.length > 0 && detail?.content && listDeadline && hasMoved;
   if (!isStale) {
-    const deadlines = [...otherDeadlines, listDeadline];
-    return { listDeadline, ...resolveSchedule({ entries, otherDeadlines: deadlines, followUps, cautions }) };
+    return { listDeadline, ...resolveSchedule({ ...fields, otherDeadlines: [...otherDeadlines, statedDeadline] }) };
   }
 
-  const staleDeadline = findMaximum(entries.map(({ endDate }) => endDate));
+  const staleDeadline = findMaximum(endDates);
   const moveEnd = (entry) => ({
     ...entry,
     ...(entry.startDate > listDeadline && { startDate: null, startTime: null }),

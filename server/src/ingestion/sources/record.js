@@ -3,6 +3,7 @@ import { isCompanySupply, isOperatorRecruitment } from '../parsing/housingType.j
 import { resolveSchedule } from '../parsing/schedule.js';
 import { sortUnitTypes } from '../parsing/unitTypes.js';
 import { listUnique, removeDuplicates } from '../parsing/values.js';
+import { getResultsUrl } from './definitions.js';
 
 const REQUIRED_FIELDS = { sourceId: 'INVALID_ID', title: 'INVALID_TITLE', postedAt: 'INVALID_POSTING_DATE' };
 // Databases write this year for any unset date, so only in a correction does it mean a postponement.
@@ -25,7 +26,7 @@ const PLACEHOLDER_CAUTION =
  * @property {boolean} hasDetail whether more than a list row was read
  * @property {?string} listDeadline the list row's deadline, which can differ from `applyEnd`
  * @property {?string} applyEnd null until the source gives a plausible deadline
- * @property {boolean} [isPostponed] whether the source has replaced the deadline with a placeholder
+ * @property {?true} isPostponed set if the source has replaced the deadline with a placeholder
  * @property {string[]} scheduleCautions the cautions that apply only where this record's dates are used
  * @property {string[]} provinceNames as the source writes them
  * @property {object[]} sites results of `parseSite`, not yet located
@@ -73,6 +74,8 @@ export function createRecord({ groupLabels = [], isClosedEarly, placeholderYear,
     listDeadline: null,
     linkedAliases: [],
     hasDetail: false,
+    isPostponed: null,
+    resultsUrl: getResultsUrl(fields),
     units: null,
     areaMinM2: null,
     areaMaxM2: null,

@@ -8,6 +8,8 @@ export const createComplex = (overrides = {}) => ({
   address: '경기도 수원시 영통구 새빛동 10',
   area: '16.4 ~ 36.905',
   units: 18,
+  moveInMonth: '별도안내',
+  amounts: ['공고문 확인', '공고문 확인'],
   unitType: '36A 청년,신혼부부, 한부모가족',
   schedule: {
     온라인접수기간: '2027.01.18 10:00 ~ 2027.01.20 18:00',
@@ -30,6 +32,7 @@ export const createPost = (overrides = {}) => ({
   postedAt: '2027-01-04',
   closingDate: '2027-01-20',
   viewCount: 10,
+  files: [],
   complexes: [createComplex()],
   guidance: '※ 청약은 인터넷으로만 가능합니다.<br><br>※ 자세한 사항은 공고문을 확인하시기 바랍니다.',
   ...overrides,
@@ -56,13 +59,17 @@ const renderComplex = (complex, index) => `<div id="tab${index + 1}">
   <tr><th>전화번호</th><td>031-555-0100</td><th>접수처 운영기간</th><td>2027.01.11~2027.01.29</td></tr></tbody></table>
   <table><caption>사업지구별 공급정보</caption>
   <tr><th>지구명</th><td>${complex.name}</td><th>소재지</th><td><span>${complex.address} </span><button>지도보기</button></td></tr>
-  <tr><th>전용면적(m²)</th><td>${complex.area}</td><th>모집호수</th><td>${complex.units}</td></tr></table>
+  <tr><th>전용면적(m²)</th><td>${complex.area}</td><th>모집호수</th><td>${complex.units}</td></tr>
+  <tr><th>입주예정월</th><td>${complex.moveInMonth}</td></tr></table>
   <table><tr class="tb_house_con"><td><button>${complex.unitType}</button></td><td>36.9</td><td>1</td>
-  <td>공고문 확인</td><td>공고문 확인</td></tr></table>
+  <td>${complex.amounts[0]}</td><td>${complex.amounts[1]}</td></tr></table>
   <h5>안내사항</h5><div>이 단지는 방문 접수만 가능합니다.</div>
   <h5>공급일정</h5><ul class="bul_list">${Object.entries(complex.schedule).map(renderScheduleLine).join('')}</ul></div>`;
 
-const renderDetail = (post) => `<html><div class="sub_textbox"><table><caption>청약공고 상세정보</caption></table>
+const renderFile = ([name, href]) => `<a href="${href}"> ${name} (690688 Byte) </a>`;
+
+const renderDetail = (post) => `<html><div class="sub_textbox"><table><caption>청약공고 상세정보</caption>
+  <tr><th>공고문</th><td>${post.files.map(renderFile).join('')}</td></tr></table>
   ${post.complexes.map(renderComplex).join('')}<h5> 안내사항</h5><div><span>${post.guidance}</span></div></div></html>`;
 
 const renderCard = (pbancNo, period) =>

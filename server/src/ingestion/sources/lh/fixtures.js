@@ -1,4 +1,5 @@
 import { slicePage } from '../fixtures.js';
+import { parseLhPayload } from './parse.js';
 
 /** Returns the list row of a 행복주택 notice that closes on 2027-01-20. */
 export const createListRow = (overrides = {}) => ({
@@ -85,3 +86,15 @@ export const createLhHandler = (state) => (request) => {
     .map((row, index, { length }) => ({ ...row, RNUM: String(index + 1), ALL_CNT: String(length) }));
   return createReply(query, { dsList: slicePage(rows, query.PAGE, state.pageSize ?? query.PG_SZ) });
 };
+
+/** Parses a list row with the overrides `row` and the datasets `detail` and `supply`. Returns a record or a skip reason. */
+export function parseNotice({ row: overrides, detail, supply } = {}) {
+  const row = createListRow(overrides);
+  const listDeadline = row.CLSG_DT.replaceAll('.', '-');
+  const { record, skipReason } = parseLhPayload({
+    row,
+    detail: { content: detail, listDeadline },
+    supply: { content: supply },
+  });
+  return record ?? skipReason;
+}

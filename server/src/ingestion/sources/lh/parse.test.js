@@ -5,22 +5,11 @@ import {
   createListRow,
   createRentalSchedule,
   createSaleSchedule,
+  parseNotice,
   RENTAL_DETAIL,
   RENTAL_SUPPLY,
   SALE_TYPE,
 } from './fixtures.js';
-import { parseLhPayload } from './parse.js';
-
-function parseNotice({ row: overrides, detail, supply } = {}) {
-  const row = createListRow(overrides);
-  const listDeadline = row.CLSG_DT.replaceAll('.', '-');
-  const { record, skipReason } = parseLhPayload({
-    row,
-    detail: { content: detail, listDeadline },
-    supply: { content: supply },
-  });
-  return record ?? skipReason;
-}
 
 const parseRentalSchedule = (overrides, row) =>
   parseNotice({ row, detail: { dsSplScdl: [createRentalSchedule(overrides)] } });

@@ -56,7 +56,7 @@ function addInPersonEntry(entries, methods) {
   const method = methods.find(({ kind }) => kind === 'IN_PERSON');
   const period = method && findCommonPeriod([method]);
   const closesLater = ({ endDate, endTime }) =>
-    endDate > period.endDate || (endDate === period.endDate && endTime > period.endTime);
+    endDate > period.endDate || (endDate === period.endDate && (endTime ?? '24:00') > period.endTime);
   if (!period || !entries.some(closesLater)) return entries;
   const defaultLabel = findCommonPeriod(entries) && ONLINE_WINDOW_LABEL;
   return [
