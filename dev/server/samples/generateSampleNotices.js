@@ -99,8 +99,6 @@ function createNotice(seed, postedAt, index) {
     ).slice(0, 7),
     // The number of days, from the first, on which an office takes applications from seniors.
     officeDayCount: random.drawItem([0, 1, 3]),
-    // GH usually refers to the document instead.
-    hasListedAmounts: random.drawBoolean(0.5),
   };
 }
 

@@ -91,7 +91,9 @@ export const HUG_PROGRAM = { ...JEONSE, sources: ['HUG'], windows: [['', 0, 14]]
 // [share of the notices, program]. The first of a program's `sources` issues it.
 const PROGRAM_WEIGHTS = [
   [8, HAPPY],
-  [3, { ...HAPPY, sources: ['GH'], unitTypes: TIERED_HAPPY_UNITS }],
+  [2, { ...HAPPY, sources: ['GH'] }],
+  // GH's page usually refers to the document instead.
+  [2, { ...HAPPY, sources: ['GH'], unitTypes: TIERED_HAPPY_UNITS, hasListedAmounts: true }],
   [5, NATIONAL_RENTAL],
   [1, { ...NATIONAL_RENTAL, sources: ['GH'] }],
   [2, { ...NATIONAL_RENTAL, sources: ['MYHOME'], windows: LONG_WINDOW }],

@@ -1,3 +1,4 @@
+import { createSampleDocument } from '../documents/sampleDocument.js';
 import {
   countUnits,
   formatAreaRange,
@@ -53,8 +54,8 @@ function renderList(posts, page) {
     </table>`;
 }
 
-const renderAmount = ({ hasListedAmounts }, amountKrw) =>
-  `<td>${hasListedAmounts ? amountKrw.toLocaleString('en-US') : '공고문 확인'}</td>`;
+const renderAmount = ({ program }, amountKrw) =>
+  `<td>${program.hasListedAmounts ? amountKrw.toLocaleString('en-US') : '공고문 확인'}</td>`;
 
 const renderUnitType = (
   notice,
@@ -134,5 +135,11 @@ export async function ghRoutes(app, { posts }) {
   app.get('/sb/sr/:board/selectPbancDetailView.do', ({ query }, reply) => {
     const post = posts.findPost(query.pbancNo);
     return post?.notice.sources.includes('GH') ? sendPage(reply, renderDetail(post)) : reply.callNotFound();
+  });
+
+  app.get('/sr/:board/selectFileDown.do', async ({ query }, reply) => {
+    const post = posts.findPost(query.pbancNo);
+    if (!post?.notice.sources.includes('GH')) return reply.callNotFound();
+    return reply.type('application/pdf').send(await createSampleDocument(post));
   });
 }

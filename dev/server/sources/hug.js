@@ -1,3 +1,4 @@
+import { createSampleDocument } from '../documents/sampleDocument.js';
 import { formatCompactDate } from './posts.js';
 
 export const HUG_API_KEY = 'sample-hug-key';
@@ -23,5 +24,11 @@ export async function hugRoutes(app, { posts }) {
     if (query.API_KEY !== HUG_API_KEY) return [];
     const openPosts = posts.listPosts('HUG').filter(({ hasClosed }) => !hasClosed);
     return openPosts.length > 0 ? openPosts.flatMap(createRows) : [{ ERROR_CODE: '03', ERROR_MSG: 'NO_DATA' }];
+  });
+
+  app.get('/hug/homepage_file_upload/:fileName', async ({ params }, reply) => {
+    const getFileName = ({ notice }) => `jeonse_notice_${formatCompactDate(notice.postedAt).slice(2)}.pdf`;
+    const post = posts.listPosts('HUG').find((candidate) => getFileName(candidate) === params.fileName);
+    return post ? reply.type('application/pdf').send(await createSampleDocument(post)) : reply.callNotFound();
   });
 }

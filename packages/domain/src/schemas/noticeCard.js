@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { documentPageSchema } from './noticeDocument.js';
 import {
   applicantGroupsSchema,
+  closingTimeSchema,
   dateSchema,
   describeSchema,
   quantitySchema,
@@ -39,7 +40,7 @@ const applicationMethodSchema = v.strictObject({
   startDate: v.nullish(dateSchema),
   startTime: v.nullish(timeSchema),
   endDate: describeSchema(v.nullish(dateSchema), 'Absent if the period is unknown, or differs by group or complex.'),
-  endTime: v.nullish(timeSchema),
+  endTime: v.nullish(closingTimeSchema),
   documentPage: documentPageSchema,
 });
 

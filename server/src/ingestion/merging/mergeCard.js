@@ -1,34 +1,24 @@
 import { removeMethodPeriods } from '../parsing/applicationMethods.js';
 import { markSuperseded } from '../parsing/attachments.js';
 import { sumCounts } from '../parsing/numbers.js';
+import { matchesSiteName } from '../parsing/siteNames.js';
 import { sortUnitTypes } from '../parsing/unitTypes.js';
 import { groupBy } from '../parsing/values.js';
 
 const findRecord = (records, field) => records.find((record) => record[field]?.length > 0);
 const hasAmounts = ({ amounts }) => amounts.length > 0;
 
-const GENERIC_NAME_PATTERN =
-  /행복주택|(국민|영구|통합공공|공공)임대(주택)?|아파트|블[록럭]|단지|지구|BL|LH|[^가-힣A-Z\d]/g;
-
-const getSiteKey = (siteName) => siteName.toUpperCase().replace(GENERIC_NAME_PATTERN, '');
-
 const listSites = (unitTypes) =>
   [...groupBy(unitTypes, ({ siteName }) => siteName)].map(([siteName, rows]) => ({
     siteName,
-    key: getSiteKey(siteName ?? ''),
-    baseKey: getSiteKey(siteName?.replace(/\(.*?\)/g, '') ?? ''),
+    baseName: siteName?.replace(/\(.*?\)/g, ''),
     units: sumCounts(rows.map(({ units }) => units)),
   }));
 
-// `A1` must not match `A14`.
-const containsKey = (key, part) => part !== '' && new RegExp(`${part}(?!\\d)`).test(key);
-
-const matchKeys = (first, second) => containsKey(first, second) || containsKey(second, first);
-
 // Sources name a complex by its block or by its number, so an equal count of homes is the last criterion.
 const SITE_CRITERIA = [
-  (first, second) => matchKeys(first.key, second.key),
-  (first, second) => matchKeys(first.baseKey, second.baseKey),
+  (first, second) => matchesSiteName(first.siteName, second.siteName),
+  (first, second) => matchesSiteName(first.baseName, second.baseName),
   (first, second) => first.units !== null && first.units === second.units,
 ];
 
