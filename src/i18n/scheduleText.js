@@ -1,6 +1,18 @@
 // Text for a notice's dates. Each function takes the `{ t, locale }` of `useI18n` first.
 // Without `today`, every date has its year and none is written as "today".
-import { buildTimeline, FINAL_WINDOW_ID, formatDate, formatWindowLabel, hasMultipleDeadlines } from '@munpae/domain';
+import {
+  buildTimeline,
+  FINAL_WINDOW_ID,
+  formatDate,
+  formatWindowLabel,
+  getWindowKind,
+  hasMultipleDeadlines,
+  isClosed,
+  isSuspended,
+  listDeadlines,
+  needsWindowChoice,
+} from '@munpae/domain';
+import { joinTexts } from './noticeText.js';
 
 export function formatMoment({ t, locale }, date, time, today) {
   const day = date === today ? t('schedule.today') : formatDate(date, locale, today);
@@ -23,35 +35,52 @@ export function formatPeriod(i18n, { startDate, startTime, endDate, endTime }, t
 export const formatDeadlineLabel = ({ t, locale }, { label }) =>
   formatWindowLabel(label, locale) ?? t('schedule.finalDeadline');
 
-/** Whether a result of `useDeadline` is one that the user chose or that their profile suggests. */
-export const isOwnDeadline = ({ origin }) => origin === 'CHOSEN' || origin === 'SUGGESTED';
+/** Before the start it names both ends, because a D-n beside a bare period is read as counting to the start. */
+function formatDeadlinePeriod(i18n, { startDate, date, time }, today) {
+  if (!(startDate > today && startDate < date))
+    return formatPeriod(i18n, { startDate, endDate: date, endTime: time }, today);
+  const [start, end] = [formatMoment(i18n, startDate, null, today), formatMoment(i18n, date, time, today)];
+  return i18n.t('schedule.upcomingPeriod', { start, end });
+}
 
-function getPeriodNoteKey(notice, { date, hasPassed, today }, bookmark) {
-  if (hasPassed) return date === today ? 'closingTimePassed' : 'deadlinePassed';
-  if (bookmark && hasMultipleDeadlines(notice)) return bookmark.isWindowConfirmed ? null : 'datesDiffer';
-  if (!notice.applyStart) return 'startInOriginal';
-  return notice.applyStart === notice.applyEnd ? 'singleDay' : null;
+function formatPeriodNote({ t }, { applyStart }, { startDate, date, hasPassed, today }) {
+  if (hasPassed) return t(date === today ? 'schedule.closingTimePassed' : 'schedule.deadlinePassed');
+  if (!applyStart) return t('schedule.startInOriginal');
+  return startDate === date ? t('schedule.singleDay') : null;
+}
+
+/** A restricted in-person period is never the default deadline, so it is named beside that until the user chooses. */
+function formatOfficeDeadline(i18n, notice, { origin, today }) {
+  const isOfficeDeadline = ({ windowId, isRestricted, date }) =>
+    isRestricted && date >= today && getWindowKind(windowId) === 'on-site';
+  const office = origin !== 'CHOSEN' && listDeadlines(notice).find(isOfficeDeadline);
+  return office && i18n.t('schedule.officeDeadline', { end: formatMoment(i18n, office.date, office.time, today) });
 }
 
 /**
- * Returns a card's application period. Where deadlines differ by group, it names the earliest one ahead, or on a
- * bookmarked notice only the stored window, which is called the user's own once they have confirmed it.
+ * Returns a card's application period. Its first line is the period that the D-n of `deadline`, a result of
+ * `useDeadline`, counts to; further lines name earlier deadlines that may be the user's.
  */
 export function formatApplicationPeriod(i18n, notice, deadline, bookmark) {
   const { t } = i18n;
-  const { startDate, date, time, today } = deadline;
-  const { applyStart, applyEnd, applyEndTime } = notice;
-  if (notice.isPostponed) return t('schedule.postponed');
-  let text = formatPeriod(i18n, { startDate: applyStart, endDate: applyEnd, endTime: applyEndTime }, today);
-  if (today > applyEnd) return text;
-  if (hasMultipleDeadlines(notice)) {
+  const { origin, startDate, date, time, today } = deadline;
+  if (isSuspended(notice)) return t(notice.withdrawn ? 'schedule.withdrawn' : 'schedule.postponed');
+  const finalPeriod = formatDeadlinePeriod(i18n, listDeadlines(notice).at(-1), today);
+  if (isClosed(notice, today)) return finalPeriod;
+
+  function formatMainText() {
+    const isChosen = origin === 'CHOSEN' && hasMultipleDeadlines(notice);
+    if (!isChosen && !needsWindowChoice(notice)) return finalPeriod;
     const period = formatPeriod(i18n, { startDate, endDate: date, endTime: time }, today);
     const window = t('schedule.window', { label: formatDeadlineLabel(i18n, deadline), period });
-    if (!bookmark) text += `\n${t('schedule.datesDiffer')} · ${window}`;
-    else text = bookmark.isWindowConfirmed ? t('schedule.ownDeadline', { window }) : window;
+    if (isChosen) return t('schedule.ownDeadline', { window });
+    if (origin === 'SUGGESTED') return t('schedule.suggestedDeadline', { window });
+    const datesDiffer = t('schedule.datesDiffer');
+    return bookmark ? `${window} · ${datesDiffer}` : `${finalPeriod}\n${datesDiffer} · ${window}`;
   }
-  const noteKey = getPeriodNoteKey(notice, deadline, bookmark);
-  return noteKey ? `${text} · ${t(`schedule.${noteKey}`)}` : text;
+
+  const text = joinTexts([formatMainText(), formatPeriodNote(i18n, notice, deadline)]);
+  return [text, formatOfficeDeadline(i18n, notice, deadline)].filter(Boolean).join('\n');
 }
 
 export function formatStageLabel({ t, locale }, notice, { kind, label, windowId }) {

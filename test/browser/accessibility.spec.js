@@ -1,16 +1,29 @@
+import { createOfficeNotice } from '../support/applicationMethods.js';
 import { createMultiWindowNotice, createNotice, TODAY } from '../support/notices.js';
+import { createUnitType } from '../support/unitTypes.js';
 import { expectNoAxeViolations } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getCards, getChip, setTextScale } from './support/screens.js';
 
 const LONG_TITLE = '수원새빛마을A-12블록(산업단지형·일자리연계형)행복주택 입주자격완화 예비입주자 상시 모집 공고';
+const { applicationMethods, attachments } = createOfficeNotice();
 const SALE = createMultiWindowNotice({
+  unitTypes: [
+    createUnitType({
+      name: '84A',
+      areaM2: 84.71,
+      units: 110,
+      amounts: [{ priceKrw: 1_085_789_000, basis: 'AVERAGE' }],
+    }),
+  ],
+  applicationMethods,
+  attachments,
   dateChanges: [{ field: 'applyEnd', previous: '2026-12-30', current: '2027-01-20' }],
 });
 
 test.beforeEach(({ backend }) => backend.publish([createNotice({ title: LONG_TITLE, applyEnd: TODAY }), SALE]));
 
-/** Calls `checkScreen` on Calendar, Browse, the filter sheet, Bookmarks, Notice Detail, Settings and the profile. */
+/** Calls `checkScreen` on three tabs, the filter sheet, Notice Detail, the comparison, Settings and the profile. */
 async function visitScreens(page, checkScreen) {
   const waitAndCheck = async (locator) => {
     await expect(locator.first()).toBeVisible();
@@ -27,7 +40,9 @@ async function visitScreens(page, checkScreen) {
   await page.getByRole('tab').nth(3).click();
   await waitAndCheck(getCards(page));
   await getCards(page).getByRole('button').click();
-  await waitAndCheck(page.getByTestId('timeline'));
+  await waitAndCheck(page.getByTestId('method-IN_PERSON'));
+  await page.goto('/compare?noticeIds=LH:1001,LH:2001');
+  await waitAndCheck(page.getByRole('table'));
   for (const path of ['/settings', '/profile']) {
     await page.goto(path);
     await waitAndCheck(page.getByRole('radio'));

@@ -51,7 +51,11 @@ test('missing data hides its section and the call button', async ({ page, backen
   ]);
   await page.goto('/notices/LH:1001');
   await expect(page.getByText('The start date is in the original notice.')).toBeVisible();
-  await expect(page.getByRole('heading', { name: /^(Eligibility|Supply|Location|Cautions|Contact)$/ })).toHaveCount(0);
+  await expect(
+    page.getByRole('heading', { name: /^(Homes and rents|How to apply|Files|Cautions|Contact)$/ }),
+  ).toHaveCount(0);
+  await expect(page.getByRole('tab')).toHaveText(['Schedule', 'Eligibility', 'Source']);
+  await expect(getButton(page, 'Notice PDF')).toHaveCount(0);
   await expect(getButton(page, /^Call/)).toHaveCount(0);
 });
 

@@ -1,8 +1,5 @@
 import { memoizeByArgument } from './cache.js';
 
-export * from './applicationMethods.js';
-export * from './comparison.js';
-
 /**
  * @typedef {object} Offer One element of a unit type's `amounts`, with the fields of that unit type.
  * @property {?string} siteName

@@ -1,9 +1,16 @@
-import { countDaysEarlier, findMethodWindow, getUrlHost, hasDeadlinePassed, isWebUrl } from '@munpae/domain';
+import {
+  countDaysEarlier,
+  findMethodWindow,
+  getUrlHost,
+  hasDeadlinePassed,
+  isSuspended,
+  isWebUrl,
+} from '@munpae/domain';
 import { StyleSheet, View } from 'react-native';
 import { useClockStore, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useOpenLink from '../../hooks/useOpenLink';
-import { formatPeriod, isOwnDeadline } from '../../i18n/scheduleText';
+import { formatPeriod } from '../../i18n/scheduleText';
 import { spacing, surfaces, tones } from '../../theme';
 import Badge from '../common/Badge';
 import IconRow from '../common/IconRow';
@@ -19,7 +26,7 @@ function OwnDeadlineControl({ notice, window, deadline }) {
   const { t } = useI18n();
   const { reminders } = useStores();
   const hasPassed = useClockStore(({ now }) => hasDeadlinePassed({ date: window.endDate, time: window.endTime }, now));
-  if (isOwnDeadline(deadline) && deadline.windowId === window.id) {
+  if (deadline.origin === 'CHOSEN' && deadline.windowId === window.id) {
     return <IconRow icon="checkmark-circle" variant="label" color={tones.positive.text} text={t('method.isOwn')} />;
   }
   if (hasPassed) return null;
@@ -33,7 +40,7 @@ export default function MethodRow({ notice, method, deadline }) {
   const { t } = i18n;
   const openLink = useOpenLink();
   const { kind, url, address, restriction, note, startDate, endDate } = method;
-  const hasValidDates = !notice.withdrawn && !notice.isPostponed;
+  const hasValidDates = !isSuspended(notice);
   const daysEarlier = hasValidDates ? countDaysEarlier(notice, method) : null;
   const window = daysEarlier === null ? null : findMethodWindow(notice, method);
   const isSourceSite = getUrlHost(url) === getUrlHost(notice.originalUrl);

@@ -39,9 +39,9 @@ function NoticeSections({ notice, onHeroHiddenChange }) {
   const sections = {
     schedule: (
       <>
+        <ChangesCard notice={notice} />
         <ScheduleCard notice={notice} deadline={deadline} />
-        <ChangesCard notice={notice} today={deadline.today} />
-        <ApplicationCard notice={notice} bookmark={bookmark} today={deadline.today} />
+        <ApplicationCard notice={notice} />
       </>
     ),
     ...(hasHomeDetails(notice) && {

@@ -1,8 +1,8 @@
-import { buildTimeline, getStageProgress } from '@munpae/domain';
+import { buildTimeline, FINAL_WINDOW_ID, getStageProgress, hasMultipleDeadlines, isSuspended } from '@munpae/domain';
 import { StyleSheet, View } from 'react-native';
 import { useClockStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
-import { formatPeriod, formatStageLabel, isOwnDeadline } from '../../i18n/scheduleText';
+import { formatPeriod, formatStageLabel } from '../../i18n/scheduleText';
 import { colors, spacing, surfaces } from '../../theme';
 import CalendarExportButton from '../calendarExport/CalendarExportButton';
 import Card from '../common/Card';
@@ -13,6 +13,8 @@ import ReminderControls from '../reminders/ReminderControls';
 import DocumentPageLink from './DocumentPageLink';
 
 const DOCUMENT_FIELDS = ['applyStart', 'applyEnd', 'applyEndTime', 'winnersAt'];
+
+const OWN_LABEL_KEYS = { CHOSEN: 'detail.ownWindow', SUGGESTED: 'detail.suggestedWindow' };
 
 const isFollowUpStage = ({ kind }) => kind !== 'POSTED' && kind !== 'APPLICATION';
 
@@ -41,6 +43,7 @@ export default function ScheduleCard({ notice, deadline }) {
   const { isPostponed } = notice;
   const stages = buildTimeline(notice).filter(({ kind }) => !isPostponed || kind === 'POSTED');
   const followUpStages = stages.filter(isFollowUpStage);
+  const ownLabelKey = hasMultipleDeadlines(notice) && OWN_LABEL_KEYS[deadline.origin];
   const notes = [
     !notice.applyStart && t('detail.startInOriginal'),
     !deadline.time && t('detail.closingTimeInOriginal'),
@@ -49,15 +52,16 @@ export default function ScheduleCard({ notice, deadline }) {
 
   function renderStage(stage, index) {
     const progress = getStageProgress(stage, now);
-    const isOwn = isOwnDeadline(deadline) && stage.windowId === deadline.windowId;
-    const isDeadline = stage.kind === 'APPLICATION' && stage.endDate === deadline.date && !isOwnDeadline(deadline);
-    const isHighlighted = !notice.withdrawn && progress !== 'PAST' && (isOwn || isDeadline);
+    const isOwn = stage.windowId === deadline.windowId;
+    const isDeadline =
+      isOwn || (deadline.windowId === FINAL_WINDOW_ID && !isFollowUpStage(stage) && stage.endDate === deadline.date);
+    const isHighlighted = isDeadline && progress !== 'PAST' && !notice.withdrawn;
     const label = formatStageLabel(i18n, notice, stage);
     return (
       <ValueRow
         key={index}
         role="listitem"
-        label={isOwn ? t('detail.ownWindow', { label }) : label}
+        label={isOwn && ownLabelKey ? t(ownLabelKey, { label }) : label}
         value={formatPeriod(i18n, stage, deadline.today)}
         variant={isHighlighted || progress === 'CURRENT' ? 'bodyStrong' : 'body'}
         color={(isHighlighted && colors.primary) || (progress === 'PAST' ? colors.textMuted : undefined)}
@@ -69,7 +73,7 @@ export default function ScheduleCard({ notice, deadline }) {
     <Card
       testID="timeline"
       title={t('detail.schedule')}
-      accessory={!isPostponed && !notice.withdrawn && <CalendarExportButton notices={[notice]} />}
+      accessory={!isSuspended(notice) && <CalendarExportButton notices={[notice]} />}
     >
       <View role="list" style={styles.stages}>
         {stages.filter((stage) => !isFollowUpStage(stage)).map(renderStage)}

@@ -1,23 +1,32 @@
-import { countDaysBetween, formatCountdown, getNextStage, getStageDueDate, getStatus } from '@munpae/domain';
+import {
+  countDaysBetween,
+  formatCountdown,
+  getNextStage,
+  getStageDueDate,
+  getStatus,
+  isNotSelected,
+  isSuspended,
+} from '@munpae/domain';
+import useBookmark from '../../hooks/useBookmark';
 import useI18n from '../../hooks/useI18n';
 import { tones } from '../../theme';
 import Badge from '../common/Badge';
 
-function formatClosingCountdown(t, notice, { daysLeft, today }) {
-  if (daysLeft === null) return null;
-  const key = getStatus(notice, today) === 'OPEN' ? 'notice.countdown' : 'notice.countdownBeforeStart';
-  return t(key, { countdown: formatCountdown(daysLeft) });
-}
-
-function formatStageCountdown(t, notice, { today }) {
+function NextStageBadge({ notice, today }) {
+  const { t } = useI18n();
+  const bookmark = useBookmark(notice.id);
   const stage = getNextStage(notice, today);
-  return stage && `${t(`stage.${stage.kind}`)} ${formatCountdown(countDaysBetween(today, getStageDueDate(stage)))}`;
+  if (!stage || isNotSelected(bookmark)) return null;
+  const countdown = formatCountdown(countDaysBetween(today, getStageDueDate(stage)));
+  return <Badge label={`${t(`stage.${stage.kind}`)} ${countdown}`} tone={tones.accent} />;
 }
 
 /** D-n to the deadline of `useDeadline`, or to the next stage once the user has applied. */
-export default function CountdownBadge({ notice, deadline, isApplied }) {
+export default function CountdownBadge({ notice, deadline: { daysLeft, today }, isApplied }) {
   const { t } = useI18n();
-  if (notice.withdrawn || notice.isPostponed) return null;
-  const label = (isApplied ? formatStageCountdown : formatClosingCountdown)(t, notice, deadline);
-  return label ? <Badge label={label} tone={tones.accent} /> : null;
+  if (isSuspended(notice)) return null;
+  if (isApplied) return <NextStageBadge notice={notice} today={today} />;
+  if (daysLeft === null) return null;
+  const key = getStatus(notice, today) === 'OPEN' ? 'notice.countdown' : 'notice.countdownBeforeStart';
+  return <Badge label={t(key, { countdown: formatCountdown(daysLeft) })} tone={tones.accent} />;
 }

@@ -1,6 +1,6 @@
 import { listTraits } from '@munpae/domain';
 import useI18n from '../../hooks/useI18n';
-import { tones } from '../../theme';
+import ChangeBadge from '../changes/ChangeBadge';
 import Badge from '../common/Badge';
 
 export default function TraitBadges({ notice }) {
@@ -10,7 +10,7 @@ export default function TraitBadges({ notice }) {
       {listTraits(notice).map((trait) => (
         <Badge key={trait} label={t(`trait.${trait}`)} />
       ))}
-      {notice.dateChanges?.length > 0 && <Badge label={t('notice.datesChanged')} tone={tones.caution} />}
+      <ChangeBadge notice={notice} />
     </>
   );
 }

@@ -45,6 +45,16 @@ test('sharing passes the title, dates and official link to the share sheet', asy
   expect(message).toMatch(/^수원 새빛마을.*\n.*Sun, Jan 17, 2027 17:00\n.*\nhttps:\/\/notices\.example\/1001$/);
 });
 
+test("sharing adds the notice's Munpae link where the operator has set the web address", async () => {
+  const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await openDetail({ apiOptions: { publicWebUrl: 'https://munpae.example/' } });
+  fireEvent.press(screen.getByLabelText('Share'));
+  expect(shareSpy.mock.lastCall[0].message.split('\n').slice(-2)).toEqual([
+    'Summary on Munpae: https://munpae.example/notices/LH%3A1001',
+    'Original notice: https://notices.example/1001',
+  ]);
+});
+
 test("the notice's PDF and its forms open in the system's browser, not in the WebView", async () => {
   await openDetail({ notices: [createOfficeNotice()] });
   fireEvent.press(screen.getByText('Notice PDF'));
