@@ -28,3 +28,16 @@ export async function queueChangeNotifications(trx, { previous, current, conditi
       known = CASE WHEN n.next_attempt_at IS NULL THEN excluded.known ELSE n.known END,
       next_attempt_at = coalesce(n.next_attempt_at, excluded.next_attempt_at)`.execute(trx);
 }
+
+/** Like `queueChangeNotifications` for two different notices. What was pushed or is pending for `previous` carries over. */
+export async function transferChangeNotifications(trx, { previous, current, condition }, now) {
+  await sql`
+    INSERT INTO change_notifications AS n (install_id, notice_id, window_id, known, notified, next_attempt_at)
+    SELECT install_id, ${current.id}, window_id, known, notified, next_attempt_at FROM change_notifications
+    WHERE notice_id = ${previous.id}
+      AND install_id IN (SELECT r.install_id FROM reminders r WHERE r.is_selected AND ${condition})
+    ON CONFLICT (install_id, notice_id) DO UPDATE
+    SET window_id = excluded.window_id, known = excluded.known, notified = excluded.notified,
+      next_attempt_at = excluded.next_attempt_at, revision = n.revision + 1, attempt_count = 0`.execute(trx);
+  await queueChangeNotifications(trx, { previous, current, condition }, now);
+}

@@ -1,6 +1,6 @@
 // Moves reminders when notices merge, and back when they split. A row's `origins` make the second possible.
 import { sql } from 'kysely';
-import { queueChangeNotifications } from './changeNotifications.js';
+import { transferChangeNotifications } from './changeNotifications.js';
 
 /** Returns the SQL expression of a reminder's origins, for the row that `tableName` names. */
 export function getOriginsExpression(tableName) {
@@ -40,13 +40,9 @@ async function removeDuplicateReminders(trx, mergedId, survivorId) {
  * survivor's deadline, and keeps its window there.
  */
 export async function mergeReminders(trx, { previous, survivor }, now) {
-  await sql`
-    UPDATE change_notifications n SET notice_id = ${survivor.id}
-    WHERE notice_id = ${previous.id} AND NOT EXISTS (
-      SELECT FROM change_notifications WHERE install_id = n.install_id AND notice_id = ${survivor.id})`.execute(trx);
   const isNewToSurvivor = sql`NOT EXISTS (${selectOwnReminders(survivor.id)})`;
   const condition = sql`r.notice_id = ${previous.id} AND ${isNewToSurvivor}`;
-  await queueChangeNotifications(trx, { previous, current: survivor, condition }, now);
+  await transferChangeNotifications(trx, { previous, current: survivor, condition }, now);
   await removeDuplicateReminders(trx, previous.id, survivor.id);
   await sql`
     UPDATE reminders r
@@ -98,5 +94,5 @@ export async function splitReminders(trx, { previous, target }, now) {
       window_id = CASE WHEN reminders.is_selected THEN reminders.window_id ELSE excluded.window_id END
     RETURNING id`.execute(trx);
   const condition = sql`r.id = ANY (${rows.map(({ id }) => id)}::bigint[])`;
-  await queueChangeNotifications(trx, { previous, current: target, condition }, now);
+  await transferChangeNotifications(trx, { previous, current: target, condition }, now);
 }

@@ -1,7 +1,15 @@
 import * as v from 'valibot';
 import { WINDOW_CHANGE_FIELDS } from '../scheduleChanges.js';
 import { FOLLOW_UP_FIELDS } from '../timeline.js';
-import { applicantGroupsSchema, dateSchema, describeSchema, textSchema, timeSchema, webUrlSchema } from './values.js';
+import {
+  applicantGroupsSchema,
+  closingTimeSchema,
+  dateSchema,
+  describeSchema,
+  textSchema,
+  timeSchema,
+  webUrlSchema,
+} from './values.js';
 
 const applicationWindowSchema = v.strictObject({
   id: describeSchema(textSchema, 'Survives a date change.'),
@@ -10,16 +18,16 @@ const applicationWindowSchema = v.strictObject({
   startDate: v.nullish(dateSchema),
   startTime: v.nullish(timeSchema),
   endDate: dateSchema,
-  endTime: v.nullish(timeSchema),
+  endTime: v.nullish(closingTimeSchema),
   isRestricted: describeSchema(v.nullish(v.boolean()), 'Few applicants may use it, so it is never a default.'),
 });
 
 const DATE_ENTRIES = {
   applyStart: v.nullish(dateSchema),
   applyEnd: dateSchema,
-  applyEndTime: v.nullish(timeSchema),
+  applyEndTime: v.nullish(closingTimeSchema),
   ...v.entriesFromList(FOLLOW_UP_FIELDS, v.nullish(dateSchema)),
-  documentEndTime: v.nullish(timeSchema),
+  documentEndTime: v.nullish(closingTimeSchema),
 };
 
 const dateChangeSchema = v.strictObject({

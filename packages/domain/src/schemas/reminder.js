@@ -3,7 +3,7 @@ import { LOCALES, REMINDER_OFFSETS, REMINDER_STATES } from '../enums.js';
 import { APPLICATION_KIND, REMINDER_CHANNELS, REMINDER_KINDS } from '../reminders/index.js';
 import { scheduleSnapshotSchema } from './noticeSchedule.js';
 import { overrideTolerance } from './tolerance.js';
-import { dateSchema, describeSchema, timeSchema, timestampSchema } from './values.js';
+import { closingTimeSchema, dateSchema, describeSchema, timeSchema, timestampSchema } from './values.js';
 
 /** PostgreSQL cannot store NUL, and a lone surrogate would not survive the round trip. */
 export const createInputTextSchema = (maxLength) =>
@@ -21,7 +21,7 @@ const channelSchema = overrideTolerance(v.picklist(REMINDER_CHANNELS), v.string(
 export const deadlineSnapshotSchema = v.object({
   windowId: v.string(),
   date: dateSchema,
-  time: v.nullable(timeSchema),
+  time: v.nullable(closingTimeSchema),
   isWithdrawn: v.boolean(),
   noticeUpdatedAt: timestampSchema,
   choice: v.optional(v.object({ kinds: v.array(kindSchema), windowId: v.nullable(v.string()) })),

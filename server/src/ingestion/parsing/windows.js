@@ -12,6 +12,7 @@ const WINDOW_KINDS = [
   { id: 'rank-1', label: '1순위', pattern: /^1순위(\(|$)/ },
   { id: 'rank-2', label: '2순위', pattern: /^2순위(\(|$)/ },
   { id: 'rank-3', label: '3순위', pattern: /^3순위(\(|$)/ },
+  { id: 'rank-4', label: '4순위', pattern: /^4순위(\(|$)/ },
   { id: 'unranked', label: '무순위', pattern: /^무순위$/ },
   { id: 'newlywed', pattern: /^((예비)?신혼부부|한부모가족)$/ },
   { id: 'online', label: '온라인 접수', pattern: /^(온라인|인터넷)(접수)?$/ },
