@@ -1,27 +1,48 @@
-// The oracle of the model-based test: what a user would receive if every party knew of every change at once.
+// The oracle of the model-based test: what a user would receive if every change reached app and server at once.
 // It shares no reminder logic with the product.
 import assert from 'node:assert/strict';
-import { formatDate } from '@munpae/domain';
-import { TODAY } from './notices.js';
-import { parseKoreaTime } from './reminderServer.js';
+import { checkAnnouncements, checkChange, createChoice } from './reminderModelChanges.js';
+import {
+  computeClosesAt,
+  computeFireAt,
+  DUPLICATE_ID,
+  getOffsetsByKind,
+  getSuspension,
+  listOwnDates,
+  RENTAL_ID,
+} from './reminderModelNotices.js';
 
-const DAY_MS = 86_400_000;
+const EMPTY_CHOICE = { windowId: null, offsets: [], isApplied: false, isFollowUpMuted: false };
 
-export const getOwnDate = (notice, windowId) =>
-  notice.applicationWindows.find(({ id }) => id === windowId)?.endDate ?? notice.applyEnd;
+const pickFields = ({ seenNotice, settledNotice, ...fields }) => fields;
 
-export const computeFireAt = (date, offsetDays, time) => parseKoreaTime(`${date} ${time}`) - offsetDays * DAY_MS;
+function listKindReminders({ notice, kind, offsets, windowId, reminderTime, now }) {
+  const dates = listOwnDates(notice, kind, windowId, now);
+  const kindPart = kind === 'APPLICATION' ? '' : `:${kind}`;
+  return dates.flatMap((date, index) =>
+    offsets
+      .map((offsetDays) => ({
+        id: `reminder:${notice.id}${kindPart}:${offsetDays}:${date}`,
+        key: `${notice.id}:${kind}:${offsetDays}:${windowId}`,
+        noticeId: notice.id,
+        kind,
+        fireAt: computeFireAt(date, offsetDays, reminderTime),
+        closesAt: computeClosesAt(kind, date),
+      }))
+      .filter(({ fireAt }) => index === 0 || fireAt >= computeClosesAt(kind, dates[index - 1])),
+  );
+}
 
-const describeKnowledge = (notice, windowId) =>
-  notice.withdrawn ? 'withdrawn' : formatDate(getOwnDate(notice, windowId), 'en', TODAY);
-
-export function createReminderModel(notices) {
+export function createReminderModel() {
   const model = {
-    notices,
+    /** The current version of each notice, and every version by the id of its change notification. */
+    noticesById: new Map(),
+    noticesByChangeId: new Map(),
     reminderTime: '09:00',
     isEnabled: true,
-    /** By notice id: `{ windowId, offsets, knowledge }`, where `knowledge` is what the user last saw or was told. */
+    /** By notice id: the result of `createChoice`, and the last change notification. */
     choices: new Map(),
+    lastChanges: new Map(),
 
     // The documented exceptions. Each lasts until the next complete sync.
     unsyncedNoticeIds: new Set(),
@@ -31,39 +52,36 @@ export function createReminderModel(notices) {
     hasUnreportedInvalidToken: false,
   };
   const pendingIds = new Set();
-  // The server takes a choice only while its time is ahead.
   let uploadedKeys = [];
   const expectedById = new Map();
   const displayedIds = new Set();
   const uncertainIds = new Set();
-  const lastAnnouncements = new Map();
+  // The ids that a merge or a split gives to reminders which were displayed under the other notice.
+  const inheritedIds = new Set();
+  let merge = null;
 
-  const listReminders = () =>
-    model.notices.flatMap((notice) => {
-      const { windowId, offsets = [] } = model.choices.get(notice.id) ?? {};
-      const date = getOwnDate(notice, windowId);
-      return (model.isEnabled && !notice.withdrawn ? offsets : []).map((offsetDays) => ({
-        id: `reminder:${notice.id}:${offsetDays}:${date}`,
-        key: `${notice.id}:${offsetDays}:${windowId}`,
-        noticeId: notice.id,
-        fireAt: computeFireAt(date, offsetDays, model.reminderTime),
-        closesAt: parseKoreaTime(`${date} 17:00`),
-      }));
+  const listReminders = (now) =>
+    [...model.choices].flatMap(([noticeId, choice]) => {
+      const notice = model.noticesById.get(noticeId);
+      if (!model.isEnabled || getSuspension(notice)) return [];
+      return Object.entries(getOffsetsByKind(choice)).flatMap(([kind, offsets]) =>
+        listKindReminders({ notice, kind, offsets, windowId: choice.windowId, reminderTime: model.reminderTime, now }),
+      );
     });
 
   function recordDueReminders(now, isPushOwned) {
-    const reminders = listReminders();
+    const reminders = listReminders(now);
     const isCurrent = (id) => reminders.some((reminder) => reminder.id === id && reminder.closesAt > now);
     for (const id of pendingIds) if (!isCurrent(id)) pendingIds.delete(id);
     for (const [id, expected] of expectedById) if (!isCurrent(id)) expected.guarantee = 'NONE';
     const isUploaded = !model.hasUnsentChoice && !model.wasCacheStale;
     uploadedKeys = reminders
-      .filter(({ key, fireAt }) => uploadedKeys.includes(key) || (isUploaded && fireAt > now))
+      .filter(({ key, closesAt }) => uploadedKeys.includes(key) || (isUploaded && closesAt > now))
       .map(({ key }) => key);
-    for (const { id, key, noticeId, fireAt } of reminders) {
-      if (fireAt > now) pendingIds.add(id);
-      else if (pendingIds.delete(id))
-        expectedById.set(id, { noticeId, guarantee: getGuarantee({ key, noticeId }, isPushOwned) });
+    for (const reminder of reminders) {
+      if (reminder.fireAt > now) pendingIds.add(reminder.id);
+      else if (pendingIds.delete(reminder.id))
+        expectedById.set(reminder.id, { ...reminder, guarantee: getGuarantee(reminder, isPushOwned) });
     }
   }
 
@@ -76,62 +94,90 @@ export function createReminderModel(notices) {
   }
 
   function checkReminder({ id, noticeId, isPush, fireAt }) {
-    const isUnaware = isPush ? model.hasUnsentChoice : model.unsyncedNoticeIds.has(noticeId);
+    const isSenderStale = isPush ? model.hasUnsentChoice : model.unsyncedNoticeIds.has(noticeId);
     const isLate = !isPush && !fireAt;
-    assert.ok(expectedById.has(id) || isUnaware || (isLate && model.wasCacheStale), `${id} was not asked for`);
+    assert.ok(expectedById.has(id) || isSenderStale || (isLate && model.wasCacheStale), `${id} was not asked for`);
     if (model.hasLostAcknowledgement) uncertainIds.add(id);
     assert.ok(!displayedIds.has(id) || uncertainIds.has(id), `${id} was displayed twice`);
+    const mayRepeat = !merge || isSenderStale || uncertainIds.has(id);
+    assert.ok(!merge?.displayedIds.includes(id) || mayRepeat, `${id} was displayed before the merge`);
     displayedIds.add(id);
+    if (merge) inheritedIds.add(id.replace(DUPLICATE_ID, RENTAL_ID));
     if (!isLate) return;
-    // One late notification stands for all of a notice's overdue reminders.
-    for (const expected of expectedById.values()) if (expected.noticeId === noticeId) expected.guarantee = 'NONE';
+    // One late notification replaces all the overdue reminders of its deadline.
+    const kind = /:(DOCUMENTS|CONTRACT):/.exec(id)?.[1] ?? 'APPLICATION';
+    for (const expected of expectedById.values()) {
+      if (expected.noticeId === noticeId && expected.kind === kind) expected.guarantee = 'NONE';
+    }
   }
 
-  function checkChange({ id, kind, noticeId, body, isPush }) {
-    const choice = model.choices.get(noticeId);
-    const knowledge = kind === 'WITHDRAWN' ? 'withdrawn' : /→ (.*) 17:00/.exec(body)[1];
-    const notice = model.notices.find((candidate) => candidate.id === noticeId);
-    const isAccurate = choice && knowledge === describeKnowledge(notice, choice.windowId);
-    const isUnaware = isPush ? model.hasUnsentChoice : model.unsyncedNoticeIds.has(noticeId);
-    assert.ok(isAccurate || isUnaware, `${id} announced ${knowledge}, which is wrong`);
-    lastAnnouncements.set(noticeId, knowledge);
-    if (isPush && !isAccurate) return;
-    const mayRepeat = model.hasLostAcknowledgement || (isPush && isUnaware);
-    assert.ok(knowledge !== choice.knowledge || mayRepeat, `${id} announced ${knowledge} twice`);
-    choice.knowledge = knowledge;
+  /** Makes what was uploaded or displayed for `noticeId` count for `targetId`, and returns the displayed ids. */
+  function inheritHistory(noticeId, targetId) {
+    const rename = (ids) => [...ids].filter((id) => id.includes(noticeId)).map((id) => id.replace(noticeId, targetId));
+    uploadedKeys.push(...rename(uploadedKeys));
+    for (const id of rename([...displayedIds, ...inheritedIds])) inheritedIds.add(id);
+    for (const id of rename(expectedById.keys()))
+      if (!expectedById.has(id)) expectedById.set(id, { guarantee: 'NONE' });
+    return rename(displayedIds);
   }
 
   return Object.assign(model, {
-    /** Records the user's `bookmark` on the version of the notice that was on screen. */
-    setChoice(displayedNotice, { windowId, offsets }) {
-      const previous = model.choices.get(displayedNotice.id);
-      const knowledge =
-        previous?.windowId === windowId ? previous.knowledge : describeKnowledge(displayedNotice, windowId);
-      if (offsets.length === 0) model.choices.delete(displayedNotice.id);
-      else model.choices.set(displayedNotice.id, { windowId, offsets, knowledge });
+    getChoice: (noticeId) => pickFields(model.choices.get(noticeId) ?? EMPTY_CHOICE),
+
+    /** Records the user's edit, which was made with `displayedNotice` on screen. */
+    updateChoice(displayedNotice, patch) {
+      const { id } = displayedNotice;
+      model.choices.set(id, createChoice(model.choices.get(id), { ...model.getChoice(id), ...patch }, displayedNotice));
+      if (merge && id === RENTAL_ID) merge.isEdited = true;
+    },
+
+    /** Combines the choices on the duplicate with those on the rental. */
+    mergeChoices() {
+      const [own, moved] = [RENTAL_ID, DUPLICATE_ID].map((id) => model.choices.get(id));
+      const fields = {
+        windowId: null,
+        offsets: [7, 3, 1].filter((offset) => [...own.offsets, ...moved.offsets].includes(offset)),
+        isApplied: own.isApplied || moved.isApplied,
+        isFollowUpMuted: (own.isApplied ? own : moved).isFollowUpMuted,
+      };
+      const followed = Object.keys(getOffsetsByKind(own)).length > 0 ? own : moved;
+      model.choices.set(RENTAL_ID, createChoice(followed, fields, null));
+      model.choices.delete(DUPLICATE_ID);
+      // Only the device has "I applied", so the server keeps the reminders of both until the next upload.
+      const isEdited =
+        own.isApplied !== moved.isApplied || (own.isApplied && own.isFollowUpMuted !== moved.isFollowUpMuted);
+      model.hasUnsentChoice ||= isEdited;
+      merge = { own, moved, fields, isEdited, displayedIds: inheritHistory(DUPLICATE_ID, RENTAL_ID) };
+    },
+
+    /** Gives the duplicate its choices back. The rental gets its own back, unless the user has edited them since. */
+    splitChoices() {
+      const { own, moved, fields, isEdited } = merge;
+      const merged = model.choices.get(RENTAL_ID);
+      const isUnchanged = JSON.stringify(pickFields(merged)) === JSON.stringify(fields);
+      model.choices.set(RENTAL_ID, createChoice(merged, pickFields(isUnchanged ? own : merged), null));
+      model.choices.set(DUPLICATE_ID, createChoice(merged, pickFields(moved), null));
+      model.hasUnsentChoice ||= isEdited;
+      inheritHistory(RENTAL_ID, DUPLICATE_ID);
+      merge = null;
     },
 
     /** Asserts that `displayed`, the notifications since the last call, are the right ones and that none is missing. */
     verify({ displayed, now, isPushOwned, isSynced }) {
       recordDueReminders(now, isPushOwned);
-      for (const notification of displayed)
-        (notification.kind === 'REMINDER' ? checkReminder : checkChange)(notification);
+      for (const notification of displayed) {
+        if (notification.kind === 'REMINDER') {
+          checkReminder(notification);
+        } else {
+          checkChange(model, notification, now);
+          model.lastChanges.set(notification.noticeId, notification);
+        }
+      }
       for (const [id, { guarantee }] of expectedById) {
         const isRequired = guarantee === 'ON_TIME' || (guarantee === 'AFTER_SYNC' && isSynced && !pendingIds.has(id));
-        assert.ok(displayedIds.has(id) || !isRequired, `${id} was lost`);
+        assert.ok(displayedIds.has(id) || inheritedIds.has(id) || !isRequired, `${id} was lost`);
       }
-      for (const notice of model.notices.filter(({ id }) => model.choices.has(id))) {
-        const choice = model.choices.get(notice.id);
-        const hasClosed = parseKoreaTime(`${getOwnDate(notice, choice.windowId)} 17:00`) <= now;
-        // Null: changes are not announced while notifications are off.
-        if (!model.isEnabled) choice.knowledge = null;
-        if (!isSynced) continue;
-        const expectedKnowledge = describeKnowledge(notice, choice.windowId);
-        const wasAnnounced = lastAnnouncements.get(notice.id) === expectedKnowledge;
-        if (wasAnnounced || choice.knowledge === null || (hasClosed && !notice.withdrawn))
-          choice.knowledge = expectedKnowledge;
-        assert.equal(choice.knowledge, expectedKnowledge, `a change to ${notice.id} was not announced`);
-      }
+      checkAnnouncements(model, { now, isSynced });
     },
   });
 }
