@@ -21,11 +21,12 @@ import { loadRecords } from './sourceRecords.js';
  */
 
 function formatUncertainLinkCaution({ isEarlier, revisionKind, otherApplyEnd }) {
-  if (!isEarlier) return '제목이 비슷한 이전 공고를 대신하는 공고일 수 있어요. 원문에서 확인해 주세요.';
+  if (!isEarlier) return '비슷한 이전 공고를 대신하는 공고일 수 있어요. 원문에서 확인해 주세요.';
   if (revisionKind === 'CANCELLATION')
-    return '제목이 비슷한 취소공고가 있어요. 이 공고가 취소됐는지 원문에서 꼭 확인해 주세요.';
+    return '비슷한 취소공고가 있어요. 이 공고가 취소됐는지 원문에서 꼭 확인해 주세요.';
   const deadline = otherApplyEnd ? `(${formatLongDate(otherApplyEnd, 'ko')} 마감)` : '';
-  return `제목이 비슷한 정정공고${deadline}가 있어요. 이 공고의 일정이 바뀌었는지 원문에서 꼭 확인해 주세요.`;
+  const kindName = revisionKind === 'CORRECTION' ? '정정공고' : '새 공고';
+  return `비슷한 ${kindName}${deadline}가 있어요. 이 공고의 일정이 바뀌었는지 원문에서 꼭 확인해 주세요.`;
 }
 
 function buildNotice({ group, records, corrections }, documentsByAlias) {

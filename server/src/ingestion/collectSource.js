@@ -42,12 +42,9 @@ export async function collectSource({ db, clock, logger, signal, deadlineSignal 
       counts: { ...counts, ...store.counts },
     };
   } catch (error) {
-    if (deadlineSignal.aborted) logger.warn({ source }, "Source was stopped at the run's deadline");
-    else if (!signal.aborted) logger.error({ source, err: error }, 'Source collection threw');
-    return {
-      error: deadlineSignal.aborted ? DEADLINE_ERROR : INTERNAL_ERROR,
-      warnings: [],
-      counts: { ...store?.counts },
-    };
+    const result = { error: deadlineSignal.aborted ? DEADLINE_ERROR : INTERNAL_ERROR, warnings: [] };
+    if (signal.aborted || deadlineSignal.aborted) logger.warn({ source }, 'Source collection was stopped');
+    else logger.error({ source, err: error }, 'Source collection threw');
+    return { ...result, counts: { ...store?.counts } };
   }
 }

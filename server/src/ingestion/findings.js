@@ -33,7 +33,7 @@ function listUncertainRevisions({ group, notice }, today) {
     .filter(({ isEarlier, otherApplyEnd }) => isEarlier && (notice.applyEnd >= today || otherApplyEnd >= today))
     .map(({ revisionKind, otherId }) => ({
       code: 'UNCERTAIN_REVISION',
-      detail: `${otherId} may be its ${revisionKind.toLowerCase()}`,
+      detail: `${otherId} may be its ${revisionKind === 'ORIGINAL' ? 'reissue' : revisionKind.toLowerCase()}`,
     }));
 }
 

@@ -88,9 +88,13 @@ async function writeNotices(trx, notices, { now, updatedAt }) {
 export function runPublication({ db, clock, logger }, callback) {
   return db.transaction().execute(async (trx) => {
     // The row lock serialises publications, so `updatedAt` increases in commit order even if the clock steps back.
-    const { syncedAt } = await trx.selectFrom('dataset').select('syncedAt').forUpdate().executeTakeFirstOrThrow();
+    const dataset = await trx
+      .selectFrom('dataset')
+      .select(['syncedAt', 'lastIngestAt'])
+      .forUpdate()
+      .executeTakeFirstOrThrow();
     const now = clock.now();
-    const lastUpdatedAt = await resetFutureTimestamps(trx, syncedAt?.getTime() ?? 0, { now, logger });
+    const lastUpdatedAt = await resetFutureTimestamps(trx, dataset, { now, logger });
     const updatedAt = new Date(Math.max(now, lastUpdatedAt + 1)).toISOString();
     return callback(trx, (notices) => writeNotices(trx, notices, { now, updatedAt }));
   });

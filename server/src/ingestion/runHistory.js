@@ -20,8 +20,6 @@ export async function startRun(db, now, { isPartial = false } = {}) {
 /** Stores the status of each of `sources`, whose records are published. `last_ingest_at` advances only on a success. */
 export async function saveSourceStatuses(db, sources, now) {
   const updatedAt = new Date(now);
-  // A success that was recorded under a clock that was ahead would never become stale.
-  await db.updateTable('sourceStatuses').set({ updatedAt }).where('updatedAt', '>', updatedAt).execute();
   for (const [source, { error }] of Object.entries(sources)) {
     const status = error ? { error } : { error, updatedAt };
     await db
@@ -30,14 +28,9 @@ export async function saveSourceStatuses(db, sources, now) {
       .onConflict((conflict) => conflict.column('source').doUpdateSet(status))
       .execute();
   }
-  await db
-    .updateTable('dataset')
-    .set({ lastIngestAt: updatedAt })
-    .$if(
-      Object.values(sources).every(({ error }) => error),
-      (query) => query.where('lastIngestAt', '>', updatedAt),
-    )
-    .execute();
+  if (Object.values(sources).some(({ error }) => !error)) {
+    await db.updateTable('dataset').set({ lastIngestAt: updatedAt }).execute();
+  }
 }
 
 /** Deletes the status of every source that is not among `enabledSources`, so that it is never reported as stale. */

@@ -14,9 +14,12 @@ const DEFAULT_RUN_LIMITS = {
   publicationDelayMs: 5_000,
 };
 
-/** Publishes whenever a source has finished and the others are slow, and once more when all have finished. */
+const countStoredRecords = (results) =>
+  Object.values(results).reduce((total, { counts }) => total + (counts.newRecords + counts.changedRecords || 0), 0);
+
+/** Publishes whenever a source has finished with changes and the others are slow, and once all have finished. */
 async function publishCollections(dependencies, collectionsBySource, publicationDelayMs) {
-  const { db, clock } = dependencies;
+  const { db, clock, signal } = dependencies;
   const results = {};
   const pendingBySource = new Map();
   for (const [source, collection] of collectionsBySource) {
@@ -28,23 +31,28 @@ async function publishCollections(dependencies, collectionsBySource, publication
   }
 
   let publishedCount = 0;
+  let publishedResults = {};
   for (;;) {
-    const pendingCollections = [...pendingBySource.values()];
-    await Promise.race([Promise.all(pendingCollections), delay(publicationDelayMs, null, { ref: false })]);
-    const [finishedResults, pendingSources] = [{ ...results }, [...pendingBySource.keys()]];
+    await Promise.race([Promise.all(pendingBySource.values()), delay(publicationDelayMs, null, { ref: false })]);
+    signal.throwIfAborted();
+    if (pendingBySource.size === 0) break;
+    const finishedResults = { ...results };
     const nextCollection = Promise.race(pendingBySource.values());
-    const publication = await publishStoredRecords(dependencies, { pendingSources });
-    publishedCount += publication.publishedCount;
-    if (pendingSources.length === 0) {
-      const createEntry = (source) => [
-        source,
-        { ...results[source], skipCounts: publication.skipCounts[source] ?? {} },
-      ];
-      return { sources: Object.fromEntries([...collectionsBySource.keys()].map(createEntry)), publishedCount };
+    if (countStoredRecords(finishedResults) > countStoredRecords(publishedResults)) {
+      const publication = await publishStoredRecords(dependencies, { pendingSources: [...pendingBySource.keys()] });
+      await saveSourceStatuses(db, finishedResults, clock.now());
+      publishedCount += publication.publishedCount;
+      publishedResults = finishedResults;
     }
-    await saveSourceStatuses(db, finishedResults, clock.now());
     await nextCollection;
   }
+
+  const publication = await publishStoredRecords(dependencies);
+  const createEntry = (source) => [source, { ...results[source], skipCounts: publication.skipCounts[source] ?? {} }];
+  return {
+    sources: Object.fromEntries([...collectionsBySource.keys()].map(createEntry)),
+    publishedCount: publishedCount + publication.publishedCount,
+  };
 }
 
 async function collectAndPublish({ config, limits, selectedSources, ...dependencies }) {

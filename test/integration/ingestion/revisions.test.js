@@ -81,7 +81,8 @@ describe('titles', () => {
       '사송 A-1블록 행복주택 모집',
       '[정정공고]사송 A-14블록 행복주택 모집',
     ].entries()) {
-      state.lhRows.unshift(createLhRow(index + 1, { PAN_NM: title, CLSG_DT: `2027.01.2${index}` }));
+      const PAN_DT = title.includes('블록') ? '20270105' : '20270104';
+      state.lhRows.unshift(createLhRow(index + 1, { PAN_NM: title, PAN_DT, CLSG_DT: `2027.01.2${index}` }));
       await ingest();
     }
     await assertNotices({
@@ -129,7 +130,32 @@ describe('two notices with one title', () => {
   });
 });
 
+for (const [name, overrides] of [
+  ['a rewritten title at the same site', { PAN_NM: '[정정공고]영통구 지역 행복주택 모집' }],
+  ['another announcement date', { PAN_DT: '20270106' }],
+]) {
+  test(`a correction with ${name} stays apart, with a caution and a finding`, async (context) => {
+    const lhRows = [createLhRow(1), createLhRevision(2, '[정정공고]', { CLSG_DT: '2027.01.19', ...overrides })];
+    await (await setUpIngestion(context, { lhRows })).ingest();
+    await assertNotices({ 'LH:1': { applyEnd: '2027-01-20' }, 'LH:2': { applyEnd: '2027-01-19' } });
+    assert.match(await readCautions('LH:1'), /1월 19일 화요일 마감/);
+    assert.deepEqual(await readFindings(), ['LH:1 UNCERTAIN_REVISION']);
+  });
+}
+
 describe('postponement', () => {
+  test("a reissue stays apart, and the postponed notice's caution names its deadline", async (context) => {
+    const lhRows = [
+      createLhRow(1),
+      createLhRevision(2, '[정정공고]', { CLSG_DT: '2099.12.31' }),
+      createLhRow(3, { PAN_DT: '20270107', CLSG_DT: '2027.01.27' }),
+    ];
+    await (await setUpIngestion(context, { lhRows })).ingest();
+    await assertNotices({ 'LH:2': { isPostponed: true }, 'LH:3': { applyEnd: '2027-01-27' } });
+    assert.match(await readCautions('LH:2'), /새 공고\(2027년 1월 27일/);
+    assert.deepEqual(await readFindings(), ['LH:2 UNCERTAIN_REVISION']);
+  });
+
   for (const [name, setDeadline] of [
     ['corrections', (rows, CLSG_DT) => rows.push(createLhRevision(rows.length + 1, '[정정공고]', { CLSG_DT }))],
     ['edits in place', (rows, CLSG_DT) => Object.assign(rows[0], { CLSG_DT })],

@@ -73,12 +73,15 @@ test('the run after a clock 400 days ahead restores the timestamps, and devices 
   const { ingest, state, clock } = ingestion;
   const { fetchMeta, fetchNotices } = await startApi(context, ingestion);
   await ingest();
+  const { readReminders, receivePushKinds } = await ingestion.addReminder('GH:901');
   const { datasetId } = await fetchMeta();
   const { publishedAt } = (await readNotices())['LH:1'];
 
   clock.time += 400 * DAY_MS;
   state.lhRows = [createLhRow(1, { CLSG_DT: '2027.01.27' }), createLhRow(2, { PAN_NM: '용인 솔내 행복주택 모집' })];
   await ingest();
+  assert.deepEqual(await receivePushKinds(), []);
+  assert.equal((await readReminders())[0].state, 'CANCELLED');
   clock.time -= 400 * DAY_MS;
   state.intercept = (source) => source === 'GH' && [503, ''];
   await ingest();
@@ -93,6 +96,7 @@ test('the run after a clock 400 days ahead restores the timestamps, and devices 
   assert.deepEqual([notices.length, syncedAt, meta.lastIngestAt], [6, now, now]);
   assert.equal((await readNotices())['LH:1'].publishedAt, publishedAt);
   assert.notEqual(meta.datasetId, datasetId);
+  assert.equal((await readReminders())[0].state, 'SCHEDULED');
 
   state.lhRows[0].CLSG_DT = '2027.01.28';
   await ingest();

@@ -75,7 +75,7 @@ export function groupRecords(matchKeys, noticeIdsByAlias, operatorLinks = []) {
 
   const uncertainLinks = revisionLinks.filter(
     ({ earlier, later, isAlternative }) =>
-      partition.canJoinGroups(earlier, later) && (isAlternative || !hasEarlierRevision(partition, later)),
+      !partition.isPairResolved(earlier, later) && (isAlternative || !hasEarlierRevision(partition, later)),
   );
   return { groups: partition.listGroups(), uncertainLinks };
 }

@@ -28,6 +28,7 @@ export const createMatchKey = (record) => ({
   originalPostedAt: record.originalPostedAt,
   applyStart: record.applyStart,
   applyEnd: record.applyEnd,
+  isPostponed: record.isPostponed,
   block: getBlockKey(record),
   titleBlockToken: getBlockToken(record.title),
   siteNames: listUnique(record.sites.map(({ name }) => name && normalizeTitle(name))),

@@ -12,12 +12,15 @@ const getPairId = (aliases) => aliases.toSorted().join(' ');
 export function createPartition(keys, separatedAliasPairs) {
   const groupsByKey = new Map(keys.map((key) => [key, [key]]));
   const separatedPairIds = new Set(separatedAliasPairs.map(getPairId));
-  const isExclusive = (first, second) =>
-    isReissue(first, second) || separatedPairIds.has(getPairId([first.alias, second.alias]));
+  const isSeparated = (first, second) => separatedPairIds.has(getPairId([first.alias, second.alias]));
   const getGroup = (key) => groupsByKey.get(key);
 
+  /** Whether two keys are in one group, or in groups that an operator has separated. */
+  const isPairResolved = (firstKey, secondKey) =>
+    getGroup(firstKey) === getGroup(secondKey) || hasPair(getGroup(firstKey), getGroup(secondKey), isSeparated);
+
   const canJoinGroups = (firstKey, secondKey) =>
-    getGroup(firstKey) !== getGroup(secondKey) && !hasPair(getGroup(firstKey), getGroup(secondKey), isExclusive);
+    !isPairResolved(firstKey, secondKey) && !hasPair(getGroup(firstKey), getGroup(secondKey), isReissue);
 
   /** Joins the groups of two keys if `canJoinGroups` allows it, or in any case if `isForced`. */
   function joinGroups(firstKey, secondKey, { isForced = false } = {}) {
@@ -29,5 +32,5 @@ export function createPartition(keys, separatedAliasPairs) {
     }
   }
 
-  return { getGroup, canJoinGroups, joinGroups, listGroups: () => [...new Set(groupsByKey.values())] };
+  return { getGroup, isPairResolved, canJoinGroups, joinGroups, listGroups: () => [...new Set(groupsByKey.values())] };
 }

@@ -40,8 +40,9 @@ function hasEquivalentTitle(earlier, later) {
   return isEquivalent && !isSibling(earlier, later);
 }
 
-const hasSimilarTitle = (earlier, later) =>
-  !hasDifferentBlocks(earlier, later) && areTitlesSimilar(...listTitles(earlier, later));
+const isSimilar = (earlier, later) =>
+  !hasDifferentBlocks(earlier, later) &&
+  (hasCommonSite(earlier, later) || areTitlesSimilar(...listTitles(earlier, later)));
 
 /** Returns one key per revision. A portal's record stands in for a revision that the agency does not list. */
 function listRevisions(keys) {
@@ -76,7 +77,7 @@ function linkRevision(partition, revision, candidates) {
 
   const exactMatches = filterCandidates(candidates, hasSameTitle);
   const titleMatches = exactMatches.length > 0 ? exactMatches : filterCandidates(candidates, hasEquivalentTitle);
-  if (titleMatches.length === 0) return createLinks(filterCandidates(candidates, hasSimilarTitle), false);
+  if (titleMatches.length === 0) return createLinks(filterCandidates(candidates, isSimilar), false);
 
   const siteMatches = filterCandidates(titleMatches, hasCommonSite);
   const matches = siteMatches.length === 1 ? siteMatches : titleMatches;
@@ -91,6 +92,21 @@ function linkRevision(partition, revision, candidates) {
 }
 
 /**
+ * Returns the uncertain links from `revision` to live notices with its title that no rule may join, as their posting
+ * date or programme differs. An original can only be the reissue of a postponed notice.
+ */
+function listReissueLinks({ getGroup }, revision, sameTitleRevisions) {
+  const isLatest = (key) => !getGroup(key).some((other) => isEarlierRevision(key, other));
+  const isUnclosed = ({ applyEnd, revisionKind }) => revisionKind !== 'CANCELLATION' && applyEnd >= revision.postedAt;
+  return sameTitleRevisions
+    .filter((earlier) => earlier.isPostponed || (revision.revisionKind !== 'ORIGINAL' && isUnclosed(earlier)))
+    .filter(
+      (earlier) => isEarlierRevision(earlier, revision) && hasCommonRegion(earlier, revision) && isLatest(earlier),
+    )
+    .map((earlier) => ({ earlier, later: revision, isAlternative: false }));
+}
+
+/**
  * Joins each correction or cancellation to the revision that it replaces. Two originals are never joined.
  * Returns `{ earlier, later, isAlternative }` for each pair of keys in which `later` may revise `earlier`;
  * `isAlternative` says that `later` was joined to another candidate on weak evidence.
@@ -99,7 +115,7 @@ export function linkRevisions(partition, keys) {
   return listBuckets(listRevisions(keys), (key) => [getSequenceName(key), key.housingType]).flatMap((revisions) => {
     revisions.sort((first, second) => compareAliases(getRevisionId(first), getRevisionId(second)));
     const revisionsByDate = groupBy(revisions, ({ postedAt }) => postedAt);
-    return revisions
+    const links = revisions
       .filter(({ revisionKind }) => revisionKind !== 'ORIGINAL')
       .flatMap((revision) => {
         const roundRevisions = hasOwnPostingDate(revision)
@@ -107,5 +123,10 @@ export function linkRevisions(partition, keys) {
           : revisionsByDate.get(revision.postedAt);
         return linkRevision(partition, revision, listCandidates(partition, revision, roundRevisions));
       });
+    const reissueLinks = listBuckets(revisions, ({ title }) => [title]).flatMap((sameTitleRevisions) =>
+      sameTitleRevisions.flatMap((revision) => listReissueLinks(partition, revision, sameTitleRevisions)),
+    );
+    const linkedRevisions = new Set(links.map(({ later }) => later));
+    return [...links, ...reissueLinks.filter(({ later }) => !linkedRevisions.has(later))];
   });
 }

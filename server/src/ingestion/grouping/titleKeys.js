@@ -1,4 +1,4 @@
-// MYHOME drops or curls the apostrophe of an abbreviated year, as in '26.
+// A portal can drop or curl the apostrophe of an abbreviated year, as in '26.
 const SPACING_AND_APOSTROPHES = /[\s\u200b-\u200d'‘’`]/g;
 const BLOCK_ID = String.raw`[A-Z]{0,2}[- ]?\d+(?:-\d+)?`;
 const BLOCK_LIST = new RegExp(String.raw`((?:${BLOCK_ID} ?[,·ㆍ] ?)*${BLOCK_ID}) ?(?:블록|블럭|BL)`, 'g');

@@ -3,6 +3,7 @@ const STANDARD_TERMS = [
   ...['통합공공임대', '신혼희망타운', '행복주택', '국민임대', '영구임대', '공공임대', '매입임대', '공공분양'],
   ...['입주자격완화', '예비입주자', '자격완화', '동호지정', '잔여물량', '잔여세대', '모집공고'],
   ...['입주자', '선착순', '선계약', '후검증', '아파트', '주택', '예비', '모집', '공고'],
+  ...['접수', '기간', '일정', '연장', '변경', '정정'],
 ];
 const MIN_MISSPELLED_TERM_LENGTH = 3;
 
@@ -20,11 +21,16 @@ const TYPO_PATTERNS = STANDARD_TERMS.filter(({ length }) => length >= MIN_MISSPE
 );
 // `2호` alone can number a building.
 const UNIT_COUNT_PATTERN = /(?<=(?:물량|세대)\(?)\d+(?:호|세대)|총?\d+세대|총\d+호/g;
+const REVISION_NOTE_PATTERN = /[[(][^[\]()]*(?:변경|정정|수정|연장|연기|단축)[\])]/g;
 const DATE_PATTERN = /(?:공고일:?)?(?:20)?\d\d\.\d\d?\.\d\d?/g;
 const PUNCTUATION_PATTERN = /(?<!\d)[^\p{L}\d]|[^\p{L}\d](?!\d)/gu;
 
 const getDistinctiveText = (title) =>
-  title.replace(UNIT_COUNT_PATTERN, '').replace(PUNCTUATION_PATTERN, '').replace(TERM_PATTERN, '');
+  title
+    .replace(REVISION_NOTE_PATTERN, '')
+    .replace(UNIT_COUNT_PATTERN, '')
+    .replace(PUNCTUATION_PATTERN, '')
+    .replace(TERM_PATTERN, '');
 
 /** Returns the distinctive text of `title`, and of each reading in which one misspelled standard term is repaired. */
 const listDistinctiveTexts = (title) =>

@@ -11,7 +11,7 @@ const REVISED_SUBJECT = '(모집|공고문?|접수|신청|청약|공급|당첨�
 // A marker is the whole bracketed text, apart from a date or an ordinal: `(조합원 취소분)` is part of a title.
 const MARKER_PATTERNS = {
   CANCELLATION: /^(모집|공고)*취소(공고)?$/,
-  CORRECTION: new RegExp(`^${REVISED_SUBJECT}(재?정정|수정|변경|연장|연기)(공고|게시)?$`),
+  CORRECTION: new RegExp(`^${REVISED_SUBJECT}(재?정정|수정|변경|연장|연기|단축)(공고|게시)?$`),
   EARLY_CLOSURE: /^(접수)?조기(접수)?마감$/,
 };
 
