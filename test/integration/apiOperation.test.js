@@ -91,3 +91,14 @@ test('limits by X-Forwarded-For only behind a trusted proxy', async (context) =>
     assert.deepEqual(statuses, expectedStatuses);
   }
 });
+
+test('limits what one address can store, across installs, and still lets it read and delete', async (context) => {
+  const { origin } = await startTestApi(context, startInMemoryApi, { rateLimits: { writesPerAddress: 2 } });
+  const statuses = [];
+  for (const method of ['PUT', 'PUT', 'PUT', 'DELETE']) {
+    const { installId, sendRequest } = createApiClient(origin);
+    statuses.push((await sendRequest(`/devices/${installId}`, { method, body: {} })).status);
+  }
+  statuses.push(...(await listStatuses(createApiClient(origin), ['/reminders'])));
+  assert.deepEqual(statuses, [200, 200, 429, 204, 200]);
+});

@@ -1,9 +1,10 @@
-import { MINUTE_MS } from '@munpae/domain';
+import { HOUR_MS, MINUTE_MS } from '@munpae/domain';
 import { UUID_REGEX } from 'valibot';
 import { ApiError, createParameterError } from './errors.js';
 
 // A mobile carrier puts thousands of phones behind one address, so the address limit only stops a flood.
 const DEFAULT_RATE_LIMITS = { perInstall: 600, perAddress: 12_000 };
+const MAX_TRACKED_ADDRESS_COUNT = 100_000;
 
 /** `onRequest` hook: validates `X-Install-Id` into `request.installId`, in lower case. */
 export function requireInstallId(request, _reply, done) {
@@ -28,24 +29,33 @@ export function rejectNulCharacters(request, _reply, done) {
   done();
 }
 
-/** Returns a hook that counts a request against the per-minute limits of its install and its address. */
+/**
+ * Returns a hook that counts a request against the per-minute limits of its install and its address. A PUT stores at
+ * most one device and one reminder, so its hourly limit, `writesPerAddress`, bounds what an address can store.
+ */
 export function createRateLimitHook(app, rateLimits) {
-  const { perInstall, perAddress } = { ...DEFAULT_RATE_LIMITS, ...rateLimits };
-  // An install that exceeds its own limit does not use up the limit of its address.
-  const limiters = Object.entries({
-    install: app.createRateLimit({
-      max: perInstall,
-      timeWindow: MINUTE_MS,
-      keyGenerator: ({ installId }) => installId,
-    }),
-    address: app.createRateLimit({ max: perAddress, timeWindow: MINUTE_MS }),
-  });
+  const { perInstall, perAddress, writesPerAddress = perAddress / 10 } = { ...DEFAULT_RATE_LIMITS, ...rateLimits };
+  // An install that exceeds its own limit does not use up the limits of its address.
+  const limiters = [
+    { scope: 'requests per minute from this install', max: perInstall, keyGenerator: ({ installId }) => installId },
+    { scope: 'requests per minute from this address', max: perAddress },
+    {
+      scope: 'writes per hour from this address',
+      method: 'PUT',
+      max: writesPerAddress,
+      timeWindow: HOUR_MS,
+      cache: MAX_TRACKED_ADDRESS_COUNT,
+    },
+  ].map(({ scope, method, ...options }) => ({
+    scope,
+    method,
+    countRequest: app.createRateLimit({ timeWindow: MINUTE_MS, ...options }),
+  }));
   return async function limitRate(request) {
-    for (const [scope, countRequest] of limiters) {
-      const { isExceeded, max, ttlInSeconds } = await countRequest(request);
-      if (!isExceeded) continue;
-      const message = `More than ${max} requests per minute from this ${scope}`;
-      throw new ApiError(429, 'RATE_LIMITED', message, { retryAfterSeconds: ttlInSeconds });
+    for (const { scope, method = request.method, countRequest } of limiters) {
+      if (method !== request.method) continue;
+      const { isExceeded, max, ttlInSeconds: retryAfterSeconds } = await countRequest(request);
+      if (isExceeded) throw new ApiError(429, 'RATE_LIMITED', `More than ${max} ${scope}`, { retryAfterSeconds });
     }
   };
 }

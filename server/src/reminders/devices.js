@@ -1,5 +1,6 @@
 import { DEFAULT_REMINDER_TIME } from '@munpae/domain';
 import { sql } from 'kysely';
+import { claimToken, isTokenRefused } from './pushTokens.js';
 import { rescheduleReminders } from './rescheduling.js';
 import { lockRows } from './transactions.js';
 
@@ -31,15 +32,17 @@ const settleLocalReminders = (trx, device, now) =>
 
 /** Stores the given `settings`, keeps the omitted ones, applies them to the reminders, and returns the device. */
 export async function saveDevice(trx, { installId, settings, hasGateway, now }) {
+  if (settings.pushToken) await claimToken(trx, { installId, pushToken: settings.pushToken });
   const previous = await lockDevice(trx, installId, now);
   await lockNotificationRows(trx, installId);
   await rescheduleReminders(trx, sql`r.install_id = ${installId} AND r.rollover_at <= ${new Date(now)}`, now);
-  const requested = { ...previous, ...settings };
-  const pushToken = requested.pushToken === previous.rejectedPushToken ? null : requested.pushToken;
-  const channel = hasGateway && pushToken && requested.notificationsEnabled ? 'PUSH' : 'LOCAL';
+  const { pushToken: requestedToken, notificationsEnabled } = { ...previous, ...settings };
+  const pushToken = isTokenRefused(previous, { pushToken: requestedToken, now }) ? null : requestedToken;
+  const channel = hasGateway && pushToken && notificationsEnabled ? 'PUSH' : 'LOCAL';
+  const isRejectionOver = pushToken !== null || previous.tokenRejectedAt === null;
   const device = await trx
     .updateTable('devices')
-    .set({ ...settings, pushToken, channel })
+    .set({ ...settings, pushToken, channel, rejectedPushToken: isRejectionOver ? null : previous.rejectedPushToken })
     .where('installId', '=', installId)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { deliverDueNotifications } from './delivery.js';
 import { purgeExpiredData } from './purge.js';
 
@@ -8,6 +9,19 @@ const POLL_INTERVAL_MS = 5000;
 /** Returns the graphile-worker tasks and schedule of reminder delivery. */
 export function createReminderJobs({ db, clock, logger, pushGateway }) {
   let isDelivering = false;
+  // The end of the relay's latest Retry-After.
+  let resumeAt = 0;
+
+  /** Waits out a Retry-After that is shorter than the poll interval, and leaves a longer one to a later poll. */
+  async function deliverUntilDrained(options) {
+    resumeAt = 0;
+    const onThrottle = (timestamp) => (resumeAt = Math.max(resumeAt, timestamp));
+    await deliverDueNotifications({ db, clock, logger, pushGateway, ...options, onThrottle });
+    const delayMs = Math.max(resumeAt - clock.now(), 0);
+    if (resumeAt === 0 || delayMs > POLL_INTERVAL_MS) return;
+    await sleep(delayMs);
+    await deliverUntilDrained(options);
+  }
 
   async function deliverNotifications(_payload, { addJob, abortSignal }) {
     // graphile-worker compares `runAt` with the database's time, so the injected clock does not apply to it.
@@ -15,12 +29,13 @@ export function createReminderJobs({ db, clock, logger, pushGateway }) {
       addJob(DELIVERY_TASK, {}, { jobKey, maxAttempts: 1, runAt: new Date(Date.now() + delayMs) });
 
     await enqueueDelivery(`${DELIVERY_TASK}:poll`, POLL_INTERVAL_MS);
-    if (isDelivering) return;
+    if (isDelivering || clock.now() < resumeAt) return;
     isDelivering = true;
     try {
       // A job runs in one process. During a backlog, further jobs bring the idle processes in.
-      const onBacklog = () => enqueueDelivery(`${DELIVERY_TASK}:backlog`, 0);
-      await deliverDueNotifications({ db, clock, logger, pushGateway, signal: abortSignal, onBacklog });
+      const onBacklog = () =>
+        enqueueDelivery(`${DELIVERY_TASK}:backlog`, 0).catch((err) => logger.warn({ err }, 'Backlog job not added'));
+      await deliverUntilDrained({ signal: abortSignal, onBacklog });
     } finally {
       isDelivering = false;
     }

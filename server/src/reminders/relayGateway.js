@@ -1,35 +1,46 @@
-import http from 'node:http';
-import https from 'node:https';
-import axios from 'axios';
+import { Pool } from 'undici';
 
-// Includes the wait for a socket, and is shorter than a worker's lease.
+// Shorter than a worker's lease. The pool opens a connection per concurrent push, so none waits for a socket.
 const REQUEST_TIMEOUT_MS = 20_000;
-const MAX_RESPONSE_BYTES = 64 * 1024;
-const AGENT_OPTIONS = { keepAlive: true, maxSockets: 256 };
 const INVALID_TOKEN_STATUS = 410;
 
+/** Names neither the token nor the relay's address, so it can be logged. */
+class RelayError extends Error {
+  constructor(reason, retryAfterMs) {
+    super(`Push relay request failed: ${reason}`);
+    if (retryAfterMs >= 0) this.retryAfterMs = retryAfterMs;
+  }
+}
+
+/** `value` is a number of seconds or an HTTP date. Returns NaN for anything else. */
+const parseRetryAfter = (value) => (/^\d+$/.test(value) ? value * 1000 : Math.max(Date.parse(value) - Date.now(), 0));
+
 /**
- * Returns the server's PushGateway over an operator-run relay.
- * `send(token, payload)` resolves to SENT or INVALID_TOKEN, and rejects when the attempt should be repeated.
+ * Returns the server's PushGateway over an operator-run relay. `send(token, payload)` resolves to SENT or
+ * INVALID_TOKEN, and rejects when the attempt should be repeated, with `retryAfterMs` if the relay named a delay.
  */
-export function createRelayGateway({ relayUrl }) {
-  const client = axios.create({
-    httpAgent: new http.Agent(AGENT_OPTIONS),
-    httpsAgent: new https.Agent(AGENT_OPTIONS),
-    maxRedirects: 0,
-    maxContentLength: MAX_RESPONSE_BYTES,
-    validateStatus: (status) => (status >= 200 && status < 300) || status === INVALID_TOKEN_STATUS,
-  });
+export function createRelayGateway({ relayUrl, timeoutMs = REQUEST_TIMEOUT_MS }) {
+  const { origin, pathname, search, username, password } = new URL(relayUrl);
+  const pool = new Pool(origin, { headersTimeout: timeoutMs, bodyTimeout: timeoutMs });
+  const credentials = Buffer.from(decodeURIComponent(`${username}:${password}`)).toString('base64');
+  const request = {
+    method: 'POST',
+    path: pathname + search,
+    headers: {
+      'content-type': 'application/json',
+      ...((username || password) && { authorization: `Basic ${credentials}` }),
+    },
+  };
   return {
     async send(token, payload) {
-      try {
-        const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-        const { status } = await client.post(relayUrl, { token, payload }, { signal });
-        return status === INVALID_TOKEN_STATUS ? 'INVALID_TOKEN' : 'SENT';
-      } catch (error) {
-        // An axios error carries the token and the relay's credentials, so it must not reach the log.
-        throw new Error(`Push relay request failed: ${error.response ? `HTTP ${error.response.status}` : error.code}`);
-      }
+      const { statusCode, headers, body } = await pool
+        .request({ ...request, body: JSON.stringify({ token, payload }) })
+        .catch((error) => Promise.reject(new RelayError(error.code)));
+      // The status is the whole answer. Draining the body frees the connection, and never rejects.
+      body.dump();
+      if (statusCode >= 200 && statusCode < 300) return 'SENT';
+      if (statusCode === INVALID_TOKEN_STATUS) return 'INVALID_TOKEN';
+      throw new RelayError(`HTTP ${statusCode}`, parseRetryAfter(headers['retry-after']));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@munpae/domain';
 import { sql } from 'kysely';
-import { MAX_ATTEMPT_COUNT } from './delivery.js';
+import { MAX_ATTEMPT_COUNT } from './attempts.js';
 
 /**
  * Returns `{ scheduledCount, overdueCount, failedCount, delayMs }`. `delayMs` is the age of the oldest overdue
