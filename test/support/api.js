@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SOURCES } from '@munpae/domain';
+import { DEFAULT_SOURCES } from '../../dev/server/defaultSources.js';
 import { buildApi } from '../../server/src/api/buildApi.js';
 import { publishNotices } from '../../server/src/ingestion/publishNotices.js';
 import { finishRun, startRun } from '../../server/src/ingestion/runHistory.js';
@@ -8,7 +8,7 @@ import { createScratchDatabase } from './scratchDatabase.js';
 /** Records a finished ingestion run in which the sources in `sourceErrors` failed and the others succeeded. */
 export async function recordIngestion({ db, clock }, sourceErrors = {}) {
   const sources = Object.fromEntries(
-    SOURCES.map((source) => [source, { error: sourceErrors[source] ?? null, counts: {}, skipCounts: {} }]),
+    DEFAULT_SOURCES.map((source) => [source, { error: sourceErrors[source] ?? null, counts: {}, skipCounts: {} }]),
   );
   await finishRun(db, await startRun(db, clock.now()), { sources, publishedCount: 0 }, clock.now());
 }

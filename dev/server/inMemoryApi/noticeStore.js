@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { SOURCES } from '@munpae/domain';
+import { DEFAULT_SOURCES } from '../defaultSources.js';
 
 const createState = () => ({
   dataset: { datasetId: randomBytes(16).toString('hex'), syncedAt: 0, lastIngestAt: null, sources: [] },
@@ -28,7 +28,7 @@ export function createNoticeStore(clock) {
 
   function recordIngestion(sourceErrors = {}) {
     const now = clock.now();
-    const sources = SOURCES.map((source, index) => {
+    const sources = DEFAULT_SOURCES.map((source, index) => {
       const error = sourceErrors[source] ?? null;
       return { source, error, updatedAt: error ? (state.dataset.sources[index]?.updatedAt ?? null) : now };
     });

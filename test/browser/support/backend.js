@@ -1,4 +1,4 @@
-import { SOURCES } from '@munpae/domain';
+import { DEFAULT_SOURCES } from '../../../dev/server/defaultSources.js';
 import { createAdjustableClock } from '../../../dev/server/adjustableClock.js';
 import { startHttpServer } from '../../../dev/server/httpServer.js';
 import { buildApi } from '../../../server/src/api/buildApi.js';
@@ -14,7 +14,7 @@ export async function startBackend({ webRoot, startTime, pushGateway }) {
   const dependencies = { db, clock, pushGateway, logger: createLogger({ level: 'silent' }) };
 
   async function setSourceStatuses(statuses = {}) {
-    const rows = SOURCES.map((source) => ({
+    const rows = DEFAULT_SOURCES.map((source) => ({
       source,
       updatedAt: new Date(statuses[source]?.updatedAt ?? clock.now()),
       error: statuses[source]?.error ?? null,
