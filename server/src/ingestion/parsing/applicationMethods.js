@@ -1,5 +1,5 @@
 import { parseText } from './text.js';
-import { findMaximum, removeDuplicates } from './values.js';
+import { findMaximum, findMinimum, removeDuplicates } from './values.js';
 
 export const ONLINE_WINDOW_LABEL = '온라인 접수';
 export const IN_PERSON_WINDOW_LABEL = '현장 접수';
@@ -18,6 +18,15 @@ export function findCommonPeriod(entries) {
   return periods.length === 1 && periods[0].endDate ? periods[0] : null;
 }
 
+/** Returns the first of `periods` that lies inside those of `entries`. Others belong to another stage or revision. */
+export function findEnclosedPeriod(periods, entries) {
+  const firstDate = findMinimum(entries.map(({ startDate }) => startDate));
+  const lastDate = findMaximum(entries.map(({ endDate }) => endDate));
+  return periods.find(
+    (period) => period?.endDate && (period.startDate ?? period.endDate) >= firstDate && period.endDate <= lastDate,
+  );
+}
+
 // Address fields also hold references such as `모집공고문 참조`.
 const parseStreetAddress = (value) => (/\d/.test(value) ? parseText(value) : null);
 
@@ -27,8 +36,17 @@ const parseStreetAddress = (value) => (/\d/.test(value) ? parseText(value) : nul
  * @param guidance the result of `parseMethodGuidance`
  * @param mainPeriod the notice's own period. It belongs to the website, or to the other methods if there is none
  * @param inPersonPeriod the period of the office, where the source gives one
+ * @param postalPeriod likewise for applications by post
  */
-export function listApplicationMethods({ kinds, guidance, url, officeAddress, mainPeriod, inPersonPeriod }) {
+export function listApplicationMethods({
+  kinds,
+  guidance,
+  url,
+  officeAddress,
+  mainPeriod,
+  inPersonPeriod,
+  postalPeriod,
+}) {
   const isOnline = kinds.includes('ONLINE');
   const { restriction = null, notes = [], isAtCommunityCenter, address } = guidance?.inPerson ?? {};
   function createOfflineMethod(fields, ownPeriod, ownNotes) {
@@ -46,8 +64,30 @@ export function listApplicationMethods({ kinds, guidance, url, officeAddress, ma
   return [
     { kind: 'ONLINE', url, ...mainPeriod },
     createOfflineMethod({ kind: 'IN_PERSON', address: inPersonAddress, restriction }, inPersonPeriod, notes),
-    createOfflineMethod({ kind: 'POSTAL', address: parseStreetAddress(guidance?.postalAddress) }, null, []),
+    createOfflineMethod(
+      {
+        kind: 'POSTAL',
+        address: parseStreetAddress(guidance?.postalAddress),
+        restriction: guidance?.postalRestriction,
+      },
+      postalPeriod,
+      [],
+    ),
   ].filter(({ kind }) => kinds.includes(kind));
+}
+
+/** Adds an entry for an office that closes before the website, so that a user can choose its deadline. */
+export function addInPersonEntry(entries, methods) {
+  const method = methods.find(({ kind }) => kind === 'IN_PERSON');
+  const period = method && findCommonPeriod([method]);
+  const closesLater = ({ endDate, endTime }) =>
+    endDate > period.endDate || (endDate === period.endDate && (endTime ?? '24:00') > period.endTime);
+  if (!period || !entries.some(closesLater)) return entries;
+  const defaultLabel = findCommonPeriod(entries) && ONLINE_WINDOW_LABEL;
+  return [
+    ...entries.map((entry) => ({ ...entry, label: entry.label ?? defaultLabel })),
+    { label: IN_PERSON_WINDOW_LABEL, ...period, isRestricted: Boolean(method.restriction) },
+  ];
 }
 
 /** Returns `methods` without their periods, for a notice whose dates have been replaced. */

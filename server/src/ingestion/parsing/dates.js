@@ -11,7 +11,7 @@ const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)(?: ?(\d\d)(\d\d)(?:\d\d)?)?(?!\d)/
 const DATE_PATTERN = /^['‘’`]?(\d{4}|\d\d(?= ?[.년])) ?[-./년] ?(\d\d?) ?[-./월] ?(\d\d?)(?![\d:시])[일. ]*T?(.*)$/;
 const MONTH_DAY_PATTERN = /^(\d\d?) ?[-./월] ?(\d\d?)(?![\d:시])[일. ]*(.*)$/;
 const TIME_PATTERN = /^(오전|오후)? ?(\d\d?) ?(?:: ?(\d\d)(?::\d\d(?:\.\d+)?)?(?:\+09:?00)?|시(?: ?(\d\d?)분)?)$/;
-const RANGE_SEPARATOR_PATTERN = /부터(?: ?~)?|[~∼〜–]| - /;
+const RANGE_SEPARATOR_PATTERN = /부터(?: ?~)?|[~∼〜–—]| - /;
 
 const UNKNOWN_DATE_TIME = { date: null, time: null };
 

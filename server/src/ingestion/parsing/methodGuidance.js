@@ -20,13 +20,13 @@ const INVERTED_MENTION_PATTERN = new RegExp(
 );
 const OTHER_STAGE_PATTERN = /서류|계약|당첨자/;
 
-const RESTRICTION_PATTERN = /^(.*?) ?(?:에 ?한(?:하여|해서|해|함|정)|(?:만|[은는]|의 경우) (?=현장|방문))/;
+const RESTRICTION_PATTERN = /^(.*?) ?(?:에 ?한(?:하여|해서|해|함|정)|(?:만|[은는]|의 경우) (?=현장|방문|우편|등기))/;
 const RESTRICTED_APPLICANT_PATTERN = /고령|\d세|장애|취약|어려[운우]/;
 const RESTRICTION_PREFIX_PATTERN = /^.*(?:위하여|위해|접수는|신청은|하[며되나],?|다만,?|단,) |^.*(?:접수|신청)\(/;
 const MAX_RESTRICTION_LENGTH = 80;
 
 const COMMUNITY_CENTER_PATTERN = /(주민|행정복지)센터/;
-const COMMUNITY_CENTER_NOTE = '주소지 관할 행정복지센터(주민센터)에서 접수해요.';
+export const COMMUNITY_CENTER_NOTE = '주소지 관할 행정복지센터(주민센터)에서 접수해요.';
 const CONTACT_DEADLINE_PATTERN = /(\d{2,4}\.\d\d?\.\d\d?)\.?(?:\(.\))? ?까지 (?:사전 ?)?(?:연락|예약)/;
 const RESERVATION_PATTERN = /사전(에 연락| ?예약)/;
 
@@ -85,6 +85,7 @@ const getOnlyValue = (values) => (values.length === 1 ? values[0] : null);
  * @property {string[]} kinds the ways to apply that the texts name
  * @property {string[]} deniedKinds those that they rule out
  * @property {?string} postalAddress
+ * @property {?string} postalRestriction who may apply by post
  * @property {object} inPerson `{ restriction, address, period, notes, isAtCommunityCenter }`. The address and the period
  *   are null unless the texts give exactly one
  */
@@ -92,10 +93,11 @@ const getOnlyValue = (values) => (values.length === 1 ? values[0] : null);
 /** @returns {MethodGuidance} */
 export function parseMethodGuidance(texts) {
   const mentions = listStatements(texts).flatMap(listMentions);
-  const inPersonStatements = listUnique(
-    mentions.filter(({ kind, isDenied }) => kind === 'IN_PERSON' && !isDenied).map(({ statement }) => statement),
-  );
-  const restriction = inPersonStatements.map(parseRestriction).find(Boolean) ?? null;
+  const listStatementsOn = (kind) =>
+    mentions.filter((mention) => mention.kind === kind && !mention.isDenied).map(({ statement }) => statement);
+  const findRestriction = (kind) => listStatementsOn(kind).map(parseRestriction).find(Boolean) ?? null;
+  const inPersonStatements = listStatementsOn('IN_PERSON');
+  const restriction = findRestriction('IN_PERSON');
   // A general refusal can be followed by its exception.
   const deniedKinds = listUnique(mentions.filter(({ isDenied }) => isDenied).map(({ kind }) => kind)).filter(
     (kind) => kind !== 'IN_PERSON' || !restriction,
@@ -107,6 +109,7 @@ export function parseMethodGuidance(texts) {
     kinds: listUnique(mentions.map(({ kind }) => kind)).filter((kind) => !deniedKinds.includes(kind)),
     deniedKinds,
     postalAddress: findAddress('POSTAL'),
+    postalRestriction: findRestriction('POSTAL'),
     inPerson: {
       restriction,
       address: findAddress('IN_PERSON'),

@@ -6,7 +6,7 @@ const MAX_CAUTION_LENGTH = 130;
 const MAX_ELIGIBILITY_LENGTH = 320;
 const MAX_REASON_LENGTH = 200;
 
-const BULLET_PATTERN = /^(?:[■□▣○●◎◦•·ㆍ※★☆▶▷►◆◇☞*-]+|ㅇ|o(?= )) ?/;
+const BULLET_PATTERN = /^(?:[■□▣○●◎◦•·ㆍ※★☆▶▷►◆◇☞∙‧–—−*-]+|ㅇ|o(?= )) ?/;
 const NUMBERING_PATTERN = /^(?:[①-⑳]|\d\d?[.)] )/;
 const SENTENCE_BOUNDARY_PATTERN = /(?<=[다요]\.) (?!\()/;
 const SENTENCE_END_PATTERN = /(니다|세요|가능|불가|[있없]음|[됨함]|무효|유효)\.?( ?\(.*\))?\.?$/;

@@ -44,3 +44,22 @@ test('a detail that was stored without files, offices and months still parses', 
   assertFields(record, { applyEnd: '2027-01-20', attachments: [], applicationMethods: [], moveInMonth: null });
   assertFields(record.unitTypes[0], { siteName: '새빛', name: null, areaM2: 16.4, areaMaxM2: 36.9, units: 18 });
 });
+
+test('an earlier in-person period in prose is a window of its own', () => {
+  const guidance = [
+    '■ 접수기간 : 2027.01.18. 10:00 ~ 2027.01.20. 17:00',
+    '■ 현장접수 기간 : 2027.01.18. 10:00~16:00',
+    '※ 인터넷 접수가 원칙이며, 고령자에 한하여 현장접수를 받습니다.',
+  ].join('\n');
+  const { record } = parseGhPayload({
+    row: createPost(),
+    detail: { content: { guidance }, listDeadline: '2027-01-20' },
+  });
+  assert.deepEqual(
+    record.applicationWindows.map(({ id, endDate, endTime, isRestricted }) => [id, endDate, endTime, isRestricted]),
+    [
+      ['on-site', '2027-01-18', '16:00', true],
+      ['online', '2027-01-20', '17:00', undefined],
+    ],
+  );
+});

@@ -1,6 +1,8 @@
 import {
+  addInPersonEntry,
   alignMethodPeriods,
   findCommonPeriod,
+  findEnclosedPeriod,
   IN_PERSON_WINDOW_LABEL,
   listApplicationMethods,
   ONLINE_WINDOW_LABEL,
@@ -65,8 +67,10 @@ function parseGuidancePeriods(guidance, postedAt) {
   return isReadable ? { entries } : { entries: [], cautions: [UNREADABLE_PERIOD_CAUTION] };
 }
 
+const isInPerson = ({ label }) => label === IN_PERSON_WINDOW_LABEL;
+
 function listMethods(entries, methodGuidance, officeAddresses) {
-  const inPersonEntries = entries.filter(({ label }) => label === IN_PERSON_WINDOW_LABEL);
+  const inPersonEntries = entries.filter(isInPerson);
   const addresses = listUnique(officeAddresses.map(parseText));
   return listApplicationMethods({
     kinds: [
@@ -77,8 +81,11 @@ function listMethods(entries, methodGuidance, officeAddresses) {
     guidance: methodGuidance,
     url: GH_ORIGIN,
     officeAddress: addresses.length === 1 ? addresses[0] : null,
-    mainPeriod: findCommonPeriod(entries.filter((entry) => !inPersonEntries.includes(entry))),
-    inPersonPeriod: findCommonPeriod(inPersonEntries),
+    mainPeriod: findCommonPeriod(entries.filter((entry) => !isInPerson(entry))),
+    inPersonPeriod:
+      inPersonEntries.length > 0
+        ? findCommonPeriod(inPersonEntries)
+        : findEnclosedPeriod([methodGuidance.inPerson.period], entries),
   });
 }
 
@@ -97,21 +104,20 @@ export function parseGhSchedule({ detail, mainPagePeriod, closingDate, postedAt 
     complexEntries.length > 0 ? { entries: complexEntries } : parseGuidancePeriods(guidance, postedAt);
   const mainPageEntries = mainPagePeriod ? [parsePeriod(mainPagePeriod)] : [];
   const entries = (detailEntries.length > 0 ? detailEntries : mainPageEntries).map((entry) =>
-    entry.label === IN_PERSON_WINDOW_LABEL && methodGuidance.inPerson.restriction
-      ? { ...entry, isRestricted: true }
-      : entry,
+    isInPerson(entry) && methodGuidance.inPerson.restriction ? { ...entry, isRestricted: true } : entry,
   );
+  const methods = listMethods(entries, methodGuidance, officeAddresses);
   const schedule = resolveDetailSchedule({
     detail,
     listDeadline: parseDate(closingDate),
     postedAt,
-    entries,
+    entries: entries.some(isInPerson) ? entries : addInPersonEntry(entries, methods),
     followUps: complexes.map(parseFollowUp),
     cautions,
   });
   return {
     ...schedule,
-    applicationMethods: alignMethodPeriods(listMethods(entries, methodGuidance, officeAddresses), entries, schedule),
+    applicationMethods: alignMethodPeriods(methods, entries, schedule),
     placeholderYear: findPlaceholderYear([closingDate]) ?? findPlaceholderYear(complexes.flatMap(listPeriodTexts)),
   };
 }

@@ -1,22 +1,10 @@
-import { findCommonPeriod, listApplicationMethods } from '../../parsing/applicationMethods.js';
+import { findCommonPeriod, findEnclosedPeriod, listApplicationMethods } from '../../parsing/applicationMethods.js';
 import { parsePeriodFields } from '../../parsing/dates.js';
 import { parseMethodGuidance } from '../../parsing/methodGuidance.js';
 import { parseText } from '../../parsing/text.js';
-import { findMaximum, findMinimum, listRows, listUnique } from '../../parsing/values.js';
+import { listRows, listUnique } from '../../parsing/values.js';
 
 export const LH_APPLICATION_URL = 'https://apply.lh.or.kr';
-
-/**
- * TSK_* is the office's operating period. It limits applications only if it lies inside theirs, and often runs from
- * the announcement to the winners instead. A period in prose outside theirs is left over from an earlier schedule.
- */
-function findInPersonPeriod(guidance, office, entries) {
-  const firstDate = findMinimum(entries.map(({ startDate }) => startDate));
-  const lastDate = findMaximum(entries.map(({ endDate }) => endDate));
-  return [guidance.inPerson.period, parsePeriodFields(office.TSK_ST_DTTM, office.TSK_ED_DTTM)].find(
-    (period) => period?.endDate && (period.startDate ?? period.endDate) >= firstDate && period.endDate <= lastDate,
-  );
-}
 
 /** Returns the ways to apply that the schedule's remarks and `noteTexts` name, with the periods of `entries`. */
 export function parseLhMethods({ datasets, noteTexts, entries }) {
@@ -31,12 +19,14 @@ export function parseLhMethods({ datasets, noteTexts, entries }) {
     ...guidance.kinds,
     ...(isImplicitlyOnline && !guidance.deniedKinds.includes('ONLINE') ? ['ONLINE'] : []),
   ];
+  // TSK_* is the office's operating period, which often runs from the announcement to the winners.
+  const officePeriods = [guidance.inPerson.period, parsePeriodFields(office.TSK_ST_DTTM, office.TSK_ED_DTTM)];
   return listApplicationMethods({
     kinds,
     guidance,
     url: LH_APPLICATION_URL,
     officeAddress: listUnique([office.CTRT_PLC_ADR, office.CTRT_PLC_DTL_ADR].map(parseText)).join(' '),
     mainPeriod: findCommonPeriod(entries),
-    inPersonPeriod: kinds.includes('ONLINE') ? findInPersonPeriod(guidance, office, entries) : null,
+    inPersonPeriod: kinds.includes('ONLINE') ? findEnclosedPeriod(officePeriods, entries) : null,
   });
 }

@@ -1,9 +1,4 @@
-import {
-  alignMethodPeriods,
-  findCommonPeriod,
-  IN_PERSON_WINDOW_LABEL,
-  ONLINE_WINDOW_LABEL,
-} from '../../parsing/applicationMethods.js';
+import { addInPersonEntry, alignMethodPeriods } from '../../parsing/applicationMethods.js';
 import { findPlaceholderYear, parseDate, parsePeriod, parsePeriodFields } from '../../parsing/dates.js';
 import { normalizeField, parseText } from '../../parsing/text.js';
 import { findMaximum, findMinimum, listRows } from '../../parsing/values.js';
@@ -50,20 +45,6 @@ const listReplacedDates = (correctionReason) =>
   [...normalizeField(correctionReason).matchAll(DATE_CHANGE_PATTERN)]
     .map(([, previousDate, currentDate]) => [parseDate(previousDate), parseDate(currentDate)])
     .flatMap(([previousDate, currentDate]) => (previousDate && previousDate !== currentDate ? [previousDate] : []));
-
-/** Adds an entry for an office that closes before the website, so that a user can choose its deadline. */
-function addInPersonEntry(entries, methods) {
-  const method = methods.find(({ kind }) => kind === 'IN_PERSON');
-  const period = method && findCommonPeriod([method]);
-  const closesLater = ({ endDate, endTime }) =>
-    endDate > period.endDate || (endDate === period.endDate && (endTime ?? '24:00') > period.endTime);
-  if (!period || !entries.some(closesLater)) return entries;
-  const defaultLabel = findCommonPeriod(entries) && ONLINE_WINDOW_LABEL;
-  return [
-    ...entries.map((entry) => ({ ...entry, label: entry.label ?? defaultLabel })),
-    { label: IN_PERSON_WINDOW_LABEL, ...period, isRestricted: Boolean(method.restriction) },
-  ];
-}
 
 const getEndField = (row) => row.SBSC_ACP_CLSG_DT || row.UST_ACP_CLSG_DTTM || row.ACP_DTTM;
 
