@@ -87,6 +87,7 @@ export function formatOfferScope(i18n, notice, { offer, group }) {
     hasOtherSites && siteName,
     typeName,
     formatTierLabel(label, locale) || groupNames || qualifier,
+    group && !name && applicantGroups.length === 0 && t('offer.allGroups'),
     basis === 'MEDIAN' && units && formatUnits(i18n, units),
   ]);
   if (scope) return t(`offer.scope.${basis}`, { scope });

@@ -22,6 +22,7 @@ test.each([
   ['분양가 4억 8,030만', '74A형 평균 금액', SALE, []],
   ['보증금 5,400만 · 월 21.6만', '16A형 · 청년(소득 있음) 기준', createDocumentedNotice(), ['YOUTH']],
   ['보증금 3,200만', '최저 금액', createNotice(), []],
+  ['보증금 3,200만 · 월 14만', '전체 대상 최저 금액', createComplexMinimumNotice(), ['YOUTH']],
   [null, '신혼부부 금액은 공고문에만 있어요', createComplexMinimumNotice(), ['NEWLYWED']],
   [null, '금액은 공고문에만 있어요', createNotice(NO_AMOUNTS), []],
   [null, '', createNotice({ ...NO_AMOUNTS, isAbridged: true }), []],

@@ -43,10 +43,11 @@ function formatDeadlinePeriod(i18n, { startDate, date, time }, today) {
   return i18n.t('schedule.upcomingPeriod', { start, end });
 }
 
-function formatPeriodNote({ t }, { applyStart }, { startDate, date, hasPassed, today }) {
+function formatPeriodNote({ t }, { applyStart, applyEnd }, { origin, startDate, date, hasPassed, today }) {
   if (hasPassed) return t(date === today ? 'schedule.closingTimePassed' : 'schedule.deadlinePassed');
   if (!applyStart) return t('schedule.startInOriginal');
-  return startDate === date ? t('schedule.singleDay') : null;
+  const isSingleDay = origin === 'DEFAULT' ? applyStart === applyEnd : startDate === date;
+  return isSingleDay ? t('schedule.singleDay') : null;
 }
 
 /** A restricted in-person period is never the default deadline, so it is named beside that until the user chooses. */
@@ -68,19 +69,19 @@ export function formatApplicationPeriod(i18n, notice, deadline, bookmark) {
   const finalPeriod = formatDeadlinePeriod(i18n, listDeadlines(notice).at(-1), today);
   if (isClosed(notice, today)) return finalPeriod;
 
-  function formatMainText() {
-    const isChosen = origin === 'CHOSEN' && hasMultipleDeadlines(notice);
-    if (!isChosen && !needsWindowChoice(notice)) return finalPeriod;
+  function formatWindowText() {
     const period = formatPeriod(i18n, { startDate, endDate: date, endTime: time }, today);
     const window = t('schedule.window', { label: formatDeadlineLabel(i18n, deadline), period });
-    if (isChosen) return t('schedule.ownDeadline', { window });
+    if (origin === 'CHOSEN') return t('schedule.ownDeadline', { window });
     if (origin === 'SUGGESTED') return t('schedule.suggestedDeadline', { window });
     const datesDiffer = t('schedule.datesDiffer');
     return bookmark ? `${window} · ${datesDiffer}` : `${finalPeriod}\n${datesDiffer} · ${window}`;
   }
 
-  const text = joinTexts([formatMainText(), formatPeriodNote(i18n, notice, deadline)]);
-  return [text, formatOfficeDeadline(i18n, notice, deadline)].filter(Boolean).join('\n');
+  const hasWindow = origin === 'CHOSEN' ? hasMultipleDeadlines(notice) : needsWindowChoice(notice);
+  const note = formatPeriodNote(i18n, notice, deadline);
+  const lines = hasWindow ? [formatWindowText(), note] : [joinTexts([finalPeriod, note])];
+  return [...lines, formatOfficeDeadline(i18n, notice, deadline)].filter(Boolean).join('\n');
 }
 
 export function formatStageLabel({ t, locale }, notice, { kind, label, windowId }) {

@@ -6,6 +6,8 @@ const GENERATED_TERMS = [
   ['온라인 접수', 'Online'],
   ['(?:현장|방문) 접수', 'In person'],
   ['우편 접수', 'By post'],
+  ['이메일 접수', 'By email'],
+  ['청약 접수', 'Applications'],
 ];
 
 const AGENCY_TERMS = [
@@ -14,6 +16,8 @@ const AGENCY_TERMS = [
   ['일반공급', 'General supply'],
   ['우선공급', 'Priority supply'],
   ['(\\d)순위', 'Rank $1'],
+  ['선순위', 'First priority'],
+  ['후순위', 'Lower priority'],
   ['무순위', 'Unranked'],
   ['해당지역', 'local residents'],
   ['기타경기', 'other Gyeonggi residents'],

@@ -1,5 +1,14 @@
 // The cells of the comparison table. Each takes `notice`, and the `notices` that it is compared with.
-import { formatCompactKrw, formatDate, formatMonth, hasWinnersDateConflict, listTraits } from '@munpae/domain';
+import {
+  countDaysBetween,
+  formatCompactKrw,
+  formatCountdown,
+  formatDate,
+  formatMonth,
+  hasWinnersDateConflict,
+  isSuspended,
+  listTraits,
+} from '@munpae/domain';
 import { StyleSheet } from 'react-native';
 import { useClockStore } from '../../hooks/stores';
 import useBookmark from '../../hooks/useBookmark';
@@ -18,7 +27,6 @@ import Touchable from '../common/Touchable';
 import EligibilityStatusBadge from '../eligibility/EligibilityStatusBadge';
 import RankText from '../eligibility/RankText';
 import { findPriceTerm } from '../glossary/glossaryTerms';
-import CountdownBadge from '../notices/CountdownBadge';
 import NoticeStatusBadge from '../notices/NoticeStatusBadge';
 
 /** A value with an optional `note`. An unknown value refers to the notice. */
@@ -50,15 +58,15 @@ export function TitleCell({ notice }) {
 export function DeadlineCell({ notice }) {
   const i18n = useI18n();
   const deadline = useDeadline(notice, useBookmark(notice.id));
-  const { date, time, label, daysLeft, hasPassed, today } = deadline;
+  const { date, time, label, hasPassed, today } = deadline;
   if (notice.withdrawn) return <NoticeStatusBadge notice={notice} today={today} />;
   if (notice.isPostponed) return <CellText value={i18n.t('schedule.postponed')} />;
   return (
     <>
-      {hasPassed || daysLeft === null ? (
+      {hasPassed ? (
         <Badge label={i18n.t('status.CLOSED')} tone={tones.muted} />
       ) : (
-        <CountdownBadge notice={notice} deadline={deadline} />
+        <Badge label={formatCountdown(countDaysBetween(today, date))} tone={tones.accent} />
       )}
       <CellText value={formatMoment(i18n, date, time, today)} note={label && formatDeadlineLabel(i18n, deadline)} />
     </>
@@ -110,10 +118,10 @@ export function MoveInCell({ notice }) {
 export function WinnersCell({ notice, notices }) {
   const { t, locale } = useI18n();
   const today = useClockStore((state) => state.today);
-  const { winnersAt, isPostponed, withdrawn } = notice;
+  const { winnersAt } = notice;
   return (
     <>
-      <CellText value={winnersAt && !isPostponed && !withdrawn && formatDate(winnersAt, locale, today)} />
+      <CellText value={winnersAt && !isSuspended(notice) && formatDate(winnersAt, locale, today)} />
       {hasWinnersDateConflict(notice, notices) && <Badge label={t('compare.sameDay')} tone={tones.banner} />}
     </>
   );

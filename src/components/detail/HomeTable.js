@@ -7,6 +7,8 @@ import { spacing } from '../../theme';
 import Chip from '../common/Chip';
 import TextLink from '../common/TextLink';
 import WrapRow from '../common/WrapRow';
+import { listAttachments } from './attachments';
+import AttachmentsLink from './AttachmentsLink';
 import DocumentPageLink from './DocumentPageLink';
 import HomeRow from './HomeRow';
 import { collapseHomeRows, listHomeRows } from './homeRows';
@@ -30,7 +32,7 @@ function listFilters(notice, { groups, hasIncome }) {
   return [...groupFilters, { id: ALL_GROUPS, unitTypes: allTypes }];
 }
 
-/** The sites and unit types. It starts collapsed to the first rows of the user's group. */
+/** The sites, unit types and plans. It starts collapsed to the first rows of the user's group. */
 export default function HomeTable({ notice }) {
   const { t } = useI18n();
   const summary = useOfferSummary(notice);
@@ -44,6 +46,7 @@ export default function HomeTable({ notice }) {
   const isCollapsible = collapsedRows.length < rows.length;
   const visibleRows = isExpanded ? rows : collapsedRows;
   const pages = listPages(visibleRows);
+  const plans = listAttachments(notice).filter(({ kind }) => kind === 'PLAN');
 
   function selectFilter(id) {
     setFilterId(id);
@@ -70,7 +73,7 @@ export default function HomeTable({ notice }) {
           <HomeRow key={index} row={row} />
         ))}
       </View>
-      {(isCollapsible || pages.length > 0) && (
+      {(isCollapsible || plans.length > 0 || pages.length > 0) && (
         <WrapRow style={styles.links}>
           {isCollapsible && (
             <TextLink
@@ -82,6 +85,7 @@ export default function HomeTable({ notice }) {
               onPress={() => setIsExpanded(!isExpanded)}
             />
           )}
+          <AttachmentsLink label={t('files.plans', { count: plans.length })} attachments={plans} />
           {pages.map((page) => (
             <DocumentPageLink key={page} notice={notice} page={page} />
           ))}

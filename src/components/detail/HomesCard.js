@@ -6,20 +6,17 @@ import BulletList from '../common/BulletList';
 import Card from '../common/Card';
 import StyledText from '../common/StyledText';
 import ValueRow from '../common/ValueRow';
-import { listAttachments } from './attachments';
-import AttachmentsLink from './AttachmentsLink';
 import HomeTable from './HomeTable';
 
 const BOUND_FIELDS = ['priceMinKrw', 'priceMaxKrw', 'depositMinKrw', 'monthlyRentMinKrw'];
 
-/** The supply summary, the unit types with their amounts, the lease terms and the plans. */
+/** The supply summary, the unit types with their amounts, and the lease terms. */
 export default function HomesCard({ notice }) {
   const i18n = useI18n();
   const { t, locale } = i18n;
   const { units, areaMinM2, areaMaxM2, leaseTerms } = notice;
   const supply = joinTexts([units && formatUnits(i18n, units), formatAreaRange(i18n, [areaMinM2, areaMaxM2])]);
   const boundFields = listOffers(notice).length > 0 ? [] : BOUND_FIELDS.filter((field) => notice[field]);
-  const plans = listAttachments(notice).filter(({ kind }) => kind === 'PLAN');
   return (
     <Card
       title={t(notice.tenure === 'SALE' ? 'homes.saleTitle' : 'homes.rentalTitle')}
@@ -38,7 +35,6 @@ export default function HomesCard({ notice }) {
         <StyledText variant="caption">{t('homes.separateMinima')}</StyledText>
       )}
       {leaseTerms?.length > 0 && <BulletList lines={leaseTerms} />}
-      <AttachmentsLink label={t('files.plans', { count: plans.length })} attachments={plans} />
     </Card>
   );
 }

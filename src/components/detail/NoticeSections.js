@@ -15,7 +15,7 @@ import MethodsCard from './MethodsCard';
 import NoticeHero from './NoticeHero';
 import ScheduleCard from './ScheduleCard';
 import SectionScrollView from './SectionScrollView';
-import SourceCard from './SourceCard';
+import SourceNote from './SourceNote';
 
 /** Renders content that starts below the first screen in a transition after it. */
 function DeferredContent({ children }) {
@@ -69,7 +69,7 @@ function NoticeSections({ notice, onHeroHiddenChange }) {
       <DeferredContent>
         <CautionsCard notice={notice} />
         <ContactCard notice={notice} />
-        <SourceCard notice={notice} />
+        <SourceNote notice={notice} />
       </DeferredContent>
     ),
   };

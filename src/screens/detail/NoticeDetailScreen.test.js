@@ -93,7 +93,7 @@ test('a report is a mail to the operator that identifies the notice', async () =
 
 test('there is no report link without an address', async () => {
   await openDetail();
-  expect(screen.getByText('LH Cheongyak Plus')).toBeOnTheScreen();
+  expect(screen.getByText('Source: LH Cheongyak Plus')).toBeOnTheScreen();
   expect(screen.queryByText('Report wrong information')).toBeNull();
 });
 

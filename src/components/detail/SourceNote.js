@@ -1,12 +1,14 @@
+import { StyleSheet, View } from 'react-native';
 import { showToast } from '../../feedback/toast';
 import { useNoticeStore, useServices } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
-import Card from '../common/Card';
+import { spacing } from '../../theme';
 import StyledText from '../common/StyledText';
 import TextLink from '../common/TextLink';
+import WrapRow from '../common/WrapRow';
 
 /** The source's name and, where the operator has set an address, the link that reports wrong information. */
-export default function SourceCard({ notice }) {
+export default function SourceNote({ notice }) {
   const { t } = useI18n();
   const { links } = useServices();
   const address = useNoticeStore((state) => state.meta?.reportEmail);
@@ -19,9 +21,17 @@ export default function SourceCard({ notice }) {
   }
 
   return (
-    <Card title={t('detail.source')} accessory={<StyledText>{t(`source.${source}`, source)}</StyledText>}>
+    <View style={styles.note}>
+      <WrapRow style={styles.header}>
+        <StyledText variant="label">{t('detail.source', { name: t(`source.${source}`, source) })}</StyledText>
+        {address ? <TextLink label={t('report.action')} icon="mail-outline" onPress={composeReport} /> : null}
+      </WrapRow>
       <StyledText variant="caption">{t('detail.originalGoverns')}</StyledText>
-      {address ? <TextLink label={t('report.action')} icon="mail-outline" onPress={composeReport} /> : null}
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.md },
+  header: { justifyContent: 'space-between' },
+});
