@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 import ErrorBoundary from './components/common/ErrorBoundary';
 import ToastHost from './components/common/ToastHost';
+import TouchBlocker from './components/common/TouchBlocker';
 import { AppContext } from './hooks/stores';
 import useAppFonts from './hooks/useAppFonts';
 import useBrowserInput from './hooks/useBrowserInput';
@@ -42,6 +43,7 @@ export default function App({ services }) {
             <RootNavigator />
           </ErrorBoundary>
           <ToastHost />
+          <TouchBlocker />
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </AppContext>

@@ -1,14 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { blockTouches } from '../../feedback/touchBlock';
 import { colors } from '../../theme';
+import TouchBlocker from './TouchBlocker';
 
-/** A modal layer over a scrim. A tap on the scrim, the Android back button and Escape call `onClose`. */
+/**
+ * A modal layer over a scrim. A tap on the scrim, the Android back button and Escape call `onClose`.
+ * Unmounting blocks touches briefly, so that a double tap does not reach what was beneath.
+ */
 export default function Overlay({ label, onClose, style, children }) {
   const navigation = useNavigation();
   // A notification or a link can open another screen. iOS would keep the modal above it, and Android would dismiss the
   // dialog without telling React, so that it could not be opened again.
   useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+  useLayoutEffect(() => blockTouches, []);
   return (
     <Modal
       transparent
@@ -21,6 +27,7 @@ export default function Overlay({ label, onClose, style, children }) {
       <View style={[styles.overlay, style]}>
         <View aria-hidden onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={styles.scrim} />
         {children}
+        <TouchBlocker />
       </View>
     </Modal>
   );
