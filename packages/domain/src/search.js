@@ -1,73 +1,80 @@
-import { disassemble, getChoseong } from 'es-hangul';
-import { getOrCreate, memoizeByArgument } from './cache.js';
+import { memoizeByArgument } from './cache.js';
+import { getRentalProgram } from './programs.js';
+import { getRegion } from './regions.js';
+import { createSearchText, createTermMatchers } from './searchText.js';
 
-const IGNORED_CHARACTERS = /[\s\-‐-―−_·ㆍ・.,'’"“”()[\]{}<>「」『』【】\u200b-\u200d\ufeff]/g;
-// NFKC would turn standalone (compatibility) jamo into conjoining jamo, so it skips them.
-const NON_JAMO_RUNS = /[^\u3131-\u318e]+/g;
-const CONSONANT = /[ㄱ-ㅎ]/;
-const HANGUL = /[가-힣ㄱ-ㅣ]/;
+// The Korean name on a card's type badge, which `programName` may not contain.
+const PROGRAM_NAMES = {
+  HAPPY: '행복주택',
+  NATIONAL_RENTAL: '국민임대',
+  PUBLIC_SALE: '공공분양',
+  NEWLYWED_HOPE: '신혼희망타운',
+  SECURE_JEONSE: '든든전세',
+  OFFICETEL: '오피스텔',
+  URBAN: '도시형생활주택',
+  PERMANENT: '영구임대',
+  INTEGRATED: '통합공공임대',
+  PURCHASED: '매입임대',
+  JEONSE_LEASE: '전세임대',
+  PUBLIC_RENTAL: '공공임대',
+  LONG_TERM_JEONSE: '장기전세',
+  YOUTH_SAFE: '청년안심주택',
+};
 
-const normalizeText = (text) =>
-  text
-    .replace(NON_JAMO_RUNS, (run) => run.normalize('NFKC'))
-    .toLowerCase()
-    .replace(IGNORED_CHARACTERS, '');
+/** Returns the names of the sites' cities, counties and boroughs without their suffix: 화성 for 화성시 동탄구. */
+const listPlaceNames = (sites) =>
+  [...new Set(sites.map(({ district }) => district?.split(' ')[0].slice(0, -1)))].filter((name) => name?.length > 1);
 
-/** Caches a conversion of one character; es-hangul is too slow to run over every title. */
-function createCharacterMapper(convertCharacter) {
-  const cache = new Map();
-  const convertHangul = (character) => (HANGUL.test(character) && convertCharacter(character)) || character;
-  return (character) => getOrCreate(cache, character, convertHangul);
-}
+const getNoticeText = memoizeByArgument((notice) =>
+  createSearchText(
+    [notice.title, notice.programName, PROGRAM_NAMES[getRentalProgram(notice) ?? notice.housingType]],
+    listPlaceNames(notice.sites ?? []),
+  ),
+);
 
-const toJamo = createCharacterMapper(disassemble);
-const toInitial = createCharacterMapper(getChoseong);
-
-const getFirstJamo = (character) => toJamo(character)[0];
-
-/**
- * Returns a notice's normalised `text`, and `firstJamo`, which has the first jamo of each of its characters at the same
- * index. Both are computed once per notice.
- */
-export const getSearchEntry = memoizeByArgument(({ title, complexName }) => {
-  const text = `${normalizeText(title)}\n${normalizeText(complexName ?? '')}`;
-  return { text, firstJamo: text.split('').map(getFirstJamo).join('') };
+const createSiteEntry = (site, locatedSites) => ({
+  site,
+  searchText: createSearchText(
+    [site.name, [getRegion(site.regionCode)?.shortName, site.district].join(' ')],
+    listPlaceNames(locatedSites),
+  ),
 });
 
-function createTermMatcher(term) {
-  // A keyboard joins consecutive initials such as ㅂㅅ into ㅄ.
-  const characters = term.replace(/[ㄱ-ㅎ]/g, toJamo).split('');
-  const termFirstJamo = characters.map(getFirstJamo).join('');
-  const lastJamo = toJamo(characters.pop());
-  const isInitial = characters.map((character) => CONSONANT.test(character));
+/** A complex that only `complexName` or a unit type names is one more site, located if the notice has just one. */
+const listSiteEntries = memoizeByArgument(({ sites = [], complexName, unitTypes }) => {
+  const otherNames = new Set([complexName, ...(unitTypes ?? []).map(({ siteName }) => siteName)].filter(Boolean));
+  sites.forEach(({ name }) => otherNames.delete(name));
+  const otherSites = [...otherNames].map((name) => ({ ...(sites.length === 1 && sites[0]), name }));
+  return [
+    ...sites.map((site) => createSiteEntry(site, [site])),
+    ...otherSites.map((site) => createSiteEntry(site, sites)),
+  ];
+});
 
-  const matchesAt = (text, start) => {
-    for (let index = 0; index < characters.length; index += 1) {
-      const actual = text[start + index];
-      if (actual !== characters[index] && !(isInitial[index] && toInitial(actual) === characters[index])) return false;
+/**
+ * Returns `findSites(notice)`. Its result is null if the title and the programme contain every word of `query`.
+ * Otherwise it is the sites whose name or district contains all the other words, and is empty without a match.
+ */
+export function createSiteSearch(query) {
+  const termMatchers = createTermMatchers(query);
+  if (termMatchers.length === 0) return () => null;
+  return (notice) => {
+    const noticeText = getNoticeText(notice);
+    let entries = null;
+    for (const matchesTerm of termMatchers) {
+      if (matchesTerm(noticeText)) continue;
+      entries = (entries ?? listSiteEntries(notice)).filter(({ searchText }) => matchesTerm(searchText));
+      if (entries.length === 0) return entries;
     }
-    // The last syllable may be half typed: it lacks its final, or holds the next syllable's initial.
-    const lastIndex = start + characters.length;
-    return (toJamo(text[lastIndex]) + toJamo(text.charAt(lastIndex + 1))).startsWith(lastJamo);
-  };
-
-  // Every match agrees in its first jamo, so a native string search finds the few positions worth comparing.
-  return ({ text, firstJamo }) => {
-    let start = firstJamo.indexOf(termFirstJamo);
-    while (start >= 0 && !matchesAt(text, start)) start = firstJamo.indexOf(termFirstJamo, start + 1);
-    return start >= 0;
+    return entries && entries.map(({ site }) => site);
   };
 }
 
 /**
- * Returns a predicate that tests whether every word of `query` occurs in a notice's title or complex name.
- * It ignores spacing, letter case, punctuation and Unicode form, and accepts initial consonants.
+ * Returns a predicate that tests whether every word of `query` occurs in a notice's title, its programme or one of its
+ * sites. It ignores spacing, letter case, punctuation and Unicode form, and accepts initial consonants.
  */
 export function createQueryMatcher(query) {
-  const termMatchers = query.split(/\s+/).map(normalizeText).filter(Boolean).map(createTermMatcher);
-  if (termMatchers.length === 0) return () => true;
-  return (notice) => {
-    const entry = getSearchEntry(notice);
-    return termMatchers.every((matchesTerm) => matchesTerm(entry));
-  };
+  const findSites = createSiteSearch(query);
+  return (notice) => findSites(notice)?.length !== 0;
 }

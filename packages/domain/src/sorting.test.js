@@ -19,6 +19,11 @@ test('CLOSING lists unclosed notices by deadline, then closed ones from the most
   assert.deepEqual(listSorted('CLOSING'), ['today-16', 'today', 'later', 'closed', 'closed-earlier']);
 });
 
+test('CLOSING lists a postponed notice after those with a deadline ahead', () => {
+  const postponed = createNotice({ id: 'LH:postponed', applyEnd: '2027-01-01', isPostponed: true });
+  assert.equal(sortNotices([postponed, ...NOTICES], 'CLOSING', TODAY).indexOf(postponed), 3);
+});
+
 test('NEWEST lists by posting date', () => {
   assert.deepEqual(listSorted('NEWEST'), ['later', 'closed', 'today', 'today-16', 'closed-earlier']);
 });
