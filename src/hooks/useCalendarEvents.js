@@ -1,28 +1,21 @@
-import { buildEventIndex, getEffectiveDeadline, toTimestamp } from '@munpae/domain';
+import { buildEventIndex } from '@munpae/domain';
 import { useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useBookmarkStore, useClockStore, useFilterStore, useNoticeStore } from './stores';
+import { selectCalendarFilters } from '../stores/filterStore';
+import { useBookmarkStore, useFilterStore, useNoticeStore } from './stores';
+import useBookmarkEvents from './useBookmarkEvents';
 import useMatchingNotices from './useMatchingNotices';
 
-// The query and the status filter belong to Browse and Map.
-const selectCalendarFilters = ({ filters: { query, statuses, sort, ...filters } }) => filters;
-
-/** Returns a Map from date to the events of the notices that match the Calendar's filters. */
+/** Returns the Calendar's `filters`, the `notices` that match them, and `eventsByDate` of `buildEventIndex`. */
 export default function useCalendarEvents() {
-  const today = useClockStore((state) => state.today);
-  const filters = useDeferredValue(useFilterStore(useShallow(selectCalendarFilters)));
+  const filters = useDeferredValue(useFilterStore(useShallow((state) => selectCalendarFilters(state.filters))));
+  const listedNotices = useNoticeStore((state) => state.listedNotices);
+  const notices = useMatchingNotices(listedNotices, filters);
   const bookmarksById = useBookmarkStore((state) => state.bookmarksById);
-  const notices = useMatchingNotices(
-    useNoticeStore((state) => state.listedNotices),
-    filters,
+  const bookmarkEvents = useBookmarkEvents();
+  const eventsByDate = useMemo(
+    () => buildEventIndex(notices, { bookmarksById, bookmarkEvents }),
+    [notices, bookmarksById, bookmarkEvents],
   );
-  return useMemo(() => {
-    const deadlines = notices
-      .filter(({ id }) => bookmarksById[id])
-      .map((notice) => [
-        notice.id,
-        getEffectiveDeadline(notice, bookmarksById[notice.id].windowId, toTimestamp(today)),
-      ]);
-    return buildEventIndex(notices, new Map(deadlines));
-  }, [notices, bookmarksById, today]);
+  return { filters, notices, eventsByDate };
 }

@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatBadgeCount } from '../components/common/CountBadge';
 import Icon from '../components/common/Icon';
 import StyledText from '../components/common/StyledText';
 import Touchable from '../components/common/Touchable';
+import { useFilterStore } from '../hooks/stores';
 import useI18n from '../hooks/useI18n';
 import useNewNoticeCount from '../hooks/useNewNoticeCount';
 import useNotificationTaps from '../hooks/useNotificationTaps';
@@ -28,11 +30,9 @@ const renderLabel = ({ focused, color, children }) => (
   </StyledText>
 );
 
-export default function TabNavigator() {
+const TabScreens = memo(function TabScreens({ newCount }) {
   const { t } = useI18n();
   const { bottom } = useSafeAreaInsets();
-  const newCount = useNewNoticeCount();
-  useNotificationTaps(useOpenNotice());
 
   const getScreenOptions = ({ route: { name } }) => ({
     title: t(`tabs.${name}`),
@@ -69,6 +69,12 @@ export default function TabNavigator() {
       <Tabs.Screen name="Bookmarks" getComponent={() => require('../screens/bookmarks/BookmarksScreen').default} />
     </Tabs.Navigator>
   );
+});
+
+export default function TabNavigator() {
+  const newCount = useNewNoticeCount(useFilterStore((state) => state.filters));
+  useNotificationTaps(useOpenNotice());
+  return <TabScreens newCount={newCount} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,14 @@
-import { toMonth } from '@munpae/domain';
 import { createStore } from 'zustand/vanilla';
 
 export const createCalendarStore = () =>
   createStore((set) => ({
-    /** The selected day, whose month is the one shown. While it is null, the selection follows today. */
-    chosenDate: null,
-    /** Whether the selected day takes the focus, because the control that selected it is gone. */
-    shouldMoveFocus: false,
+    /**
+     * `date` is the selected day, whose month is the one shown; while it is null, the selection follows today.
+     * `shouldMoveFocus` gives that day the focus, and `shouldScroll` brings its first row into view.
+     */
+    selection: { date: null },
 
-    selectDate: (chosenDate, { shouldMoveFocus = false } = {}) => set({ chosenDate, shouldMoveFocus }),
+    selectDate: (date, options) => set({ selection: { date, ...options } }),
   }));
 
-export const getSelectedDate = ({ chosenDate }, today) => chosenDate ?? today;
-
-export const getSelectedMonth = (state, today) => toMonth(getSelectedDate(state, today));
+export const getSelectedDate = ({ selection }, today) => selection.date ?? today;

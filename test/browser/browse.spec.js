@@ -1,7 +1,8 @@
 import { addDays, DAY_MS } from '@munpae/domain';
 import { createNotice, TODAY } from '../support/notices.js';
+import { createSingleProfile } from '../support/profiles.js';
 import { expect, test } from './support/fixtures.js';
-import { applyFilters, getButton, getCard, getCards, getChip } from './support/screens.js';
+import { applyFilters, getButton, getCard, getCards, getChip, openTab } from './support/screens.js';
 
 const SUWON = createNotice({ id: 'LH:1', title: '수원 행복주택', postedAt: '2026-12-01' });
 const ANSAN = createNotice({
@@ -9,6 +10,7 @@ const ANSAN = createNotice({
   title: '안산 B-1블록 국민임대 예비입주자 모집',
   complexName: '솔내마을',
   housingType: 'NATIONAL_RENTAL',
+  programName: '국민임대',
   sites: [{ regionCode: '41', district: '안산시 단원구' }],
   postedAt: '2027-01-04',
   applyEnd: '2027-01-25',
@@ -17,6 +19,7 @@ const SEOUL_CLOSED = createNotice({
   id: 'HUG:3',
   title: '서울 든든전세',
   housingType: 'SECURE_JEONSE',
+  programName: '든든전세주택',
   regionCode: '11',
   regionCodes: ['11'],
   sites: [],
@@ -87,20 +90,102 @@ test('scrolling loads further pages until the closing line', async ({ page, back
   await expect(page.getByText('That is every notice')).toBeVisible();
 });
 
-test('a notice that arrived since the last visit is marked and counted under the filters', async ({
-  page,
-  backend,
-}) => {
+test('a new notice is counted until Browse has shown it, and the New chip lists it', async ({ page, backend }) => {
   await page.goto('/browse');
   await expect(getCards(page)).toHaveCount(3);
-  await expect(page.getByText('New', { exact: true })).toHaveCount(0);
+  const newCards = getCards(page).filter({ has: page.getByText('New', { exact: true }) });
+  await expect(newCards).toHaveCount(0);
   await page.goto('about:blank');
   await backend.advanceTime(DAY_MS);
   await backend.publish([createNotice({ id: 'GH:9', title: '하남 행복주택' })]);
 
-  await page.goto('/browse');
-  await expect(getCards(page).filter({ has: page.getByText('New', { exact: true }) })).toHaveText([/하남/]);
+  await page.goto('/');
   await expect(page.getByRole('tab', { name: 'Browse, 1 new' })).toBeVisible();
+  await page.reload();
+  await openTab(page, 'Browse, 1 new');
+  await expect(newCards).toHaveText([/하남/]);
+  await getChip(page, 'New 1').click();
+  await expect(getCards(page)).toHaveText([/하남/]);
   await applyFilters(page, ['Seoul']);
   await expect(page.getByRole('tab', { name: 'Browse', exact: true })).toBeVisible();
+  await applyFilters(page, ['Seoul']);
+
+  await page.reload();
+  await expect(getCards(page)).toHaveCount(4);
+  await expect(newCards).toHaveCount(0);
+});
+
+test('"Likely eligible" asks for a profile, and with one lists the notices with that badge', async ({ page }) => {
+  await page.goto('/browse');
+  await getChip(page, 'Likely eligible').click();
+  await expect(page).toHaveURL(/profile$/);
+
+  const stored = JSON.stringify({
+    version: 1,
+    data: { profile: createSingleProfile({ monthlyIncomeKrw: 4_200_000 }) },
+  });
+  await page.evaluate((text) => localStorage.setItem('munpae:profile', text), stored);
+  await page.goto('/browse');
+  await getChip(page, 'Likely eligible').click();
+  await expect(getCards(page)).toHaveText([/Likely eligible.*수원 행복주택/]);
+});
+
+test('a card names the site that matches the query or the district', async ({ page, backend }) => {
+  const sites = [
+    { name: '안양가람', regionCode: '41', district: '안양시 동안구' },
+    { name: '판교푸른들', regionCode: '41', district: '성남시 분당구' },
+  ];
+  await backend.publish([createNotice({ id: 'GH:4', title: '하반기 예비입주자', complexName: null, sites })]);
+  await page.goto('/browse');
+  await page.getByRole('searchbox').fill('판교');
+  await expect(getCards(page)).toHaveText([/Gyeonggi 성남시 분당구.*판교푸른들/]);
+  await getButton(page, 'Clear search').click();
+  await applyFilters(page, ['Gyeonggi', '성남시']);
+  await expect(getCards(page)).toHaveText([/Gyeonggi 성남시 분당구.*판교푸른들/]);
+  await expect(getCards(page)).not.toContainText('안양');
+});
+
+test('under a budget, a card shows the offer that fits or says that its amounts are unknown', async ({
+  page,
+  backend,
+}) => {
+  const unitTypes = [
+    ['26', 10_000_000, 300_000],
+    ['46', 80_000_000, 90_000],
+  ].map(([name, depositKrw, monthlyRentKrw]) => ({
+    name,
+    applicantGroups: [],
+    amounts: [{ depositKrw, monthlyRentKrw, basis: 'EXACT' }],
+  }));
+  await backend.publish([
+    createNotice({ id: 'GH:4', unitTypes }),
+    createNotice({ id: 'GH:5', depositMinKrw: null, monthlyRentMinKrw: null }),
+  ]);
+  await page.goto('/browse');
+  await applyFilters(page, ['₩100K or less']);
+  await expect(getCards(page)).toHaveText([/₩80M.*₩90K/, /Amounts are only in the/]);
+});
+
+test('the card of a withdrawn bookmark shows no deadline', async ({ page, backend }) => {
+  await page.goto('/browse');
+  await getCard(page, SUWON.title).getByRole('checkbox').click();
+  await expect(getCard(page, SUWON.title)).toContainText('Jan 17');
+  await backend.publish([{ ...SUWON, withdrawn: true }]);
+  await page.goto('/bookmarks');
+  await expect(getCards(page)).toHaveText([/Withdrawn.*no applications are taken/]);
+  await expect(getCards(page)).not.toContainText(/Jan 17|D-\d/);
+});
+
+test('the second tap of a double tap on Apply does not reach the tab beneath', async ({ page, backend }) => {
+  await page.goto('/browse');
+  const { x, y, width } = await page.getByRole('tab', { name: 'Map' }).boundingBox();
+  await getButton(page, 'Filters').click();
+  await getButton(page, /^Apply/).hover();
+  await page.clock.pauseAt(backend.clock.now() + 30_000);
+  await page.mouse.click(x + width / 2, y + 20);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.mouse.click(x + width / 2, y + 20);
+  await page.clock.resume();
+  await expect(page.getByTestId('touch-blocker')).toBeHidden();
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Browse');
 });

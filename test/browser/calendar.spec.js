@@ -24,7 +24,7 @@ test('a fresh install shows the current month with notices and asks for no permi
   await expect(getMonthHeading(page, 'January 2027')).toBeVisible();
   const todayCell = getButton(page, 'Thursday, January 7, Today, 1 closing, 1 opening');
   await expect(todayCell.getByTestId('dot-OPEN')).toHaveCount(1);
-  await expect(todayCell).toHaveText('7+1');
+  await expect(todayCell).toHaveText('7●+1');
   await expect(getEventRows(page)).toHaveText([
     /Open.*Happy housing.*Closes at 16:00.*오늘 마감 행복주택.*Gyeonggi 수원시 영통구/,
     /Newlywed hope.*Applications open.*가람 신혼희망타운/,
@@ -96,13 +96,89 @@ test('a region chosen in Browse applies to the Calendar as a removable chip', as
   await expect(getEventRows(page)).toHaveCount(1);
 });
 
-test('the own deadline of a bookmarked notice is an event', async ({ page, backend }) => {
+test('a one-day window is one labelled row, which becomes the own deadline of a bookmark', async ({
+  page,
+  backend,
+}) => {
   await backend.publish([createMultiWindowNotice()]);
-  await page.goto('/browse');
+  await page.goto('/');
+  await getButton(page, 'Monday, January 18, 1 closing').click();
+  await expect(getEventRows(page)).toHaveText([/Opens, closes at 17:00.*특별공급/]);
+
+  await openTab(page, 'Browse');
   await getChip(page, /^Bookmark/).click();
   await openTab(page, 'Calendar');
-  await getButton(page, 'Monday, January 18, 1 closing for you').click();
+  await expect(getButton(page, 'Monday, January 18, 1 closing for you, Bookmarked')).toBeVisible();
   await expect(getEventRows(page)).toHaveText([/My deadline, 17:00.*특별공급/]);
+});
+
+test('notices that are open on the day are collapsed to a count under its events', async ({ page, backend }) => {
+  const rollingNotice = createNotice({
+    id: 'LH:3',
+    title: '연중 모집',
+    applyStart: '2026-03-01',
+    applyEnd: '2027-06-30',
+  });
+  await backend.publish([CLOSING_TODAY, rollingNotice]);
+  await page.goto('/');
+  const toggle = getButton(page, 'Also open on this day (1)');
+  await expect(toggle).toBeVisible();
+  await expect(getCards(page)).toHaveCount(0);
+  await toggle.click();
+  await expect(getCards(page)).toHaveText([/연중 모집/]);
+});
+
+test('the setup card chooses a region, and stays dismissed', async ({ page, backend }) => {
+  await backend.publish([CLOSING_TODAY]);
+  await page.goto('/');
+  await getButton(page, 'Choose region').click();
+  await getChip(page, 'Gyeonggi').click();
+  await getButton(page, 'Apply · 1 notice').click();
+  await expect(getButton(page, 'Choose region')).toBeHidden();
+  await getButton(page, 'Add my details').click();
+  await expect(page).toHaveURL(/profile$/);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Dismiss').click();
+  await page.reload();
+  await expect(getButton(page, 'Remove filter: Gyeonggi')).toBeVisible();
+  await expect(page.getByTestId('setup-card')).toBeHidden();
+});
+
+test("the Calendar's sheet omits the status, and districts of one name give distinct chips", async ({
+  page,
+  backend,
+}) => {
+  const sites = ['26', '30'].map((regionCode) => ({ regionCode, district: '중구' }));
+  await backend.publish([createNotice({ regionCode: '26', regionCodes: ['26', '30'], sites })]);
+  await page.goto('/');
+  await getButton(page, 'Filters').click();
+  for (const region of ['Busan', 'Daejeon']) {
+    await getChip(page, region).click();
+    await getChip(page.getByRole('group', { name: `Cities and districts of ${region}` }), '중구').click();
+  }
+  await expect(page.getByRole('group', { name: 'Status' })).toHaveCount(0);
+  await getButton(page, /^Apply/).click();
+  await expect(getButton(page, 'Remove filter: Busan 중구')).toBeAttached();
+  await expect(getButton(page, 'Remove filter: Daejeon 중구')).toBeAttached();
+});
+
+test('a selected type chip is in view after a restart', async ({ page, backend }) => {
+  await backend.publish([createNotice({ housingType: 'OTHER_RENTAL' })]);
+  await page.goto('/');
+  await page.getByRole('checkbox').last().click();
+  await page.reload();
+  await expect(page.getByRole('checkbox', { checked: true, name: /^Other/ })).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('in Korean', () => {
+  test.use({ locale: 'ko-KR' });
+
+  test("the legend names today's statuses, and the day is summarised by kind", async ({ page, backend }) => {
+    await backend.publish([CLOSING_TODAY, NEWLYWED]);
+    await page.goto('/');
+    await expect(page.getByText('마감 1 · 시작 1')).toBeVisible();
+    await expect(page.getByTestId('legend')).toHaveText(/오늘 상태.*접수 예정.*접수 중.*마감됨.*발표됨/);
+  });
 });
 
 test('a failed first launch says so and recovers on retry', async ({ page, backend }) => {

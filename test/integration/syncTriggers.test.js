@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, isNewNotice, MINUTE_MS } from '@munpae/domain';
 import { startStores } from '../../src/stores/index.js';
+import { setBrowseFocused } from '../../src/stores/notices/visits.js';
 import { createNotices, createTestDevice, launchApp, launchSyncedApp } from '../support/appStores.js';
 import { createNotice } from '../support/notices.js';
 
@@ -86,7 +87,7 @@ test('today changes at Korean midnight', async (context) => {
   assert.equal(app.clock.today, '2027-01-08');
 });
 
-test('a notice is new until a visit has shown it, whatever synced in the background', async (context) => {
+test('a notice is new until Browse has shown it, whatever synced in the background', async (context) => {
   const { services, server, openApp, advanceTime } = createDevice(context);
   const { appState } = services;
   const firstVisit = await openApp();
@@ -97,8 +98,10 @@ test('a notice is new until a visit has shown it, whatever synced in the backgro
   await appState.setActive(false);
   (await openApp()).close();
   await appState.setActive(true);
+  (await openApp()).close();
   const app = await openApp();
   assert.deepEqual(listNewIds(app), ['GH:1']);
+  setBrowseFocused(app.stores.notices, true);
 
   for (const [absenceMs, expectedIds] of [
     [MINUTE_MS, ['GH:1']],

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { checkProperty, dateArbitrary, noticesArbitrary } from '../../../test/support/arbitraries.js';
 import { createNotice, TODAY } from '../../../test/support/notices.js';
 import { APPLICANT_GROUPS, HOUSING_TYPES, STATUSES } from './enums.js';
-import { DEFAULT_FILTERS, filterNotices, listDistrictKeys, toggleFilterValue } from './filters.js';
+import { DEFAULT_FILTERS, filterNotices, listDistrictKeys, listMatchingSites, toggleFilterValue } from './filters.js';
 import { REGION_CODES } from './regions.js';
 
 const isMatch = (fields, filters) => filterNotices([createNotice(fields)], filters, TODAY).length === 1;
@@ -62,4 +62,42 @@ test('selecting several values gives the union of selecting each', () => {
     const union = new Set(values.flatMap((value) => filterNotices(notices, { [name]: [value] }, today)));
     assert.deepEqual(new Set(filterNotices(notices, { [name]: values }, today)), union);
   });
+});
+
+test('a postponed notice without a start does not match Open', () => {
+  assert.equal(isMatch({ applyStart: null, isPostponed: true }, { statuses: ['OPEN'] }), false);
+});
+
+test('a programme narrows the other rentals and adds to the other types', () => {
+  const permanent = { housingType: 'OTHER_RENTAL', programName: '영구임대' };
+  assert.equal(isMatch(permanent, { programs: ['PERMANENT'] }), true);
+  assert.equal(isMatch(permanent, { types: ['OTHER_RENTAL'], programs: ['PURCHASED'] }), false);
+  assert.equal(isMatch({}, { programs: ['PERMANENT'] }), false);
+  assert.equal(isMatch({}, { types: ['HAPPY'], programs: ['PERMANENT'] }), true);
+});
+
+test('the tenure filter keeps a notice of unknown tenure', () => {
+  const results = ['SALE', 'RENTAL', null].map((tenure) => isMatch({ tenure }, { tenures: ['SALE'] }));
+  assert.deepEqual(results, [true, false, true]);
+});
+
+test('a budget limit is replaced by another, and cleared by itself', () => {
+  const filters = { ...DEFAULT_FILTERS, maxDepositKrw: 1e7 };
+  assert.equal(toggleFilterValue(filters, 'maxDepositKrw', 3e7).maxDepositKrw, 3e7);
+  assert.deepEqual(toggleFilterValue(filters, 'maxDepositKrw', 1e7), DEFAULT_FILTERS);
+});
+
+test('listMatchingSites gives the sites that a district or the query singles out', () => {
+  const sites = [
+    { name: '안양가람', regionCode: '41', district: '안양시 동안구' },
+    { name: '광교가람', regionCode: '41', district: '수원시 영통구' },
+    { name: '광교솔내', regionCode: '41', district: '수원시 영통구' },
+  ];
+  const notice = createNotice({ title: '하반기 행복주택', complexName: null, sites });
+  const listNames = (filters) => listMatchingSites(notice, filters)?.map(({ name }) => name);
+  const districtFilters = { regions: ['41'], districts: ['41:수원시'] };
+  assert.deepEqual(listNames(districtFilters), ['광교가람', '광교솔내']);
+  assert.deepEqual(listNames({ query: '가람 행복' }), ['안양가람', '광교가람']);
+  assert.deepEqual(listNames({ ...districtFilters, query: '가람' }), ['광교가람']);
+  assert.equal(listNames({ regions: ['41'], query: '행복' }), undefined);
 });

@@ -15,7 +15,7 @@ export default function BrowseResults() {
   // Sorting comes first, so that a keystroke only filters.
   const sortedNotices = useMemo(() => sortNotices(notices, filters.sort, today), [notices, filters.sort, today]);
   const matchingNotices = useMatchingNotices(sortedNotices, filters);
-  if (hasNotices) return <ResultList notices={matchingNotices} />;
+  if (hasNotices) return <ResultList notices={matchingNotices} filters={filters} />;
   return (
     <ScrollPanel>
       <NoticeListState />

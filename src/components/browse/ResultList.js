@@ -1,59 +1,42 @@
-import { formatInteger } from '@munpae/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet } from 'react-native';
-import { useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useRefresh from '../../hooks/useRefresh';
 import { spacing } from '../../theme';
 import ActionButton from '../common/ActionButton';
-import StyledText from '../common/StyledText';
-import WrapRow from '../common/WrapRow';
 import NoMatchesPanel from '../notices/NoMatchesPanel';
 import NoticeCard from '../notices/NoticeCard';
 import ListEnd from './ListEnd';
-import SortControl from './SortControl';
+import ResultHeader from './ResultHeader';
 
 const PAGE_SIZE = 30;
 // react-native-web dismisses on any scroll, including the return to the top while the user types.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-const renderNotice = ({ item }) => <NoticeCard notice={item} style={styles.card} />;
-
-/** Lists sorted `notices` in pages. A change of filters returns to the top of the first page. */
-function ResultList({ notices }) {
+/** Lists sorted `notices` in pages. A change of `filters` returns to the top of the first page. */
+function ResultList({ notices, filters }) {
   const { t } = useI18n();
-  const { filters: filterStore } = useStores();
   const { isRefreshing, refreshNotices } = useRefresh();
-  const [pageCount, setPageCount] = useState(1);
+  const [paging, setPaging] = useState(null);
+  const pageCount = paging?.filters === filters ? paging.pageCount : 1;
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const visibleNotices = useMemo(() => notices.slice(0, pageCount * PAGE_SIZE), [notices, pageCount]);
   const hasNextPage = visibleNotices.length < notices.length;
-  const showNextPage = () => hasNextPage && setPageCount(pageCount + 1);
+  const showNextPage = () => hasNextPage && setPaging({ filters, pageCount: pageCount + 1 });
 
-  useEffect(
-    () =>
-      filterStore.subscribe((state, previousState) => {
-        if (state.filters === previousState.filters) return;
-        setPageCount(1);
-        listRef.current?.scrollToOffset({ offset: 0, animated: false });
-      }),
-    [filterStore],
-  );
+  // Scrolling forces a layout in a browser, so the first render skips it.
+  const previousFiltersRef = useRef(filters);
+  useEffect(() => {
+    if (previousFiltersRef.current !== filters) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    previousFiltersRef.current = filters;
+  }, [filters]);
 
-  const header = (
-    <WrapRow style={styles.header}>
-      <StyledText aria-live="polite" variant="label">
-        {t('browse.resultCount', { count: notices.length, formattedCount: formatInteger(notices.length) })}
-      </StyledText>
-      <SortControl />
-    </WrapRow>
-  );
   const footer = hasNextPage ? (
     <ActionButton variant="outline" label={t('browse.showMore')} onPress={showNextPage} />
   ) : (
-    <ListEnd message={t('browse.listEnd')} />
+    <ListEnd />
   );
 
   return (
@@ -61,13 +44,13 @@ function ResultList({ notices }) {
       ref={listRef}
       testID="result-list"
       data={visibleNotices}
-      renderItem={renderNotice}
-      ListHeaderComponent={header}
+      renderItem={({ item }) => <NoticeCard notice={item} filters={filters} style={styles.card} />}
+      ListHeaderComponent={<ResultHeader count={notices.length} />}
       ListEmptyComponent={NoMatchesPanel}
       ListFooterComponent={notices.length > 0 ? footer : null}
       onEndReached={showNextPage}
       onEndReachedThreshold={1}
-      initialNumToRender={5}
+      initialNumToRender={3}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
@@ -84,6 +67,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   // As a flex column, the browser lays out every mounted card again whenever one is added.
   cards: Platform.select({ web: { display: 'block' }, default: {} }),
-  header: { justifyContent: 'space-between', rowGap: 0 },
   card: { marginBottom: spacing.md },
 });

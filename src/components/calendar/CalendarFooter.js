@@ -7,31 +7,33 @@ import { colors, spacing } from '../../theme';
 import IconButton from '../common/IconButton';
 import StyledText from '../common/StyledText';
 import WrapRow from '../common/WrapRow';
+import BookmarkMark from './BookmarkMark';
 import StatusDot from './StatusDot';
 
-/** The colour legend, and when the server last read the sources. */
+/** The legend, and when the server last read the sources. */
 function CalendarFooter({ today, isRefreshing, onRefresh }) {
   const { t, locale } = useI18n();
   const lastIngestAt = useNoticeStore((state) => state.meta?.lastIngestAt);
   return (
     <View style={styles.footer}>
-      <View style={styles.text}>
-        <WrapRow style={styles.legend}>
-          {STATUSES.map((status) => (
-            <View key={status} style={styles.legendItem}>
-              <StatusDot status={status} />
-              <StyledText variant="caption" style={styles.legendLabel}>
-                {t(`status.${status}`)}
-              </StyledText>
-            </View>
-          ))}
-        </WrapRow>
+      <WrapRow testID="legend" style={styles.legend}>
+        <StyledText variant="captionStrong" style={styles.item}>
+          {t('calendar.legend.title')}
+        </StyledText>
+        {STATUSES.map((status) => (
+          <StyledText key={status} variant="caption" style={styles.item}>
+            <StatusDot status={status} /> {t(`calendar.legend.${status}`)}
+          </StyledText>
+        ))}
+        <StyledText variant="caption" style={styles.item}>
+          <BookmarkMark /> {t('calendar.bookmarked')}
+        </StyledText>
         {lastIngestAt ? (
-          <StyledText variant="caption">
+          <StyledText variant="caption" style={[styles.item, styles.updated]}>
             {t('calendar.updated', { time: formatInstant(Date.parse(lastIngestAt), locale, today) })}
           </StyledText>
         ) : null}
-      </View>
+      </WrapRow>
       <IconButton icon="refresh" label={t('common.refresh')} disabled={isRefreshing} onPress={onRefresh} />
     </View>
   );
@@ -43,14 +45,12 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginTop: spacing.xs,
     paddingTop: spacing.xs,
     paddingLeft: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  text: { flex: 1 },
-  legend: { rowGap: 0 },
-  legendItem: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  legendLabel: { flexShrink: 1 },
+  legend: { flex: 1, rowGap: 0 },
+  item: { flexShrink: 1 },
+  updated: { marginLeft: 'auto' },
 });

@@ -1,26 +1,18 @@
-import { formatLongDate, summarizeEvents } from '@munpae/domain';
-import { memo, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { formatLongDate } from '@munpae/domain';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { useCalendarStore, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import { formatEventCounts } from '../../i18n/calendarText';
 import { getHolidayName } from '../../i18n/holidays';
-import { getSelectedDate } from '../../stores/calendarStore';
-import { colors, radius, roundedTextClip, sizes, spacing, staticPosition } from '../../theme';
-import { moveFocus } from '../common/moveFocus';
+import { colors, radius, roundedTextClip, scaleWithText, sizes, spacing } from '../../theme';
 import StyledText from '../common/StyledText';
 import Touchable from '../common/Touchable';
-import StatusDot from './StatusDot';
+import BookmarkMark from './BookmarkMark';
+import DayMarks from './DayMarks';
 
 const WEEKEND_COLORS = { 0: colors.danger, 6: colors.primary };
 const MAX_TEXT_SCALE = 1.5;
-
-function describeEvents(t, events) {
-  const counts = {};
-  for (const { kind } of events) counts[kind] = (counts[kind] ?? 0) + 1;
-  const descriptions = Object.entries(counts).map(([kind, count]) => t(`calendar.eventCount.${kind}`, { count }));
-  return descriptions.join(', ') || t('calendar.noEvents');
-}
 
 function getDayColor({ isSelected, isInMonth, isHoliday, weekday }) {
   if (isSelected) return colors.onPrimary;
@@ -28,84 +20,74 @@ function getDayColor({ isSelected, isInMonth, isHoliday, weekday }) {
   return isHoliday ? colors.danger : (WEEKEND_COLORS[weekday] ?? colors.textTitle);
 }
 
-function DayCell({ date, weekday, events = [], today, isInMonth }) {
-  const { t, locale } = useI18n();
-  const { calendar } = useStores();
-  const { selectDate } = calendar.getState();
-  const isSelected = useCalendarStore((state) => getSelectedDate(state, today) === date);
-  const cellRef = useRef(null);
-  useEffect(() => {
-    if (isSelected && isInMonth && calendar.getState().shouldMoveFocus) moveFocus(cellRef.current);
-  }, [calendar, isSelected, isInMonth]);
-
-  const isToday = date === today;
-  const holidayName = getHolidayName({ t }, date);
-  const { dotStatuses, overflowCount } = summarizeEvents(events, today);
+function DayCell({ ref, date, weekday, events = [], today, isInMonth, isSelected, onSelect }) {
+  const i18n = useI18n();
+  const { t, locale } = i18n;
+  const holidayName = getHolidayName(i18n, date);
+  const hasEvents = events.length > 0;
+  const hasBookmark = events.some((event) => event.isBookmarked);
+  const hasCircle = isSelected || date === today;
   const label = [
     formatLongDate(date, locale, today),
-    isToday && t('calendar.today'),
+    date === today && t('calendar.today'),
     holidayName,
-    describeEvents(t, events),
+    hasEvents ? formatEventCounts(i18n, events).join(', ') : t('calendar.noEvents'),
+    hasBookmark && t('calendar.bookmarked'),
   ];
   return (
     <Touchable
-      ref={cellRef}
+      ref={ref}
       aria-label={label.filter(Boolean).join(', ')}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
-      onPress={() => selectDate(date, { shouldMoveFocus: !isInMonth })}
+      onPress={() => onSelect(date, { shouldMoveFocus: !isInMonth, shouldScroll: true })}
       style={styles.cell}
     >
+      {/* The number and the marks share one native text view, unless the number has a circle. */}
       <StyledText
         variant={isInMonth ? 'bodyStrong' : 'body'}
         color={getDayColor({ isSelected, isInMonth, isHoliday: holidayName !== null, weekday })}
         maxScale={MAX_TEXT_SCALE}
-        style={[styles.day, isToday && styles.today, isSelected && styles.selected]}
+        style={[hasCircle ? styles.circle : styles.day, isSelected && styles.selected]}
       >
-        {Number(date.slice(8))}
+        {`${Number(date.slice(8))}${hasEvents && !hasCircle ? '\n' : ''}`}
+        {hasEvents && !hasCircle && <DayMarks events={events} today={today} />}
       </StyledText>
-      <View style={styles.marks}>
-        {dotStatuses.map((status, index) => (
-          <StatusDot key={index} status={status} />
-        ))}
-        {overflowCount > 0 && (
-          <StyledText variant="caption" maxScale={1.2}>
-            {`+${overflowCount}`}
-          </StyledText>
-        )}
-      </View>
+      {hasEvents && hasCircle && <DayMarks events={events} today={today} style={styles.marksUnderCircle} />}
+      {hasBookmark && <BookmarkMark style={styles.bookmark} />}
     </Touchable>
   );
 }
 
 // Every filter change and sync builds new `events` arrays, most with the same content.
-const arePropsEqual = (previous, next) => Object.keys(next).every((name) => shallow(previous[name], next[name]));
+const arePropsEqual = (previous, next) =>
+  Object.keys(next).every(
+    (name) => previous[name] === next[name] || (name === 'events' && shallow(previous.events, next.events)),
+  );
 
 export default memo(DayCell, arePropsEqual);
 
+const NUMBER_INSET = 3;
+
 const styles = StyleSheet.create({
-  cell: { flex: 1, paddingBottom: spacing.xs, alignItems: 'center', borderRadius: radius.small },
-  day: {
-    minWidth: sizes.dayMarker,
-    padding: spacing.xs - 1,
-    ...roundedTextClip,
-    textAlign: 'center',
-    borderRadius: sizes.dayMarker / 2,
-    borderWidth: 1,
-    borderColor: colors.transparent,
-  },
-  today: { borderColor: colors.primary },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  marks: {
-    ...staticPosition,
-    minHeight: sizes.captionLine,
-    marginTop: -spacing.xs / 2,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  cell: {
+    flex: 1,
+    minHeight: sizes.button,
+    paddingBottom: spacing.xs,
     alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'center',
-    columnGap: 1,
+    borderRadius: radius.small,
   },
+  day: { alignSelf: 'stretch', paddingTop: NUMBER_INSET, textAlign: 'center' },
+  circle: {
+    ...roundedTextClip,
+    minWidth: spacing.xl,
+    padding: NUMBER_INSET - 1,
+    textAlign: 'center',
+    borderRadius: radius.medium,
+    borderWidth: 1,
+    borderColor: colors.primary,
+  },
+  selected: { backgroundColor: colors.primary },
+  marksUnderCircle: { marginTop: -NUMBER_INSET },
+  bookmark: { position: 'absolute', top: -1, left: '50%', marginLeft: scaleWithText(9, MAX_TEXT_SCALE) },
 });

@@ -1,36 +1,33 @@
 import { formatLongDate } from '@munpae/domain';
 import { StyleSheet } from 'react-native';
-import { useCalendarStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import { formatEventCounts } from '../../i18n/calendarText';
 import { getHolidayName } from '../../i18n/holidays';
-import { getSelectedDate } from '../../stores/calendarStore';
 import { spacing, tones } from '../../theme';
 import Badge from '../common/Badge';
 import StyledText from '../common/StyledText';
 import WrapRow from '../common/WrapRow';
-import EmptyDay from './EmptyDay';
 
-/** Names the selected day, with its event count or the reason why it has none. */
-export default function DayHeading({ today, eventsByDate }) {
+/** Names the selected day, and counts its events by kind. */
+export default function DayHeading({ date, today, events }) {
   const i18n = useI18n();
-  const date = useCalendarStore((state) => getSelectedDate(state, today));
-  const eventCount = eventsByDate.get(date)?.length ?? 0;
   const holidayName = getHolidayName(i18n, date);
-  const day = formatLongDate(date, i18n.locale, today);
   return (
-    <>
-      <WrapRow style={styles.heading}>
-        <StyledText role="heading" aria-level={2} aria-live="polite" variant="title" style={styles.title}>
-          {eventCount > 0 ? i18n.t('calendar.dayHeading', { day, count: eventCount }) : day}
+    <WrapRow aria-live="polite" style={styles.heading}>
+      <StyledText role="heading" aria-level={2} variant="title" style={styles.text}>
+        {formatLongDate(date, i18n.locale, today)}
+      </StyledText>
+      {holidayName ? <Badge label={holidayName} tone={tones.danger} /> : null}
+      {events && (
+        <StyledText variant="detail" style={styles.text}>
+          {formatEventCounts(i18n, events).join(' · ')}
         </StyledText>
-        {holidayName ? <Badge label={holidayName} tone={tones.danger} /> : null}
-      </WrapRow>
-      {eventCount === 0 && <EmptyDay date={date} today={today} eventsByDate={eventsByDate} />}
-    </>
+      )}
+    </WrapRow>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: spacing.md },
-  title: { flexShrink: 1 },
+  heading: { paddingTop: spacing.md, rowGap: 0 },
+  text: { flexShrink: 1 },
 });

@@ -1,51 +1,51 @@
-import { formatWindowLabel, hasDeadlinePassed, hasMultipleDeadlines } from '@munpae/domain';
+import { formatWindowLabel, hasDeadlinePassed, listMatchingSites, needsWindowChoice } from '@munpae/domain';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClockStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useOpenNotice from '../../hooks/useOpenNotice';
-import { formatHousingType, formatLocation } from '../../i18n/noticeText';
+import { formatEventKind } from '../../i18n/calendarText';
+import { formatHousingType, joinTexts } from '../../i18n/noticeText';
 import { colors, spacing, surfaces } from '../../theme';
 import Badge from '../common/Badge';
 import IconRow from '../common/IconRow';
 import StyledText from '../common/StyledText';
 import Touchable from '../common/Touchable';
 import WrapRow from '../common/WrapRow';
+import NoticeLocation from '../notices/NoticeLocation';
 import NoticeStatusBadge from '../notices/NoticeStatusBadge';
+import BookmarkMark from './BookmarkMark';
 
-function getEventKey({ kind, notice }) {
-  if (kind !== 'APPLY_END') return kind;
-  if (hasMultipleDeadlines(notice)) return 'FINAL_DEADLINE';
-  return notice.applyStart === notice.applyEnd ? 'SINGLE_DAY' : kind;
-}
-
-function EventRow({ event, today }) {
+function EventRow({ event, today, filters }) {
   const i18n = useI18n();
   const { t } = i18n;
   const openNotice = useOpenNotice();
-  const { date, kind, notice, time, label } = event;
+  const { date, kind, notice, time, labels, isSingleDay, isBookmarked } = event;
   const hasClosedToday = useClockStore(({ now }) => date === today && hasDeadlinePassed({ date, time }, now));
-  const notes = [
-    formatWindowLabel(label, i18n.locale),
+  const isPublicDate = kind === 'APPLY_START' || kind === 'APPLY_END';
+  const note = joinTexts([
+    ...labels.map((label) => formatWindowLabel(label, i18n.locale)),
+    kind === 'OWN_DEADLINE' && isSingleDay && t('calendar.singleDay'),
     hasClosedToday && t('schedule.closingTimePassed'),
-    kind.startsWith('APPLY') && hasMultipleDeadlines(notice) && t('schedule.datesDiffer'),
-  ].filter(Boolean);
+    isPublicDate && needsWindowChoice(notice) && t('schedule.datesDiffer'),
+  ]);
   return (
     <Touchable testID="event-row" onPress={() => openNotice(notice.id)} style={styles.row}>
       <WrapRow style={styles.badges}>
         <NoticeStatusBadge notice={notice} today={today} />
         <Badge label={formatHousingType(i18n, notice)} />
+        {isBookmarked && <BookmarkMark />}
         <StyledText
           variant="label"
-          color={kind === 'OWN_DEADLINE' ? colors.primary : colors.textTitle}
+          color={isBookmarked && !isPublicDate ? colors.primary : colors.textTitle}
           style={styles.kind}
         >
-          {t(`calendar.event.${getEventKey(event)}`, { time, context: time ? 'timed' : undefined })}
+          {formatEventKind(i18n, event)}
         </StyledText>
       </WrapRow>
       <StyledText variant="title">{notice.title}</StyledText>
-      <IconRow icon="location-outline" text={formatLocation(i18n, notice)} />
-      {notes.length > 0 && <IconRow icon="time-outline" text={notes.join(' · ')} />}
+      <NoticeLocation notice={notice} sites={listMatchingSites(notice, filters)} />
+      {note ? <IconRow icon="time-outline" variant="label" text={note} /> : null}
     </Touchable>
   );
 }

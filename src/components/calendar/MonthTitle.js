@@ -1,8 +1,8 @@
-import { formatMonth } from '@munpae/domain';
+import { formatMonth, toMonth } from '@munpae/domain';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCalendarStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
-import { getSelectedMonth } from '../../stores/calendarStore';
+import { getSelectedDate } from '../../stores/calendarStore';
 import { BAR_TEXT_SCALE } from '../../theme';
 import StyledText from '../common/StyledText';
 
@@ -12,7 +12,7 @@ const MIN_FULL_NAME_WIDTH = 360;
 export default function MonthTitle({ today }) {
   const { locale } = useI18n();
   const { width } = useWindowDimensions();
-  const month = useCalendarStore((state) => getSelectedMonth(state, today));
+  const month = useCalendarStore((state) => toMonth(getSelectedDate(state, today)));
   return (
     <StyledText
       role="heading"

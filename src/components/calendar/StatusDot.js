@@ -1,25 +1,22 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, sizes, staticPosition, statusTones } from '../../theme';
+import { statusTones } from '../../theme';
+import StyledText from '../common/StyledText';
 
+const MAX_SCALE = 1.5;
+
+/** A glyph inside a text, so it needs no native view and grows with the text size. */
 function StatusDot({ status }) {
-  return <View testID={`dot-${status}`} style={styles[status]} />;
+  return (
+    <StyledText
+      aria-hidden
+      testID={`dot-${status}`}
+      variant="dot"
+      color={statusTones[status].marker}
+      maxScale={MAX_SCALE}
+    >
+      ●
+    </StyledText>
+  );
 }
 
 export default memo(StatusDot);
-
-const styles = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(statusTones).map(([status, { marker }]) => [
-      status,
-      {
-        ...staticPosition,
-        width: sizes.dot,
-        height: sizes.dot,
-        marginVertical: 2,
-        borderRadius: radius.pill,
-        backgroundColor: marker,
-      },
-    ]),
-  ),
-);

@@ -8,6 +8,11 @@ import Touchable from './Touchable';
 export default function Chip(props) {
   const { label, hint, isSelected = false, role = 'checkbox', icon, trailingIcon, disabled, style, ...rest } = props;
   const color = isSelected ? colors.primary : colors.textMuted;
+  const labelText = (
+    <StyledText variant={isSelected ? 'label' : 'detail'} color={color} style={styles.label}>
+      {label}
+    </StyledText>
+  );
   return (
     <Touchable
       role={role}
@@ -17,12 +22,14 @@ export default function Chip(props) {
       {...rest}
     >
       {icon ? <Icon name={icon} size={sizes.iconSmall} color={color} /> : null}
-      <View style={styles.text}>
-        <StyledText variant={isSelected ? 'label' : 'detail'} color={color}>
-          {label}
-        </StyledText>
-        {hint ? <StyledText variant="caption">{hint}</StyledText> : null}
-      </View>
+      {hint ? (
+        <View style={styles.text}>
+          {labelText}
+          <StyledText variant="caption">{hint}</StyledText>
+        </View>
+      ) : (
+        labelText
+      )}
       {trailingIcon ? <Icon name={trailingIcon} size={sizes.iconSmall} color={color} /> : null}
     </Touchable>
   );
@@ -46,5 +53,6 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   disabled: { borderStyle: 'dashed', backgroundColor: tones.muted.background },
+  label: { flexShrink: 1 },
   text: { flexShrink: 1, alignItems: 'center' },
 });

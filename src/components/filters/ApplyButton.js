@@ -1,18 +1,17 @@
 import { formatInteger } from '@munpae/domain';
 import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { useNoticeStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useMatchingNotices from '../../hooks/useMatchingNotices';
 import { BAR_TEXT_SCALE } from '../../theme';
 import ActionButton from '../common/ActionButton';
 
-/** The filter sheet's main button, with the number of notices that match the draft. */
-export default function ApplyButton({ draftStore, onPress }) {
+/** The filter sheet's main button, with the number of notices that match `filters`. */
+export default function ApplyButton({ filters, onPress }) {
   const { t } = useI18n();
   const notices = useNoticeStore((state) => state.listedNotices);
-  const count = useMatchingNotices(notices, useDeferredValue(useStore(draftStore))).length;
+  const count = useMatchingNotices(notices, useDeferredValue(filters)).length;
   return (
     <ActionButton
       maxScale={BAR_TEXT_SCALE}

@@ -1,20 +1,18 @@
-import { useStore } from 'zustand';
-import useEligibilityStatus from '../../hooks/useEligibilityStatus';
+import { useProfileStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import SettingRow from '../common/SettingRow';
 import ToggleSwitch from '../common/ToggleSwitch';
 
-/** The draft's `hideIneligible` switch or, without a profile, the way to create one. */
-export default function EligibilityFilterRow({ draftStore, onCreateProfile }) {
+/** The `hideIneligible` switch or, without a profile, the way to create one. */
+export default function EligibilityFilterRow({ filters, onToggle, onCreateProfile }) {
   const { t } = useI18n();
-  const isSelected = useStore(draftStore, (draft) => draft.hideIneligible);
-  const getEligibilityStatus = useEligibilityStatus();
-  if (!getEligibilityStatus) {
+  const hasProfile = useProfileStore((state) => state.profile !== null);
+  if (!hasProfile) {
     return (
       <SettingRow
         title={t('filters.createProfile')}
         subtitle={t('filters.createProfileHint')}
-        onPress={onCreateProfile}
+        onPress={() => onCreateProfile('hideIneligible')}
       />
     );
   }
@@ -25,8 +23,8 @@ export default function EligibilityFilterRow({ draftStore, onCreateProfile }) {
       control={
         <ToggleSwitch
           label={t('filters.hideIneligible')}
-          value={isSelected}
-          onValueChange={(hideIneligible) => draftStore.setState({ hideIneligible })}
+          value={filters.hideIneligible}
+          onValueChange={() => onToggle('hideIneligible', true)}
         />
       }
     />

@@ -1,18 +1,17 @@
-import { countActiveFilters } from '@munpae/domain';
-import { startTransition, useCallback, useState } from 'react';
-import { useFilterStore, useProfileStore } from '../../hooks/stores';
+import { useCallback, useState } from 'react';
+import useActiveFilters from '../../hooks/useActiveFilters';
 import useI18n from '../../hooks/useI18n';
 import IconButton from '../common/IconButton';
 import FilterSheet from './FilterSheet';
 
-export default function FilterButton({ variant, style }) {
+const selectAllFilters = (filters) => filters;
+
+/** Opens the filter sheet. `selectFilters` picks the filters that apply to the screen. */
+export default function FilterButton({ selectFilters = selectAllFilters, variant, style }) {
   const { t } = useI18n();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = useCallback(() => setIsOpen(false), []);
-  const hasProfile = useProfileStore((state) => state.profile !== null);
-  const count = useFilterStore(({ filters }) =>
-    countActiveFilters({ ...filters, hideIneligible: filters.hideIneligible && hasProfile }),
-  );
+  const count = useActiveFilters(selectFilters).length;
   return (
     <>
       <IconButton
@@ -20,10 +19,10 @@ export default function FilterButton({ variant, style }) {
         variant={variant}
         label={count > 0 ? t('filters.openWithCount', { count }) : t('filters.title')}
         count={count}
-        onPress={() => startTransition(() => setIsOpen(true))}
+        onPress={() => setIsOpen(true)}
         style={style}
       />
-      {isOpen && <FilterSheet onClose={closeSheet} />}
+      {isOpen && <FilterSheet selectFilters={selectFilters} onClose={closeSheet} />}
     </>
   );
 }

@@ -1,31 +1,28 @@
-import { toggleFilterValue } from '@munpae/domain';
-import { useCallback } from 'react';
-import { useStore } from 'zustand';
+import { isValueSelected } from '@munpae/domain';
+import { memo } from 'react';
 import Section from '../common/Section';
+import StyledText from '../common/StyledText';
 import WrapRow from '../common/WrapRow';
 import FilterChip from './FilterChip';
 
-/** `options` are `[value, label]` pairs of the filter list `name`. */
-export default function FilterSection({ title, name, options, draftStore }) {
-  const selectedValues = useStore(draftStore, (draft) => draft[name]);
-  const toggleValue = useCallback(
-    (listName, value) => draftStore.setState((draft) => toggleFilterValue(draft, listName, value)),
-    [draftStore],
-  );
+/** One chip for each of `options`. `selection` is the draft's value of the filter `name`. */
+function FilterSection({ title, hint, name, options, selection, onToggle }) {
   return (
     <Section title={title}>
       <WrapRow>
-        {options.map(([value, label]) => (
+        {options.map((value) => (
           <FilterChip
             key={value}
             name={name}
             value={value}
-            label={label}
-            isSelected={selectedValues.includes(value)}
-            onToggle={toggleValue}
+            isSelected={isValueSelected(selection, value)}
+            onToggle={onToggle}
           />
         ))}
       </WrapRow>
+      {hint ? <StyledText variant="caption">{hint}</StyledText> : null}
     </Section>
   );
 }
+
+export default memo(FilterSection);

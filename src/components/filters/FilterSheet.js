@@ -1,55 +1,70 @@
-import { APPLICANT_GROUPS, DEFAULT_FILTERS, HOUSING_TYPES, REGION_CODES, STATUSES } from '@munpae/domain';
-import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
-import { createStore } from 'zustand';
+import { DEFAULT_FILTERS, FILTER_OPTIONS, toggleFilterValue } from '@munpae/domain';
+import { useCallback, useMemo, useState } from 'react';
 import { useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
-import { formatRegion } from '../../i18n/noticeText';
+import useProfileFilter from '../../hooks/useProfileFilter';
 import { BAR_TEXT_SCALE } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import BottomSheet from '../common/BottomSheet';
 import ApplyButton from './ApplyButton';
-import DistrictSections from './DistrictSections';
+import DistrictSection from './DistrictSection';
 import EligibilityFilterRow from './EligibilityFilterRow';
 import FilterSection from './FilterSection';
+import QuickFilterChips from './QuickFilterChips';
 
-const buildOptions = (i18n) => ({
-  types: HOUSING_TYPES.map((type) => [type, i18n.t(`housingType.${type}`)]),
-  regions: REGION_CODES.map((code) => [code, formatRegion(i18n, code)]),
-  statuses: STATUSES.map((status) => [status, i18n.t(`status.${status}`)]),
-  groups: APPLICANT_GROUPS.map((group) => [group, i18n.t(`group.${group}`)]),
-});
+const { regions: REGION_OPTIONS, ...LIST_OPTIONS } = FILTER_OPTIONS;
 
-/** Edits a draft of the shared filters, which takes effect on Apply. */
-function FilterSheet({ onClose }) {
-  const i18n = useI18n();
-  const { t } = i18n;
-  const navigation = useNavigation();
-  const stores = useStores();
-  const { filters, updateFilters } = stores.filters.getState();
-  // Each control subscribes to its part of the draft, so a tap does not re-render the sheet.
-  const [draftStore] = useState(() => createStore(() => filters));
-  const options = buildOptions(i18n);
+/** The sections under the regions, in display order. */
+const SECTION_OPTIONS = {
+  ...LIST_OPTIONS,
+  maxDepositKrw: [5e6, 1e7, 3e7, 5e7, 1e8, 2e8],
+  maxMonthlyRentKrw: [1e5, 2e5, 3e5, 5e5],
+  maxPriceKrw: [3e8, 4e8, 5e8, 7e8],
+};
+
+const HINT_KEYS = {
+  maxDepositKrw: 'filters.rentalBudgetHint',
+  maxPriceKrw: 'filters.saleBudgetHint',
+};
+
+/** Edits a draft of the shared filters, which takes effect on Apply. It shows those that `selectFilters` picks. */
+export default function FilterSheet({ selectFilters, isRegionOnly = false, onClose }) {
+  const { t } = useI18n();
+  const openProfile = useProfileFilter();
+  const { filters: initialFilters, updateFilters } = useStores().filters.getState();
+  const [draft, setDraft] = useState(initialFilters);
+  const filters = useMemo(() => selectFilters(draft), [selectFilters, draft]);
+  const toggleValue = useCallback((name, value) => setDraft((current) => toggleFilterValue(current, name, value)), []);
 
   function applyDraft() {
-    updateFilters(draftStore.getState());
-    // Unmounting the sheet inside the tap's own task would make that a long task.
-    setTimeout(onClose);
-  }
-
-  function openProfile() {
-    updateFilters(draftStore.getState());
+    updateFilters(draft);
     onClose();
-    const removeListener = navigation.addListener('focus', () => {
-      removeListener();
-      updateFilters({ hideIneligible: stores.profile.getState().profile !== null });
-    });
-    navigation.navigate('Profile');
   }
 
-  const renderSection = (name) => (
-    <FilterSection title={t(`filters.${name}`)} name={name} options={options[name]} draftStore={draftStore} />
-  );
+  function createProfile(filterName) {
+    applyDraft();
+    openProfile(filterName);
+  }
+
+  const renderSection = ([name, options]) =>
+    name in filters && (
+      <FilterSection
+        key={name}
+        title={t(`filters.${name}`)}
+        hint={HINT_KEYS[name] && t(HINT_KEYS[name])}
+        name={name}
+        options={options}
+        selection={filters[name]}
+        onToggle={toggleValue}
+      />
+    );
+
+  const regionSections = [
+    renderSection(['regions', REGION_OPTIONS]),
+    ...filters.regions.map((code) => (
+      <DistrictSection key={code} regionCode={code} selection={filters.districts} onToggle={toggleValue} />
+    )),
+  ];
 
   const footer = (
     <>
@@ -57,22 +72,24 @@ function FilterSheet({ onClose }) {
         maxScale={BAR_TEXT_SCALE}
         variant="text"
         label={t('common.reset')}
-        onPress={() => draftStore.setState(({ sort }) => ({ ...DEFAULT_FILTERS, sort }))}
+        onPress={() => setDraft({ ...DEFAULT_FILTERS, sort: draft.sort })}
       />
-      <ApplyButton draftStore={draftStore} onPress={applyDraft} />
+      <ApplyButton filters={filters} onPress={applyDraft} />
     </>
   );
 
   return (
-    <BottomSheet title={t('filters.title')} footer={footer} onClose={onClose}>
-      {renderSection('types')}
-      {renderSection('regions')}
-      <DistrictSections draftStore={draftStore} />
-      {renderSection('statuses')}
-      {renderSection('groups')}
-      <EligibilityFilterRow draftStore={draftStore} onCreateProfile={openProfile} />
+    <BottomSheet title={t(isRegionOnly ? 'filters.regionTitle' : 'filters.title')} footer={footer} onClose={onClose}>
+      {isRegionOnly ? (
+        regionSections
+      ) : (
+        <>
+          <QuickFilterChips filters={filters} onToggle={toggleValue} onCreateProfile={createProfile} />
+          {regionSections}
+          {Object.entries(SECTION_OPTIONS).map(renderSection)}
+          <EligibilityFilterRow filters={filters} onToggle={toggleValue} onCreateProfile={createProfile} />
+        </>
+      )}
     </BottomSheet>
   );
 }
-
-export default memo(FilterSheet);

@@ -1,21 +1,22 @@
+import { hasOfferFilter, listMatchingSites } from '@munpae/domain';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import useI18n from '../../hooks/useI18n';
 import useOpenNotice from '../../hooks/useOpenNotice';
-import { formatAmounts } from '../../i18n/noticeText';
 import { radius, sizes, spacing } from '../../theme';
 import Card from '../common/Card';
-import StyledText from '../common/StyledText';
 import Touchable from '../common/Touchable';
+import LeadAmount from '../detail/LeadAmount';
 import ReminderSummary from '../reminders/ReminderSummary';
 import BookmarkButton from './BookmarkButton';
+import MatchingAmount from './MatchingAmount';
 import NoticeSummary from './NoticeSummary';
 
-/** `onOpen` runs before the detail opens. */
-function NoticeCard({ notice, onOpen, style }) {
-  const i18n = useI18n();
+/**
+ * With `filters`, the card names the sites and the offer that match them; `sites` chooses the sites instead.
+ * `onOpen` runs before the detail opens.
+ */
+function NoticeCard({ notice, filters, sites = filters && listMatchingSites(notice, filters), onOpen, style }) {
   const openNotice = useOpenNotice();
-  const amounts = formatAmounts(i18n, notice);
   const handlePress = () => {
     onOpen?.();
     openNotice(notice.id);
@@ -23,8 +24,12 @@ function NoticeCard({ notice, onOpen, style }) {
   return (
     <Card testID="notice-card" style={[styles.card, style]}>
       <Touchable onPress={handlePress} style={styles.content}>
-        <NoticeSummary notice={notice} badgeRowStyle={styles.badgeRow} />
-        {amounts ? <StyledText variant="amount">{amounts}</StyledText> : null}
+        <NoticeSummary notice={notice} sites={sites} badgeRowStyle={styles.badgeRow} />
+        {filters && hasOfferFilter(filters) ? (
+          <MatchingAmount notice={notice} filters={filters} />
+        ) : (
+          <LeadAmount notice={notice} />
+        )}
         <ReminderSummary noticeId={notice.id} />
       </Touchable>
       <BookmarkButton notice={notice} style={styles.bookmark} />

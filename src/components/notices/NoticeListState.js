@@ -1,5 +1,6 @@
-import { useNoticeStore, useSyncStore } from '../../hooks/stores';
+import { useSyncStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import useIsListLoading from '../../hooks/useIsListLoading';
 import useRefresh from '../../hooks/useRefresh';
 import LoadingPanel from '../common/LoadingPanel';
 import StatePanel from '../common/StatePanel';
@@ -8,15 +9,15 @@ import StatePanel from '../common/StatePanel';
 export default function NoticeListState() {
   const { t } = useI18n();
   const { isRefreshing, refreshNotices } = useRefresh();
-  const isCacheLoading = useNoticeStore((state) => state.isCacheLoading);
-  const isOffline = useSyncStore((state) => state.isOffline);
-  const isPending = useSyncStore((state) => state.isSyncing || state.lastSuccessAt === null);
-  if (isCacheLoading || (isPending && !isOffline)) return <LoadingPanel message={t('notice.loadingList')} />;
+  const isLoading = useIsListLoading();
+  const failure = useSyncStore((state) => state.failure);
+  if (isLoading) return <LoadingPanel message={t('notice.loadingList')} />;
+  const failureHint = t(failure === 'OFFLINE' ? 'notice.listFailedHint' : 'browse.retryLaterHint');
   return (
     <StatePanel
-      icon={isOffline ? 'cloud-offline-outline' : 'calendar-clear-outline'}
-      title={t(isOffline ? 'notice.listFailed' : 'notice.listEmpty')}
-      message={t(isOffline ? 'notice.listFailedHint' : 'notice.listEmptyHint')}
+      icon={failure ? 'cloud-offline-outline' : 'calendar-clear-outline'}
+      title={t(failure ? 'notice.listFailed' : 'notice.listEmpty')}
+      message={failure ? failureHint : t('notice.listEmptyHint')}
       actionLabel={t('common.retry')}
       onAction={refreshNotices}
       isBusy={isRefreshing}

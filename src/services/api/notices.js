@@ -7,6 +7,7 @@ import {
   parseValidItems,
   servedNoticeSchema,
   SERVER_DATE_HEADER,
+  toFilterParams,
 } from '@munpae/domain';
 import * as v from 'valibot';
 
@@ -15,8 +16,6 @@ const pageSchema = v.object({ ...noticePageSchema.entries, notices: v.custom(Arr
 
 // 400 is the answer to a malformed id, as in a mistyped link.
 const NOT_FOUND_STATUSES = [400, 404];
-
-const joinValues = (values = []) => values.join(',') || undefined;
 
 export function createNoticesApi(httpClient) {
   /**
@@ -39,19 +38,8 @@ export function createNoticesApi(httpClient) {
   return {
     listChanges: ({ updatedAfter, onPage }) => listPages({ updatedAfter: updatedAfter ?? undefined }, onPage),
 
-    listInBounds({ bounds: { south, west, north, east }, filters, onPage }) {
-      const params = {
-        bounds: joinValues([south, west, north, east]),
-        types: joinValues(filters.types),
-        regions: joinValues(filters.regions),
-        districts: joinValues(filters.districts),
-        statuses: joinValues(filters.statuses),
-        groups: joinValues(filters.groups),
-        query: filters.query || undefined,
-        sort: filters.sort,
-      };
-      return listPages(params, onPage);
-    },
+    listInBounds: ({ bounds: { south, west, north, east }, filters, onPage }) =>
+      listPages({ bounds: [south, west, north, east].join(), ...toFilterParams(filters) }, onPage),
 
     /** Resolves to the notice with this id or alias, or null. */
     async getNotice(id) {

@@ -3,14 +3,21 @@ import { MINUTE_MS } from '@munpae/domain';
 // A shorter absence, such as a phone call or a look at the original notice, continues the visit.
 const VISIT_TIMEOUT_MS = 30 * MINUTE_MS;
 
-/** Records the last cursor that the user could see, which becomes `newSince` at the next visit. Returns a cleanup. */
+/** Tells `trackVisits` whether Browse, which marks the new notices, is the focused screen. */
+export const setBrowseFocused = (store, isBrowseFocused) => store.setState({ isBrowseFocused });
+
+/**
+ * Records the last cursor that Browse has shown, which becomes `newSince` at the next visit. The first cursor of a
+ * dataset is recorded on any screen. Returns a cleanup.
+ */
 export function trackVisits(store, { appState, clock }) {
   let leftAt = null;
 
   function recordSeenCursor() {
-    const { loadStatus, lastSyncAt, seenSyncAt } = store.getState();
+    const { loadStatus, lastSyncAt, seenSyncAt, isBrowseFocused } = store.getState();
     const isUnrecorded = loadStatus === 'LOADED' && lastSyncAt !== null && lastSyncAt !== seenSyncAt;
-    if (isUnrecorded && appState.isActive()) store.setState({ seenSyncAt: lastSyncAt });
+    const isSeen = appState.isActive() && (isBrowseFocused || seenSyncAt === null);
+    if (isUnrecorded && isSeen) store.setState({ seenSyncAt: lastSyncAt });
   }
 
   function handleAppState(isActive) {
@@ -22,12 +29,11 @@ export function trackVisits(store, { appState, clock }) {
   }
 
   recordSeenCursor();
-  const unsubscribeAppState = appState.subscribe(handleAppState);
-  const unsubscribeStore = store.subscribe((state, previous) => {
-    if (state.lastSyncAt !== previous.lastSyncAt || state.loadStatus !== previous.loadStatus) recordSeenCursor();
-  });
-  return () => {
-    unsubscribeAppState();
-    unsubscribeStore();
-  };
+  const cleanups = [
+    appState.subscribe(handleAppState),
+    ...['lastSyncAt', 'loadStatus', 'isBrowseFocused'].map((field) =>
+      store.subscribe((state) => state[field], recordSeenCursor),
+    ),
+  ];
+  return () => cleanups.forEach((cleanup) => cleanup());
 }

@@ -1,13 +1,12 @@
 import {
-  APPLICANT_GROUPS,
+  BUDGET_FILTERS,
   describeSchema,
-  HOUSING_TYPES,
+  FILTER_OPTIONS,
   isValidDate,
   MAX_QUERY_LENGTH,
   parseDistrictKey,
   REGION_CODES,
   SORT_ORDERS,
-  STATUSES,
 } from '@munpae/domain';
 import * as v from 'valibot';
 
@@ -52,6 +51,12 @@ const pageSchema = v.pipe(
   v.check((page) => page >= 1 && page <= MAX_PAGE, PAGE_ERROR),
 );
 
+const budgetSchema = v.pipe(
+  v.string(),
+  v.regex(/^[1-9]\d{0,11}$/, 'must be a positive integer of at most 12 digits'),
+  v.transform(Number),
+);
+
 const isRange = (minimum, maximum, limit) => -limit <= minimum && minimum <= maximum && maximum <= limit;
 
 const boundsSchema = v.pipe(
@@ -79,17 +84,20 @@ function addDistrictRegions(query) {
 
 const SEARCH_PARAMETERS = {
   bounds: createParameter(boundsSchema, '`south,west,north,east` in degrees. Any site of a notice may match.'),
-  types: createEnumListParameter(HOUSING_TYPES),
-  regions: createEnumListParameter(REGION_CODES),
+  ...Object.fromEntries(
+    Object.entries(FILTER_OPTIONS).map(([name, values]) => [name, createEnumListParameter(values)]),
+  ),
   districts: createParameter(
     createListSchema(districtKeySchema),
     'Comma-separated list of keys such as `41:수원시`. Each narrows its own region.',
   ),
-  statuses: createEnumListParameter(STATUSES),
-  groups: createEnumListParameter(APPLICANT_GROUPS),
+  ...v.entriesFromList(
+    BUDGET_FILTERS,
+    createParameter(budgetSchema, 'In won. One home must satisfy every limit and `sizes`. An unknown amount matches.'),
+  ),
   query: createParameter(
     v.pipe(v.string(), v.maxLength(MAX_QUERY_LENGTH, `must be at most ${MAX_QUERY_LENGTH} characters`)),
-    'Words of the title or complex name. Initial consonants match too.',
+    'Words of the title, the programme, or the name or district of a site. Initial consonants match too.',
   ),
   sort: createParameter(createEnumSchema(SORT_ORDERS), 'CLOSING (default) or NEWEST.'),
 };
