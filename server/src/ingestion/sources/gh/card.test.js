@@ -63,3 +63,14 @@ test('an earlier in-person period in prose is a window of its own', () => {
     ],
   );
 });
+
+test('a window that closed before a correction was posted stays, and a mistyped year in the list is ignored', () => {
+  const guidance = '□ 접수기간\n○ 1순위 : 27.01.18.(월)\n○ 2순위 : 27.01.20.(수)';
+  const row = createPost({ title: '[정정공고] 청년 매입임대 모집', postedAt: '2027-01-19', closingDate: '2026-01-20' });
+  const { record } = parseGhPayload({ row, detail: { content: { guidance }, listDeadline: '2027-01-20' } });
+  assert.deepEqual(
+    record.applicationWindows.map(({ endDate }) => endDate),
+    ['2027-01-18', '2027-01-20'],
+  );
+  assert.equal(record.applyEnd, '2027-01-20');
+});

@@ -49,7 +49,7 @@ describe('notices', () => {
       record.sites.map(({ address }) => address),
       ['경기도 수원시 영통구 새빛동 10', '경기도 안산시 단원구 솔내동 3'],
     );
-    assert.deepEqual(listWindows(record), ['온라인 접수 2027-01-20 18:00', '현장 접수 2027-01-20 16:00']);
+    assert.deepEqual(listWindows(record), ['현장 접수 2027-01-20 16:00', '온라인 접수 2027-01-20 18:00']);
     assert.match(record.scheduleCautions[0], /16:00에 먼저 끝나는/);
   });
 

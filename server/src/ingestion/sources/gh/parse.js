@@ -1,3 +1,4 @@
+import { addMonths } from '@munpae/domain';
 import { listAttachments } from '../../parsing/attachments.js';
 import { parseDate } from '../../parsing/dates.js';
 import { classifyRental } from '../../parsing/housingType.js';
@@ -20,6 +21,8 @@ const CORRECTION_KIND_CODE = '02';
 const PROVINCE_NAME = '경기도';
 const CALL_CENTER_PHONE = '1588-0466';
 const MAX_ELIGIBILITY_LINES = 6;
+// A correction has only its own posting date, and a window can have closed since the original's.
+const MAX_CORRECTION_DELAY_MONTHS = 2;
 const GROUP_NAME_PATTERN = /대학생|청년|신혼부부|한부모가족|고령자|주거급여수급자|산업단지근로자|산단근로자|창업인/g;
 
 export const getListDeadline = (row) => parseDate(row.closingDate);
@@ -76,7 +79,9 @@ export function parseGhPayload({ row, mainPagePeriod, detail }) {
 
   const titleFields = parseTitle(row.title);
   const isUnmarkedCorrection = titleFields.revisionKind === 'ORIGINAL' && row.pbancKndCd === CORRECTION_KIND_CODE;
+  const isCorrection = isUnmarkedCorrection || titleFields.revisionKind === 'CORRECTION';
   const postedAt = parseDate(row.postedAt);
+  const firstPostedAt = isCorrection && postedAt ? addMonths(postedAt, -MAX_CORRECTION_DELAY_MONTHS) : postedAt;
   const { complexes = [], phones = [], files = [], guidance, remarks } = detail?.content ?? {};
   const unitTypes = complexes.flatMap(listUnitTypes);
   const unitTypeLabels = complexes.flatMap((complex) => complex.unitTypes.map(({ label }) => label));
@@ -95,7 +100,7 @@ export function parseGhPayload({ row, mainPagePeriod, detail }) {
     provinceNames: [PROVINCE_NAME],
     sites: parseSites(row, complexes),
     groupLabels: unitTypeLabels,
-    ...parseGhSchedule({ detail, mainPagePeriod, closingDate: row.closingDate, postedAt }),
+    ...parseGhSchedule({ detail, mainPagePeriod, closingDate: row.closingDate, postedAt: firstPostedAt }),
     units: sumCounts(complexes.map(({ units }) => units)),
     ...parseAreaRange(complexes.map(({ area }) => area)),
     unitTypes,
