@@ -30,6 +30,43 @@ test('a swipe removes a bookmark, and Undo restores it', async ({ page, backend 
   await expect(getCard(page, RENTAL.title)).toBeVisible();
 });
 
+test('Undo restores both cards after a double tap, and after two swipes', async ({ page, backend }) => {
+  await bookmarkNotices({ page, backend }, [RENTAL, SALE]);
+  const tapFirstButton = () => getChip(getCards(page).first(), /^Bookmark/).click();
+  for (const removeFirstCard of [tapFirstButton, () => swipeElement(getCards(page).first(), -240)]) {
+    for (const remainingCount of [1, 0]) {
+      await removeFirstCard();
+      await expect(getCards(page)).toHaveCount(remainingCount);
+    }
+    await expect(page.getByText('2 bookmarks removed')).toBeVisible();
+    await getButton(page, 'Undo').click();
+    await expect(getCards(page)).toHaveCount(2);
+  }
+});
+
+test('Undo does not restore a removal whose toast has expired', async ({ page, backend }) => {
+  await bookmarkNotices({ page, backend }, [RENTAL, SALE]);
+  await getChip(getCard(page, RENTAL.title), /^Bookmark/).click();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await backend.advanceTime(20_000);
+  await expect(getButton(page, 'Undo')).toBeHidden();
+  await getChip(getCard(page, SALE.title), /^Bookmark/).click();
+  await getButton(page, 'Undo').click();
+  await expect(getCards(page)).toHaveText([/안산/]);
+});
+
+test('tapping the bookmark twice keeps its reminders, and leaves no Undo', async ({ page, backend, context }) => {
+  await context.grantPermissions(['notifications']);
+  await backend.publish([RENTAL]);
+  await page.goto(`/notices/${RENTAL.id}`);
+  for (const name of ['D-7', 'D-1', /^Bookmark/]) await getChip(page, name).click();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await expect(getChip(page, 'D-7')).not.toBeChecked();
+  await getChip(page, /^Bookmark/).click();
+  await expect(page.getByText('Reminds you on Tue, Jan 12 and Mon, Jan 18 at 09:00')).toBeVisible();
+  await expect(getButton(page, 'Undo')).toBeHidden({ timeout: 4000 });
+});
+
 test('bookmarks are ordered by the own deadline, with closed ones in a collapsed group', async ({ page, backend }) => {
   await bookmarkNotices({ page, backend }, [RENTAL, SALE, CLOSED]);
   await expect(getCards(page)).toHaveText([
@@ -54,12 +91,13 @@ test('"I applied" keeps a closed notice out of Past, with a countdown to its nex
 test('a withdrawn notice stays only in Bookmarks, and a merged one moves', async ({ page, backend }) => {
   await bookmarkNotices({ page, backend }, [RENTAL, SALE]);
   await backend.publish([
-    { ...RENTAL, withdrawn: true },
+    { ...RENTAL, applyEnd: '2027-01-09', withdrawn: true },
     { ...SALE, id: 'LH:2000', title: '안산 솔내 정정 공고', aliases: ['LH:2000', SALE.id] },
     { ...SALE, mergedIntoId: 'LH:2000' },
   ]);
   await page.reload();
   await expect(getCards(page)).toHaveText([/안산 솔내 정정 공고/, /Withdrawn.*수원/]);
+  await expect(getCard(page, RENTAL.title)).not.toHaveText(/D-\d|Jan 9/);
   await openTab(page, 'Browse');
   await expect(getCards(page)).toHaveText([/안산 솔내 정정 공고/]);
 });

@@ -3,36 +3,19 @@ import { describe, test } from 'node:test';
 import { addDays, HOUR_MS, MINUTE_MS } from '@munpae/domain';
 import { createMultiWindowNotice, createNotice } from '../support/notices.js';
 import { startDevice } from '../support/reminderDevice.js';
+import {
+  createScenarioSteps,
+  getReminderState,
+  listDisplayedKinds,
+  listScheduled,
+} from '../support/reminderScenarios.js';
 import { parseKoreaTime, setUpReminderServer } from '../support/reminderServer.js';
 
 const server = setUpReminderServer();
+const { followNotice, publishAndSync, listServerOffsets } = createScenarioSteps(server);
 const notice = createNotice();
 const sale = createMultiWindowNotice();
 const D7_FIRE_AT = parseKoreaTime('2027-01-10 09:00');
-
-async function followNotice(followedNotice, offsets, overrides) {
-  await server.publish(followedNotice);
-  const device = await startDevice(server, overrides);
-  await device.setReminders(followedNotice, offsets);
-  return device;
-}
-
-async function publishAndSync(device, ...notices) {
-  await server.publish(...notices);
-  // The first sync precedes the worker, so it finds the push pending.
-  await device.sync();
-  await device.advanceTo(server.now + MINUTE_MS);
-  await device.restart();
-}
-
-const listScheduled = (device) => [...device.notifications.scheduledById.values()];
-const listDisplayedKinds = (device) => device.notifications.displayed.map(({ kind }) => kind);
-const getState = (device) => device.stores.reminders.getState();
-
-async function listServerOffsets({ installId }) {
-  const query = server.db.selectFrom('reminders').select('offsetDays').where('installId', '=', installId);
-  return (await query.where('state', '=', 'SCHEDULED').orderBy('fireAt').execute()).map(({ offsetDays }) => offsetDays);
-}
 
 for (const pushToken of [null, 'token']) {
   describe(pushToken ? 'with a push token' : 'without a push token', () => {
@@ -41,11 +24,11 @@ for (const pushToken of [null, 'token']) {
       const getBookmark = () => device.stores.bookmarks.getState().bookmarksById[sale.id];
       await publishAndSync(device, sale);
       assert.equal(getBookmark().windowId, null);
-      getState(device).chooseWindow(sale, 'special');
+      getReminderState(device).chooseWindow(sale, 'special');
       await device.settle();
       await publishAndSync(device, { ...sale, applicationWindows: sale.applicationWindows.toSpliced(1, 1) });
       assert.equal(getBookmark().windowId, 'special');
-      assert.equal(getState(device).remindersByNoticeId[sale.id][0].deadlineDate, '2027-01-20');
+      assert.equal(getReminderState(device).remindersByNoticeId[sale.id][0].deadlineDate, '2027-01-20');
       assert.deepEqual(listDisplayedKinds(device), ['DEADLINE_CHANGED', 'DEADLINE_CHANGED']);
     });
 
@@ -67,7 +50,7 @@ for (const pushToken of [null, 'token']) {
       );
     });
 
-    test('someone who has applied hears only of a withdrawal', async () => {
+    test('after applying, a moved application deadline is not announced, and a withdrawal is', async () => {
       const device = await followNotice(notice, [7, 1], { pushToken });
       device.stores.bookmarks.getState().updateBookmark(notice.id, { isApplied: true });
       await device.settle();
@@ -103,7 +86,7 @@ for (const pushToken of [null, 'token']) {
       await device.updateSettings({ reminderTime: '20:00', defaultOffsets: [1] });
       assert.equal(await countDevices(), 0);
       await device.setReminders(notice, [7]);
-      assert.equal(await getState(device).deleteServerData(), true);
+      assert.equal(await getReminderState(device).deleteServerData(), true);
       await device.restart();
       assert.deepEqual([await countDevices(), listScheduled(device).length], [0, 1]);
       await device.setReminders(notice, [1]);
@@ -143,7 +126,10 @@ describe('upload queue', () => {
     for (const isSelected of [true, false, true]) await device.setReminders(notice, [7, 3, 1], isSelected);
     await device.setReminders(notice, [3], false);
     await device.restart();
-    assert.deepEqual([getState(device).queuedCount, getState(device).uploadFailureCount > 0], [2, true]);
+    assert.deepEqual(
+      [getReminderState(device).queuedCount, getReminderState(device).uploadFailureCount > 0],
+      [2, true],
+    );
     await device.advanceTo(D7_FIRE_AT);
     device.getFault = () => null;
     await device.sync();
@@ -151,8 +137,8 @@ describe('upload queue', () => {
       device.requests.filter((request) => !request.startsWith('GET')),
       ['PUT /devices', 'PUT /reminders', 'PUT /reminders'],
     );
-    assert.equal(getState(device).serverReminders[`7:${notice.id}`].state, 'SENT');
-    assert.deepEqual([await listServerOffsets(device), getState(device).queuedCount], [[1], 0]);
+    assert.equal(getReminderState(device).serverReminders[`7:${notice.id}`].state, 'SENT');
+    assert.deepEqual([await listServerOffsets(device), getReminderState(device).queuedCount], [[1], 0]);
   });
 
   for (const [status, expectedState] of [
@@ -165,12 +151,12 @@ describe('upload queue', () => {
       const device = await followNotice(notice, [7], {
         getFault: (_method, path) => (path === '/reminders' ? status : null),
       });
-      assert.equal(getState(device).remindersByNoticeId[notice.id][0].state, expectedState);
+      assert.equal(getReminderState(device).remindersByNoticeId[notice.id][0].state, expectedState);
       assert.equal(listScheduled(device).length, 1);
       device.getFault = () => null;
       await device.restart();
       assert.deepEqual(await listServerOffsets(device), expectedState === 'FAILED' ? [] : [7]);
-      await getState(device).retryFailures();
+      await getReminderState(device).retryFailures();
       assert.deepEqual(await listServerOffsets(device), [7]);
     });
   }
@@ -227,10 +213,10 @@ describe('local delivery', () => {
       Promise.reject(new Error('Failed')),
     );
     await device.setReminders(notice, [7]);
-    assert.equal(getState(device).hasSchedulingError, true);
+    assert.equal(getReminderState(device).hasSchedulingError, true);
     mock.restore();
-    await getState(device).retryFailures();
-    assert.deepEqual([getState(device).hasSchedulingError, listScheduled(device).length], [false, 1]);
+    await getReminderState(device).retryFailures();
+    assert.deepEqual([getReminderState(device).hasSchedulingError, listScheduled(device).length], [false, 1]);
   });
 
   test('corrupt bookmarks cancel nothing until the user has seen the error', async () => {

@@ -38,8 +38,8 @@ export function isAwaitingServer(inputs, subscription) {
 }
 
 /** Whether the push that the snapshot `pushed` records was about the deadlines of `subscription`. */
-function coversSubscription(pushed, { kinds, windowId, suggestedWindowId }, now) {
-  const schedule = getSnapshotSchedule(pushed);
+function coversSubscription(pushed, { notice, kinds, windowId, suggestedWindowId }, now) {
+  const schedule = getSnapshotSchedule(pushed, notice);
   if (!pushed.choice || isSuspended(schedule)) return true;
   if (!kinds.every((kind) => pushed.choice.kinds.includes(kind))) return false;
   return (

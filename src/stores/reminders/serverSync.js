@@ -1,4 +1,4 @@
-import { getReminderId, hashInstallId, HOUR_MS } from '@munpae/domain';
+import { getReminderId, hashInstallId, HOUR_MS, toKoreaDate } from '@munpae/domain';
 import { isAwaitingServer } from './changeAnnouncements.js';
 import { indexByReminderKey, readInputs } from './inputs.js';
 import { listPendingReminders } from './selectors.js';
@@ -78,7 +78,10 @@ export function createServerSync(context, reconcile) {
     const inputs = requireInputs();
     const { state, subscriptions, now } = inputs;
     const pushReminders = listPendingReminders(state).filter(({ channel }) => channel === 'PUSH');
+    const isOverdue = (remote) =>
+      remote.channel === 'PUSH' && remote.state === 'SCHEDULED' && remote.deadlineDate <= toKoreaDate(now);
     return (
+      Object.values(state.serverReminders).some(isOverdue) ||
       pushReminders.some(({ fireAt }) => fireAt <= now || Math.abs(now - lastReportAt) > MAX_REPORT_AGE_MS) ||
       subscriptions.some((subscription) => isAwaitingServer(inputs, subscription))
     );

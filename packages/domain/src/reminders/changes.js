@@ -24,9 +24,24 @@ export function createDeadlineSnapshot({ notice, kinds = [APPLICATION_KIND], win
   };
 }
 
-/** Returns the schedule in a deadline snapshot. One from the first release has only the application deadline. */
-export const getSnapshotSchedule = ({ schedule, date, time, isWithdrawn }) =>
-  schedule ?? { applyEnd: date, applyEndTime: time, withdrawn: isWithdrawn };
+/**
+ * Returns the schedule in a deadline snapshot. A snapshot without `schedule`, from the first release, records only one
+ * application deadline, so the other dates are taken from `notice`.
+ */
+export function getSnapshotSchedule({ schedule, windowId, date, time, isWithdrawn }, notice) {
+  if (schedule) return schedule;
+  const windows = notice.applicationWindows.some(({ id }) => id === windowId) ? notice.applicationWindows : [];
+  const isFinal = windows.length === 0 || date > notice.applyEnd;
+  return {
+    ...notice,
+    ...(isFinal && { applyEnd: date, applyEndTime: time }),
+    applicationWindows: windows.map((window) =>
+      window.id === windowId ? { ...window, endDate: date, endTime: time } : window,
+    ),
+    withdrawn: isWithdrawn,
+    isPostponed: false,
+  };
+}
 
 /** A closing time that only became known or unknown is no move, nor is a correction between two past deadlines. */
 function hasMoved({ previous, current }, now) {
@@ -60,7 +75,7 @@ function listDeadlineMoves(target, knownSchedule, now) {
  */
 export function detectChange({ kinds = [APPLICATION_KIND], ...target }, known, now) {
   const { notice } = target;
-  const knownSchedule = getSnapshotSchedule(known);
+  const knownSchedule = getSnapshotSchedule(known, notice);
   if (notice.withdrawn) return knownSchedule.withdrawn ? null : { kind: 'WITHDRAWN', moves: [] };
   if (notice.isPostponed) {
     return knownSchedule.isPostponed && !knownSchedule.withdrawn ? null : { kind: 'POSTPONED', moves: [] };
