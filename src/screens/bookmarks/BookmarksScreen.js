@@ -2,8 +2,8 @@ import { groupBookmarks } from '@munpae/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import PastGroupToggle from '../../components/bookmarks/PastGroupToggle';
 import SwipeToRemove from '../../components/bookmarks/SwipeToRemove';
+import GroupToggle from '../../components/common/GroupToggle';
 import StatePanel from '../../components/common/StatePanel';
 import TabHeader from '../../components/common/TabHeader';
 import CalendarExportButton from '../../components/calendarExport/CalendarExportButton';
@@ -40,7 +40,11 @@ export default function BookmarksScreen({ navigation }) {
   const renderRow = ({ item }) => (
     <View style={styles.row}>
       {item === PAST_GROUP_ROW ? (
-        <PastGroupToggle count={pastNotices.length} isExpanded={isPastExpanded} onToggle={setIsPastExpanded} />
+        <GroupToggle
+          title={t('bookmarks.past', { count: pastNotices.length })}
+          isExpanded={isPastExpanded}
+          onToggle={setIsPastExpanded}
+        />
       ) : (
         <SwipeToRemove notice={item} />
       )}
