@@ -44,6 +44,10 @@ describe('revisions', () => {
     { 'LH:2': {} },
     { 'LH:3': CANCELLATION },
   ]);
+  testGroups('a repeated cancellation does not withdraw the other notice with its title', [
+    { 'LH:1': {}, 'LH:3': CANCELLATION, 'LH:4': CANCELLATION },
+    { 'LH:2': { applyEnd: '2027-01-27' } },
+  ]);
   testGroups("a portal's copy stands in for an original that LH does not list", [
     { 'MYHOME:rental-1': linkTo('LH:1'), 'LH:2': { ...CORRECTION, applyEnd: '2027-01-25' } },
   ]);

@@ -64,9 +64,9 @@ function listCandidates({ getGroup, canJoinGroups }, revision, roundRevisions) {
       canJoinGroups(earlier, revision) &&
       !(hasOriginal(earlier) && hasOriginal(revision)),
   );
-  return [...groupBy(earlierRevisions, getGroup).values()].filter(
-    (keys) => keys.at(-1).revisionKind !== 'CANCELLATION',
-  );
+  // A cancelled notice is not corrected, but its cancellation can be posted twice.
+  const isRevisable = (keys) => keys.at(-1).revisionKind !== 'CANCELLATION' || revision.revisionKind === 'CANCELLATION';
+  return [...groupBy(earlierRevisions, getGroup).values()].filter(isRevisable);
 }
 
 /** Joins `revision` to the notice that it revises. Returns the uncertain links that remain. */
