@@ -82,7 +82,7 @@ async function writeNotices(trx, notices, { now, updatedAt }) {
 
 /**
  * Returns the result of `callback(trx, writeNotices)`, run in a transaction that excludes other publications.
- * `writeNotices(notices)` stores the new and changed ones among a synchronous or asynchronous iterable of valid Notices,
+ * `writeNotices(notices)` stores the new and changed ones among an asynchronous iterable of valid Notices,
  * updates the reminders that they affect, and returns their count. It sets `updatedAt` and `publishedAt` itself.
  */
 export function runPublication({ db, clock, logger }, callback) {

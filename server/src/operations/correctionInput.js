@@ -21,7 +21,7 @@ function parseSite(address) {
   return site;
 }
 
-/** Converts command-line `text` to the type of `schema`. Text that does not convert is left for validation to reject. */
+/** Converts command-line `text` to the type of `schema`. Other text is returned for validation to reject. */
 function convertText(field, text, schema) {
   const { type, item } = schema.wrapped ?? schema;
   if (text === EMPTY_VALUE) return type === 'array' ? [] : null;

@@ -1,4 +1,4 @@
-// Each export changes the operator's data and publishes the result in one transaction, so a rejected change leaves nothing.
+// Each export stores a change and publishes the result in one transaction, so a rejected change stores nothing.
 import { toKoreaDate } from '@munpae/domain';
 import { getSourceValue, HIDDEN_FIELD } from '../ingestion/corrections/correctableFields.js';
 import {
@@ -11,7 +11,7 @@ import {
 import { loadGroups } from '../ingestion/noticeGroups.js';
 import { publishStoredRecords } from '../ingestion/publishStoredRecords.js';
 import { assertValidCorrections, parseAssignment } from './correctionInput.js';
-import { findGroup, inspectNotices } from './noticeLookup.js';
+import { buildResults, findGroup, inspectNotices } from './noticeLookup.js';
 import { CommandError } from './runCommand.js';
 
 const publishChange = (dependencies, prepare) => publishStoredRecords(dependencies, { prepare });
@@ -28,18 +28,19 @@ export async function setFields(dependencies, alias, assignmentTexts, reason) {
       const sourceValue = getSourceValue(sourceNotice, field);
       await saveCorrection(trx, group, { field, value, sourceValue, ...createAuditColumns(dependencies, reason) });
     }
-    const [result] = await inspectNotices(trx, [alias]);
+    const [result] = await buildResults(trx, [group]);
     assertValidCorrections(result, assignments, toKoreaDate(dependencies.clock.now()));
   });
 }
 
 export const unsetFields = (dependencies, alias, fields) =>
   publishChange(dependencies, async (trx) => {
-    const { id, aliases } = findGroup(await loadGroups(trx), alias);
+    const group = findGroup(await loadGroups(trx), alias);
+    const { id, aliases } = group;
     const deletedFields = await deleteCorrections(trx, aliases, fields);
     const absentField = fields.find((field) => !deletedFields.includes(field));
     if (absentField) throw new CommandError(`${id} has no correction of ${absentField}.`);
-    const [result] = await inspectNotices(trx, [alias]);
+    const [result] = await buildResults(trx, [group]);
     // The last valid version would stay published, with the value that was to be removed.
     if (result.defect && !result.isHidden) {
       throw new CommandError(
@@ -50,15 +51,11 @@ export const unsetFields = (dependencies, alias, fields) =>
 
 /** Returns `{ group, sourceNotice? }` for each alias. A record that cannot be parsed is a group of its own. */
 async function listHidingTargets(trx, aliases) {
-  const unparsedAliases = (await loadGroups(trx)).unparsedRecords.map(({ alias }) => alias);
-  const isUnparsed = (alias) => unparsedAliases.includes(alias);
-  return [
-    ...aliases.filter(isUnparsed).map((alias) => ({ group: { id: alias, aliases: [alias] } })),
-    ...(await inspectNotices(
-      trx,
-      aliases.filter((alias) => !isUnparsed(alias)),
-    )),
-  ];
+  const grouping = await loadGroups(trx);
+  const isUnparsed = (alias) => grouping.unparsedRecords.some((record) => record.alias === alias);
+  const groups = aliases.filter((alias) => !isUnparsed(alias)).map((alias) => findGroup(grouping, alias));
+  const unparsedTargets = aliases.filter(isUnparsed).map((alias) => ({ group: { id: alias, aliases: [alias] } }));
+  return [...unparsedTargets, ...(await buildResults(trx, groups))];
 }
 
 export const hideNotices = (dependencies, aliases, reason) =>
@@ -78,7 +75,7 @@ export const unhideNotices = (dependencies, aliases) =>
     }
   });
 
-/** Returns the `groups` of two ids and the `recordAliases` that stand for them: an id can outlive its own record's membership. */
+/** Returns the `groups` of two ids and one of `recordAliases` for each. An id's own record can have moved. */
 async function resolvePair(trx, aliases) {
   const grouping = await loadGroups(trx);
   const groups = aliases.map((alias) => findGroup(grouping, alias));

@@ -7,7 +7,8 @@ import { CommandError } from './runCommand.js';
 
 const MAX_SEARCH_RESULT_COUNT = 50;
 
-const buildResults = async (db, groups) =>
+/** Returns the BuildResult of each of `groups`, with the stored corrections. */
+export const buildResults = async (db, groups) =>
   groups.length > 0 ? buildGroupNotices(db, groups, await listCorrections(db)) : [];
 
 /** Returns the group of `grouping`, the result of `loadGroups`, that holds `alias`. */

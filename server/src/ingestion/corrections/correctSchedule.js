@@ -38,7 +38,7 @@ function moveWindow(window, previous, current) {
   };
 }
 
-/** Returns `sourceNotice` with the dates of `corrections` and those that follow from them, which can be inconsistent. */
+/** Returns `sourceNotice` with the dates of `corrections` and those derived from them. They can be inconsistent. */
 export function setCorrectedDates(sourceNotice, corrections) {
   const fieldCorrections = corrections.filter(({ field }) => !parseWindowPath(field));
   const values = Object.fromEntries(fieldCorrections.map(({ field, value }) => [field, value]));
@@ -77,7 +77,7 @@ function listSourceDeadlineCautions(sourceNotice, corrections) {
   return [`기관 자료의 마감일이 ${formatLongDate(deadline, 'ko')}로 바뀌었어요. 공고문을 꼭 확인해 주세요.`];
 }
 
-/** Applies schedule `corrections`. `scheduleCautions` are those of the notice's cautions that concern the source's dates. */
+/** Applies schedule `corrections`. `scheduleCautions` are the notice's cautions about the source's dates. */
 export function correctSchedule(sourceNotice, corrections, scheduleCautions) {
   if (corrections.length === 0) return sourceNotice;
   const notice = repairSchedule(setCorrectedDates(sourceNotice, corrections));

@@ -8,7 +8,7 @@ const isReissue = (first, second) =>
 
 const getPairId = (aliases) => aliases.toSorted().join(' ');
 
-/** Returns disjoint groups of match keys, in which each key starts alone. No group takes both of `separatedAliasPairs`. */
+/** Returns disjoint groups of match keys, each key alone at first. No group holds a pair of `separatedAliasPairs`. */
 export function createPartition(keys, separatedAliasPairs) {
   const groupsByKey = new Map(keys.map((key) => [key, [key]]));
   const separatedPairIds = new Set(separatedAliasPairs.map(getPairId));

@@ -10,7 +10,7 @@ function getEarliestDeadline({ postedAt, originalPostedAt, revisionKind }) {
   return revisionKind === 'ORIGINAL' || originalPostedAt ? postedAt : addMonths(postedAt, -MAX_REVISION_DELAY_MONTHS);
 }
 
-/** Returns `record` with the latest of its present and earlier schedules that has a plausible deadline, or with none. */
+/** Returns `record` with its latest schedule, present or earlier, that has a plausible deadline, or with none. */
 export function applyLastKnownSchedule(record) {
   const hasPlausibleDeadline = ({ applyEnd }) => applyEnd >= getEarliestDeadline(record);
   const plausibleSchedules = record.earlierSchedules.filter(hasPlausibleDeadline);

@@ -12,7 +12,7 @@ export const POSTPONED_CAUTION =
   '접수가 연기됐고 새 일정은 아직 발표되지 않았어요. 이전에 안내된 날짜에는 접수하지 않아요.';
 const UNDATED_REVISION_CAUTION = '정정공고의 일정을 확인하지 못해 정정 전 날짜로 안내해요. 공고문을 꼭 확인해 주세요.';
 
-/** Returns the caution for a portal's copy of a correction that the agency's source has not yet given, if it needs one. */
+/** Returns the caution for a portal's copy of a correction that the agency has not yet given, if it needs one. */
 function listLaterRevisionCautions(records, { applyEnd }) {
   const revision = records.find(({ isAhead, isSuperseded }) => isAhead && !isSuperseded);
   if (!revision) return [];
