@@ -1,5 +1,5 @@
 // Text that describes a notice. Each function takes the `{ t, locale }` of `useI18n` first.
-import { formatCompactKrw, formatInteger, getRegion, getRentalProgram, REGION_CODES } from '@munpae/domain';
+import { formatInteger, getRegion, getRentalProgram, REGION_CODES } from '@munpae/domain';
 
 const MAX_LISTED_REGION_COUNT = 3;
 
@@ -47,11 +47,3 @@ export const formatUnits = ({ t }, units) => t('notice.units', { count: units, f
 /** Returns `min~max`, or the one value where both are equal or one is unknown. */
 export const formatRange = ({ t }, values, formatValue) =>
   [...new Set(values.filter((value) => value != null).map(formatValue))].join(t('notice.rangeSeparator'));
-
-/** Returns the lowest price, or the lowest deposit and rent, or an empty string. */
-export function formatAmounts({ t, locale }, { priceMinKrw, depositMinKrw, monthlyRentMinKrw }) {
-  return Object.entries({ priceFrom: priceMinKrw, depositFrom: depositMinKrw, rentFrom: monthlyRentMinKrw })
-    .filter(([, amountKrw]) => amountKrw != null)
-    .map(([key, amountKrw]) => t(`notice.${key}`, { amount: formatCompactKrw(amountKrw, locale) }))
-    .join(' · ');
-}

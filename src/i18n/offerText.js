@@ -1,5 +1,5 @@
 // Text for unit types and their amounts. Each formatter takes the `{ t, locale }` of `useI18n` first.
-import { formatCompactKrw, formatInteger, formatKrw, formatTierLabel } from '@munpae/domain';
+import { formatCompactKrw, formatInteger, formatKrw, formatTierLabel, getRentalProgram } from '@munpae/domain';
 import { formatGroups, formatRange, formatUnits, joinTexts } from './noticeText';
 
 const AMOUNT_FIELDS = ['priceKrw', 'depositKrw', 'monthlyRentKrw'];
@@ -73,23 +73,37 @@ export function listAmountLines(i18n, amounts) {
   ];
 }
 
-/** Says which homes the result of `summarizeOffers` describes and on which basis, or that it has no amounts. */
+function formatMissingAmounts({ t }, notice, group) {
+  if (getRentalProgram(notice) === 'JEONSE_LEASE') return t('offer.dependsOnHome');
+  if (notice.isAbridged) return '';
+  return group ? t('offer.groupInDocument', { group: t(`group.${group}`) }) : t('offer.inDocument');
+}
+
+// Happy housing sets its rents by group, also where the source lists no unit types.
+const isMinimumOverGroups = (notice, { name, label, applicantGroups, basis }, group) =>
+  basis === 'MINIMUM' &&
+  !name &&
+  !label &&
+  applicantGroups.length === 0 &&
+  notice.applicantGroups.length !== 1 &&
+  (Boolean(group) || notice.housingType === 'HAPPY');
+
+/** Says which homes the result of `summarizeOffers` describes and on which basis, or why it has no amounts. */
 export function formatOfferScope(i18n, notice, { offer, group }) {
   const { t, locale } = i18n;
-  const groupName = group && t(`group.${group}`);
-  if (!offer && notice.isAbridged) return '';
-  if (!offer) return group ? t('offer.groupInDocument', { group: groupName }) : t('offer.inDocument');
+  if (!offer) return formatMissingAmounts(i18n, notice, group);
   const { siteName, name, label, units, applicantGroups, basis } = offer;
   const hasOtherSites = notice.unitTypes?.some((unitType) => unitType.siteName && unitType.siteName !== siteName);
   const { typeName, qualifier } = splitTypeName(i18n, name);
-  const groupNames = applicantGroups.includes(group) ? groupName : formatGroups(i18n, applicantGroups);
+  const groupNames = formatGroups(i18n, applicantGroups.includes(group) ? [group] : applicantGroups);
   const scope = joinTexts([
     hasOtherSites && siteName,
     typeName,
     formatTierLabel(label, locale) || groupNames || qualifier,
-    group && !name && applicantGroups.length === 0 && t('offer.allGroups'),
     basis === 'MEDIAN' && units && formatUnits(i18n, units),
   ]);
-  if (scope) return t(`offer.scope.${basis}`, { scope });
-  return basis === 'EXACT' ? '' : t(`offer.basis.${basis}`);
+  return joinTexts([
+    scope ? t(`offer.scope.${basis}`, { scope }) : basis !== 'EXACT' && t(`offer.basis.${basis}`),
+    isMinimumOverGroups(notice, offer, group) && t('offer.variesByGroup'),
+  ]);
 }

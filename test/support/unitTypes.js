@@ -49,6 +49,8 @@ export function createDocumentedNotice(overrides) {
 /** Returns a rental whose lowest deposit and lowest rent belong to different complexes. */
 export const createTwoComplexNotice = (overrides) =>
   createNotice({
+    housingType: 'NATIONAL_RENTAL',
+    programName: '국민임대',
     depositMinKrw: 6_100_000,
     monthlyRentMinKrw: 88_000,
     unitTypes: [

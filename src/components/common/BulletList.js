@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, staticPosition } from '../../theme';
 import StyledText from './StyledText';
 
 export default function BulletList({ lines, color }) {
@@ -20,7 +20,7 @@ export default function BulletList({ lines, color }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.xs },
-  item: { flexDirection: 'row', gap: spacing.sm },
+  list: { ...staticPosition, gap: spacing.xs },
+  item: { ...staticPosition, flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },
 });

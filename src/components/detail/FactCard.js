@@ -38,6 +38,7 @@ export default function FactCard({ notice, onShowEligibility }) {
   const facts = listFacts(i18n, notice, summary);
   const scope = formatOfferScope(i18n, notice, summary);
   const page = summary.offer?.documentPage;
+  const rentLevel = !summary.offer && notice.leaseTerms?.find((line) => line.startsWith('임대 조건'));
   const priceTerm = findPriceTerm(notice);
   return (
     <Card testID="notice-facts">
@@ -45,12 +46,13 @@ export default function FactCard({ notice, onShowEligibility }) {
         <WrapRow>
           {facts.map(([label, value]) => (
             <View key={label} accessible style={styles.fact}>
-              <StyledText variant="subheading">{value}</StyledText>
+              <StyledText variant="amount">{value}</StyledText>
               <StyledText variant="caption">{label}</StyledText>
             </View>
           ))}
         </WrapRow>
       )}
+      {rentLevel ? <StyledText variant="label">{rentLevel}</StyledText> : null}
       {scope || page ? (
         <WrapRow style={styles.scope}>
           <StyledText variant="detail" style={styles.scopeText}>
