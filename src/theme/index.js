@@ -59,7 +59,6 @@ export const sizes = {
   icon: 22,
   dot: 6,
   mapPin: 34,
-  dayMarker: 30,
   captionLine: 18,
 };
 
