@@ -28,23 +28,23 @@ const RELAXED_LIMITS = [
 const isRelaxed = ({ program, serialNumber }) =>
   ['행복주택', '국민임대'].includes(program.name) && serialNumber % 2 === 0;
 
-const listRents = ({ sites }) =>
-  sites.flatMap((site) =>
-    site.unitTypes.map(({ code, group, amountKrw, monthlyRentKrw }) => ({
-      siteName: site.name,
-      unitType: code,
-      tier: group,
-      depositKrw: amountKrw,
-      monthlyRentKrw,
-    })),
-  );
+function createRentPage({ name, unitTypes }) {
+  const rents = unitTypes.map(({ code, group, amountKrw, monthlyRentKrw }) => ({
+    siteName: name,
+    unitType: code,
+    tier: group,
+    depositKrw: amountKrw,
+    monthlyRentKrw,
+  }));
+  return ['■ 임대조건', createRentTable(rents)];
+}
 
 /** Resolves to the PDF of a post of the GH or HUG mock. About half of the 행복주택 and 국민임대 waive their tests. */
 export function createSampleDocument({ notice, schedule }) {
   const { program, postedAt } = notice;
   const isHug = notice.sources.includes('HUG');
   // Scattered homes are priced in a separate list.
-  const rentPages = isHug || program.name === '매입임대' ? [] : [['■ 임대조건', createRentTable(listRents(notice))]];
+  const rentPages = isHug || program.name === '매입임대' ? [] : notice.sites.map(createRentPage);
   return writePdf([
     [
       `${notice.title ?? program.name} 공고 (입주자모집공고일: ${formatPrintedDate(postedAt)})`,

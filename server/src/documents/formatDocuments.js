@@ -1,11 +1,12 @@
 import { formatInteger } from '@munpae/domain';
 import { formatTable } from '../operations/formatTable.js';
+import { isDocumentCaution } from './applying/removeDocumentFacts.js';
 
 const formatValue = (value) =>
   [value]
     .flat()
     .map((item) => (typeof item === 'number' ? formatInteger(item) : item))
-    .join(', ');
+    .join('; ');
 
 /** Returns an Extraction as text for the operator to compare with the file. */
 export function formatExtraction({ facts, rents, pages }) {
@@ -28,18 +29,20 @@ export function formatExtraction({ facts, rents, pages }) {
   );
 }
 
-/** Returns a line on what a published notice shows from its document, and one for each caution that this added. */
-export function formatOutcome({ id, document, unitTypes = [], cautions }) {
+/** Returns a line on what a BuildResult shows from its document, and one for each caution that this added. */
+export function formatOutcome({ group: { id }, notice, defect }) {
+  if (defect) return `${id}: stored, but the notice is not published: ${defect.detail}`;
+  const { document, unitTypes = [], cautions } = notice;
   if (!document) return `${id}: stored; nothing is shown until its other documents are attached too`;
   const namedTypes = unitTypes.filter(({ name }) => name);
   const pricedCount = namedTypes.filter(({ amounts }) => amounts.some(({ documentPage }) => documentPage)).length;
   const parts = [...Object.keys(document.pages), `rents of ${pricedCount} of ${namedTypes.length} unit types`];
-  const ownCautions = cautions.filter((caution) => /^공고문 \d+쪽/.test(caution));
+  const ownCautions = cautions.filter(isDocumentCaution);
   return [`${id} shows: ${parts.join(', ')}`, ...ownCautions.map((caution) => `  Caution: ${caution}`)].join('\n');
 }
 
 function formatDownloadState(download) {
-  if (!download || (download.nextAttemptAt && !download.errorCode)) return 'the worker will download it';
+  if (!download) return 'the worker will download it';
   if (!download.errorCode) return 'detached';
   return `download failed: ${download.errorCode}${download.nextAttemptAt ? '; the worker will retry' : ''}`;
 }
@@ -54,5 +57,8 @@ export function formatMissingDocument({ notice, record, missingFiles }, download
     fileLines.length > 0
       ? fileLines
       : ['No PDF is listed. Look on this page, and attach with --id:', notice.originalUrl];
-  return [`${notice.id}  closes ${notice.applyEnd}  ${notice.title}`, ...lines.map((line) => `  ${line}`)].join('\n');
+  return [
+    `${notice.id}  ${notice.applyEnd ?? 'no deadline'}  ${notice.title}`,
+    ...lines.map((line) => `  ${line}`),
+  ].join('\n');
 }

@@ -1,2 +1,3 @@
 export { applyDocument } from './applying/applyDocument.js';
+export { removeDocumentFacts } from './applying/removeDocumentFacts.js';
 export { loadDocuments } from './documentStore.js';

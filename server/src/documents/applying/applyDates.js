@@ -17,8 +17,8 @@ function formatCaution(origin, field, value, { postedAt }) {
 function selectDates(content, facts, isReplaceable) {
   const dates = {};
   function takeDate(field, isConsistent) {
-    if (facts[field] && facts[field] !== content[field] && isReplaceable(field) && isConsistent)
-      dates[field] = facts[field];
+    const isNew = facts[field] && facts[field] !== content[field];
+    if (isNew && isReplaceable(field) && isConsistent) dates[field] = facts[field];
   }
   // Windows would contradict a new period, and a later deadline could make an applicant miss the true one.
   const hasWindows = content.applicationWindows.length > 0;
@@ -36,6 +36,12 @@ function selectDates(content, facts, isReplaceable) {
   takeDate('applyEndTime', !isLaterTime && !(hasWindows && content.applyEndTime));
   takeDate('winnersAt', facts.winnersAt > applyEnd);
   return dates;
+}
+
+/** Warns of an earlier deadline for some applicants, unless the notice's windows already show one. */
+function listEarlyDeadlineCautions({ applicationWindows }, applyEnd, { facts, pages }) {
+  if (!(facts.firstDeadline < applyEnd) || applicationWindows.some(({ endDate }) => endDate < applyEnd)) return [];
+  return [`공고문 ${pages.firstDeadline}쪽에 먼저 끝나는 접수가 있어요. 내 순위와 단지의 접수일을 꼭 확인해 주세요.`];
 }
 
 /**
@@ -62,6 +68,9 @@ export function applyDates(content, { facts, pages }, isReplaceable) {
   return {
     values: { ...(dates.applyEnd && { applyEndTime: facts.applyEndTime }), ...dates, applicationWindows },
     pages: pickFields(pages, Object.keys(dates)),
-    cautions,
+    cautions: [
+      ...cautions,
+      ...listEarlyDeadlineCautions(content, dates.applyEnd ?? content.applyEnd, { facts, pages }),
+    ],
   };
 }

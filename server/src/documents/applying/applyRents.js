@@ -47,11 +47,20 @@ function listSiteRents(rents, siteName, siteNames) {
   return rents.filter((rent) => String(siteNames.filter((name) => matchesSiteName(name, rent.siteName))) === siteName);
 }
 
-function fillUnitTypes(unitTypes, rents, isReplaceable) {
+/** Returns the rents of each of `unitTypes`. */
+function matchRents(unitTypes, rents) {
   const siteNames = listUnique(unitTypes.map(({ siteName }) => siteName));
-  const rentLists = unitTypes.map((unitType) =>
-    listUnitTypeRents(unitType, listSiteRents(rents, unitType.siteName, siteNames)),
-  );
+  const typeMatches = unitTypes.map((unitType) => listUnitTypeRents(unitType, rents));
+  // One side can name the only complex by its block and the other by its brand. Then all their types must agree.
+  const hasOneSite = siteNames.length === 1 && rents.every(({ siteName }) => siteName === rents[0].siteName);
+  const hasSameTypes =
+    typeMatches.every((matches) => matches.length > 0) && new Set(typeMatches.flat()).size === rents.length;
+  if (hasOneSite && hasSameTypes) return typeMatches;
+  return unitTypes.map((unitType) => listUnitTypeRents(unitType, listSiteRents(rents, unitType.siteName, siteNames)));
+}
+
+function fillUnitTypes(unitTypes, rents, isReplaceable) {
+  const rentLists = matchRents(unitTypes, rents);
   return unitTypes.map((unitType, index) => {
     if (unitType.amounts.length > 0 && !isReplaceable('unitTypes')) return unitType;
     // A source can list one type several times, once for each group.

@@ -7,7 +7,7 @@ const AREA_TOLERANCE_M2 = 0.011;
 function parseTypeCodes(name) {
   const [codeList] = (name ?? '')
     .toUpperCase()
-    .replace(/\s|형|㎡|\(.*?\)/g, '')
+    .replace(/\s|형|㎡|\(.*?\)|[\d.]+평/g, '')
     .match(/^[\dA-Z.,·/~-]*/);
   let size;
   return codeList

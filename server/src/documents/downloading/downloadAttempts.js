@@ -35,6 +35,7 @@ export async function claimDownload({ db, clock }, download) {
   const { numUpdatedRows } = await whereDownload(db.updateTable('documentDownloads'), download)
     .where('nextAttemptAt', '<=', now)
     .set({
+      errorCode: 'UNFINISHED',
       attemptCount: sql`attempt_count + 1`,
       nextAttemptAt: sql`CASE WHEN attempt_count + 1 < ${MAX_ATTEMPT_COUNT}
         THEN ${now}::timestamptz + ${FIRST_RETRY_DELAY_MS} * 2 ^ attempt_count * interval '1 ms' END`,
@@ -52,5 +53,6 @@ export const finishDownload = (db, download, errorCode) =>
 /** Resolves to `{ alias, fileUrl, attemptCount, nextAttemptAt, errorCode }` for every download that has begun. */
 export const listDownloads = (db) => db.selectFrom('documentDownloads').selectAll().execute();
 
-/** Makes every file that has no document due again. */
-export const resetDownloads = (db) => db.deleteFrom('documentDownloads').execute();
+/** Makes the failed downloads due again. */
+export const resetFailedDownloads = (db) =>
+  db.deleteFrom('documentDownloads').where('errorCode', 'is not', null).execute();

@@ -32,9 +32,12 @@ async function storeFile({ db, clock, logger, signal, limits }, downloadFile, do
     return null;
   } catch (error) {
     signal?.throwIfAborted();
-    const isRefusal = error instanceof DocumentError;
-    logger[isRefusal ? 'warn' : 'error']({ noticeId, err: error }, 'Document not stored');
-    return isRefusal ? error.code : 'INTERNAL';
+    if (error instanceof DocumentError) {
+      logger.warn({ noticeId, code: error.code, reason: error.message }, 'Document refused');
+      return error.code;
+    }
+    logger.error({ noticeId, err: error }, 'Document not stored');
+    return 'INTERNAL';
   }
 }
 

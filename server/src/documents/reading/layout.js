@@ -31,7 +31,7 @@ const SPACED_SYLLABLES_PATTERN = /^[가-힣]( [가-힣])*$/;
 const normalizeText = (text) =>
   text
     .replace(/[‘’`´′]/g, "'")
-    .replace(/[∼〜～]/g, '~')
+    .replace(/[∼〜～]|(?<= )–(?= ?['\d])/g, '~')
     .replace(/[․‧・･ㆍ∙⋅]/g, '·')
     .replace(/[\p{Co}▌❚▮]/gu, '■')
     .replace(/[！-｝]/g, (character) => character.normalize('NFKC'))

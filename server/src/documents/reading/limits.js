@@ -24,11 +24,16 @@ const ASSET_PATTERN = createLimitPattern(
   `총자산(?:\\(부동산.{0,30}?\\)가액|(?!자동차)${WORD_CHARACTER}){0,30}?|${LAST_ROW}`,
 );
 const CAR_PATTERN = createLimitPattern(
-  `(?:자동차|차량)(?:(?!자산)${WORD_CHARACTER}){0,14}?|${LAST_ROW}[\\d,]+만원이하`,
+  `(?:자동차|차량)(?:(?!자산)${WORD_CHARACTER}){0,24}?|${LAST_ROW}[\\d,]+만원이하`,
 );
 const REAL_ESTATE_PATTERN = createLimitPattern(`부동산(?:(?!자동차)${WORD_CHARACTER}){0,14}?`);
 // Sales give the limit as a formula, beside a table of the same formulas with birth bonuses.
 const SALE_ASSET_PATTERNS = ['차감한금액이', '청년특별공급.{0,8}?본인'].map(createLimitPattern);
+// A table whose caption or header gives the unit.
+const BARE_LIMITS_PATTERN =
+  /(?<=만원\).{0,12})총자산가액자동차가액기본(\d\d,\d00)(\d,\d{3})|총자산가액\(만원\)자동차가액\(만원\)기본(\d\d,\d00)이하(\d,\d{3})/g;
+const NEXT_COLUMN_PATTERN = /^[\d,]+만원(?=이하)/;
+const ANY_ASSET_LIMIT_PATTERN = createLimitPattern('(?<![\\d억,])(?=\\d\\d,\\d00만)');
 const INCOME_PATTERN = /(?:월평균|중위)소득(?:\(원\))?[^\d■▪•※]{0,6}\d{2,3}(?:%|퍼센트)/g;
 
 const LATER_STAGE_PATTERN = /재계약|갱신|할증|분양전환(자격|대상|시점)/;
@@ -43,7 +48,10 @@ const followsBirthCondition = ({ before, groups: [label] }) =>
 function searchLimits(pages, pattern, [minimum, maximum]) {
   return searchPages(pages, pattern)
     .filter((match) => concernsApplication(match) && !followsBirthCondition(match))
-    .map((match) => ({ ...match, value: parseAmount(match.groups[1].replace(')', '')).value }))
+    .flatMap((match) => {
+      const amounts = [match.groups[1].replace(')', ''), ...(match.after.match(NEXT_COLUMN_PATTERN) ?? [])];
+      return amounts.map((amount) => ({ ...match, value: parseAmount(amount).value }));
+    })
     .filter(({ value }) => value >= minimum && value <= maximum);
 }
 
@@ -69,6 +77,16 @@ function listAssetLimits(pages) {
   return saleLimits.length > 0 ? saleLimits : listBaseLimits(searchLimits(pages, ASSET_PATTERN, ASSET_RANGE_KRW));
 }
 
+/** Whether the pages of `limits` print another base limit, for applicants whose wording no rule knows. */
+function hasUnreadLimit(pages, limits) {
+  const limitPages = pages.filter(({ number }) => limits.some(({ page }) => page === number));
+  const printedLimits = listBaseLimits([
+    ...limits,
+    ...searchLimits(limitPages, ANY_ASSET_LIMIT_PATTERN, ASSET_RANGE_KRW),
+  ]);
+  return printedLimits.some((printed) => limits.every(({ value }) => value !== printed.value));
+}
+
 function readIncomeFacts(pages, waivers) {
   if (waivers.income) return { isIncomeTestWaived: createFinding(true, waivers.income) };
   const incomeLimitPercents = readIncomePercents(pages, waivers.isRelaxed);
@@ -86,12 +104,16 @@ function readAssetFacts(pages, waivers) {
   const amounts = listUnique(limits.map(({ value }) => value)).sort((first, second) => first - second);
   return {
     isAssetTestWaived: createFinding(false, limits[0] ?? realEstateLimit),
-    totalAssetLimitsKrw: createFinding(amounts, limits[0]),
+    totalAssetLimitsKrw: hasUnreadLimit(pages, limits) ? undefined : createFinding(amounts, limits[0]),
   };
 }
 
 /** Returns a Finding for each waiver and limit of the income, asset and car tests that the pages state. */
-export function readLimits(pages) {
+export function readLimits(printedPages) {
+  const pages = printedPages.map((page) => ({
+    ...page,
+    key: page.key.replace(BARE_LIMITS_PATTERN, '■총자산$1$3만원이하,자동차$2$4만원이하'),
+  }));
   const waivers = findWaivers(pages);
   if (waivers.hasException || UNTESTED_PROGRAM_PATTERN.test(getTitle(pages))) return {};
   const carLimits = waivers.car ? [] : listBaseLimits(searchLimits(pages, CAR_PATTERN, CAR_RANGE_KRW));

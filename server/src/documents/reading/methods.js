@@ -3,7 +3,7 @@ import { getSentenceStart, searchPages } from './textSearch.js';
 const IN_SENTENCE = '(?:(?!니다)[^■▪•※□○*])';
 const ONLINE = '(?:인터넷|온라인)';
 const APPLICATION = '(?:청약|접수|신청)+';
-const ONLY = `${APPLICATION}(?:\\([^)]{0,25}\\))?(?:으?로)?만(?:신청)?(?:가능|받|진행)`;
+const ONLY = `${APPLICATION}(?:\\([^)]{0,25}\\)|및현장계약)?(?:으?로)?만(?:신청)?(?:가능|받|진행)`;
 const FEW_APPLICANTS = `(?:고령자|취약계층|어려[운우]|미성년자)${IN_SENTENCE}{0,70}?`;
 const IS_ACCEPTED = `(?:(?!불가|않)${IN_SENTENCE}){0,45}?(?:(?<!불)가능|도와|진행|시행|운영|받습)`;
 
@@ -20,7 +20,7 @@ const EXCLUSIVE_PATTERNS = {
 };
 const RESTRICTED_PATTERNS = {
   IN_PERSON: createPattern(
-    `${FEW_APPLICANTS}(?:현장|방문)(?:${APPLICATION}|\\(|을방문|에서|대행|인터넷)${IS_ACCEPTED}`,
+    `${FEW_APPLICANTS}(?:현장|방문)(?:${APPLICATION}|\\(|을방문|에서|대행|인터넷|예약)${IS_ACCEPTED}`,
   ),
   POSTAL: createPattern(`${FEW_APPLICANTS}우편(?:신청|청약)${IS_ACCEPTED}`),
 };

@@ -1,8 +1,9 @@
-import { buildCells, getCenterX, getCenterY, sharesColumn } from './layout.js';
+import { buildCells, getCenterX, sharesColumn } from './layout.js';
+import { listCoveredRows } from './mergedCells.js';
 
 const HEADER_PATTERNS = {
   site: /^(주택)?(단지|블록|블럭|지구|주택명)명?(\(.*\))?$/,
-  type: /^(공급|신청|주택|세부)*(형별?|타입|평형|형명)(\(.*\))*$|^구분$/,
+  type: /^(공급|신청|모집|주택|세부)*(형별?|타입|평형|형명)(\(.*\))*$|^구분$/,
 };
 const TYPE_PATTERN = /^\d{2,3}(?!\d|,\d{3}|세|년|호|%)/;
 const TIER_PATTERN =
@@ -10,47 +11,19 @@ const TIER_PATTERN =
 const TIER_HEADER_PATTERN = /^[^가-힣]?([가나])[^가-힣]?군/;
 const TYPE_CAPTION_PATTERN = /^[■□•▪○]?[【[<](\d\d[\dA-Z,·/형-]*)[】\]>]/;
 const SITE_CAPTION_PATTERN = /^[■□▪○]([^:]{0,16}(?:블록|BL|\d단지))$/;
-// A multiple of the font size.
-const CENTER_TOLERANCE = 1.2;
 
 // Lines break inside words, so only spaces within a line are kept.
-const getLabel = ({ runs }) => runs.map(({ text }) => text).join('');
+const getLabel = ({ runs, kind }) =>
+  runs
+    .map(({ text }, index) => (kind === 'type' && index > 0 && TYPE_PATTERN.test(text) ? `/${text}` : text))
+    .join('')
+    .replace(/([,/])\//g, '$1');
 
 function getKind(cell, headerCells) {
   const isBelow = (pattern) => headerCells.some((header) => pattern.test(header.key) && sharesColumn(header, cell));
   if (isBelow(HEADER_PATTERNS.type) && TYPE_PATTERN.test(cell.key)) return 'type';
   if (isBelow(HEADER_PATTERNS.site)) return 'site';
   return TIER_PATTERN.test(cell.key) ? 'tier' : undefined;
-}
-
-/** Returns the leading `rows` on which `box` is vertically centred, as the text of a merged cell is. */
-function listCenteredRows(box, rows) {
-  const offsets = rows.map((row) => Math.abs((rows[0].y + row.y) / 2 - getCenterY(box)));
-  const minOffset = Math.min(...offsets);
-  return minOffset < CENTER_TOLERANCE * box.size ? rows.slice(0, offsets.indexOf(minOffset) + 1) : [];
-}
-
-/** Returns the rows that a label covers. A merged cell is drawn before its first row and after the preceding one. */
-function listCoveredRows(label, labels, rows) {
-  const column = labels.filter((other) => other.kind === label.kind && sharesColumn(other, label));
-  const nextLabel = column[column.indexOf(label) + 1];
-  const followingRows = rows.filter(({ order }) => order >= label.order && order < (nextLabel?.order ?? Infinity));
-  const rowsOnPage = followingRows.filter(({ page }) => page === label.page);
-  const centeredRows = listCenteredRows(label, rowsOnPage);
-  // A cell that a page break divides has its text in the first part.
-  if (centeredRows.length > 0) return centeredRows.length === rowsOnPage.length ? followingRows : centeredRows;
-
-  // Several labels, one below the other, can share one price.
-  const sharedRow = followingRows[0] ?? rows.findLast(({ order }) => order < label.order);
-  const first = column.findLast(({ order }) => order <= sharedRow?.order);
-  if (label.kind === 'site' || first?.order <= rows[rows.indexOf(sharedRow) - 1]?.order) return [];
-  const nextRow = rows[rows.indexOf(sharedRow) + 1];
-  const stack = column.filter(({ order }) => order >= first?.order && order <= (nextRow?.order ?? Infinity));
-  const last = stack.find(
-    (other) =>
-      listCenteredRows({ ...first, top: getCenterY(first), bottom: getCenterY(other) }, [sharedRow]).length > 0,
-  );
-  return last?.order >= label.order ? [sharedRow] : [];
 }
 
 function findColumnTier({ headerCells, downPaymentHeader }) {

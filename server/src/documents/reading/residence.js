@@ -12,6 +12,7 @@ const REQUIREMENT_PATTERN = new RegExp(
 );
 const ZONE_PATTERN = /모집권역:([가-힣·,]{2,30}?)(?=[•*※■▪]|$)/g;
 const DISTRICT_LIST_PATTERN = /사업대상지역.{0,80}?해당자치구\(([가-힣/,·]+)\)단위로모집/g;
+const EXCEPTION_PATTERN = /거주(자|하는사람|하는분)도/;
 const PRIORITY_PATTERN = /우선|순위|특별공급|배점|가점|주거약자용/;
 
 const CAPITAL_AREA = ['서울특별시', '인천광역시', '경기도'];
@@ -24,7 +25,9 @@ const AREAS_BY_NAME = new Map([
   ...REGIONS.map(({ name, shortName }) => [shortName, [name]]),
   ['수도권', CAPITAL_AREA],
 ]);
-const DISTRICT_PATTERN = new RegExp(`^(?:${[...AREAS_BY_NAME.keys()].join('|')})?([가-힣]{2,3}[시군]|[가-힣]{1,3}구)$`);
+const DISTRICT_PATTERN = new RegExp(
+  `^(?:${[...AREAS_BY_NAME.keys()].join('|')})?([가-힣]{2,3}[시군]|[동서남북중]구|[가-힣]{2,3}구)$`,
+);
 
 function parseArea(name) {
   const district = name.match(DISTRICT_PATTERN)?.[1];
@@ -33,8 +36,13 @@ function parseArea(name) {
 
 /** Returns the areas of a list such as `수도권(서울특별시,인천광역시및경기도)`, or undefined if any part is no area. */
 function parseAreas(text) {
-  const names = text.replace(/^(해당|당해)?(주택건설|사업대상)지역/, '').split(/[(),·/]|및|또는/);
-  const areas = names.filter(Boolean).map(parseArea);
+  const list = text.replace(/^(해당|당해)?(주택건설|사업대상)지역/, '');
+  const names = list.split(/[(),·/]|및|또는/);
+  // Parentheses narrow the area before them.
+  const areas = names
+    .slice(/^[가-힣]+\(/.test(list) ? 1 : 0)
+    .filter(Boolean)
+    .map(parseArea);
   return areas.length > 0 && areas.every(Boolean) ? listUnique(areas.flat()) : undefined;
 }
 
@@ -43,6 +51,7 @@ export function readResidenceAreas(pages) {
   const openingPages = pages.slice(0, MAX_PAGE_COUNT);
   const isRequirement = (match) => !PRIORITY_PATTERN.test(getSentenceStart(match).slice(-40) + match.text);
   const [requirement] = searchPages(openingPages, REQUIREMENT_PATTERN).filter(isRequirement);
+  if (EXCEPTION_PATTERN.test(requirement?.after)) return undefined;
   const zones = [ZONE_PATTERN, DISTRICT_LIST_PATTERN].flatMap((pattern) => searchPages(openingPages, pattern));
   return [requirement, ...zones]
     .map((match) => createFinding(match && parseAreas(match.groups[0]), match))

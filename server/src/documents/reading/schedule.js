@@ -1,3 +1,4 @@
+import { compareStrings } from '@munpae/domain';
 import { findMaximum, findMinimum, groupBy } from '../../ingestion/parsing/values.js';
 import { listPrintedDates, readPostingDate } from './scheduleDates.js';
 import { listScheduleEntries } from './scheduleTables.js';
@@ -9,9 +10,9 @@ function toPeriod(entries) {
   return { start: findMinimum(values), end: findMaximum(values), dates, page: entries[0].page };
 }
 
-/** Returns the period that contains those of all other pages, each of which can list a single rank or channel. */
+/** Returns the period of the page or line that contains all others, which can each give a single rank or channel. */
 function findOverallPeriod(entries) {
-  const periods = [...groupBy(entries, ({ page }) => page).values()].map(toPeriod);
+  const periods = [...groupBy(entries, (entry) => (entry.isInline ? entry : entry.page)).values()].map(toPeriod);
   if (periods.some(({ dates }) => dates.some(({ date }) => !date))) return undefined;
   return periods.find(({ start, end }) => periods.every((other) => start <= other.start && other.end <= end));
 }
@@ -22,6 +23,15 @@ function findClosingTime(entries, applyEnd) {
   const onlineDays = lastDays.filter(({ isOffline }) => !isOffline);
   const timedDays = (onlineDays.length > 0 ? onlineDays : lastDays).filter(({ closingTime }) => closingTime);
   return findUnanimous(timedDays.map((day) => createFinding(day.closingTime, day)));
+}
+
+/** Returns the first day on which the applications of some rank, group or complex end, if that is before `applyEnd`. */
+function findFirstDeadline(entries, applyEnd) {
+  const [day] = entries
+    .flatMap(({ dates }) => dates)
+    .filter(({ date, startsRange, isOffline }) => date < applyEnd && !startsRange && !isOffline)
+    .sort((first, second) => compareStrings(first.date, second.date));
+  return createFinding(day?.date, day);
 }
 
 function readPeriod(entries) {
@@ -36,10 +46,11 @@ function readPeriod(entries) {
     applyStart,
     applyEnd: createFinding(period.end, period),
     applyEndTime: findClosingTime(entries, period.end),
+    firstDeadline: findFirstDeadline(tableEntries, period.end),
   };
 }
 
-/** Returns a Finding for each of `applyStart`, `applyEnd`, `applyEndTime` and `winnersAt` that is certain. */
+/** Returns a Finding for each date of the application period and for the winners' date, where certain. */
 export function readSchedule(pages, cells) {
   const postedAt = readPostingDate(pages);
   const entries = listScheduleEntries(cells)
@@ -52,8 +63,7 @@ export function readSchedule(pages, cells) {
   const period = readPeriod(listEntries('APPLICATION'));
   const announcements = listEntries('WINNERS').flatMap(({ dates }) => dates);
   const winnersAt = findUnanimous(announcements.map((day) => createFinding(day.date, day)));
-  // The application column has then taken in the announcement.
-  if (winnersAt && winnersAt.value === period.applyEnd?.value) return { applyStart: period.applyStart };
-  const lastApplicationDate = (period.applyEnd ?? period.applyStart)?.value ?? postedAt;
-  return { ...period, winnersAt: winnersAt?.value > lastApplicationDate ? winnersAt : undefined };
+  // The application column can have taken in the dates of a later stage.
+  if (winnersAt?.value <= period.applyEnd?.value) return { applyStart: period.applyStart };
+  return { ...period, winnersAt: winnersAt?.value > (period.applyStart?.value ?? postedAt) ? winnersAt : undefined };
 }

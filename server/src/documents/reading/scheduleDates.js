@@ -7,6 +7,7 @@ import { searchPages } from './textSearch.js';
  * @typedef {object} PrintedDate
  * @property {string | null} date Null if it is impossible or its printed weekday is wrong
  * @property {string | null} closingTime The end of the hours that follow it
+ * @property {boolean} startsRange Whether the next date ends its period
  * @property {boolean} isOpenEnded Whether it starts a period without an end date
  * @property {boolean} isOffline Whether it is labelled as a day for visits or post
  */
@@ -14,7 +15,7 @@ import { searchPages } from './textSearch.js';
 const WEEKDAYS = '일월화수목금토';
 const MAX_DAYS_AFTER_POSTING = 800;
 
-const POSTING_DATE_PATTERN = /공고일?[은:([']{0,3}((?:20)?\d\d[.년]\d\d?[.월]\d\d?)/g;
+const POSTING_DATE_PATTERN = /(?<!최초(?:입주자)?(?:모집)?)공고일[은:([']{0,3}((?:20)?\d\d[.년]\d\d?[.월]\d\d?)/g;
 const DATE_PATTERN =
   /(?<![\d:.,])(?:(20\d\d|[23]\d) ?[.년] ?)?(\d\d?) ?[.월] ?(\d\d?)(?![\d월%㎡]| ?[:시]\s?\d|시) ?([.일])? ?(?:\( ?([일월화수목금토]) ?\))?/g;
 // `11.10~12` names its month once.
@@ -22,6 +23,9 @@ const DAY_RANGE_PATTERN =
   /(\d\d?)( ?[.월] ?\d\d? ?[.일]? ?(?:\(.\))? ?~ ?)(\d\d?)(?![\d월년시]| ?:| ?\. ?\d\d?(?![\d:]))/g;
 const TIME = '(?:오[전후])?\\d\\d?(?::\\d\\d|시(?:\\d\\d?분)?)';
 const HOURS_PATTERN = new RegExp(`^[.,([]*(?:(${TIME}|\\d\\d?)(?:부터)?[~-])?(${TIME})(?!간)(~|부터|이후|까지)?`);
+// As in `10:00 ~ 별도 공지 시까지`.
+const OPEN_RANGE_PATTERN = /^[^~]{0,9}(~(?!'?$|\(?\d|오[전후])|부터(?!~?'?$))/;
+const OPENING_PATTERN = new RegExp(`^[^~]{0,9}(~|부터)$|^[.(]*${TIME}(?!\\d|~|-|까지)`);
 // A heading such as `온라인/현장` names both channels.
 const CHANNEL_PATTERN = /(?:인터넷|온라인|모바일)(?:[/,·및](?:현장|방문))?|(현장|방문|우편)/g;
 
@@ -50,7 +54,8 @@ function parseClosingTime(date, textAfter, isRangeEnd) {
 }
 
 /** Whether a text starts with a date, possibly after a short label. */
-export const startsWithDate = (text) => /^(\D{0,14})(\d{2,4} ?[.년] ?)?\d\d? ?[.월] ?\d\d?(?![\d월%㎡])/.test(text);
+export const startsWithDate = (text) =>
+  /^(\D|[\d,]+순위){0,14}(\d{2,4} ?[.년] ?)?\d\d? ?[.월] ?\d\d?(?![\d월%㎡])/.test(text);
 
 /**
  * Returns the dates in the text of a schedule cell, in order.
@@ -75,8 +80,9 @@ export function listPrintedDates(cellText, postedAt) {
       date,
       closingTime: parseClosingTime(date, textAfter, isRangeEnd(match)),
       isOpenEnded:
-        /^[^~]{0,9}(~(?!'?$|\(?\d|오[전후])|부터(?!~?'?$))/.test(textAfter) ||
-        (!matches[index + 1] && /^[^~]{0,9}(~|부터)$/.test(textAfter)),
+        OPEN_RANGE_PATTERN.test(textAfter) ||
+        (!matches[index + 1] && OPENING_PATTERN.test(textAfter) && !isRangeEnd(match)),
+      startsRange: Boolean(matches[index + 1]) && isRangeEnd(matches[index + 1]),
       isOffline: channel ? Boolean(channel[1]) : Boolean(dates.at(-1)?.isOffline),
     });
     textBefore = textAfter;

@@ -16,7 +16,7 @@ const WINNERS_PATTERN =
   /^(?!.*(서류|배정|심사)).{0,8}(당첨|입주자|예비자|순번|최종대상자|입주대상자).{0,10}발표(예정)?일?(\(.*|\*+)?$/;
 const OTHER_STAGE_PATTERN = /공고|서류|발표|계약|검증|조사|개방|열람|공개|추첨|소명|동호|동·호|심사/;
 const SUBSTAGE_PATTERN = /배정|추첨공급/;
-const INLINE_PATTERN = new RegExp(`^[■□○•▪ㅇ]?${APPLICATION_LABEL}:`);
+const INLINE_PATTERN = new RegExp(`^[■□○•▪ㅇ-]?${APPLICATION_LABEL}:`);
 const HEADING_PATTERN = /^([■□]|\d\d?\.[가-힣]|[Ⅰ-Ⅹ])/;
 const NOTE_PATTERN = /^[※*]/;
 
@@ -79,15 +79,29 @@ function readColumn(cells, header) {
     : undefined;
 }
 
-/** Returns the cell beside `label` in a table that has a row per stage. */
+/** Returns the cells that are drawn right after `label`, one below the other, as one Box. */
+function joinFollowingCells(cells, label) {
+  const followingCells = cells.slice(cells.indexOf(label) + 1);
+  const [first] = followingCells;
+  const endIndex = followingCells.findIndex((cell) => !sharesColumn(cell, first) || sharesColumn(cell, label));
+  const stack = followingCells.slice(0, endIndex);
+  return { ...first, bottom: stack.at(-1)?.bottom, text: stack.map(({ text }) => text).join(' ') };
+}
+
+/** Returns the text beside `label` in a table that has a row per stage. */
 function readRow(cells, label) {
   const hasOtherRows = cells.some(
     (cell) => cell.stage && cell.stage !== label.stage && Math.abs(getCenterX(cell) - getCenterX(label)) < label.size,
   );
-  const [cell] = cells
-    .filter((other) => other.left > label.right && Math.abs(getCenterY(other) - getCenterY(label)) < label.size)
-    .sort((first, second) => first.left - second.left);
-  return hasOtherRows && cell && startsWithDate(cell.text) ? cell : undefined;
+  const isInRow = (cell) => cell.left > label.right && Math.abs(getCenterY(cell) - getCenterY(label)) < label.size;
+  const [firstCell, secondCell] = cells.filter(isInRow).sort((first, second) => first.left - second.left);
+  // Blank lines separate the days of each rank.
+  const stack = joinFollowingCells(cells, label);
+  const cell = isInRow(stack) ? stack : firstCell;
+  // A row of dates is a calendar, which also shows the days without applications.
+  const isCalendar =
+    secondCell && sharesColumn(firstCell, cell) && /^'?\d/.test(secondCell.key) && startsWithDate(secondCell.text);
+  return hasOtherRows && cell && startsWithDate(cell.text) && !isCalendar ? cell : undefined;
 }
 
 function listTableEntries(allCells) {

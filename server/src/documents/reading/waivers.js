@@ -34,7 +34,7 @@ export function findWaivers(pages) {
     .filter(appliesToAll)
     .sort((first, second) => first.page - second.page);
   return {
-    income: matches.find(({ text }) => text.replace('부모소득', '').includes('소득')),
+    income: matches.find(({ text }) => /(?<!부모)소득/.test(text)),
     assets: matches.find(({ text }) => text.includes('자산')),
     car: isRelaxed ? searchPages(pages, CAR_EXCLUSION_PATTERN)[0] : undefined,
     isRelaxed,

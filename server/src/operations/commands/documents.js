@@ -3,12 +3,12 @@ import { attachDocument, readDocumentFile } from '../../documents/attachDocument
 import { DocumentError } from '../../documents/documentError.js';
 import { listUnclosedNotices, loadDocumentState } from '../../documents/documentStates.js';
 import { deleteDocuments } from '../../documents/documentStore.js';
-import { listDownloads, resetDownloads } from '../../documents/downloading/downloadAttempts.js';
+import { listDownloads, resetFailedDownloads } from '../../documents/downloading/downloadAttempts.js';
 import { downloadDocuments, listDownloadSources } from '../../documents/downloading/downloadDocuments.js';
 import { extractDocument } from '../../documents/extractDocument.js';
 import { formatExtraction, formatMissingDocument, formatOutcome } from '../../documents/formatDocuments.js';
-import { findPublishedContent, loadNoticeRecords } from '../../ingestion/noticeGroups.js';
 import { publishStoredRecords } from '../../ingestion/publishStoredRecords.js';
+import { inspectNotices, listAffectedNotices } from '../noticeLookup.js';
 import { CommandError, runCommand } from '../runCommand.js';
 
 // npm runs a script in the project's root, and passes the operator's working directory in INIT_CWD.
@@ -22,10 +22,14 @@ const reportRefusal = (path, promise) =>
     process.exitCode = 1;
   });
 
-async function loadNoticeState(db, id) {
-  const notice = await findPublishedContent(db, id);
-  if (!notice) throw new CommandError(`No notice has the id ${id}.`);
-  return { notice, ...(await loadDocumentState(db, await loadNoticeRecords(db, id))) };
+async function inspectNotice(db, id) {
+  const [result] = await inspectNotices(db, [id]);
+  if (!result.notice) throw new CommandError(`The records of ${id} cannot be merged: ${result.defect.detail}`);
+  return result;
+}
+
+async function printOutcomes(db, noticeIds) {
+  for (const result of await listAffectedNotices(db, noticeIds)) console.log(formatOutcome(result));
 }
 
 async function printExtraction(path) {
@@ -42,42 +46,40 @@ async function printMissingDocuments({ db, config, clock }) {
   console.log(`Unclosed notices without a document: ${states.length}`);
 }
 
-async function attachFiles(dependencies, paths, { id, force }) {
+async function attachFiles(dependencies, paths, { id, force: isForced }) {
   const { db } = dependencies;
-  const options = id ? { state: await loadNoticeState(db, id) } : { states: await listUnclosedNotices(dependencies) };
-  const noticeIds = new Set();
+  const options = id
+    ? { isForced, state: await loadDocumentState(db, await inspectNotice(db, id)) }
+    : { isForced, states: await listUnclosedNotices(dependencies) };
+  const noticeIds = [];
   for (const path of paths) {
-    const result = await reportRefusal(
-      path,
-      attachDocument(dependencies, resolvePath(path), { ...options, isForced: force }),
-    );
+    const result = await reportRefusal(path, attachDocument(dependencies, resolvePath(path), options));
     if (!result) continue;
     console.log(`${path}: attached to ${result.noticeIds.join(', ')}\n${formatExtraction(result.extraction)}`);
-    for (const noticeId of result.noticeIds) noticeIds.add(noticeId);
+    noticeIds.push(...result.noticeIds);
   }
-  if (noticeIds.size > 0) await publishStoredRecords(dependencies);
-  for (const noticeId of noticeIds) console.log(formatOutcome(await findPublishedContent(db, noticeId)));
+  if (noticeIds.length === 0) return;
+  await publishStoredRecords(dependencies);
+  await printOutcomes(db, noticeIds);
 }
 
 async function detachDocuments(dependencies, id) {
-  const { notice } = await loadNoticeState(dependencies.db, id);
+  const { notice } = await inspectNotice(dependencies.db, id);
   const documents = await deleteDocuments(dependencies.db, notice.aliases);
   if (documents.length === 0) throw new CommandError(`${notice.id} has no document.`);
   await publishStoredRecords(dependencies);
-  console.log(`${notice.id}: documents removed: ${documents.length}`);
+  console.log(`Documents removed from ${notice.id}: ${documents.length}`);
 }
 
-async function downloadNow(dependencies) {
-  await resetDownloads(dependencies.db);
+async function runDownloads(dependencies) {
+  await resetFailedDownloads(dependencies.db);
   const results = await downloadDocuments(dependencies);
-  for (const { noticeId, errorCode } of results) {
-    console.log(
-      errorCode ? `${noticeId}: ${errorCode}` : formatOutcome(await findPublishedContent(dependencies.db, noticeId)),
-    );
-  }
-  const failureCount = results.filter(({ errorCode }) => errorCode).length;
-  console.log(`Documents stored: ${results.length - failureCount}; failed: ${failureCount}`);
-  if (failureCount > 0) process.exitCode = 1;
+  const failures = results.filter(({ errorCode }) => errorCode);
+  const storedIds = results.filter(({ errorCode }) => !errorCode).map(({ noticeId }) => noticeId);
+  await printOutcomes(dependencies.db, storedIds);
+  for (const { noticeId, errorCode } of failures) console.log(`${noticeId}: ${errorCode}`);
+  console.log(`Documents stored: ${storedIds.length}; failed: ${failures.length}`);
+  if (failures.length > 0) process.exitCode = 1;
 }
 
 export function registerDocumentCommands(program) {
@@ -100,7 +102,7 @@ export function registerDocumentCommands(program) {
   program
     .command('download')
     .description('download the missing documents now, as the worker does, including those that failed before')
-    .action(() => runCommand(downloadNow));
+    .action(() => runCommand(runDownloads));
   program
     .command('extract')
     .description('print what a PDF says as JSON; needs no database')
