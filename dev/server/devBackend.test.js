@@ -1,14 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import {
-  addDays,
-  APPLICANT_GROUPS,
-  getStatus,
-  hasMultipleDeadlines,
-  SOURCES,
-  STATUSES,
-  toKoreaDate,
-} from '@munpae/domain';
+import { addDays, APPLICANT_GROUPS, getStatus, hasMultipleDeadlines, STATUSES, toKoreaDate } from '@munpae/domain';
+import { SOURCE_NAMES } from '../../server/src/ingestion/sources/definitions.js';
 import { createLogger } from '../../server/src/logger.js';
 import { NOW, TODAY } from '../../test/support/notices.js';
 import { createScratchDatabase } from '../../test/support/scratchDatabase.js';
@@ -17,6 +10,7 @@ import { loadDevConfig } from './devConfig.js';
 import { generateSampleNotices } from './samples/generateSampleNotices.js';
 import { replaceAgencyLinks } from './samples/sampleLinks.js';
 import { addBusinessDays } from './samples/schedules.js';
+import { MOCKS } from './sources/mocks.js';
 
 const INSTALL_ID = '5a3d9c1e-7b42-4f60-8a15-2c9e6d4b7f03';
 
@@ -61,7 +55,7 @@ after(async () => {
 
 describe('the real adapters on the mock sources', () => {
   test('accept every row', () => {
-    for (const source of SOURCES) {
+    for (const source of SOURCE_NAMES) {
       const { error, counts, skipCounts } = backend.ingestionResult.sources[source];
       assert.deepEqual([error, counts.invalidRows, counts.excludedRows, skipCounts], [null, 0, 0, {}], source);
     }
@@ -124,7 +118,7 @@ describe('scenarios', () => {
     assert.match(await runScenario('withdraw', { noticeId: id }), /HUG posts no cancellations/);
   });
 
-  for (const source of SOURCES) {
+  for (const source of SOURCE_NAMES) {
     test(`move the deadline of a notice from ${source}`, async () => {
       const { id, applyEnd } = await findUnclosedNotice(source);
       await runScenario('move-deadline', { noticeId: id, dayCount: 3 });
@@ -132,7 +126,7 @@ describe('scenarios', () => {
     });
   }
 
-  for (const source of ['LH', 'MYHOME', 'GH']) {
+  for (const source of SOURCE_NAMES.filter((name) => MOCKS.get(name).hasCancellations)) {
     test(`withdraw a notice from ${source}`, async () => {
       const { id } = await findUnclosedNotice(source);
       await runScenario('withdraw', { noticeId: id });

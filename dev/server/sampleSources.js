@@ -1,6 +1,7 @@
 import { addDays, toKoreaDate } from '@munpae/domain';
 import { generateSampleNotices } from './samples/generateSampleNotices.js';
 import { shiftSchedule } from './samples/schedules.js';
+import { MOCKS } from './sources/mocks.js';
 import { startMockSources } from './sources/startMockSources.js';
 
 const PAST_DAY_COUNT = 100;
@@ -37,10 +38,9 @@ export async function startSampleSources({ pool, clock }) {
     ingestionConfig,
     close,
     /** Returns the sample behind a published notice. */
-    findSample({ source, sourceId, postedAt, regionCode }) {
-      if (source !== 'HUG') return posts.findPost(sourceId.replace(/\D/g, ''))?.notice;
-      const isMatch = ({ notice }) => notice.postedAt === postedAt && notice.sites[0].regionCode === regionCode;
-      return posts.listPosts('HUG').find(isMatch)?.notice;
+    findSample(notice) {
+      const { findPost } = MOCKS.get(notice.source);
+      return (findPost ? findPost(posts, notice) : posts.findPost(notice.sourceId.replace(/\D/g, '')))?.notice;
     },
     /** Edits the latest revision in place. `shift` is `{ dayCount, today }`. */
     moveDeadline(notice, shift) {

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { isClosed, isListed, toKoreaDate, toKoreaTime } from '@munpae/domain';
 import { loadNoticesByAlias } from '../../server/src/reminders/notices.js';
+import { MOCKS } from './sources/mocks.js';
 
 // Long enough for the app to read the new time and schedule its notification again.
 const REMINDER_LEAD_MS = 8000;
-const CANCELLABLE_SOURCES = ['LH', 'MYHOME', 'GH'];
+const CANCELLABLE_SOURCES = [...MOCKS.keys()].filter((source) => MOCKS.get(source).hasCancellations);
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 
 const createHttpError = (statusCode, message) => Object.assign(new Error(message), { statusCode });

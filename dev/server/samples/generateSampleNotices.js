@@ -1,43 +1,17 @@
-import { addDays, addMonths, countDaysBetween } from '@munpae/domain';
-import { COMPLEX_NAMES, DISTRICTS } from './districts.js';
-import { HUG_PROGRAM, PROGRAMS } from './programs.js';
+import { addDays, addMonths } from '@munpae/domain';
+import { MOCKS } from '../sources/mocks.js';
+import { DISTRICTS } from './districts.js';
+import { PROGRAMS } from './programs.js';
 import { createRandom } from './random.js';
+import { createSite, getDayNumber, getSerialNumber, listDistricts } from './sampleParts.js';
 import { addBusinessDays, createSchedule, isBusinessDay, shiftSchedule } from './schedules.js';
 
-const EPOCH_DATE = '2020-01-06';
 const DEFAULT_NOTICES_PER_DAY = 4;
-const MAX_NOTICES_PER_DAY = 990;
+const MAX_NOTICES_PER_DAY = 900;
 const MOVE_IN_DELAY_MONTHS = { SALE: [20, 36], RENTAL: [5, 14] };
-const HUG_ROUND_INTERVAL_DAYS = 14;
-const HUG_REGION_CODES = ['11', '28', '41'];
 
 // An invented number could be somebody's, so samples carry the public call centres of GH and LH.
 const getCallCentreNumber = ({ sources }) => (sources[0] === 'GH' ? '1588-0466' : '1600-1004');
-
-const getSerialNumber = (date, index) => countDaysBetween(EPOCH_DATE, date) * 1000 + index;
-const listDistricts = (regionCode) => DISTRICTS.filter((district) => district.regionCode === regionCode);
-const roundTo = (value, step) => Math.round(value / step) * step;
-
-function createSite(random, program, district, blockNumber) {
-  const name = random.drawItem(COMPLEX_NAMES);
-  const block = program.tenure === 'SALE' ? `${random.drawItem('ABS')}-${blockNumber}블록` : `${blockNumber}단지`;
-  const priceLevel = (district.priceLevel * random.drawInteger(85, 115)) / 100;
-  return {
-    ...district,
-    name: `${district.cityName} ${name} ${block}`,
-    address: [district.provinceName, district.districtName, `${name}로 ${random.drawInteger(1, 240)}`]
-      .filter(Boolean)
-      .join(' '),
-    unitTypes: program.unitTypes.map(([size, group, tierRate = 1]) => ({
-      code: `${size}A`,
-      group,
-      area: `${size}.${random.drawInteger(10, 99)}`,
-      unitCount: random.drawInteger(8, 120),
-      amountKrw: roundTo(size * program.amountKrwPerM2 * priceLevel * tierRate, 100_000),
-      monthlyRentKrw: roundTo(size * program.monthlyRentKrwPerM2 * priceLevel * tierRate, 1000),
-    })),
-  };
-}
 
 function drawDistricts(random, { sources, tenure }) {
   const district = random.drawItem(sources[0] === 'GH' ? listDistricts('41') : DISTRICTS);
@@ -65,9 +39,8 @@ function drawRevisions(random, program, postedAt) {
   return [original, { kind: 'CORRECTION', postedAt, schedule: postponedSchedule, reason: '접수 일정 변경' }];
 }
 
-// EPOCH_DATE is a Monday.
 function getProgram(seed, postedAt, index) {
-  const dayCount = countDaysBetween(EPOCH_DATE, postedAt);
+  const dayCount = getDayNumber(postedAt);
   const weekdayCount = dayCount - 2 * Math.floor(dayCount / 7);
   const offset = createRandom(seed).drawInteger(0, PROGRAMS.length);
   return PROGRAMS[(offset + weekdayCount * DEFAULT_NOTICES_PER_DAY + index) % PROGRAMS.length];
@@ -77,7 +50,7 @@ function createNotice(seed, postedAt, index) {
   const random = createRandom(`${seed}:${postedAt}:${index}`);
   const program = getProgram(seed, postedAt, index);
   // Distinct within a posting date, so that ingestion does not take two samples for one notice.
-  const blockNumber = (countDaysBetween(EPOCH_DATE, postedAt) % 9) + index + 1;
+  const blockNumber = (getDayNumber(postedAt) % 9) + index + 1;
   const sites = drawDistricts(random, program).map((district) => createSite(random, program, district, blockNumber));
   // LH lists some notices without a detail record: they have no start date, address or supply.
   const hasDetail = program.sources[0] !== 'LH' || random.drawBoolean(0.95);
@@ -102,22 +75,8 @@ function createNotice(seed, postedAt, index) {
   };
 }
 
-// A round lasts longer than the interval between rounds, so one is open on any day.
-function createHugRound(seed, date) {
-  const postedAt = isBusinessDay(date) ? date : addBusinessDays(date, 1);
-  const random = createRandom(`${seed}:${date}:HUG`);
-  return HUG_REGION_CODES.map((regionCode, index) => ({
-    serialNumber: getSerialNumber(date, MAX_NOTICES_PER_DAY + index),
-    program: HUG_PROGRAM,
-    sources: HUG_PROGRAM.sources,
-    postedAt,
-    sites: listDistricts(regionCode).map((district) => createSite(random, HUG_PROGRAM, district, 1)),
-    revisions: [{ kind: 'ORIGINAL', postedAt, schedule: createSchedule(HUG_PROGRAM, postedAt) }],
-  }));
-}
-
 /**
- * Returns invented notices: `noticesPerDay` for each business day from `startDate` to `endDate`, and HUG's rounds.
+ * Returns invented notices: `noticesPerDay` for each business day from `startDate` to `endDate`, and the mocks' own.
  * A notice depends only on `seed`, its posting date and its index, so another range leaves it unchanged.
  */
 export function generateSampleNotices({ startDate, endDate, noticesPerDay = DEFAULT_NOTICES_PER_DAY, seed = 1 }) {
@@ -130,7 +89,8 @@ export function generateSampleNotices({ startDate, endDate, noticesPerDay = DEFA
   for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
     const noticeCount = isBusinessDay(date) ? noticesPerDay : 0;
     for (let index = 0; index < noticeCount; index += 1) notices.push(createNotice(seed, date, index));
-    if (countDaysBetween(EPOCH_DATE, date) % HUG_ROUND_INTERVAL_DAYS === 0) notices.push(...createHugRound(seed, date));
+    for (const [source, mock] of MOCKS)
+      notices.push(...(mock.createSamples?.(date, createRandom(`${seed}:${date}:${source}`)) ?? []));
   }
   return notices;
 }

@@ -31,7 +31,7 @@ const TIERED_HAPPY_UNITS = [
   [36, '신혼부부'],
 ];
 
-const createRental = (name, housingType, overrides) => ({
+export const createRental = (name, housingType, overrides) => ({
   name,
   housingType,
   tenure: 'RENTAL',
@@ -58,7 +58,7 @@ const createSale = (name, housingType, overrides) => ({
 const HAPPY = createRental('행복주택', 'HAPPY', { unitTypes: HAPPY_UNITS, amountKrwPerM2: 1_900_000 });
 const NATIONAL_RENTAL = createRental('국민임대', 'NATIONAL_RENTAL');
 const JEONSE_AMOUNTS = { amountKrwPerM2: 3_000_000, monthlyRentKrwPerM2: 0 };
-const JEONSE = createRental('든든전세주택', 'SECURE_JEONSE', {
+export const JEONSE = createRental('든든전세주택', 'SECURE_JEONSE', {
   ...JEONSE_AMOUNTS,
   windows: LONG_WINDOW,
   terms: { rent: '시중 전세 시세의 90% 이하', tenancy: '2년, 무주택 자격 유지 시 재계약 3회 가능(최장 8년)' },
@@ -85,8 +85,6 @@ const PUBLIC_RENTAL = createRental('10년 공공임대', 'OTHER_RENTAL', {
 });
 const RANKED_SALE = { sources: ['APPLYHOME'], windows: RANK_WINDOWS };
 const STUDIO_SALE = { sources: ['APPLYHOME'], windows: [['', 0, 1]], unitTypes: SMALL_UNITS };
-
-export const HUG_PROGRAM = { ...JEONSE, sources: ['HUG'], windows: [['', 0, 14]] };
 
 // [share of the notices, program]. The first of a program's `sources` issues it.
 const PROGRAM_WEIGHTS = [

@@ -36,10 +36,7 @@ const assertCovered = (listValues, expectedValues) => {
 };
 
 test('unclosed samples have every programme, basis and kind of file', () => {
-  assertCovered(
-    getRentalProgram,
-    RENTAL_PROGRAMS.filter((program) => program !== 'YOUTH_SAFE'),
-  );
+  assertCovered(getRentalProgram, RENTAL_PROGRAMS);
   assertCovered(
     (notice) => listOffers(notice).map(({ basis }) => basis),
     ['EXACT', 'MINIMUM', 'AVERAGE', 'MEDIAN', 'MAXIMUM'],

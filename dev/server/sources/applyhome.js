@@ -139,7 +139,7 @@ function parseConditions(query) {
   });
 }
 
-export async function applyhomeRoutes(app, { posts }) {
+export async function registerRoutes(app, { posts }) {
   app.get('/api/ApplyhomeInfoDetailSvc/v1/:operation', async ({ params, query, headers }, reply) => {
     if (query.serviceKey !== SERVICE_KEY && headers.authorization !== `Infuser ${SERVICE_KEY}`) {
       return reply.code(401).send({ code: -401, msg: '유효하지 않은 인증키 입니다.' });

@@ -8,6 +8,7 @@ import {
   getOfficeAddress,
   OFFICE_GUIDANCE,
   SAMPLE_CAUTIONS,
+  sendPage,
   slicePage,
 } from './posts.js';
 
@@ -23,9 +24,6 @@ function getStatusText({ hasClosed, hasOpened }) {
   if (hasClosed) return '접수마감';
   return hasOpened ? '접수중' : '공고중';
 }
-
-const renderPage = (body) =>
-  `<!DOCTYPE html><html lang="ko"><head><meta charset="utf-8"><title>예시 공고</title></head><body>${body}</body></html>`;
 
 const renderLink = ({ id, kind, notice }, content) =>
   `<a data-previewYn="N" data-pbancNo="${id}" data-pbancKndCd="${kind === 'ORIGINAL' ? '01' : '02'}"
@@ -120,9 +118,9 @@ function renderDetail(post) {
 const renderCard = (post) =>
   renderLink(post, `<p class="calender_box">신청기간 ${post.schedule.applyStart} ~ ${post.schedule.applyEnd}</p>`);
 
-export async function ghRoutes(app, { posts }) {
-  const sendPage = (reply, body) => reply.type('text/html; charset=utf-8').send(renderPage(body));
+export const hasCancellations = true;
 
+export async function registerRoutes(app, { posts }) {
   app.get('/co/coa/selectMainView.do', (_request, reply) =>
     sendPage(reply, posts.listPosts('GH').map(renderCard).join('')),
   );

@@ -1,7 +1,33 @@
 import { createSampleDocument } from '../documents/sampleDocument.js';
+import { JEONSE } from '../samples/programs.js';
+import { createSite, getDayNumber, getSerialNumber, listDistricts } from '../samples/sampleParts.js';
+import { addBusinessDays, createSchedule, isBusinessDay } from '../samples/schedules.js';
 import { formatCompactDate } from './posts.js';
 
-export const HUG_API_KEY = 'sample-hug-key';
+export const apiKey = 'sample-hug-key';
+
+const PROGRAM = { ...JEONSE, sources: ['HUG'], windows: [['', 0, 14]] };
+const ROUND_INTERVAL_DAYS = 14;
+const REGION_CODES = ['11', '28', '41'];
+
+// A round lasts longer than the interval between rounds, so one is open on any day.
+export function createSamples(date, random) {
+  if (getDayNumber(date) % ROUND_INTERVAL_DAYS !== 0) return [];
+  const postedAt = isBusinessDay(date) ? date : addBusinessDays(date, 1);
+  return REGION_CODES.map((regionCode, index) => ({
+    serialNumber: getSerialNumber(date, 990 + index),
+    program: PROGRAM,
+    sources: PROGRAM.sources,
+    postedAt,
+    sites: listDistricts(regionCode).map((district) => createSite(random, PROGRAM, district, 1)),
+    revisions: [{ kind: 'ORIGINAL', postedAt, schedule: createSchedule(PROGRAM, postedAt) }],
+  }));
+}
+
+export const findPost = (posts, { postedAt, regionCode }) =>
+  posts
+    .listPosts('HUG')
+    .find(({ notice }) => notice.postedAt === postedAt && notice.sites[0].regionCode === regionCode);
 
 // HUG lists one row per dwelling, with no title or notice identifier.
 const createRows = ({ notice, schedule }) =>
@@ -19,9 +45,9 @@ const createRows = ({ notice, schedule }) =>
     })),
   );
 
-export async function hugRoutes(app, { posts }) {
+export async function registerRoutes(app, { posts }) {
   app.get('/SelectListInfo.do', async ({ query }) => {
-    if (query.API_KEY !== HUG_API_KEY) return [];
+    if (query.API_KEY !== apiKey) return [];
     const openPosts = posts.listPosts('HUG').filter(({ hasClosed }) => !hasClosed);
     return openPosts.length > 0 ? openPosts.flatMap(createRows) : [{ ERROR_CODE: '03', ERROR_MSG: 'NO_DATA' }];
   });

@@ -55,7 +55,9 @@ function createListRow(post) {
   };
 }
 
-export async function lhRoutes(app, { posts, clock }) {
+export const hasCancellations = true;
+
+export async function registerRoutes(app, { posts, clock }) {
   app.addHook('onRequest', checkServiceKey);
 
   function createEnvelope({ serviceKey, ...query }, datasets) {

@@ -43,7 +43,9 @@ function createRow(post, site, index) {
   };
 }
 
-export async function myhomeRoutes(app, { posts }) {
+export const hasCancellations = true;
+
+export async function registerRoutes(app, { posts }) {
   app.addHook('onRequest', checkServiceKey);
 
   for (const [tenure, operation] of Object.entries(OPERATIONS)) {

@@ -35,6 +35,13 @@ export const countUnits = ({ unitTypes }) => unitTypes.reduce((sum, { unitCount 
 
 export const slicePage = (rows, page, pageSize) => rows.slice((page - 1) * pageSize, page * pageSize);
 
+export const renderParagraphs = (lines) => lines.map((line) => `<p><span>${line}</span></p>`).join('');
+
+export const sendPage = (reply, body) =>
+  reply
+    .type('text/html; charset=utf-8')
+    .send(`<!DOCTYPE html><html lang="ko"><head><title>예시 공고</title></head><body>${body}</body></html>`);
+
 const listNoticePosts = (notice, today) =>
   notice.revisions
     .map((revision, index) => ({

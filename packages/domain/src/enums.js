@@ -1,5 +1,3 @@
-export const SOURCES = ['MYHOME', 'APPLYHOME', 'LH', 'GH', 'HUG'];
-
 export const HOUSING_TYPES = [
   'HAPPY',
   'NATIONAL_RENTAL',

@@ -52,6 +52,10 @@ export function assertSuccessStatus(status) {
   throw new SourceError('UNAVAILABLE', `unexpected status HTTP ${status}`, { isRetryable });
 }
 
+/** Returns the error for a website's page that is not the requested one. A retry would add to a congestion. */
+export const createUnknownPageError = () =>
+  new SourceError('UNAVAILABLE', 'received an error page, a waiting room or an unknown layout');
+
 function parseDocument(text) {
   try {
     return text.startsWith('<') ? xmlParser.parse(text) : JSON.parse(text);

@@ -57,3 +57,15 @@ test('files are downloaded only from the known hosts of a source that is on and 
     assert.equal(resolveDownloadUrl(source, url, config), null, url);
   }
 });
+
+test('an optional source has an adapter only if OPTIONAL_SOURCES names it', () => {
+  assert.deepEqual(listAdapterSources({ OPTIONAL_SOURCES: 'sh, SEOUL_YOUTH' }), ['GH', 'SEOUL_YOUTH', 'SH']);
+  assert.equal(
+    getDisabledReason('SH', loadIngestionConfig({ OPTIONAL_SOURCES: 'SEOUL_YOUTH' })),
+    'OPTIONAL_SOURCES does not name SH',
+  );
+  assert.throws(
+    () => loadIngestionConfig({ OPTIONAL_SOURCES: 'SH,SEOUL' }),
+    /OPTIONAL_SOURCES must be .* SEOUL_YOUTH, SH/,
+  );
+});

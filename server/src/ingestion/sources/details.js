@@ -3,7 +3,7 @@ import { addMonths, compareStrings, countDaysBetween, getWeekday } from '@munpae
 import PQueue from 'p-queue';
 import { catchSourceError } from '../http/sourceError.js';
 import { findMaximum } from '../parsing/values.js';
-import { wouldClearDeadline } from './validation.js';
+import { reportInvalidRow, wouldClearDeadline } from './validation.js';
 
 const UNDATED_REFRESH_MONTHS = 3;
 const DAILY_REFRESH_DAYS = 14;
@@ -68,11 +68,12 @@ async function refreshDetail(run, entry, { name, dataset, fetchContent }, outcom
   return { ...storedDetail, rowHash };
 }
 
-// A dataset fails when it was stopped, or failed and gave nothing. One notice's failure is only counted, unless its
-// response is unreadable, which no later run will repair.
+// A dataset fails when it was stopped, failed and gave nothing, or is required and was unavailable once. Otherwise one
+// notice's failure is only counted, unless its response is unreadable, which no later run will repair.
 function reportFailures(run, dataset, { failures, hasContent }) {
   const hasAlwaysFailed = !hasContent && failures.length >= MIN_REPORTED_FAILURE_COUNT;
-  const datasetError = run.client.getStopError(dataset) ?? (hasAlwaysFailed ? failures[0].error : null);
+  const isFatal = ({ error }) => hasAlwaysFailed || (dataset.isRequired && error.kind === 'UNAVAILABLE');
+  const datasetError = run.client.getStopError(dataset) ?? failures.find(isFatal)?.error;
   if (datasetError) return run.reportError(dataset, datasetError);
   for (const { sourceId, error } of failures.filter((failure) => failure.error.kind === 'FORMAT')) {
     run.reportWarning({ code: 'UNREADABLE_DETAIL', sourceId, message: `${dataset.name}: ${error.message}` });
@@ -101,7 +102,7 @@ export async function saveWithDetails(run, entries, { details, getListDeadline }
     }
     // Without a date in the list, the deadline depends on the detail that was just refreshed.
     if (!entry.listDeadline && wouldClearDeadline(run, run.parsePayload(payload).record, storedPayload)) {
-      run.counts.invalidRows += 1;
+      reportInvalidRow(run, { skipReason: 'INVALID_DEADLINE', sourceId: entry.sourceId });
     } else {
       await run.savePayload(entry.sourceId, payload);
     }

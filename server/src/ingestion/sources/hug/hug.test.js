@@ -77,3 +77,14 @@ const FAULTS = [
 for (const [name, body, expectedError] of FAULTS) {
   test(`${name} is an error`, async (t) => assert.match((await collectRows(t, body)).error, expectedError));
 }
+
+test("a parser's exception is logged with its stack, and stops no other record", async (t) => {
+  const hug = await startAdapter(t, 'HUG', () => [
+    200,
+    [createDwelling({ SBSR_RCVI_EDT: '' }), createDwelling({ COLL_ANNO_DT: '20270107' })],
+  ]);
+  hug.payloads.set('20270106-11', {});
+  await hug.collect();
+  assert.match(JSON.parse(hug.logLines[0]).err.stack, /^TypeError.*parseHugPayload/s);
+  assert.equal(hug.getRecord('20270107-11').units, 1);
+});

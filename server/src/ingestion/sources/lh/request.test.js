@@ -114,7 +114,11 @@ describe('list', () => {
       ...createRows([1]),
       ...['2', '3'].map((id) => createListRow({ PAN_ID: id, CLSG_DT: '9999.12.31' })),
     ];
-    assertFields((await lh.collect()).counts, { invalidRows: 1 });
+    const { counts, warnings } = await lh.collect();
+    assert.deepEqual(
+      [counts.invalidRows, warnings.map(({ code, sourceId }) => `${code} ${sourceId}`)],
+      [1, ['INVALID_DEADLINE 2']],
+    );
     assert.deepEqual([lh.getRecord('2').applyEnd, lh.getRecord('3').applyEnd], ['2027-01-09', null]);
   });
 });
