@@ -214,6 +214,16 @@ describe('dates', () => {
     assert.deepEqual(await readFindings(), ['MYHOME:rental-1 NO_DEADLINE']);
   });
 
+  test('a published notice that loses every plausible deadline keeps it, with a caution', async (context) => {
+    const { ingest, state } = await setUpIngestion(context, { myhomeRows: [createMyhomeRow(1, 1)] });
+    await ingest();
+    state.myhomeRows[0].rcritPblancDe = '20280104';
+    assert.deepEqual([(await ingest()).publishedCount, (await ingest()).publishedCount], [1, 0]);
+    await assertNotices({ 'MYHOME:rental-1': { applyEnd: '2027-01-20', postedAt: '2027-01-04' } });
+    assert.match(await readCautions('MYHOME:rental-1'), /마감일을 다시 확인하지 못했어요/);
+    assert.deepEqual(await readFindings(), ['MYHOME:rental-1 NO_DEADLINE']);
+  });
+
   test('an hour without 오전 or 오후 gives no closing time', async (context) => {
     const intercept = serveLhSchedule({ ACP_DTTM: '2027.01.18 10시 ~ 01.20 5시' });
     await (await setUpIngestion(context, { lhRows: [createLhRow(1)], intercept })).ingest();
