@@ -41,17 +41,18 @@ export const formatOfferAmounts = ({ t, locale }, offer) =>
     listAmountFields(offer).map((field) => t(`offer.${field}`, { amount: formatCompactKrw(offer[field], locale) })),
   );
 
+// A line break within an amount would read as two amounts.
+const preventWrapping = (text) => text.replaceAll(' ', '\u00a0');
+
 /** Formats `field` of one element of `amounts`, or its range over two. */
 function formatExactAmount(i18n, field, amounts) {
   const { t, locale } = i18n;
   const isKoreanRent = locale === 'ko' && field === 'monthlyRentKrw';
-  // A line break within an amount would read as two amounts.
   const formatValue = (amountKrw) =>
-    isKoreanRent
-      ? `${formatInteger(amountKrw)}원`
-      : formatKrw(amountKrw, locale).replace(/ 원$/, '').replaceAll(' ', '\u00a0');
+    isKoreanRent ? `${formatInteger(amountKrw)}원` : preventWrapping(formatKrw(amountKrw, locale).replace(/ 원$/, ''));
   const values = amounts.map((amount) => amount[field]);
-  return t(`offer.${field}`, { amount: formatRange(i18n, values, formatValue) });
+  const text = t(`offer.${field}`, { amount: formatRange(i18n, values, formatValue) });
+  return isKoreanRent ? preventWrapping(text) : text;
 }
 
 /** Returns `{ label, value }` with the exact figures of a unit type's `amounts`. Bounds of one field form a range. */

@@ -25,7 +25,7 @@ test("the first screen has the deadline, the user's own amounts and size, and th
   await storeProfile(page, createSingleProfile());
   await openNotice(page, backend, createDocumentedNotice({ applyStart: '2027-01-12', moveInMonth: '2029-03' }));
   await expect(page.getByTestId('notice-hero')).toHaveText(
-    /^UpcomingCloses D-10.*Move in Mar 2029Opens Tue, Jan 12 · closes Sun, Jan 17 17:00$/,
+    /^UpcomingCloses D-10.*Move in Mar 2029Opens Tue, Jan 12\nCloses Sun, Jan 17 17:00$/,
   );
   await expect(page.getByTestId('notice-facts')).toHaveText(
     /^₩54MDeposit₩216KMonthly rent16m²Floor areaFor Type 16A · Youth \(with income\).*Likely eligible/,
@@ -48,6 +48,7 @@ test("a couple does not get the student's rent as theirs", async ({ page, backen
   await expect(page.getByTestId('notice-facts')).toHaveText(
     /^36m²[^₩]*Newlyweds: amounts are only in the notice PDF[^₩]*$/,
   );
+  await expect(page.getByTestId('home-rows')).toContainText('All groups · MinimumDeposit ₩32,000,000');
 });
 
 test('a long table starts collapsed, also for a past notice whose rows the sync omits', async ({ page, backend }) => {
@@ -86,7 +87,7 @@ test("an office that closes earlier says so, and its deadline can become the use
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openNotice(page, backend, createOfficeNotice());
   const [hero, office] = [page.getByTestId('notice-hero'), page.getByTestId('method-IN_PERSON')];
-  await expect(hero).toHaveText(/D-10.*In-person applications close Fri, Jan 15 16:00$/s);
+  await expect(hero).toHaveText(/D-10.*In person: until Fri, Jan 15 16:00$/s);
   await expect(office).toHaveText(/Closes 2 days earlierTue, Jan 12 10:00 – Fri, Jan 15 16:00.*65세 이상 고령자/);
   await getButton(office, 'Copy address').click();
   await expect(page.getByText('Address copied')).toBeVisible();

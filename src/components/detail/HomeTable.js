@@ -70,7 +70,12 @@ export default function HomeTable({ notice }) {
       )}
       <View role="list" testID="home-rows" style={styles.rows}>
         {visibleRows.map((row, index) => (
-          <HomeRow key={index} row={row} />
+          <HomeRow
+            key={index}
+            row={row}
+            isDivided={row.kind === 'TYPE' && rows[index - 1]?.kind === 'TYPE'}
+            isFiltered={filter.id !== ALL_GROUPS}
+          />
         ))}
       </View>
       {(isCollapsible || plans.length > 0 || pages.length > 0) && (

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md / 2,
     borderBottomWidth: 2,
     borderColor: colors.transparent,
   },
