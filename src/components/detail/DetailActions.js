@@ -7,14 +7,13 @@ import useOpenLink from '../../hooks/useOpenLink';
 import { BAR_TEXT_SCALE, spacing } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import BookmarkButton from '../notices/BookmarkButton';
-import { findMainDocument } from './attachments';
+import DocumentButton from './DocumentButton';
 
 export default function DetailActions({ notice }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const { links } = useServices();
   const openLink = useOpenLink();
-  const mainDocument = findMainDocument(notice);
 
   function openOriginal() {
     if (links.hasInAppBrowser) navigation.navigate('OriginalNotice', { noticeId: notice.id });
@@ -24,15 +23,7 @@ export default function DetailActions({ notice }) {
   return (
     <>
       <BookmarkButton notice={notice} />
-      {mainDocument && (
-        <ActionButton
-          variant="outline"
-          label={t(mainDocument.isPdf ? 'files.noticePdf' : 'files.noticeFile')}
-          maxScale={BAR_TEXT_SCALE}
-          onPress={() => openLink(mainDocument.url)}
-          style={styles.button}
-        />
-      )}
+      <DocumentButton notice={notice} maxScale={BAR_TEXT_SCALE} style={styles.button} />
       {isWebUrl(notice.originalUrl) && (
         <ActionButton
           label={t('detail.viewOriginal')}

@@ -68,6 +68,16 @@ test("the notice's PDF and its forms open in the system's browser, not in the We
   expect(await screen.findByText('Could not open the link')).toBeOnTheScreen();
 });
 
+test('a PDF from before a correction says so before it opens', async () => {
+  const attachments = [{ kind: 'NOTICE', name: '(정정 전) 모집공고문.pdf', url: 'https://notices.example/files/old' }];
+  await openDetail({ notices: [createNotice({ attachments })] });
+  Linking.openURL.mockClear();
+  fireEvent.press(screen.getByText('Notice PDF'));
+  expect(await screen.findByText(/predates a correction/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText(attachments[0].name));
+  expect(Linking.openURL.mock.calls).toEqual([[attachments[0].url]]);
+});
+
 test("the office's address is copied whole, and searched without its floor in the phone's map app", async () => {
   await openDetail({ notices: [createOfficeNotice()] });
   fireEvent.press(screen.getByText('Copy address'));
