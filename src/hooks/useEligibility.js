@@ -1,10 +1,7 @@
-import { evaluateEligibility } from '@munpae/domain';
-import { useMemo } from 'react';
-import { useNoticeStore, useProfileStore } from './stores';
+import useEligibilityEvaluator from './useEligibilityEvaluator';
 
-/** Returns the result of `evaluateEligibility` for the saved profile, or null without one. */
+/** Returns the EligibilityResult of the saved profile on a notice, or null without a profile. */
 export default function useEligibility(notice) {
-  const profile = useProfileStore((state) => state.profile);
-  const ruleSets = useNoticeStore((state) => state.ruleSets);
-  return useMemo(() => profile && evaluateEligibility(notice, profile, ruleSets), [notice, profile, ruleSets]);
+  const { profile, getResult } = useEligibilityEvaluator();
+  return profile && getResult(notice);
 }

@@ -1,10 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import ICAL from 'ical.js';
 import { createMultiWindowNotice, createNotice } from '../support/notices.js';
+import { createSeniorProfile } from '../support/profiles.js';
 import { expectNoAxeViolations } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
-import { fillProfile, getField, saveProfile } from './support/profileForm.js';
+import { answerInlineQuestions, fillProfile, getField, saveProfile } from './support/profileForm.js';
 import { getButton } from './support/screens.js';
+import { storeProfile } from './support/storedProfile.js';
 
 const HAPPY_NOTICE = createNotice();
 const SALE_NOTICE = createMultiWindowNotice();
@@ -22,9 +24,8 @@ const fillSingleProfile = (page) =>
   fillProfile(page, {
     생년월일: '1998년 3월 5일',
     '혼인 상태': '미혼',
-    '자녀가 있나요?': '없어요',
     '가구원 수': '1',
-    '본인 명의의 집이 있나요?': '없어요',
+    '가구에 집을 가진 사람이 있나요?': '없어요',
     '월 소득': '４２３만 7,891원',
     총자산: '73,519,246',
     '자동차 가액': '0',
@@ -32,18 +33,16 @@ const fillSingleProfile = (page) =>
 
 test('a profile gives a result with reasons, marks the cards, and can be deleted', async ({ page }) => {
   await page.goto('/notices/LH:1001');
-  await expect(page.getByRole('group', { name: '소득·자산 기준' })).toContainText('457만 6,036원 이하');
+  await expect(page.getByRole('group', { name: '신청 자격' })).toContainText('457만 6,036원 이하');
   await getButton(page, '내 조건 입력하기').click();
   await fillSingleProfile(page);
   await saveProfile(page);
-  const result = page.getByRole('group', { name: '신청할 수 있을까요?' });
-  await expect(result).toContainText('신청할 수 있을 것 같아요');
-  await expect(result.getByRole('listitem').filter({ hasText: '월 소득' })).toContainText(
-    /423만 7,891원.*457만 6,036원 이하/,
-  );
+  const result = page.getByRole('group', { name: '신청 자격' });
+  await expect(result).toContainText('신청 가능 예상');
+  await expect(result).toContainText(/423만 7,891원.*457만 6,036원 이하/);
 
   await page.reload();
-  await getButton(page, '다른 대상 결과 보기').click();
+  await getButton(page, '대상별 기준 보기').click();
   await expectNoAxeViolations(page);
 
   await page.goto('/browse');
@@ -62,6 +61,33 @@ test('a profile gives a result with reasons, marks the cards, and can be deleted
   await page.goto('/browse');
   await expect(getVisibleText(page, NATIONAL_NOTICE.title)).toHaveCount(1);
   await expect(getVisibleText(page, '자격 확인 필요')).toHaveCount(0);
+});
+
+test('a senior settles a review on the card, and gets a rank', async ({ page, backend }) => {
+  const fields = { housingType: 'OTHER_RENTAL', programName: '영구임대', applicantGroups: [] };
+  await backend.publish([createNotice({ id: 'LH:1004', title: '수원 새빛 영구임대', ...fields })]);
+  await storeProfile(page, createSeniorProfile({ isHousingBenefitRecipient: undefined }));
+  await page.goto('/notices/LH:1004');
+  const card = page.getByRole('group', { name: '신청 자격' });
+  await expect(card).toContainText('자격 확인 필요');
+  await expectNoAxeViolations(page);
+  await answerInlineQuestions(page, {
+    '해당하는 자격이 있나요?': '주거급여 수급자',
+    '주민등록상 거주 지역': '경기',
+    '사는 시·군·구': '수원시',
+  });
+  await expect(card).toContainText(/신청 가능 예상.*저소득 고령자.*예상 순위1순위/);
+});
+
+test('a double tap on Save does not reach the screen beneath', async ({ page }) => {
+  await page.goto('/notices/LH:1001');
+  await getButton(page, '내 조건 입력하기').click();
+  await getField(page, '생년월일').fill('19980305');
+  // The bookmark button of Notice Detail is beneath the left end of Save.
+  const { x, y, height } = await getButton(page, '저장').boundingBox();
+  await page.mouse.dblclick(x + 20, y + height / 2, { delay: 60 });
+  await expect(getField(page, '생년월일')).toHaveCount(0);
+  expect(await page.evaluate(() => localStorage.getItem('munpae:bookmarks') ?? '')).not.toContain('LH:1001');
 });
 
 test('no request carries profile data', async ({ page, context }) => {
@@ -124,7 +150,7 @@ test("the downloaded calendar file holds the profile's window in Korea time", as
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     page.waitForRequest(/buildCalendarFile.*\.js/),
-    getButton(page, '내 캘린더에 일정 추가').click(),
+    getButton(page, '캘린더에 추가').click(),
   ]);
   expect(download.suggestedFilename()).toBe('munpae-LH-2001.ics');
   const calendar = new ICAL.Component(ICAL.parse(await readFile(await download.path(), 'utf8')));

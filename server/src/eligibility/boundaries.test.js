@@ -17,7 +17,7 @@ const SENIOR_NOTICE = { ...YOUTH_NOTICE, applicantGroups: ['ELDERLY'] };
 const STUDENT_NOTICE = { ...YOUTH_NOTICE, applicantGroups: ['STUDENT'] };
 
 describe('an amount passes at its limit and fails one won above it', () => {
-  const student = createSingleProfile({ isStudent: true });
+  const student = createSingleProfile({ isStudent: true, parentCount: 2, parentIncomeKrw: 4_000_000 });
   const singleEarners = createCoupleProfile({ isDualIncome: false, monthlyIncomeKrw: 4_000_000 });
   const addChildren = (...childBirthDates) => ({
     ...singleEarners,
@@ -43,6 +43,15 @@ describe('an amount passes at its limit and fails one won above it', () => {
       'CAR',
       54_510_000,
     ],
+    [
+      '국민임대, an unborn and an adult child',
+      NATIONAL_NOTICE,
+      addChildren('2006-01-01', '2026-12-01'),
+      'INCOME',
+      7_041_762,
+    ],
+    ['신혼희망타운 sale, nine people', HOPE_NOTICE, { ...singleEarners, householdSize: 9 }, 'INCOME', 15_137_326],
+    ['신혼희망타운 sale, a recent child', HOPE_NOTICE, addChildren('2025-01-01'), 'TOTAL_ASSETS', 397_000_000],
     ['국민임대, nine people', NATIONAL_NOTICE, { ...singleEarners, householdSize: 9 }, 'INCOME', 8_150_868],
     ['행복주택 youth', YOUTH_NOTICE, createSingleProfile(), 'TOTAL_ASSETS', 251_000_000],
     ['행복주택 student', STUDENT_NOTICE, student, 'TOTAL_ASSETS', 108_000_000],
@@ -115,22 +124,41 @@ test('a child is aged 6 or under until the day before the seventh birthday', () 
   }
 });
 
-test('a sale to a household above eight needs review at any income', () => {
-  assert.equal(getStatus(HOPE_NOTICE, createCoupleProfile({ householdSize: 8 })), ELIGIBLE);
-  for (const monthlyIncomeKrw of [1_000_000, 90_000_000]) {
-    const profile = createCoupleProfile({ householdSize: 9, monthlyIncomeKrw });
-    assert.equal(getStatus(HOPE_NOTICE, profile), REVIEW);
-    assert.equal(findReason(HOPE_NOTICE, profile, 'INCOME').cause, 'UNKNOWN_LIMIT');
-  }
+test("a student's income includes the parents', wherever they live", () => {
+  const statuses = [undefined, 5_168_429, 5_168_430].map((parentIncomeKrw) =>
+    getStatus(STUDENT_NOTICE, createSingleProfile({ isStudent: true, parentCount: 2, parentIncomeKrw })),
+  );
+  assert.deepEqual(statuses, [REVIEW, ELIGIBLE, INELIGIBLE]);
 });
 
-test('the 2026 table applies from 2026-03-24 to 2027-02-14', () => {
-  const getStatuses = (profile) =>
-    ['2026-03-23', '2026-03-24', '2027-02-14', '2027-02-15'].map((postedAt) =>
-      getStatus({ ...YOUTH_NOTICE, postedAt }, profile),
+describe('after the last table ends', () => {
+  const notice = { ...YOUTH_NOTICE, postedAt: '2027-02-15' };
+
+  test('only an amount within 10% of its limit needs review', () => {
+    const profiles = [4_118_432, 4_118_433, 5_033_639, 5_033_640].map((monthlyIncomeKrw) =>
+      createSingleProfile({ monthlyIncomeKrw }),
     );
-  assert.deepEqual(getStatuses(createSingleProfile()), [REVIEW, ELIGIBLE, ELIGIBLE, REVIEW]);
-  assert.deepEqual(getStatuses(createSingleProfile({ isHomeowner: true })), [REVIEW, INELIGIBLE, INELIGIBLE, REVIEW]);
+    const listStatuses = (postedAt) => profiles.map((profile) => getStatus({ ...notice, postedAt }, profile));
+    assert.deepEqual(listStatuses('2027-02-14'), [ELIGIBLE, ELIGIBLE, INELIGIBLE, INELIGIBLE]);
+    assert.deepEqual(listStatuses('2027-02-15'), [ELIGIBLE, REVIEW, REVIEW, INELIGIBLE]);
+    assert.equal(findReason(notice, profiles[1], 'INCOME').cause, 'EXPIRED_TABLE');
+    assert.equal(getStatus(notice, createSingleProfile({ carValueKrw: 44_000_000 })), REVIEW);
+    assert.equal(getStatus(notice, createSingleProfile({ isHomeowner: true })), INELIGIBLE);
+  });
+
+  test('everything needs review after a year', () => {
+    const statuses = ['2028-02-14', '2028-02-15'].map((postedAt) =>
+      getStatus({ ...notice, postedAt }, createSingleProfile()),
+    );
+    assert.deepEqual(statuses, [ELIGIBLE, REVIEW]);
+  });
+});
+
+test('the car limit of 2025 is 45,630,000 from 6 November', () => {
+  const limits = ['2025-11-05', '2025-11-06'].map(
+    (postedAt) => findReason({ ...NATIONAL_NOTICE, postedAt }, createSingleProfile(), 'CAR').limit,
+  );
+  assert.deepEqual(limits, [38_030_000, 45_630_000]);
 });
 
 test('January 2026 still uses the 2025 table, which has a single source', () => {

@@ -21,6 +21,20 @@ test('newlyweds get the special supply and a single person the general supply', 
   assert.equal(getSuggestion(createSingleProfile()), 'general');
 });
 
+test('a sale whose limits are unknown still has a window for a couple', () => {
+  for (const title of ['솔내(A17BL) 지분적립형 분양주택', '솔내 S-3블록 이익공유형 분양주택']) {
+    const fields = { title, programName: '분양주택', ...createWindowFields(['특별공급', '1순위', '2순위']) };
+    assert.equal(getSuggestion(createCoupleProfile(), fields), '특별공급');
+  }
+});
+
+test('a restricted window does not block a suggestion, but one that closes earlier on the same day does', () => {
+  const labels = ['현장접수', '일반공급'];
+  assert.equal(getSuggestion(createSingleProfile(), createWindowFields(labels, { isRestricted: true })), '일반공급');
+  const sameDayFields = createWindowFields(labels, { endDate: '2027-01-20', endTime: '12:00' });
+  assert.equal(getSuggestion(createSingleProfile(), sameDayFields), null);
+});
+
 test('a label that names a category belongs to that category alone', () => {
   const fields = createWindowFields(['기관추천', '다자녀 특별공급', '신혼부부 특별공급', '일반공급']);
   assert.equal(getSuggestion(createCoupleProfile(), fields), '신혼부부 특별공급');
@@ -37,7 +51,7 @@ test('neither amounts nor an incomplete list of groups move the suggestion to a 
 test('nothing is suggested while an earlier window could be the applicant’s', () => {
   const profile = createSingleProfile();
   assert.equal(getSuggestion({}), null);
-  assert.equal(getSuggestion({ ...profile, childBirthDates: undefined }), null);
+  assert.equal(getSuggestion({ ...profile, householdSize: 2, childBirthDates: undefined }), null);
   assert.equal(getSuggestion(profile, createWindowFields(['현장접수', '일반공급'])), null);
   assert.equal(
     getSuggestion(profile, createWindowFields(['특별공급', '일반공급'], { applicantGroups: ['YOUTH'] })),

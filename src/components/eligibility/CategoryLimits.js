@@ -1,64 +1,68 @@
-import { getAssetLimit, getIncomeLimit } from '@munpae/domain';
-import { StyleSheet, View } from 'react-native';
-import useI18n from '../../hooks/useI18n';
-import { colors, radius, spacing } from '../../theme';
+import { AMOUNT_KINDS, getAmountLimit } from '@munpae/domain';
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../theme';
 import BulletList from '../common/BulletList';
 import ValueRow from '../common/ValueRow';
-import HouseholdSizeStepper from './HouseholdSizeStepper';
-import { formatChildBonus, formatMaxAmount, formatRuleLabel, formatRuleLimit } from './ruleText';
+import DocumentPageLink from '../detail/DocumentPageLink';
+import { formatNumericDate, formatRuleLabel, formatRuleLimit } from './ruleText';
 
-const resolveAmount = (rule) => (rule.limit?.amountsKrw ? { ...rule, limit: getAssetLimit(rule.limit, 0) } : rule);
+const isAmountRule = ({ kind }) => AMOUNT_KINDS.includes(kind);
 
-function listNotes(i18n, rules, ruleSet) {
-  const { t, locale } = i18n;
-  const ownAmountRules = rules.filter(({ kind, limit }) => kind !== 'OWNERSHIP' && limit?.scope === 'APPLICANT');
-  const ownAmountLabels = ownAmountRules.map((rule) => formatRuleLabel(i18n, rule)).join(', ');
-  const notes = [
-    rules.some(({ limit }) => limit?.scope === 'HOUSEHOLD_IF_HEAD') && t('eligibility.limits.testedAlone'),
-    ownAmountLabels && t('eligibility.limits.ownAmounts', { labels: ownAmountLabels }),
-    rules.some(({ limit }) => limit?.childBonusPercents) && formatChildBonus(i18n, ruleSet),
+function listNotes(textContext, { rules, amountExemption }, bonusChildCount) {
+  const { t, locale, ruleSet } = textContext;
+  const amountRules = rules.filter((rule) => isAmountRule(rule) && !rule.isWaived);
+  const describeScope = (scope) => {
+    const labels = amountRules
+      .filter(({ limit }) => limit.scope === scope)
+      .map((rule) => formatRuleLabel(textContext, rule));
+    return labels.length > 0 && t(`eligibility.limits.scope.${scope}`, { labels: labels.join(', ') });
+  };
+  const hasChildBonus = amountRules.some(({ limit }) => limit.childBonusPercents || limit.amountsKrw?.length > 1);
+  const childBonusKey = bonusChildCount > 0 ? 'eligibility.limits.childBonusApplied' : 'eligibility.limits.childBonus';
+  return [
+    ...['HOUSEHOLD_IF_HEAD', 'APPLICANT', 'WITH_PARENTS'].map(describeScope),
+    hasChildBonus && t(childBonusKey, { date: formatNumericDate(ruleSet.childBonusFrom) }),
+    amountExemption && t('eligibility.limits.exemption'),
     ...rules.filter(({ kind }) => kind === 'MANUAL').map(({ limit }) => limit.text[locale]),
-  ];
-  return notes.filter(Boolean);
+  ].filter(Boolean);
 }
 
-/** One supply category's standard conditions, with the income limit for `householdSize`. */
-export default function CategoryLimits({ category, ruleSet, householdSize, onHouseholdSizeChange }) {
-  const i18n = useI18n();
-  const { t } = i18n;
-  const { minHouseholdSize = 1 } = category;
-  const rules = [...category.membershipRules, ...category.rules];
-  const incomeLimit = rules.find(({ kind }) => kind === 'INCOME')?.limit;
-  const dependsOnSize = incomeLimit?.scope !== 'APPLICANT';
-  const size = dependsOnSize ? Math.max(householdSize, minHouseholdSize) : 1;
-  const notes = listNotes(i18n, rules, ruleSet);
-  const renderRow = (label, value, key) => <ValueRow key={key} label={label} value={value} valueVariant="bodyStrong" />;
-  const formatIncome = (isDualIncome) =>
-    formatMaxAmount(i18n, getIncomeLimit(incomeLimit, ruleSet, { householdSize: size, isDualIncome }));
+/** One category's conditions, with the limits for `household`. With `isBrief`, amounts replace the other conditions. */
+export default function CategoryLimits({ category, household, isBrief, textContext }) {
+  const { t, notice, ruleSet } = textContext;
+  const rules = [...category.membershipRules, ...category.rules].filter(({ kind }) => kind !== 'MANUAL');
+  const amountRules = rules.filter(isAmountRule);
+  const hasNoLimits = amountRules.length === 0 && !rules.some(({ kind }) => kind === 'NOTICE_TERM');
+  const notes = isBrief ? [] : listNotes(textContext, category, household.bonusChildCount);
 
+  function formatLimit(rule, isDualIncome) {
+    if (rule.isWaived) return t('eligibility.waiver.DOCUMENT');
+    const limit = isAmountRule(rule) ? getAmountLimit(rule, ruleSet, { ...household, isDualIncome }) : rule.limit;
+    return formatRuleLimit(textContext, { ...rule, limit });
+  }
+
+  const renderRow = (label, value) => <ValueRow label={label} value={value} valueVariant="bodyStrong" />;
   return (
     <>
-      {incomeLimit ? (
-        <View style={styles.income}>
-          {dependsOnSize && (
-            <HouseholdSizeStepper size={size} minSize={minHouseholdSize} onChange={onHouseholdSizeChange} />
-          )}
-          {renderRow(t('eligibility.limits.income'), formatIncome(false))}
-          {incomeLimit.dualIncomePercent ? renderRow(t('eligibility.limits.dualIncome'), formatIncome(true)) : null}
-        </View>
-      ) : (
-        renderRow(t('eligibility.limits.incomeAndAssets'), t('eligibility.limits.noLimit'))
-      )}
-      {rules
-        .filter(({ kind }) => kind !== 'INCOME' && kind !== 'MANUAL')
-        .map((rule, index) =>
-          renderRow(formatRuleLabel(i18n, rule), formatRuleLimit(i18n, resolveAmount(rule)), index),
-        )}
+      {(isBrief && amountRules.length > 0 ? amountRules : rules).map((rule, index) => (
+        <Fragment key={index}>
+          {renderRow(formatRuleLabel(textContext, rule), formatLimit(rule, false))}
+          {rule.kind === 'INCOME' &&
+            household.householdSize > 1 &&
+            formatLimit(rule, true) !== formatLimit(rule, false) &&
+            renderRow(t('eligibility.limits.dualIncome'), formatLimit(rule, true))}
+          {rule.documentPage ? (
+            <DocumentPageLink notice={notice} page={rule.documentPage} style={styles.pageLink} />
+          ) : null}
+        </Fragment>
+      ))}
+      {hasNoLimits && renderRow(t('eligibility.limits.incomeAndAssets'), t('eligibility.limits.noLimit'))}
       {notes.length > 0 && <BulletList lines={notes} color={colors.textMuted} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  income: { gap: spacing.sm, padding: spacing.sm, borderRadius: radius.small, backgroundColor: colors.page },
+  pageLink: { alignSelf: 'flex-end' },
 });

@@ -4,7 +4,9 @@ import Badge from '../common/Badge';
 
 const STATUS_TONES = { LIKELY_ELIGIBLE: tones.positive, NEEDS_REVIEW: tones.caution, LIKELY_INELIGIBLE: tones.danger };
 
-export default function EligibilityStatusBadge({ eligibilityStatus }) {
+/** With `hasClosed`, the label speaks of the conditions and not of applying. */
+export default function EligibilityStatusBadge({ eligibilityStatus, hasClosed }) {
   const { t } = useI18n();
-  return <Badge label={t(`eligibility.status.${eligibilityStatus}`)} tone={STATUS_TONES[eligibilityStatus]} />;
+  const label = t(`eligibility.${hasClosed ? 'closedStatus' : 'status'}.${eligibilityStatus}`);
+  return <Badge label={label} tone={hasClosed ? tones.muted : STATUS_TONES[eligibilityStatus]} />;
 }

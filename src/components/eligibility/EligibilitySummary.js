@@ -1,25 +1,47 @@
 import { StyleSheet } from 'react-native';
-import useEligibility from '../../hooks/useEligibility';
+import useEligibilityEvaluator from '../../hooks/useEligibilityEvaluator';
+import useHasClosed from '../../hooks/useHasClosed';
 import useI18n from '../../hooks/useI18n';
-import { colors, sizes, spacing } from '../../theme';
+import { joinTexts } from '../../i18n/noticeText';
+import { colors, sizes, spacing, surfaces } from '../../theme';
 import StyledText from '../common/StyledText';
 import Touchable from '../common/Touchable';
-import WrapRow from '../common/WrapRow';
 import EligibilityStatusBadge from './EligibilityStatusBadge';
+import { formatRuleLabel } from './ruleText';
+import { formatScoreValue } from './scoreText';
 
-/** One row for the fact card, with its own top rule: the result, the user's category and rank. */
+/** Returns the category and rank of an eligible user, and otherwise the rule that decides the result. */
+function formatSummary(i18n, { eligibilityStatus, categories, ownResult, pendingResult, reasons }, scores) {
+  if (eligibilityStatus === 'LIKELY_ELIGIBLE') {
+    const [score, otherScore] = scores.filter(({ table }) => table.tiers);
+    const hasOneRank = score && otherScore?.table.kind !== score.table.kind;
+    return joinTexts([
+      categories.length > 1 && ownResult.category.label[i18n.locale],
+      hasOneRank && formatScoreValue(i18n, score),
+    ]);
+  }
+  const outcome = eligibilityStatus === 'NEEDS_REVIEW' ? 'REVIEW' : 'FAIL';
+  const reason = (pendingResult?.reasons ?? reasons).find((candidate) => candidate.outcome === outcome);
+  if (reason.kind === 'NOTICE') return '';
+  const label = formatRuleLabel(i18n, reason);
+  return outcome === 'FAIL' ? i18n.t('eligibility.unmetRule', { label }) : label;
+}
+
+/** One row for the fact card, with its own top rule. */
 export default function EligibilitySummary({ notice, onPress }) {
-  const { t, locale } = useI18n();
-  const result = useEligibility(notice);
-  if (!result || notice.withdrawn) return null;
+  const i18n = useI18n();
+  const { profile, getResult, getScores } = useEligibilityEvaluator();
+  const hasClosed = useHasClosed(notice);
+  if (!profile || notice.withdrawn) return null;
+  const result = getResult(notice);
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <WrapRow style={styles.result}>
-        <EligibilityStatusBadge eligibilityStatus={result.eligibilityStatus} />
-        <StyledText variant="label">{result.categories[0]?.category.label[locale]}</StyledText>
-      </WrapRow>
+      <EligibilityStatusBadge eligibilityStatus={result.eligibilityStatus} hasClosed={hasClosed} />
+      <StyledText variant="label" style={styles.summary}>
+        {formatSummary(i18n, result, getScores(notice))}
+      </StyledText>
       <StyledText variant="label" color={colors.primary}>
-        {t('eligibility.showReasons')}
+        {i18n.t('eligibility.showReasons')}
       </StyledText>
     </Touchable>
   );
@@ -27,12 +49,14 @@ export default function EligibilitySummary({ notice, onPress }) {
 
 const styles = StyleSheet.create({
   row: {
+    ...surfaces.dividedRow,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
+    paddingBottom: spacing.sm,
+    marginBottom: -spacing.sm,
   },
-  result: { flex: 1 },
+  summary: { flexGrow: 1, flexShrink: 1 },
 });

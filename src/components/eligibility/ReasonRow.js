@@ -1,47 +1,50 @@
+import { AMOUNT_KINDS } from '@munpae/domain';
 import { StyleSheet, View } from 'react-native';
-import useI18n from '../../hooks/useI18n';
-import { spacing, tones } from '../../theme';
-import Icon from '../common/Icon';
+import { colors, radius, sizes, spacing, staticPosition, tones } from '../../theme';
+import IconRow from '../common/IconRow';
 import StyledText from '../common/StyledText';
 import ValueRow from '../common/ValueRow';
-import { formatReasonValue, formatRuleLabel, formatRuleLimit } from './ruleText';
+import DocumentPageLink from '../detail/DocumentPageLink';
+import { formatExplanation, formatReasonValue, formatRuleLabel, formatRuleLimit } from './ruleText';
 
-const OUTCOME_ICONS = {
-  PASS: { name: 'checkmark-circle', color: tones.positive.text },
-  FAIL: { name: 'close-circle', color: tones.danger.text },
-  REVIEW: { name: 'help-circle', color: tones.caution.text },
+const EXPLANATION_STYLES = {
+  FAIL: { icon: 'close-circle', color: tones.danger.text },
+  REVIEW: { icon: 'help-circle', color: tones.caution.text },
 };
 
-/** One rule: the user's value, the limit, and why the result is uncertain. */
-export default function ReasonRow({ reason }) {
-  const i18n = useI18n();
-  const { t } = i18n;
-  // "Not answered" in place of the value already explains a missing answer.
-  const needsExplanation =
-    reason.cause === 'MISSING_ANSWER' ? reason.value !== null || reason.alternatives : reason.cause;
+/** One rule: the user's value, the limit, and why it is unmet or uncertain. An amount also gets a bar. */
+export default function ReasonRow({ reason, textContext }) {
+  const { kind, outcome, value, limit, waiver } = reason;
+  const isAmount = AMOUNT_KINDS.includes(kind) && !waiver;
+  const explanation = formatExplanation(textContext, reason);
+  const valueText = (
+    <>
+      <StyledText variant="bodyStrong">{formatReasonValue(textContext, reason)}</StyledText>
+      {isAmount && ` / ${formatRuleLimit(textContext, reason)}`}
+    </>
+  );
   return (
-    <View role="listitem" style={styles.row}>
-      <View accessible role="img" aria-label={t(`eligibility.outcome.${reason.outcome}`)}>
-        <Icon {...OUTCOME_ICONS[reason.outcome]} />
-      </View>
-      <View style={styles.text}>
-        <ValueRow
-          label={formatRuleLabel(i18n, reason)}
-          value={formatReasonValue(i18n, reason)}
-          valueVariant="bodyStrong"
-        />
-        <StyledText variant="detail">{t('eligibility.limitLine', { limit: formatRuleLimit(i18n, reason) })}</StyledText>
-        {needsExplanation ? (
-          <StyledText variant="detail" color={tones.caution.text}>
-            {t(`eligibility.cause.${reason.cause}`)}
-          </StyledText>
-        ) : null}
-      </View>
+    <View style={styles.reason}>
+      <ValueRow label={formatRuleLabel(textContext, reason)} value={valueText} />
+      {isAmount && value !== null && limit > 0 && (
+        <View aria-hidden style={styles.track}>
+          <View style={[styles.fill, styles[outcome], { width: `${Math.min(value / limit, 1) * 100}%` }]} />
+        </View>
+      )}
+      {explanation ? <IconRow {...EXPLANATION_STYLES[outcome]} text={explanation} /> : null}
+      {reason.documentPage ? (
+        <DocumentPageLink notice={textContext.notice} page={reason.documentPage} style={styles.pageLink} />
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  text: { flex: 1 },
+  reason: { ...staticPosition, gap: spacing.xs },
+  track: { ...staticPosition, borderRadius: radius.pill, backgroundColor: colors.primaryTint },
+  fill: { ...staticPosition, height: sizes.dot, borderRadius: radius.pill },
+  PASS: { backgroundColor: colors.primary },
+  REVIEW: { backgroundColor: colors.accent },
+  FAIL: { backgroundColor: colors.danger },
+  pageLink: { alignSelf: 'flex-end' },
 });

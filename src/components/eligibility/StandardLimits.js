@@ -1,43 +1,49 @@
-import { evaluateEligibility, findNoticeRules } from '@munpae/domain';
 import { useState } from 'react';
-import { useNoticeStore, useProfileStore } from '../../hooks/stores';
+import { StyleSheet, View } from 'react-native';
+import useEligibilityEvaluator from '../../hooks/useEligibilityEvaluator';
 import useI18n from '../../hooks/useI18n';
-import { tones } from '../../theme';
-import Card from '../common/Card';
+import { joinTexts } from '../../i18n/noticeText';
+import { spacing, surfaces } from '../../theme';
 import Chip from '../common/Chip';
-import IconRow from '../common/IconRow';
 import StyledText from '../common/StyledText';
 import WrapRow from '../common/WrapRow';
 import CategoryLimits from './CategoryLimits';
+import EligibilityStatusBadge from './EligibilityStatusBadge';
+import HouseholdSizeStepper from './HouseholdSizeStepper';
 
-/** The programme's standard limits for each supply category. It opens on the profile's category and household size. */
-export default function StandardLimits({ notice }) {
-  const { t, locale } = useI18n();
-  const profile = useProfileStore((state) => state.profile);
-  const ruleSets = useNoticeStore((state) => state.ruleSets);
+/**
+ * The conditions of each category, first those of the user's category and household. Unless `isExpanded`, it shows
+ * only that category's amounts.
+ */
+export default function StandardLimits({ notice, isExpanded, hasClosed }) {
+  const i18n = useI18n();
+  const { t, locale } = i18n;
+  const { profile, getRules, getResult } = useEligibilityEvaluator();
   const [selectedId, setSelectedId] = useState(null);
   const [selectedSize, setSelectedSize] = useState(null);
-  const noticeRules = findNoticeRules(notice, ruleSets);
-  if (!noticeRules?.categories.length) return null;
+  const { ruleSet, categories } = getRules(notice);
+  const { ownResult, bonusChildCount, categories: results } = getResult(notice);
+  const defaultCategory = profile
+    ? ownResult.category
+    : (categories.find(({ isDefault }) => isDefault) ?? categories[0]);
+  const category = categories.find(({ id }) => id === selectedId) ?? defaultCategory;
+  const { eligibilityStatus } = results.find((result) => result.category === category);
 
-  const { ruleSet, program, categories, variant } = noticeRules;
-  const ownResult =
-    profile && evaluateEligibility(notice, profile, ruleSets).categories.find(({ isMember }) => isMember);
-  const category = categories.find(({ id }) => id === selectedId) ?? ownResult?.category ?? categories[0];
+  const incomeRule = category.rules.find(({ kind, isWaived }) => kind === 'INCOME' && !isWaived);
+  const scope = incomeRule?.limit.scope;
+  const { minHouseholdSize = 1 } = category;
+  const sizesByScope = {
+    HOUSEHOLD_IF_HEAD: profile?.isHouseholdHead ? profile.householdSize : 1,
+    WITH_PARENTS: 1 + (profile?.parentCount ?? 2),
+  };
+  const ownSize = sizesByScope[scope] ?? profile?.householdSize ?? 1;
+  const dependsOnSize = Boolean(incomeRule) && scope !== 'APPLICANT';
+  const householdSize = dependsOnSize ? Math.max(selectedSize ?? ownSize, minHouseholdSize) : 1;
+  const sizeText = dependsOnSize && !isExpanded && t('eligibility.limits.householdSize', { size: householdSize });
+
   return (
-    <Card title={t('eligibility.limits.title')} role="group" aria-label={t('eligibility.limits.title')}>
-      <StyledText variant="detail">
-        {t('eligibility.limits.subtitle', { year: ruleSet.year, program: program.label[locale] })}
-      </StyledText>
-      {variant !== 'STANDARD' && (
-        <IconRow
-          icon="alert-circle-outline"
-          variant="label"
-          color={tones.caution.text}
-          text={t(`eligibility.limits.${variant}`)}
-        />
-      )}
-      {categories.length > 1 ? (
+    <View style={[styles.limits, isExpanded && surfaces.dividedRow]}>
+      {isExpanded && categories.length > 1 && (
         <WrapRow role="radiogroup" aria-label={t('eligibility.limits.category')}>
           {categories.map(({ id, label }) => (
             <Chip
@@ -49,17 +55,24 @@ export default function StandardLimits({ notice }) {
             />
           ))}
         </WrapRow>
-      ) : (
-        (program.categories.length > 1 || program.hasUnlistedCategories) && (
-          <StyledText variant="button">{category.label[locale]}</StyledText>
-        )
+      )}
+      <WrapRow>
+        <StyledText variant="label">{joinTexts([category.label[locale], sizeText])}</StyledText>
+        {profile && <EligibilityStatusBadge eligibilityStatus={eligibilityStatus} hasClosed={hasClosed} />}
+      </WrapRow>
+      {isExpanded && dependsOnSize && (
+        <HouseholdSizeStepper size={householdSize} minSize={minHouseholdSize} onChange={setSelectedSize} />
       )}
       <CategoryLimits
         category={category}
-        ruleSet={ruleSet}
-        householdSize={selectedSize ?? profile?.householdSize ?? 1}
-        onHouseholdSizeChange={setSelectedSize}
+        household={{ householdSize, bonusChildCount }}
+        isBrief={!isExpanded}
+        textContext={{ ...i18n, notice, ruleSet }}
       />
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  limits: { gap: spacing.sm },
+});

@@ -18,9 +18,8 @@ const FEEDBACK_STYLES = {
   echo: { icon: 'checkmark', color: colors.primary },
 };
 
-function describeValue({ t, locale }, { type, isMonthly }, value, today) {
-  if (type === 'COUNT')
-    return { ...FEEDBACK_STYLES.echo, text: t('eligibility.limits.householdSize', { size: value }) };
+function describeValue({ t, locale }, { type, field, isMonthly }, value, today) {
+  if (type === 'COUNT') return { ...FEEDBACK_STYLES.echo, text: t(`profile.${field}.value`, { value }) };
   if (type !== 'AMOUNT') {
     const date = formatLongDate(value, locale);
     return { ...FEEDBACK_STYLES.echo, text: value > today ? t('profile.dueOn', { date }) : date };
@@ -43,7 +42,7 @@ export default function AnswerInput({ question, label, text, focusRequest, autoF
   const inputRef = useRef(null);
   const feedbackId = useId();
   const [isEditing, setIsEditing] = useState(Boolean(autoFocus));
-  const { value, error } = parseAnswerText(question, text, today);
+  const { value, error = focusRequest?.error } = parseAnswerText(question, text, today);
   const showsError = Boolean(error) && (!isEditing || Boolean(focusRequest));
 
   useEffect(() => {
@@ -85,8 +84,15 @@ export default function AnswerInput({ question, label, text, focusRequest, autoF
         {children}
       </WrapRow>
       <View id={feedbackId} aria-live="polite">
-        {showsError && <IconRow {...FEEDBACK_STYLES.error} text={t(`profile.error.${error}`, { text: text.trim() })} />}
-        {value !== undefined && <IconRow variant="label" {...describeValue(i18n, question, value, today)} />}
+        {showsError && (
+          <IconRow
+            {...FEEDBACK_STYLES.error}
+            text={t(`profile.error.${error}`, { text: text.trim(), max: question.max })}
+          />
+        )}
+        {value !== undefined && !showsError && (
+          <IconRow variant="label" {...describeValue(i18n, question, value, today)} />
+        )}
       </View>
     </View>
   );

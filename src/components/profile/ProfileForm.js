@@ -1,4 +1,4 @@
-import { createProfileDraft, parseProfileDraft } from '@munpae/domain';
+import { createProfileDraft, parseProfileDraft, updateProfileDraft } from '@munpae/domain';
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useState } from 'react';
@@ -16,6 +16,11 @@ import StackScreen from '../common/StackScreen';
 import DiscardGuard from './DiscardGuard';
 import ProfileSection from './ProfileSection';
 
+// Longer than a double tap, whose second tap would otherwise reach the screen beneath.
+const CLOSE_DELAY_MS = 400;
+
+const hasAnswer = (profile, { field, flags = [field] }) => flags.some((key) => profile?.[key] !== undefined);
+
 /** The questions of "Can I apply?". It reads the saved profile once, so the store must be loaded. */
 export default function ProfileForm() {
   const { t, locale } = useI18n();
@@ -25,18 +30,20 @@ export default function ProfileForm() {
   const [savedProfile] = useState(() => profileStore.getState().profile);
   const [initialDraft] = useState(() => createProfileDraft(savedProfile, locale));
   const [draft, setDraft] = useState(initialDraft);
+  const [showsAllSections, setShowsAllSections] = useState(savedProfile !== null);
   const [focusRequest, setFocusRequest] = useState(null);
   // EDITING, CONFIRMING_DELETION, WRITING, SAVE_FAILED, DELETION_FAILED or DONE.
   const [status, setStatus] = useState('EDITING');
   const { profile, questions, errors } = parseProfileDraft(draft, today);
 
-  // Leaving waits for a render, so that DiscardGuard has stopped guarding.
   useEffect(() => {
-    if (status === 'DONE') navigation.goBack();
+    if (status !== 'DONE') return undefined;
+    const timeoutId = setTimeout(() => navigation.isFocused() && navigation.goBack(), CLOSE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [status, navigation]);
 
   const handleAnswer = useCallback((field, answer) => {
-    setDraft((previous) => ({ ...previous, [field]: answer }));
+    setDraft((previous) => updateProfileDraft(previous, field, answer));
     setFocusRequest(null);
   }, []);
 
@@ -55,6 +62,22 @@ export default function ProfileForm() {
   const handleDelete = () =>
     finishWrite(profileStore.getState().deleteProfile(), t('profile.deleted'), 'DELETION_FAILED');
 
+  function renderSection(section) {
+    const sectionQuestions = questions.filter((question) => question.section === section);
+    return (
+      <ProfileSection
+        key={section}
+        section={section}
+        questions={sectionQuestions}
+        isInitiallyOpen={section === 'BASIC' || sectionQuestions.some((question) => hasAnswer(savedProfile, question))}
+        draft={draft}
+        focusRequest={focusRequest}
+        onAnswer={handleAnswer}
+      />
+    );
+  }
+
+  const sections = showsAllSections ? [...new Set(questions.map(({ section }) => section))] : ['BASIC'];
   const failure = focusRequest ? 'INVALID' : status.endsWith('_FAILED') && status;
   const failureMessage =
     failure && t(`profile.failure.${failure}`, { label: t(`profile.${focusRequest?.field}.label`) });
@@ -65,23 +88,17 @@ export default function ProfileForm() {
       footer={
         <ActionButton
           label={t('profile.save')}
-          isBusy={status === 'WRITING'}
+          isBusy={status === 'WRITING' || status === 'DONE'}
           onPress={handleSave}
           style={styles.save}
         />
       }
     >
       <IconRow icon="lock-closed-outline" text={t('profile.introduction')} />
-      {[...new Set(questions.map(({ section }) => section))].map((section) => (
-        <ProfileSection
-          key={section}
-          section={section}
-          questions={questions.filter((question) => question.section === section)}
-          draft={draft}
-          focusRequest={focusRequest}
-          onAnswer={handleAnswer}
-        />
-      ))}
+      {sections.map(renderSection)}
+      {!showsAllSections && (
+        <ActionButton variant="text" label={t('profile.showMoreQuestions')} onPress={() => setShowsAllSections(true)} />
+      )}
       {savedProfile ? (
         <SettingRow
           title={t('profile.delete.action')}

@@ -1,33 +1,35 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import useI18n from '../../hooks/useI18n';
-import ActionButton from '../common/ActionButton';
+import { spacing } from '../../theme';
 import Card from '../common/Card';
-import StyledText from '../common/StyledText';
+import SettingRow from '../common/SettingRow';
 import ProfileQuestion from './ProfileQuestion';
 
-/** A card of questions. Those that only sales need stay behind a button until one is answered. */
-export default function ProfileSection({ section, questions, draft, focusRequest, onAnswer }) {
+/** A card of questions. Unless `isInitiallyOpen`, it is a row that says what they are for until the user opens it. */
+export default function ProfileSection({ section, questions, isInitiallyOpen, ...questionProps }) {
   const { t } = useI18n();
-  const [isOpen, setIsOpen] = useState(
-    () => section !== 'SALE' || questions.some(({ field }) => draft[field] !== null && draft[field] !== ''),
-  );
-  const hint = t(`profile.section.${section}.hint`, '');
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const title = t(`profile.section.${section}.title`);
+  if (!isOpen) {
+    return (
+      <SettingRow
+        title={title}
+        subtitle={t(`profile.section.${section}.hint`)}
+        icon="chevron-down"
+        onPress={() => setIsOpen(true)}
+      />
+    );
+  }
   return (
-    <Card title={t(`profile.section.${section}.title`)}>
-      {hint ? <StyledText variant="detail">{hint}</StyledText> : null}
-      {isOpen ? (
-        questions.map((question) => (
-          <ProfileQuestion
-            key={question.field}
-            question={question}
-            answer={draft[question.field]}
-            focusRequest={focusRequest?.field === question.field ? focusRequest : null}
-            onAnswer={onAnswer}
-          />
-        ))
-      ) : (
-        <ActionButton variant="outline" label={t('profile.showSaleQuestions')} onPress={() => setIsOpen(true)} />
-      )}
+    <Card title={title} style={styles.card}>
+      {questions.map((question) => (
+        <ProfileQuestion key={question.field} question={question} {...questionProps} />
+      ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

@@ -21,6 +21,8 @@ test('repeats typed answers as understood and saves them', async () => {
   const { readProfile } = await openProfile();
   await typeAnswer('Date of birth', '1998.3.5');
   expect(screen.getByText('Thursday, March 5, 1998')).toBeOnTheScreen();
+  pressButton('Answer the other questions now');
+  pressButton(/^Marriage and family/);
   expect(screen.queryByLabelText('Marriage registration date')).toBeNull();
   chooseAnswer('Marital status', 'Married');
   await typeAnswer('Marriage registration date', '20240520');
@@ -40,6 +42,41 @@ test('repeats typed answers as understood and saves them', async () => {
     childBirthDates: ['2027-05-01'],
     monthlyIncomeKrw: 4_200_000,
   });
+});
+
+test('a profile saved by the first release keeps every answer', async () => {
+  const profile = {
+    birthDate: '1998-03-05',
+    maritalStatus: 'SINGLE',
+    isStudent: true,
+    childBirthDates: [],
+    householdSize: 3,
+    isHouseholdHead: false,
+    isHomeowner: false,
+    hasHomeownerInHousehold: true,
+    monthlyIncomeKrw: 7_000_000,
+    isHousingBenefitRecipient: false,
+    personalIncomeKrw: 2_000_000,
+    residenceRegionCode: '11',
+    subscriptionPaymentCount: 12,
+    realEstateKrw: 0,
+    hasOwnedHome: true,
+    isSupportingParent: false,
+  };
+  const { readProfile } = await openProfile(profile);
+  await typeAnswer('Car value', '0');
+  expect(screen.getByRole('radio', { name: '12 to 23' })).toBeChecked();
+  pressButton('Save');
+  await waitUntilClosed();
+  expect(readProfile()).toEqual({ ...profile, carValueKrw: 0 });
+});
+
+test('refuses more family members than the household has', async () => {
+  const { readProfile } = await openProfile({ householdSize: 3, childBirthDates: ['2020-01-01', '2022-01-01'] });
+  await typeAnswer('Household size', '2');
+  pressButton('Save');
+  expect(screen.getByText(/exceed the household size/)).toBeOnTheScreen();
+  expect(readProfile().householdSize).toBe(3);
 });
 
 test('names the cause of an ambiguous amount, which a unit button resolves', async () => {

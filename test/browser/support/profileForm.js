@@ -9,8 +9,17 @@ export async function fillProfile(page, answers) {
   for (const [label, answer] of Object.entries(answers)) {
     const field = getField(page, label);
     const option = page.getByRole('radiogroup', { name: label }).getByRole('radio', { name: answer, exact: true });
-    await field.or(option).click();
+    const flag = page.getByRole('group', { name: label }).getByRole('checkbox', { name: answer, exact: true });
+    await field.or(option).or(flag).click();
     if (await field.isVisible()) await field.fill(answer);
+  }
+}
+
+/** Answers the questions that Notice Detail offers, one after another. */
+export async function answerInlineQuestions(page, answers) {
+  for (const [label, answer] of Object.entries(answers)) {
+    await fillProfile(page, { [label]: answer });
+    await getButton(page, '답변 저장').click();
   }
 }
 

@@ -1,34 +1,75 @@
-// Each check returns `{ value, isSatisfied }`, where null means unknown, and a `cause` when the result is uncertain.
+import { ADULT_AGE, getPaymentInterval } from './applicant.js';
+import { getAmountLimit } from './limits.js';
 
-const testValue = (value, predicate) =>
-  value == null ? { value: null, isSatisfied: null } : { value, isSatisfied: predicate(value) };
+/**
+ * @typedef {object} CheckResult
+ * @property {*} value The applicant's value, or null.
+ * @property {boolean | null} isSatisfied Null if unknown.
+ * @property {string[]} [fields] The profile questions that would decide an unknown result.
+ * @property {string} [cause] Why the result is uncertain, other than a missing answer.
+ * @property {boolean} [isCategorical] No different threshold would make the unmet rule pass.
+ */
 
-const checkAge = ({ limit: { min = 0, max = Infinity } }, { applicant }) =>
-  testValue(applicant.age, (age) => age >= min && age <= max);
+// Some local programmes admit youth up to 45 and seniors from 60.
+const MAX_AGE_DEVIATION_YEARS = 6;
+const MEANS_TESTED_FIELDS = ['isLivelihoodRecipient', 'isHousingBenefitRecipient', 'isNearPoverty'];
+
+const createUnknownResult = (field) => ({ value: null, isSatisfied: null, fields: [field] });
+
+const testAnswer = (value, field, predicate) =>
+  value == null ? createUnknownResult(field) : { value, isSatisfied: predicate(value), isCategorical: true };
+
+/** Returns the CheckResult of an Interval against an inclusive `threshold`. */
+export function testMinimum({ min, max, field }, threshold) {
+  if (min >= threshold || max < threshold) return { value: min, isSatisfied: min >= threshold };
+  return field ? createUnknownResult(field) : { value: null, isSatisfied: null, cause: 'HAS_EXCEPTIONS' };
+}
+
+function checkAge({ limit: { min = 0, max = Infinity } }, { applicant: { age } }) {
+  if (age === null) return createUnknownResult('birthDate');
+  const deviation = Math.max(min - age, age - max);
+  return { value: age, isSatisfied: deviation <= 0, isCategorical: deviation > MAX_AGE_DEVIATION_YEARS };
+}
 
 const checkMaritalStatus = ({ limit }, { applicant }) =>
-  testValue(applicant.maritalStatus, (status) => limit.statuses.includes(status));
+  testAnswer(applicant.maritalStatus, 'maritalStatus', (status) => limit.statuses.includes(status));
 
 function checkMarriageLength({ limit }, { applicant: { maritalStatus, marriageDate, marriageLength } }) {
-  if (maritalStatus && maritalStatus !== 'MARRIED') return { value: null, isSatisfied: false };
-  if (!marriageLength) return { value: null, isSatisfied: null };
+  if (maritalStatus && maritalStatus !== 'MARRIED') return { value: null, isSatisfied: false, isCategorical: true };
+  if (!marriageLength) return createUnknownResult(maritalStatus ? 'marriageDate' : 'maritalStatus');
   const { yearCount, dayCount } = marriageLength;
   if (yearCount !== limit.maxYears) return { value: marriageDate, isSatisfied: yearCount < limit.maxYears };
   const cause = Math.abs(dayCount) <= limit.marginDays ? 'NEAR_BOUNDARY' : undefined;
   return { value: marriageDate, isSatisfied: dayCount <= 0, cause };
 }
 
-function checkChildren({ limit, childlessEvidence }, { applicant: { children } }) {
-  const { minCount, maxAge = Infinity, includesNextBirthday } = limit;
-  const childCount = children?.filter(
-    (child) => (includesNextBirthday ? child.previousDayAge : child.age) <= maxAge,
+function checkChildren({ limit }, { applicant: { children, marriageDate } }) {
+  const { minCount, maxAge = Infinity, includesNextBirthday, isBornInMarriage } = limit;
+  if (!children) return createUnknownResult('childBirthDates');
+  if (isBornInMarriage && !marriageDate && children.length > 0) return createUnknownResult('marriageDate');
+  const childCount = children.filter(
+    ({ age, previousDayAge, birthDate }) =>
+      (includesNextBirthday ? previousDayAge : age) <= maxAge && (!isBornInMarriage || birthDate >= marriageDate),
   ).length;
-  const evidence = children?.length === 0 ? childlessEvidence : undefined;
-  return { ...testValue(childCount, (count) => count >= minCount), evidence };
+  const minorCount = children.filter(({ age }) => age < ADULT_AGE).length;
+  return { value: childCount, isSatisfied: childCount >= minCount, isCategorical: minorCount < minCount };
 }
 
-const checkAnswer = ({ limit }, { applicant }) =>
-  testValue(applicant[limit.field], (answer) => answer === limit.expected);
+const checkAnswer = ({ limit: { field, expected } }, { applicant }) =>
+  testAnswer(applicant[field], field, (answer) => answer === expected);
+
+/** Passes if one of `limit.fields` is true; `value` is that field. A high income rules out an unanswered benefit. */
+function checkStatus({ limit }, { applicant, ruleSet }) {
+  const value = limit.fields.find((field) => applicant[field]);
+  if (value) return { value, isSatisfied: true };
+  const householdSize = applicant.householdSize && Math.max(applicant.householdSize, applicant.familySize);
+  const maxIncomeKrw = householdSize && getAmountLimit({ limit: ruleSet.maxBenefitIncome }, ruleSet, { householdSize });
+  const mayReceiveBenefit = !(applicant.monthlyIncomeKrw > (maxIncomeKrw ?? Infinity));
+  const unknownField = limit.fields.find(
+    (field) => applicant[field] == null && (mayReceiveBenefit || !MEANS_TESTED_FIELDS.includes(field)),
+  );
+  return unknownField ? createUnknownResult(unknownField) : { value: 'NONE', isSatisfied: false, isCategorical: true };
+}
 
 /** `value` names the owner: APPLICANT, HOUSEHOLD or NONE. */
 function checkOwnership({ limit: { scope, admitsFutureHousehold } }, { applicant }) {
@@ -41,27 +82,21 @@ function checkOwnership({ limit: { scope, admitsFutureHousehold } }, { applicant
     const cause = admitsFutureHousehold && mayBeEngaged ? 'HAS_EXCEPTIONS' : undefined;
     return { value: 'HOUSEHOLD', isSatisfied: false, cause };
   }
-  return testValue(applicant.isHomeowner === false && hasOtherOwner === false ? 'NONE' : null, () => true);
+  const isAnswered = applicant.isHomeowner === false && hasOtherOwner === false;
+  return isAnswered ? { value: 'NONE', isSatisfied: true } : createUnknownResult('isHomeowner');
 }
 
-function checkResidence({ limit }, { applicant, regionCodes }) {
-  const getArea = (regionCode) => limit.sharedAreas.find((area) => area.includes(regionCode)) ?? regionCode;
-  const areaLimit = { regionCodes: [...new Set(regionCodes.flatMap(getArea))] };
-  const result = testValue(applicant.residenceRegionCode, (regionCode) => areaLimit.regionCodes.includes(regionCode));
-  if (regionCodes.length > 0) return { ...result, limit: areaLimit };
-  return { value: result.value, limit: areaLimit, isSatisfied: null };
-}
-
-const checkSubscription = ({ limit }, { applicant }) =>
-  testValue(applicant.subscriptionPaymentCount, (paymentCount) => paymentCount >= limit.minPaymentCount);
-
+/** Each function takes a rule and the context, and returns a CheckResult, or null for a rule that it cannot read. */
 export const CONDITION_CHECKS = {
   AGE: checkAge,
   MARITAL_STATUS: checkMaritalStatus,
   MARRIAGE_LENGTH: checkMarriageLength,
   CHILDREN: checkChildren,
   ANSWER: checkAnswer,
+  STATUS: checkStatus,
   OWNERSHIP: checkOwnership,
-  RESIDENCE: checkResidence,
-  SUBSCRIPTION: checkSubscription,
+  SUBSCRIPTION: ({ limit }, { applicant }) => testMinimum(getPaymentInterval(applicant), limit.minPaymentCount),
+  QUANTITY: ({ limit }, { applicant: { quantities } }) =>
+    quantities[limit.quantity] && testMinimum(quantities[limit.quantity], limit.min),
+  NOTICE_TERM: () => ({ value: null, isSatisfied: null, cause: 'NOTICE_TERM' }),
 };

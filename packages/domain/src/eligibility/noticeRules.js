@@ -1,86 +1,73 @@
+import { getOrCreate, memoizeByArgument } from '../cache.js';
 import { APPLICANT_GROUPS } from '../enums.js';
-import { listTraits } from '../traits.js';
-import { getOrCreate } from '../cache.js';
-import { includesKeyword } from './keywords.js';
-
-const FORMAT_VERSION = 1;
-
-const rulesByRuleSet = new WeakMap();
-
-function isMatchingProgram(matcher, notice, text) {
-  const { housingType, tenure, excludedTenure, issuers, keywords, excludedKeywords } = matcher;
-  return (
-    housingType === notice.housingType &&
-    (!tenure || tenure === notice.tenure) &&
-    (!excludedTenure || excludedTenure !== notice.tenure) &&
-    (!issuers || includesKeyword(notice.issuer ?? notice.source ?? '', issuers)) &&
-    (!keywords || includesKeyword(text, keywords)) &&
-    !includesKeyword(text, excludedKeywords)
-  );
-}
-
-// A category without `applicantGroups` is open to everyone; one with an empty list is a group that no source reports.
-const coversGroup = ({ applicantGroups = APPLICANT_GROUPS }, group) => applicantGroups.includes(group);
-
-/** Whether the notice's `groups` show that it recruits this category. */
-export const isCategoryAnnounced = (category, groups) =>
-  !category.applicantGroups || groups.some((group) => coversGroup(category, group));
-
-const mayRecruit = (category, groups) =>
-  groups.length === 0 || category.applicantGroups?.length === 0 || isCategoryAnnounced(category, groups);
-
-// Ingestion lists a programme's usual groups when the source names none, so that list announces nothing.
-const arePresumedGroups = (groups, { presumedGroups = [] }) =>
-  groups.length === presumedGroups.length && presumedGroups.every((group) => groups.includes(group));
-
-// Without areas only the stricter category of small units applies.
-const matchesArea = ({ areaUpToM2, areaOverM2 }, { areaMinM2, areaMaxM2 }) =>
-  !(areaMinM2 > areaUpToM2) && (areaOverM2 === undefined || areaMaxM2 > areaOverM2);
-
-function getVariant(ruleSet, text) {
-  if (listTraits({ title: text }).includes('RELAXED')) return 'RELAXED';
-  return includesKeyword(text, ruleSet.nonStandardKeywords) ? 'NON_STANDARD' : 'STANDARD';
-}
-
-function selectRules({ ruleSet, program, variant }, listedGroups, excludedCategories) {
-  const groups = arePresumedGroups(listedGroups, program) ? [] : listedGroups;
-  const categories = program.categories.filter(
-    (category) => mayRecruit(category, groups) && !excludedCategories.includes(category),
-  );
-  const coversAllGroups =
-    !program.hasUnlistedCategories &&
-    (listedGroups.length > 0 ? listedGroups : APPLICANT_GROUPS).every((group) =>
-      categories.some((category) => coversGroup(category, group)),
-    );
-  return { ruleSet, program, variant, groups, categories, coversAllGroups };
-}
-
-/** Returns the rule set in force on a posting date. One in a newer format counts as unknown. */
-export const findRuleSet = (postedAt, ruleSets) =>
-  ruleSets.find(
-    ({ formatVersion, effectiveFrom, effectiveUntil }) =>
-      formatVersion === FORMAT_VERSION && effectiveFrom <= postedAt && postedAt <= effectiveUntil,
-  );
+import { applyDocumentFacts, getDocumentKey } from './documentRules.js';
+import { findProgram, getVariant } from './programMatching.js';
+import { coversGroup, inferRecruitment } from './recruitment.js';
+import { findRuleSet } from './ruleSets.js';
 
 /**
- * Returns the standard rules of a notice's programme on its posting date, or null when none is known.
- * `variant` is STANDARD, RELAXED or NON_STANDARD, and `groups` are those that the notice is known to recruit.
- * `coversAllGroups` is false when it may recruit applicants whom none of `categories` describes.
+ * @typedef {object} NoticeRules Shared by the notices that agree in all of these.
+ * @property {object} ruleSet
+ * @property {object} program
+ * @property {'STANDARD' | 'RELAXED' | 'NON_STANDARD' | 'RESTRICTED'} variant
+ * @property {object[]} categories Those that the notice may recruit, with the rules of its document.
+ * @property {('ANNOUNCED' | 'PRESUMED' | 'UNCERTAIN')[]} recruitments One for each of `categories`.
+ * @property {boolean} hasListedGroups Whether the notice's groups are known, and not presumed.
+ * @property {boolean} coversAllGroups False if the notice may recruit applicants whom no category describes.
  */
-export function findNoticeRules(notice, ruleSets) {
-  const ruleSet = findRuleSet(notice.postedAt, ruleSets);
-  const text = `${notice.title ?? ''}|${notice.programName ?? ''}`;
-  for (const program of ruleSet?.programs ?? []) {
-    const matcher = program.matchers.find((candidate) => isMatchingProgram(candidate, notice, text));
-    if (!matcher) continue;
-    const listedGroups = notice.applicantGroups?.length ? notice.applicantGroups : (matcher.defaultGroups ?? []);
-    const variant = getVariant(ruleSet, text);
-    const excludedCategories = program.categories.filter((category) => !matchesArea(category, notice));
-    const key = `${program.id} ${variant} ${listedGroups.join()} ${excludedCategories.map(({ id }) => id).join()}`;
-    const cachedRules = getOrCreate(rulesByRuleSet, ruleSet, () => new Map());
-    return getOrCreate(cachedRules, key, () =>
-      selectRules({ ruleSet, program, variant }, listedGroups, excludedCategories),
-    );
-  }
-  return null;
+
+const getRulesCache = memoizeByArgument(() => new Map());
+
+/** Without areas, a category of large homes is excluded, unless the programme often has them. */
+function restrictByArea(recruitment, { areaUpToM2, areaOverM2 }, { areaMinM2, areaMaxM2 }, { oftenHasLargeHomes }) {
+  if (areaMinM2 > areaUpToM2) return 'EXCLUDED';
+  if (areaOverM2 === undefined || areaMaxM2 > areaOverM2) return recruitment;
+  return areaMaxM2 == null && oftenHasLargeHomes ? 'UNCERTAIN' : 'EXCLUDED';
+}
+
+function describesAllGroups(program, categories, groups, listedGroups) {
+  if (program.hasUnlistedCategories) return false;
+  if (!program.selectsByGroups) return listedGroups.every((group) => APPLICANT_GROUPS.includes(group));
+  return [groups, listedGroups, APPLICANT_GROUPS]
+    .find(({ length }) => length > 0)
+    .every((group) => categories.some((category) => coversGroup(category, group)));
+}
+
+function resolveRules(notice, ruleSet) {
+  const match = ruleSet && findProgram(notice, ruleSet);
+  if (!match) return null;
+  const { program } = match;
+  const variant = getVariant(notice, match, ruleSet);
+  const { groups, recruitments } = inferRecruitment(notice, match, variant);
+  program.categories.forEach((category, index) => {
+    recruitments[index] = restrictByArea(recruitments[index], category, notice, program);
+  });
+  const listedGroups = notice.applicantGroups ?? [];
+  const documentKey = notice.document ? getDocumentKey(notice) : '';
+  const key = `${program.id} ${variant} ${groups} ${listedGroups} ${recruitments} ${documentKey}`;
+  return getOrCreate(getRulesCache(ruleSet), key, () => {
+    const categories = program.categories.filter((_category, index) => recruitments[index] !== 'EXCLUDED');
+    return {
+      ruleSet,
+      program,
+      variant,
+      categories: notice.document ? applyDocumentFacts(categories, notice, { ruleSet, variant }) : categories,
+      recruitments: recruitments.filter((recruitment) => recruitment !== 'EXCLUDED'),
+      hasListedGroups: groups.length > 0,
+      coversAllGroups: describesAllGroups(program, categories, groups, listedGroups),
+    };
+  });
+}
+
+/** Returns the date on which applicants are tested: the posting date, or for a rolling programme the application date. */
+export function getReferenceDate({ postedAt, applyEnd }, program, today) {
+  if (!program.isTestedOnApplication || !(today > postedAt)) return postedAt;
+  return applyEnd < today ? applyEnd : today;
+}
+
+/** Returns the NoticeRules of a notice, or null when none is known. `today` matters only to rolling programmes. */
+export function findNoticeRules(notice, ruleSets, today) {
+  const postedRules = resolveRules(notice, findRuleSet(notice.postedAt, ruleSets));
+  const date = postedRules && getReferenceDate(notice, postedRules.program, today);
+  return !date || date === notice.postedAt ? postedRules : resolveRules(notice, findRuleSet(date, ruleSets));
 }

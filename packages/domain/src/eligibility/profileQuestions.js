@@ -1,76 +1,135 @@
 import { REGION_CODES } from '../regions.js';
-import { getAge, isCouple, MAX_PREGNANCY_DAYS, mayLiveWithParent } from './applicant.js';
-
-const YES_NO = [true, false];
-
-const isMarried = ({ maritalStatus }) => maritalStatus === 'MARRIED';
-const mayShareHousehold = (profile) => profile.householdSize !== 1 || isCouple(profile);
-const isSingleInHousehold = ({ maritalStatus, householdSize }) => maritalStatus === 'SINGLE' && householdSize > 1;
-
-// Youth who are not head of household, and students, are tested on their own amounts.
-const isTestedAlone = (profile) => isSingleInHousehold(profile) && (!profile.isHouseholdHead || profile.isStudent);
-
-// An early career is the other way into the youth group, so it matters only near or outside the group's ages.
-function mayNeedEarlyCareer(profile, today) {
-  const age = profile.birthDate && getAge(profile.birthDate, today);
-  return !isMarried(profile) && Boolean(profile.birthDate) && (age < 20 || age > 38);
-}
+import {
+  ADULT_AGE,
+  getAge,
+  isCouple,
+  MAX_PREGNANCY_DAYS,
+  mayLiveWithParent,
+  PAYMENT_COUNT_BOUNDS,
+} from './applicant.js';
 
 /**
- * The profile's fields in the order asked. `isRelevant(profile, today)` sees only the earlier answers.
- * `type` is CHOICE, DATE, DATE_LIST, COUNT or AMOUNT. An absent field means "not sure".
+ * @typedef {object} Question
+ * @property {string} section
+ * @property {string} field The profile field, or for FLAGS the name of the question.
+ * @property {'CHOICE' | 'FLAGS' | 'DISTRICT' | 'DATE' | 'DATE_LIST' | 'COUNT' | 'AMOUNT'} type
+ * @property {string[]} [flags] The yes-or-no profile fields that a FLAGS question answers together.
+ * @property {string} [regionField] The province whose districts are the options of a DISTRICT question.
+ * @property {(profile: object, today: string) => boolean} [isRelevant] Receives only the earlier answers.
  */
-export const PROFILE_QUESTIONS = [
-  { section: 'APPLICANT', field: 'birthDate', type: 'DATE', maxYearsAgo: 120 },
-  { section: 'APPLICANT', field: 'maritalStatus', type: 'CHOICE', options: ['SINGLE', 'ENGAGED', 'MARRIED'] },
-  { section: 'APPLICANT', field: 'marriageDate', type: 'DATE', maxYearsAgo: 90, isRelevant: isMarried },
-  { section: 'APPLICANT', field: 'isDualIncome', type: 'CHOICE', options: YES_NO, isRelevant: isCouple },
-  {
-    section: 'APPLICANT',
-    field: 'isStudent',
-    type: 'CHOICE',
-    options: YES_NO,
-    isRelevant: (profile) => !isMarried(profile),
-  },
-  { section: 'APPLICANT', field: 'isEarlyCareer', type: 'CHOICE', options: YES_NO, isRelevant: mayNeedEarlyCareer },
 
-  {
-    section: 'HOUSEHOLD',
-    field: 'childBirthDates',
-    type: 'DATE_LIST',
-    maxYearsAgo: 90,
-    maxDaysAhead: MAX_PREGNANCY_DAYS,
-  },
-  { section: 'HOUSEHOLD', field: 'householdSize', type: 'COUNT', max: 20 },
-  { section: 'HOUSEHOLD', field: 'isHouseholdHead', type: 'CHOICE', options: YES_NO, isRelevant: isSingleInHousehold },
-  { section: 'HOUSEHOLD', field: 'isHomeowner', type: 'CHOICE', options: YES_NO },
-  {
-    section: 'HOUSEHOLD',
-    field: 'hasHomeownerInHousehold',
-    type: 'CHOICE',
-    options: YES_NO,
-    isRelevant: (profile) => !profile.isHomeowner && mayShareHousehold(profile),
-  },
+const MAX_YOUTH_AGE = 39;
+// Sejong has no districts.
+const SEJONG_CODE = '36';
 
-  { section: 'FINANCES', field: 'monthlyIncomeKrw', type: 'AMOUNT', isMonthly: true },
-  { section: 'FINANCES', field: 'totalAssetsKrw', type: 'AMOUNT' },
-  { section: 'FINANCES', field: 'carValueKrw', type: 'AMOUNT' },
-  { section: 'FINANCES', field: 'isHousingBenefitRecipient', type: 'CHOICE', options: YES_NO },
+const isMarried = ({ maritalStatus }) => maritalStatus === 'MARRIED';
+const isUnmarried = (profile) => !isMarried(profile);
+const mayShareHousehold = (profile) => profile.householdSize !== 1 || isCouple(profile);
+const mayBeTestedAlone = (profile) => isUnmarried(profile) && mayShareHousehold(profile);
+const hasTestedParents = ({ parentCount }) => parentCount > 0;
 
-  { section: 'OWN_FINANCES', field: 'personalIncomeKrw', type: 'AMOUNT', isMonthly: true, isRelevant: isTestedAlone },
-  { section: 'OWN_FINANCES', field: 'personalAssetsKrw', type: 'AMOUNT', isRelevant: isTestedAlone },
-  { section: 'OWN_FINANCES', field: 'personalCarValueKrw', type: 'AMOUNT', isRelevant: isTestedAlone },
+// Study and an early career are the other ways into a youth group, so they matter only near or outside its ages.
+function mayBeOutsideYouthAge(profile, today) {
+  if (isMarried(profile) || !profile.birthDate) return false;
+  const age = getAge(profile.birthDate, today);
+  return age <= ADULT_AGE || age >= MAX_YOUTH_AGE;
+}
 
-  { section: 'SALE', field: 'residenceRegionCode', type: 'CHOICE', options: REGION_CODES },
-  // Each option is the lower bound of a range, so a rule's `minPaymentCount` must be one of them.
-  { section: 'SALE', field: 'subscriptionPaymentCount', type: 'CHOICE', options: [0, 1, 6, 12, 24] },
-  { section: 'SALE', field: 'realEstateKrw', type: 'AMOUNT' },
-  {
-    section: 'SALE',
-    field: 'hasOwnedHome',
-    type: 'CHOICE',
-    options: YES_NO,
-    isRelevant: (profile) => !profile.isHomeowner,
-  },
-  { section: 'SALE', field: 'isSupportingParent', type: 'CHOICE', options: YES_NO, isRelevant: mayLiveWithParent },
-];
+const createChoice = (field, options, isRelevant) => ({ field, type: 'CHOICE', options, isRelevant });
+const createYesNo = (field, isRelevant) => createChoice(field, [true, false], isRelevant);
+const createFlags = (field, flags, isRelevant) => ({ field, type: 'FLAGS', flags, isRelevant });
+const createDate = (field, isRelevant) => ({ field, type: 'DATE', maxYearsAgo: 90, isRelevant });
+const createAmount = (field, isRelevant) => ({ field, type: 'AMOUNT', isRelevant });
+const createIncome = (field, isRelevant) => ({ ...createAmount(field, isRelevant), isMonthly: true });
+
+const createDistrict = (field, regionField) => ({
+  field,
+  type: 'DISTRICT',
+  regionField,
+  isRelevant: (profile) => REGION_CODES.includes(profile[regionField]) && profile[regionField] !== SEJONG_CODE,
+});
+
+const QUESTIONS_BY_SECTION = {
+  BASIC: [
+    { ...createDate('birthDate'), maxYearsAgo: 120 },
+    createChoice('maritalStatus', ['SINGLE', 'ENGAGED', 'MARRIED']),
+    { field: 'householdSize', type: 'COUNT', max: 20 },
+    createFlags('ownership', ['isHomeowner', 'hasHomeownerInHousehold']),
+    createIncome('monthlyIncomeKrw'),
+    createAmount('totalAssetsKrw'),
+    createAmount('carValueKrw'),
+  ],
+  FAMILY: [
+    createDate('marriageDate', isMarried),
+    createYesNo('isDualIncome', isCouple),
+    { field: 'childBirthDates', type: 'DATE_LIST', maxYearsAgo: 90, maxDaysAhead: MAX_PREGNANCY_DAYS },
+    createYesNo('isHouseholdHead', mayShareHousehold),
+    createChoice('dependentParent', ['NONE', 'UNDER_ONE_YEAR', 'ONE_YEAR'], mayLiveWithParent),
+  ],
+  RESIDENCE: [
+    createChoice('residenceRegionCode', REGION_CODES),
+    createDistrict('residenceDistrict', 'residenceRegionCode'),
+    createDate('districtMoveInDate', ({ residenceDistrict }) => Boolean(residenceDistrict)),
+    createDate('regionMoveInDate', ({ residenceRegionCode }) => Boolean(residenceRegionCode)),
+    createChoice('workRegionCode', [...REGION_CODES, 'NONE']),
+    createDistrict('workDistrict', 'workRegionCode'),
+  ],
+  STATUS: [
+    createFlags('statuses', [
+      'isLivelihoodRecipient',
+      'isHousingBenefitRecipient',
+      'isNearPoverty',
+      'isSupportedSingleParent',
+      'isDisabled',
+      'hasPriorityStatus',
+    ]),
+    createYesNo('isStudent', isUnmarried),
+    createYesNo('isEnrolled', mayBeOutsideYouthAge),
+    createYesNo('isEarlyCareer', mayBeOutsideYouthAge),
+    createFlags('occupations', ['isSmallManufacturerEmployee', 'isConstructionWorker']),
+  ],
+  OWN_FINANCES: [
+    createIncome('personalIncomeKrw', mayBeTestedAlone),
+    createAmount('personalAssetsKrw', mayBeTestedAlone),
+    createAmount('personalCarValueKrw', mayBeTestedAlone),
+  ],
+  PARENTS: [
+    createChoice('parentCount', [0, 1, 2], isUnmarried),
+    createIncome('parentIncomeKrw', hasTestedParents),
+    createAmount('parentAssetsKrw', hasTestedParents),
+    createAmount('parentCarValueKrw', hasTestedParents),
+    createFlags('parentStatuses', ['isParentHomeowner', 'isParentDisabled'], isUnmarried),
+  ],
+  SUBSCRIPTION: [
+    createChoice('subscriptionPaymentCount', PAYMENT_COUNT_BOUNDS),
+    {
+      field: 'exactPaymentCount',
+      type: 'COUNT',
+      max: 600,
+      isRelevant: (profile) => profile.subscriptionPaymentCount > 0,
+    },
+    createDate('accountOpenDate', ({ subscriptionPaymentCount }) => subscriptionPaymentCount !== 0),
+    createYesNo('hasRecentRentalContract'),
+    createYesNo('hasFamilyInComplex'),
+  ],
+  SALE: [
+    createAmount('realEstateKrw'),
+    createYesNo('hasOwnedHome', ({ isHomeowner }) => !isHomeowner),
+    createDate('homeDisposalDate', ({ hasOwnedHome }) => Boolean(hasOwnedHome)),
+    createYesNo('hasRecentWin'),
+    createYesNo('isSupportingParent', mayLiveWithParent),
+  ],
+};
+
+/** Every Question in the order asked. The first form has only the section BASIC. An absent field means "not sure". */
+export const PROFILE_QUESTIONS = Object.entries(QUESTIONS_BY_SECTION).flatMap(([section, questions]) =>
+  questions.map((question) => ({ section, ...question })),
+);
+
+export const isQuestionRelevant = (question, profile, today) => question.isRelevant?.(profile, today) ?? true;
+
+/** Returns the first Question that answers one of the profile's `fields` and is relevant to it, or undefined. */
+export const findNextQuestion = (fields, profile, today) =>
+  fields
+    .map((field) => PROFILE_QUESTIONS.find((question) => question.field === field || question.flags?.includes(field)))
+    .find((question) => question && isQuestionRelevant(question, profile, today));

@@ -1,9 +1,34 @@
-import { AMOUNT_CHECKS } from './amountChecks.js';
+import { AMOUNT_KINDS, checkAmount } from './amountChecks.js';
 import { CONDITION_CHECKS } from './conditionChecks.js';
+import { checkResidence } from './residenceCheck.js';
 
-const CHECKS = new Map(Object.entries({ ...AMOUNT_CHECKS, ...CONDITION_CHECKS }));
+/**
+ * @typedef {object} Context The inputs of a rule.
+ * @property {object} applicant The profile with its implied answers and dated facts.
+ * @property {object} ruleSet
+ * @property {{ home: object, work: object }} proximity
+ * @property {Map<object, object>} amountResults The cache of `checkAmount`.
+ *
+ * @typedef {object} Reason The result of one rule.
+ * @property {string} kind
+ * @property {'PASS' | 'FAIL' | 'REVIEW' | 'NOT_CHECKED'} outcome
+ * @property {string | null} cause Why the outcome is REVIEW.
+ * @property {boolean | null} isSatisfied
+ * @property {*} value
+ * @property {*} limit
+ * @property {string[]} [fields] The profile fields on which a MISSING_ANSWER depends.
+ * @property {Reason[]} [alternatives] The reasons of an unmet ANY_OF rule.
+ * @property {'DOCUMENT' | 'STATUS'} [waiver] Why an amount is not tested.
+ * @property {number} [documentPage] The page of the notice's document that states the rule.
+ */
 
-const createReason = (kind, outcome, details) => ({
+const CHECKS = new Map([
+  ...Object.entries(CONDITION_CHECKS),
+  ...AMOUNT_KINDS.map((kind) => [kind, checkAmount]),
+  ['RESIDENCE', checkResidence],
+]);
+
+export const createReason = (kind, outcome, details) => ({
   kind,
   outcome,
   cause: null,
@@ -13,44 +38,62 @@ const createReason = (kind, outcome, details) => ({
   ...details,
 });
 
-function getReviewCause(rule, { isSatisfied, cause, evidence = rule.evidence }) {
+export const listMissingFields = (reasons) => reasons.flatMap(({ fields }) => fields ?? []);
+
+function getReviewCause(rule, { isSatisfied, isCategorical, cause }, variant) {
   if (cause) return cause;
   if (isSatisfied) return null;
   if (isSatisfied === null) return 'MISSING_ANSWER';
   if (rule.hasExceptions) return 'HAS_EXCEPTIONS';
-  return evidence === 'CONFIRMED' ? null : 'SINGLE_SOURCE';
+  if (variant === 'RESTRICTED' && !isCategorical) return 'NOTICE_DIFFERS';
+  if (isCategorical || rule.isFromDocument) return null;
+  if (rule.evidence === 'SINGLE') return 'SINGLE_SOURCE';
+  return variant === 'STANDARD' || rule.isNeverRelaxed ? null : 'NOTICE_DIFFERS';
 }
 
-function evaluateAlternatives({ kind, rules }, context) {
-  const alternatives = rules.map((rule) => evaluateRule(rule, context));
-  const passed = alternatives.find(({ outcome }) => outcome === 'PASS');
-  if (passed) return passed;
+function evaluateAlternatives({ kind, rules }, context, variant) {
+  const alternatives = [];
+  for (const rule of rules) {
+    const reason = evaluateRule(rule, context, variant);
+    if (reason.outcome === 'PASS') return reason;
+    alternatives.push(reason);
+  }
   const undecided = alternatives.find(({ isSatisfied, cause }) => isSatisfied !== false || cause === 'NEAR_BOUNDARY');
-  if (undecided) return createReason(kind, 'REVIEW', { cause: undecided.cause, alternatives });
-  // Being engaged has no threshold that a single source could have wrong.
-  const doubted = alternatives.find((reason) => reason.outcome !== 'FAIL' && reason.kind !== 'MARITAL_STATUS');
-  return createReason(kind, doubted ? 'REVIEW' : 'FAIL', {
-    cause: doubted?.cause ?? null,
-    isSatisfied: false,
-    alternatives,
-  });
+  if (undecided) {
+    const fields = listMissingFields(alternatives);
+    return createReason(kind, 'REVIEW', { cause: undecided.cause, alternatives, fields });
+  }
+  const cause = alternatives.find(({ outcome }) => outcome === 'REVIEW')?.cause ?? null;
+  return createReason(kind, cause ? 'REVIEW' : 'FAIL', { cause, isSatisfied: false, alternatives });
 }
 
-/**
- * Returns the reason `{ kind, outcome, cause, isSatisfied, value, limit }` of one rule.
- * `outcome` is PASS, FAIL, REVIEW or NOT_CHECKED. An unmet ANY_OF rule has its `alternatives` instead of a value.
- */
-export function evaluateRule(rule, context) {
-  const { kind } = rule;
-  if (kind === 'ANY_OF') return evaluateAlternatives(rule, context);
+function evaluateConjunction({ rules }, context, variant) {
+  const reasons = [];
+  for (const rule of rules) {
+    const reason = evaluateRule(rule, context, variant);
+    if (reason.outcome === 'FAIL') return reason;
+    reasons.push(reason);
+  }
+  const undecided = reasons.find(({ outcome }) => outcome === 'REVIEW');
+  return undecided ? { ...undecided, fields: listMissingFields(reasons) } : reasons[0];
+}
+
+/** Returns the Reason of one rule in a Context. `variant` is that of the notice. */
+export function evaluateRule(rule, context, variant = 'STANDARD') {
+  const { kind, documentPage } = rule;
+  if (kind === 'ANY_OF') return evaluateAlternatives(rule, context, variant);
+  if (kind === 'ALL_OF') return evaluateConjunction(rule, context, variant);
   if (kind === 'MANUAL') return createReason(kind, 'NOT_CHECKED', { limit: rule.limit });
+  if (rule.isWaived) return createReason(kind, 'PASS', { isSatisfied: true, waiver: 'DOCUMENT', documentPage });
   const result = CHECKS.get(kind)?.(rule, context);
   if (!result) return createReason('UNKNOWN_RULE', 'REVIEW', { cause: 'UNKNOWN_RULE' });
 
-  const { isSatisfied, value, limit = rule.limit } = result;
-  const details = { isSatisfied, value, limit };
-  if (isSatisfied === null && rule.isAdvisory) return createReason(kind, 'NOT_CHECKED', details);
-  const cause = getReviewCause(rule, result) ?? (isSatisfied || context.isStandard ? null : 'NOTICE_DIFFERS');
-  if (cause) return createReason(kind, 'REVIEW', { ...details, cause });
-  return createReason(kind, isSatisfied ? 'PASS' : 'FAIL', details);
+  const { isSatisfied, value, limit = rule.limit, fields } = result;
+  if (isSatisfied === null && rule.isAdvisory) return createReason(kind, 'NOT_CHECKED', { value, limit });
+  const cause = getReviewCause(rule, result, variant);
+  const decidedOutcome = isSatisfied ? 'PASS' : 'FAIL';
+  const reason = { kind, outcome: cause ? 'REVIEW' : decidedOutcome, cause, isSatisfied, value, limit };
+  if (fields) reason.fields = fields;
+  if (documentPage) reason.documentPage = documentPage;
+  return reason;
 }

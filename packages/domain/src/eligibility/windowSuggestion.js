@@ -1,7 +1,11 @@
-import { FINAL_WINDOW_ID, hasDeadlinePassed, listDeadlines } from '../deadlines.js';
-import { evaluateEligibility } from './evaluation.js';
+import { memoizeByArgument } from '../cache.js';
+import { FINAL_WINDOW_ID, getClosingTimestamp, hasDeadlinePassed, listDeadlines } from '../deadlines.js';
+import { getEligibilityEvaluator } from './evaluation.js';
 import { includesKeyword } from './keywords.js';
-import { findNoticeRules, isCategoryAnnounced } from './noticeRules.js';
+import { coversGroup } from './recruitment.js';
+
+// The notice's groups can be incomplete, so every category of the programme takes part.
+const removeGroups = memoizeByArgument((notice) => ({ ...notice, applicantGroups: [] }));
 
 // A label such as "신혼부부 특별공급" names its own category; a bare "특별공급" is shared by every special category.
 function findWindowCategories({ label, applicantGroups }, results) {
@@ -20,7 +24,7 @@ function isOwnWindow(deadline, results, variant) {
   if (categories.some(({ isMember }) => isMember)) return true;
   const isFullyDescribed =
     categories.length > 0 &&
-    deadline.applicantGroups.every((group) => results.some(({ category }) => isCategoryAnnounced(category, [group])));
+    deadline.applicantGroups.every((group) => results.some(({ category }) => coversGroup(category, group)));
   const isRuledOut = variant === 'STANDARD' && categories.every(({ isMember }) => isMember === false);
   return isFullyDescribed && isRuledOut ? false : null;
 }
@@ -30,15 +34,19 @@ function isOwnWindow(deadline, results, variant) {
  * It never skips an earlier window that could be theirs, so amounts, which are estimates, play no part.
  */
 export function suggestWindowId(notice, profile, ruleSets, now) {
-  // The notice's groups can be incomplete, so every category of the programme takes part.
-  const openNotice = { ...notice, applicantGroups: [] };
-  const noticeRules = findNoticeRules(openNotice, ruleSets);
+  if (!notice.applicationWindows?.length) return null;
+  const evaluator = getEligibilityEvaluator(profile, ruleSets);
+  const noticeRules = evaluator.getRules(removeGroups(notice));
   if (!noticeRules) return null;
-  const { categories } = evaluateEligibility(openNotice, profile, ruleSets);
+  const { categories } = evaluator.getResult(removeGroups(notice));
   const candidates = listDeadlines(notice)
     .filter((deadline) => deadline.windowId !== FINAL_WINDOW_ID && !hasDeadlinePassed(deadline, now))
-    .filter(({ label }) => !includesKeyword(label ?? '', noticeRules.ruleSet.invitationWindowKeywords))
+    .filter(
+      ({ label, isRestricted }) =>
+        !isRestricted && !includesKeyword(label ?? '', noticeRules.ruleSet.invitationWindowKeywords),
+    )
     .map((deadline) => ({ ...deadline, isOwn: isOwnWindow(deadline, categories, noticeRules.variant) }))
     .filter(({ isOwn }) => isOwn !== false);
-  return candidates.find(({ isOwn, date }) => isOwn && date === candidates[0].date)?.windowId ?? null;
+  const closesFirst = (deadline) => getClosingTimestamp(deadline) === getClosingTimestamp(candidates[0]);
+  return candidates.find((deadline) => deadline.isOwn && closesFirst(deadline))?.windowId ?? null;
 }

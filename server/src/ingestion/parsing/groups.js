@@ -1,22 +1,34 @@
-import { APPLICANT_GROUPS } from '@munpae/domain';
+import { APPLICANT_GROUPS, getRentalProgram } from '@munpae/domain';
 import { normalizeField } from './text.js';
 
 // 노부모부양 is absent on purpose: that supply is for the supporting child, not for the elderly parent.
 const GROUP_PATTERNS = {
-  YOUTH: /청년/,
-  NEWLYWED: /신혼/,
-  STUDENT: /대학생|기숙사형/,
-  ELDERLY: /고령자|주거약자/,
+  // LH's unit types contain the misspelling 쳥년.
+  YOUTH: /[청쳥]년/,
+  NEWLYWED: /신혼|미리내집/,
+  STUDENT: /대학생|기숙사형|희망하우징/,
+  ELDERLY: /고령자|주거약자|어르신/,
   GENERAL: /일반(공급|계층)/,
   MULTICHILD: /다자녀/,
   LOW_INCOME: /수급자|차상위|저소득/,
 };
 
-const PROGRAM_GROUPS = [
-  [/행복주택/, ['YOUTH', 'NEWLYWED', 'STUDENT', 'ELDERLY', 'LOW_INCOME']],
-  [/통합공공임대|국민임대/, ['YOUTH', 'NEWLYWED', 'ELDERLY', 'GENERAL', 'MULTICHILD', 'LOW_INCOME']],
-  [/영구임대|매입임대|전세임대/, ['ELDERLY', 'LOW_INCOME']],
-];
+const ADULT_GROUPS = ['YOUTH', 'NEWLYWED', 'ELDERLY', 'GENERAL', 'MULTICHILD', 'LOW_INCOME'];
+const LOW_INCOME_GROUPS = ['ELDERLY', 'GENERAL', 'LOW_INCOME'];
+
+/** The groups that a programme usually recruits, by housing type or rental programme. */
+const PROGRAM_GROUPS = {
+  HAPPY: ['YOUTH', 'NEWLYWED', 'STUDENT', 'ELDERLY', 'LOW_INCOME'],
+  NATIONAL_RENTAL: ADULT_GROUPS,
+  INTEGRATED: ADULT_GROUPS,
+  PERMANENT: LOW_INCOME_GROUPS,
+  PURCHASED: LOW_INCOME_GROUPS,
+  JEONSE_LEASE: LOW_INCOME_GROUPS,
+  YOUTH_SAFE: ['YOUTH', 'NEWLYWED', 'STUDENT'],
+};
+
+// These have a separate programme for each group, such as 청년 매입임대.
+const GROUP_PROGRAM_PATTERN = /매입임대|전세임대|기숙사형|미리내집|희망하우징/;
 
 /** Returns the applicant groups that labels such as `16A(대학생,청년)` name. */
 export function parseGroups(labels) {
@@ -24,11 +36,15 @@ export function parseGroups(labels) {
   return APPLICANT_GROUPS.filter((group) => GROUP_PATTERNS[group].test(text));
 }
 
+/** A group in a title limits the notice only if it is part of the programme's name. */
 function getProgramGroups({ title, housingType, programName }) {
-  if (housingType === 'SECURE_JEONSE') return ['GENERAL'];
+  const program = getRentalProgram({ title, housingType, programName }) ?? housingType;
   const titleGroups = parseGroups([title]);
-  if (titleGroups.length > 0) return titleGroups;
-  return PROGRAM_GROUPS.find(([pattern]) => pattern.test(programName))?.[1] ?? ['GENERAL'];
+  const isGroupProgram =
+    housingType === 'OTHER_RENTAL' && program !== 'YOUTH_SAFE' && GROUP_PROGRAM_PATTERN.test(`${programName} ${title}`);
+  if (!isGroupProgram || titleGroups.length === 0) return PROGRAM_GROUPS[program] ?? ['GENERAL'];
+  // The youth programmes admit students of any age.
+  return titleGroups.includes('YOUTH') ? [...titleGroups, 'STUDENT'] : titleGroups;
 }
 
 /**
