@@ -178,8 +178,9 @@ async function runSequence(hasToken, actions, displayedKinds) {
     async toggleMerge() {
       // A device that missed a split would not restore the choices that the next merge combines.
       if (!isMerged && isMergeUnsynced()) return;
+      if (isMerged) model.splitChoices({ wasMergeSynced: !isMergeUnsynced() });
+      else model.mergeChoices();
       isMerged = !isMerged;
-      (isMerged ? model.mergeChoices : model.splitChoices)();
       await publishChanges(RENTAL_ID, DUPLICATE_ID);
     },
     sync: () => runSync(device.sync),

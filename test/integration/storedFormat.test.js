@@ -4,32 +4,34 @@ import { createManualClock } from '../support/appServices.js';
 import { createTestDevice, launchApp } from '../support/appStores.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
 import { createMultiWindowNotice } from '../support/notices.js';
-import { V1_STORAGE_VALUES } from '../support/storedFormats.js';
+import { V1_STORAGE_VALUES, V2_STORAGE_VALUES } from '../support/storedFormats.js';
 
-test('opens the storage of format version 1 without a connection', async () => {
-  const { services, server } = createTestDevice([], { storage: createMemoryStorage(V1_STORAGE_VALUES) });
-  server.isReachable = false;
-  const app = await launchApp(services);
-  await app.flushAll();
+for (const [index, values] of [V1_STORAGE_VALUES, V2_STORAGE_VALUES].entries()) {
+  test(`opens the storage of format version ${index + 1} without a connection`, async () => {
+    const { services, server } = createTestDevice([], { storage: createMemoryStorage(values) });
+    server.isReachable = false;
+    const app = await launchApp(services);
+    await app.flushAll();
 
-  assert.deepEqual(
-    Object.keys(app.stores).filter((name) => app[name].loadError),
-    [],
-  );
-  assert.deepEqual(
-    app.notices.listedNotices.map(({ id }) => id),
-    ['LH:1001', 'LH:2001'],
-  );
-  assert.equal(app.notices.lastSyncAt, '2026-12-28T03:00:00.000Z');
-  assert.equal(app.settings.locale, 'ko');
-  assert.deepEqual(app.filters.filters.districts, ['41:안산시']);
-  assert.equal(app.profile.profile.birthDate, '1998-03-05');
-  assert.equal(app.bookmarks.bookmarksById['LH:2001'].windowId, 'special');
-  assert.deepEqual(
-    (await services.notifications.listScheduled()).map(({ fireAt }) => fireAt),
-    ['2027-01-15T20:30:00+09:00', '2027-01-17T20:30:00+09:00'].map(Date.parse),
-  );
-});
+    assert.deepEqual(
+      Object.keys(app.stores).filter((name) => app[name].loadError),
+      [],
+    );
+    assert.deepEqual(
+      app.notices.listedNotices.map(({ id }) => id),
+      ['LH:1001', 'LH:2001'],
+    );
+    assert.equal(app.notices.lastSyncAt, '2026-12-28T03:00:00.000Z');
+    assert.equal(app.settings.locale, 'ko');
+    assert.deepEqual(app.filters.filters.districts, ['41:안산시']);
+    assert.equal(app.profile.profile.birthDate, '1998-03-05');
+    assert.equal(app.bookmarks.bookmarksById['LH:2001'].windowId, 'special');
+    assert.deepEqual(
+      (await services.notifications.listScheduled()).map(({ fireAt }) => fireAt),
+      ['2027-01-15T20:30:00+09:00', '2027-01-17T20:30:00+09:00'].map(Date.parse),
+    );
+  });
+}
 
 /** Launches on the version 1 storage at `koreaTime`, after `patch` to its bookmark, with `notice` on the server. */
 async function launchVersion1({ patch, koreaTime, notice }) {

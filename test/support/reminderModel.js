@@ -147,16 +147,19 @@ export function createReminderModel() {
       const isEdited =
         own.isApplied !== moved.isApplied || (own.isApplied && own.isFollowUpMuted !== moved.isFollowUpMuted);
       model.hasUnsentChoice ||= isEdited;
-      merge = { own, moved, fields, isEdited, displayedIds: inheritHistory(DUPLICATE_ID, RENTAL_ID) };
+      const lastChange = model.lastChanges.get(RENTAL_ID);
+      merge = { own, moved, fields, isEdited, lastChange, displayedIds: inheritHistory(DUPLICATE_ID, RENTAL_ID) };
     },
 
     /** Gives the duplicate its choices back. The rental gets its own back, unless the user has edited them since. */
-    splitChoices() {
+    splitChoices({ wasMergeSynced }) {
       const { own, moved, fields, isEdited } = merge;
       const merged = model.choices.get(RENTAL_ID);
       const isUnchanged = JSON.stringify(pickFields(merged)) === JSON.stringify(fields);
       model.choices.set(RENTAL_ID, createChoice(merged, pickFields(isUnchanged ? own : merged), null));
-      model.choices.set(DUPLICATE_ID, createChoice(merged, pickFields(moved), null));
+      const wasMergeSeen = wasMergeSynced || model.lastChanges.get(RENTAL_ID) !== merge.lastChange;
+      const previous = wasMergeSeen ? merged : { ...moved, seenNotice: null };
+      model.choices.set(DUPLICATE_ID, createChoice(previous, pickFields(moved), null));
       model.hasUnsentChoice ||= isEdited;
       inheritHistory(RENTAL_ID, DUPLICATE_ID);
       merge = null;

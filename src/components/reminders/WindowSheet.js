@@ -20,6 +20,7 @@ export default function WindowSheet({ notice, currentDeadline, offsetDays, onSel
   const reminderTime = useSettingsStore((state) => state.reminderTime);
   const suggestedWindowId = useSuggestedWindow()(notice, now);
 
+  const explanationKey = currentDeadline.origin === 'CHOSEN' ? 'explanation' : 'defaultExplanation';
   const getLabel = (deadline) => formatDeadlineLabel(i18n, deadline);
 
   function getWarning(deadline) {
@@ -59,7 +60,7 @@ export default function WindowSheet({ notice, currentDeadline, offsetDays, onSel
 
   return (
     <BottomSheet title={t('reminders.window.question')} onClose={onClose}>
-      <StyledText>{t('reminders.window.explanation', { label: getLabel(currentDeadline) })}</StyledText>
+      <StyledText>{t(`reminders.window.${explanationKey}`, { label: getLabel(currentDeadline) })}</StyledText>
       <View role="radiogroup" aria-label={t('reminders.window.question')} style={styles.options}>
         {listDeadlines(notice).map(renderOption)}
       </View>

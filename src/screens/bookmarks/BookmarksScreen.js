@@ -52,10 +52,10 @@ export default function BookmarksScreen({ navigation }) {
   );
 
   const headerActions = (
-    <>
+    <View style={styles.actions}>
       <CompareButton notices={notices} />
       <CalendarExportButton variant="header" notices={notices} />
-    </>
+    </View>
   );
 
   const emptyPanel = (
@@ -86,6 +86,7 @@ export default function BookmarksScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
   content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.md },
   row: { paddingBottom: spacing.md },
 });
