@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { statusTones } from '../../theme';
 import StyledText from '../common/StyledText';
 
@@ -13,6 +14,7 @@ function StatusDot({ status }) {
       variant="dot"
       color={statusTones[status].marker}
       maxScale={MAX_SCALE}
+      style={styles.dot}
     >
       ●
     </StyledText>
@@ -20,3 +22,8 @@ function StatusDot({ status }) {
 }
 
 export default memo(StatusDot);
+
+const styles = StyleSheet.create({
+  // In a browser, a line height of its own would enlarge the line that holds the dot.
+  dot: Platform.select({ web: { lineHeight: 0 }, default: {} }),
+});

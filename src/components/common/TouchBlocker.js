@@ -6,5 +6,12 @@ import { touchBlockStore } from '../../feedback/touchBlock';
 export default function TouchBlocker() {
   const isBlocking = useStore(touchBlockStore, (state) => state.isBlocking);
   if (!isBlocking) return null;
-  return <View testID="touch-blocker" onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;
+  return (
+    <View
+      testID="touch-blocker"
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
