@@ -78,13 +78,13 @@ export default function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  icon: { height: sizes.icon + spacing.xs },
+  // The badge is aligned to the right edge of this box.
+  icon: { width: sizes.tabBar, height: sizes.icon + spacing.xs },
   // Uses the item's padding, so that the longest enlarged label fits on one line at 320 points.
   label: { marginHorizontal: -spacing.sm },
   badge: {
     ...textVariants.captionStrong,
     ...getScaleLimitStyle('captionStrong', 1),
-    end: -spacing.sm,
     maxWidth: sizes.touchTarget,
     color: tones.accent.text,
     backgroundColor: tones.accent.background,
