@@ -13,3 +13,10 @@ export function memoizeByArgument(compute) {
   const results = new WeakMap();
   return (argument) => getOrCreate(results, argument, compute);
 }
+
+/** Returns a Map from each key to its items, like `Map.groupBy`, which Node 20 lacks. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) getOrCreate(groups, getKey(item), () => []).push(item);
+  return groups;
+}

@@ -1,4 +1,4 @@
-import { getOrCreate, memoizeByArgument } from './cache.js';
+import { groupBy, memoizeByArgument } from './cache.js';
 import { listWindowDeadlines } from './deadlines.js';
 
 /**
@@ -12,11 +12,7 @@ import { listWindowDeadlines } from './deadlines.js';
  * @property {boolean} [isBookmarked]
  */
 
-function groupBy(items, getKey) {
-  const groups = new Map();
-  for (const item of items) getOrCreate(groups, getKey(item), () => []).push(item);
-  return [...groups.values()];
-}
+const listGroups = (items, getKey) => [...groupBy(items, getKey).values()];
 
 const listLabels = (periods) => [...new Set(periods.map(({ label }) => label).filter(Boolean))];
 
@@ -32,14 +28,14 @@ function listWindowEvents(notice) {
     openings.push({ startDate: applyStart });
   }
   return [
-    ...groupBy(openings, ({ startDate }) => startDate).map((group) => ({
+    ...listGroups(openings, ({ startDate }) => startDate).map((group) => ({
       date: group[0].startDate,
       kind: 'APPLY_START',
       notice,
       time: null,
       labels: listLabels(group),
     })),
-    ...groupBy(closings, ({ date, time }) => `${date} ${time}`).map((group) => ({
+    ...listGroups(closings, ({ date, time }) => `${date} ${time}`).map((group) => ({
       date: group[0].date,
       kind: 'APPLY_END',
       notice,

@@ -1,4 +1,6 @@
-import { compareStrings } from '@munpae/domain';
+import { compareStrings, groupBy } from '@munpae/domain';
+
+export { groupBy };
 
 export const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
@@ -13,16 +15,6 @@ export const findMinimum = (values) => listUnique(values).sort(compareStrings)[0
 
 /** Returns the largest known number, date or time, or null. */
 export const findMaximum = (values) => listUnique(values).sort(compareStrings).at(-1) ?? null;
-
-export function groupBy(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
-}
 
 /** Returns the items in an order that depends only on their content, since providers do not keep theirs stable. */
 export const sortByContent = (items) =>
