@@ -38,6 +38,13 @@ export default function TabHeader({ title, eyebrow, action, children }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, padding: spacing.md, backgroundColor: colors.header },
-  titleRow: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titles: { flex: 1, paddingLeft: spacing.xs },
+  titleRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.xs },
 });
