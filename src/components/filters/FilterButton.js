@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import useActiveFilters from '../../hooks/useActiveFilters';
 import useI18n from '../../hooks/useI18n';
 import IconButton from '../common/IconButton';
@@ -19,7 +19,7 @@ export default function FilterButton({ selectFilters = selectAllFilters, variant
         variant={variant}
         label={count > 0 ? t('filters.openWithCount', { count }) : t('filters.title')}
         count={count}
-        onPress={() => setIsOpen(true)}
+        onPress={() => startTransition(() => setIsOpen(true))}
         style={style}
       />
       {isOpen && <FilterSheet selectFilters={selectFilters} onClose={closeSheet} />}
