@@ -1,6 +1,7 @@
 import { createRentTable, createScheduleTable, formatPrintedDate } from './noticeBlocks.js';
 import { writePdf } from './writePdf.js';
 
+const CALL_CENTERS = { GH: '1588-0466', HUG: '1566-9009', SH: '1600-3456' };
 const CAR_LIMIT = '자동차가액 4,542만원 이하';
 const LIMITS_BY_PROGRAM = {
   행복주택: [
@@ -39,17 +40,17 @@ function createRentPage({ name, unitTypes }) {
   return ['■ 임대조건', createRentTable(rents)];
 }
 
-/** Resolves to the PDF of a post of the GH or HUG mock. About half of the 행복주택 and 국민임대 waive their tests. */
+/** Resolves to the PDF of a post of the GH, HUG or SH mock. About half of the 행복주택 and 국민임대 waive their tests. */
 export function createSampleDocument({ notice, schedule }) {
   const { program, postedAt } = notice;
   const isHug = notice.sources.includes('HUG');
-  // Scattered homes are priced in a separate list.
-  const rentPages = isHug || program.name === '매입임대' ? [] : notice.sites.map(createRentPage);
+  // Scattered homes are priced in a separate list, and SH's tables are not read.
+  const rentPages = notice.sources[0] !== 'GH' || program.name === '매입임대' ? [] : notice.sites.map(createRentPage);
   return writePdf([
     [
       `${notice.title ?? program.name} 공고 (입주자모집공고일: ${formatPrintedDate(postedAt)})`,
       '• 개발용 예시 공고이므로 실제 신청은 불가합니다.',
-      `• 콜센터(${isHug ? '1566-9009' : '1588-0466'})를 통해 상담을 실시하고 있습니다.`,
+      `• 콜센터(${CALL_CENTERS[notice.sources[0]]})를 통해 상담을 실시하고 있습니다.`,
       isHug
         ? '• 온라인 접수만 가능합니다.'
         : '• 인터넷 신청을 원칙으로 하며, 65세 이상 고령자와 장애인에 한하여 현장접수가 가능합니다.',

@@ -1,4 +1,5 @@
 import { sanitizeString } from '../../ingestion/parsing/text.js';
+import { groupBy } from '../../ingestion/parsing/values.js';
 
 /**
  * @typedef {object} Box Text and its position, in points from the top left corner of the document's first page
@@ -41,6 +42,15 @@ const normalizeText = (text) =>
 export const getCenterX = ({ left, right }) => (left + right) / 2;
 export const getCenterY = ({ top, bottom }) => (top + bottom) / 2;
 export const sharesColumn = (first, second) => first.left < second.right && second.left < first.right;
+
+/** Returns `listBoxes(firstPage, lastPage)`, which selects from `boxes` without scanning the whole document. */
+export function indexByPage(boxes) {
+  const boxesByPage = groupBy(boxes, ({ page }) => page);
+  return (firstPage, lastPage) =>
+    [].concat(
+      ...Array.from({ length: lastPage - firstPage + 1 }, (_, index) => boxesByPage.get(firstPage + index) ?? []),
+    );
+}
 
 function splitLines(fragments) {
   const lines = [];

@@ -1,4 +1,4 @@
-import { buildCells, getCenterX, getCenterY, sharesColumn } from './layout.js';
+import { buildCells, getCenterX, indexByPage, sharesColumn } from './layout.js';
 
 /**
  * @typedef {object} RentTable One set of 계, 계약금, 잔금 and 월임대료 columns
@@ -16,6 +16,7 @@ const MAX_CAPTION_DISTANCE = 16;
 const MAX_ROW_GAP = 30;
 const BASELINE_TOLERANCE = 0.6;
 
+const MAX_CONTINUATION_PAGE_COUNT = 5;
 const DEPOSIT_RANGE_KRW = [500_000, 1_500_000_000];
 const RENT_RANGE_KRW = [10_000, 5_000_000];
 const NUMBER_PATTERN = /(?<![\d.,])\d{1,3}(?:,\d{3})*(?![\d.,%A-Za-z])/g;
@@ -41,10 +42,8 @@ const findNearest = (boxes, x) =>
   boxes.toSorted((first, second) => Math.abs(getCenterX(first) - x) - Math.abs(getCenterX(second) - x))[0];
 
 function findHeaders(runs, downPaymentRun) {
-  const { top, size, page } = downPaymentRun;
-  const headerRuns = runs.filter(
-    (run) => run.page === page && run.top > top - MAX_HEADER_HEIGHT * size && run.top < top + 2 * size,
-  );
+  const { top, size } = downPaymentRun;
+  const headerRuns = runs.filter((run) => run.top > top - MAX_HEADER_HEIGHT * size && run.top < top + 2 * size);
   const [downPayment] = splitRun(downPaymentRun, /계 ?약 ?금( ?\(.*?\))?/g);
   const findNext = (pattern, box) => {
     const candidates = headerRuns.filter(({ key }) => key.length < 20).flatMap((run) => splitRun(run, pattern));
@@ -59,17 +58,16 @@ function findHeaders(runs, downPaymentRun) {
     totals.filter(({ right }) => right <= downPayment.left),
     downPayment.left,
   );
-  if (!total || !balance || balance.text === '중도금' || !headerRuns.some(({ key }) => /보증금|전세금/.test(key)))
-    return undefined;
+  // A sale's instalments and a price's components also add up.
+  const isDeposit = balance?.text !== '중도금' && headerRuns.some(({ key }) => /보증금|전세금/.test(key));
+  if (!total || !balance || !isDeposit) return undefined;
   return { total, downPayment, balance, rent: findNext(/임 ?대 ?료/g, balance), headerRuns };
 }
 
 /** Returns the runs from a header down to the next paragraph, header or blank space, in drawing order. */
 function listBodyRuns(runs, { downPayment, balance }) {
   const amountColumns = { left: downPayment.left, right: balance.right };
-  const runsBelow = runs.filter(
-    ({ top, page }) => top > downPayment.top + downPayment.size / 2 && page < downPayment.page + 6,
-  );
+  const runsBelow = runs.filter(({ top }) => top > downPayment.top + downPayment.size / 2);
   let bottom = downPayment.top;
   for (const run of runsBelow.toSorted((first, second) => first.top - second.top)) {
     const isEnd = sharesColumn(run, amountColumns) && PROSE_PATTERN.test(run.key);
@@ -124,27 +122,31 @@ function readRows(bodyRuns, headers, unitKrw) {
   });
 }
 
+/** @returns {RentTable | undefined} */
+function readTable(listRuns, downPaymentRun) {
+  const { top, size, page } = downPaymentRun;
+  const headers = findHeaders(listRuns(page, page), downPaymentRun);
+  if (!headers) return undefined;
+  const captions = listRuns(page - 1, page)
+    .filter((run) => run.top < top && run.top > top - MAX_CAPTION_DISTANCE * size)
+    .sort((first, second) => second.top - first.top);
+  const headerCells = buildCells(headers.headerRuns);
+  const bodyRuns = listBodyRuns(listRuns(page, page + MAX_CONTINUATION_PAGE_COUNT), headers);
+  const rows = readRows(bodyRuns, headers, findDepositUnit(headerCells, captions, headers));
+  rows.sort((first, second) => first.box.top - second.box.top);
+  return { downPaymentHeader: headers.downPayment, headerCells, captions, bodyRuns, rows };
+}
+
 /**
  * Returns the tables that divide a deposit into 계약금 and 잔금, in order.
  *
  * @returns {RentTable[]}
  */
 export function listRentTables(runs) {
+  const listRuns = indexByPage(runs);
   return runs
     .filter(({ key }) => DOWN_PAYMENT_PATTERN.test(key))
-    .map((run) => findHeaders(runs, run))
-    .filter(Boolean)
-    .map((headers) => {
-      const { top, size } = headers.downPayment;
-      const captions = runs
-        .filter((run) => run.top < top && run.top > top - MAX_CAPTION_DISTANCE * size)
-        .sort((first, second) => second.top - first.top);
-      const headerCells = buildCells(headers.headerRuns);
-      const bodyRuns = listBodyRuns(runs, headers);
-      const rows = readRows(bodyRuns, headers, findDepositUnit(headerCells, captions, headers));
-      rows.sort((first, second) => getCenterY(first.box) - getCenterY(second.box));
-      return { downPaymentHeader: headers.downPayment, headerCells, captions, bodyRuns, rows };
-    })
-    .filter(({ rows }) => rows.some(({ amounts }) => amounts))
+    .map((run) => readTable(listRuns, run))
+    .filter((table) => table?.rows.some(({ amounts }) => amounts))
     .sort((first, second) => first.downPaymentHeader.top - second.downPaymentHeader.top);
 }

@@ -1,4 +1,4 @@
-import { getCenterX, getCenterY, sharesColumn } from './layout.js';
+import { getCenterX, getCenterY, indexByPage, sharesColumn } from './layout.js';
 import { startsWithDate } from './scheduleDates.js';
 
 /** @typedef {{ stage: 'APPLICATION' | 'WINNERS', text: string, page: number, isInline?: boolean }} ScheduleEntry */
@@ -114,11 +114,12 @@ function listTableEntries(allCells) {
   const labels = cells
     .filter(({ stage }) => stage && stage !== 'OTHER')
     .sort((first, second) => first.top - second.top);
+  const listCells = indexByPage(cells);
   // A label such as 현장접수 inside a table belongs to the stage of its column.
   const visitedCells = new Set();
   return labels.flatMap((label) => {
     if (visitedCells.has(label)) return [];
-    const nearbyCells = cells.filter(({ page }) => page === label.page || page === label.page + 1);
+    const nearbyCells = listCells(label.page, label.page + 1);
     const { text, bodyCells = [] } = readRow(nearbyCells, label) ?? readColumn(nearbyCells, label) ?? {};
     for (const cell of bodyCells) if (cell.stage === 'APPLICATION') visitedCells.add(cell);
     return text ? { stage: label.stage, text: `${label.key} ${text}`, page: label.page } : [];
