@@ -76,7 +76,8 @@ const styles = StyleSheet.create({
   table: { flexGrow: 1, gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
   divided: surfaces.dividedRow,
-  label: { minWidth: scaleWithText(LABEL_WIDTH, MAX_TEXT_SCALE), flexBasis: 0, flexGrow: 1, paddingTop: 2 },
+  label: { minWidth: scaleWithText(LABEL_WIDTH, MAX_TEXT_SCALE), flexBasis: 0, flexGrow: 1 },
+  // Takes all free width from a label on the same line; a label on its own line fills that line.
   cells: { flexGrow: 1000, flexShrink: 1, flexDirection: 'row', gap: spacing.sm },
   cell: { flex: 1, alignItems: 'flex-start', gap: spacing.xs / 2 },
 });

@@ -14,6 +14,7 @@ import { useClockStore } from '../../hooks/stores';
 import useBookmark from '../../hooks/useBookmark';
 import useDeadline from '../../hooks/useDeadline';
 import useEligibility from '../../hooks/useEligibility';
+import useHasClosed from '../../hooks/useHasClosed';
 import useI18n from '../../hooks/useI18n';
 import useOfferSummary from '../../hooks/useOfferSummary';
 import useOpenNotice from '../../hooks/useOpenNotice';
@@ -101,7 +102,8 @@ export function LocationCell({ notice }) {
 export function EligibilityCell({ notice }) {
   const i18n = useI18n();
   const result = useEligibility(notice);
-  if (result) return <EligibilityStatusBadge eligibilityStatus={result.eligibilityStatus} />;
+  const hasClosed = useHasClosed(notice);
+  if (result) return <EligibilityStatusBadge eligibilityStatus={result.eligibilityStatus} hasClosed={hasClosed} />;
   return <CellText value={formatGroups(i18n, notice.applicantGroups)} />;
 }
 
