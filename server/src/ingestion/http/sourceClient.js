@@ -116,7 +116,10 @@ export function createSourceClient({
     if (!isAllowed) throw new SourceError('AUTH', 'robots.txt disallows the page');
     if (crawlDelayMs <= requestIntervalMs) return;
     requestIntervalMs = crawlDelayMs;
+    // The new limiter does not know about the request for robots.txt.
+    const lastSlot = waitForSlot();
     rateLimiter = createRateLimiter(crawlDelayMs);
+    await lastSlot;
   }
 
   function recordFailure({ name, maxConsecutiveFailures = limits.maxConsecutiveFailures }, error) {

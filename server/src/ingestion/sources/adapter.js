@@ -57,7 +57,8 @@ function sanitizePayload(value) {
   return Object.fromEntries(entries.map(([name, member]) => [sanitizeString(name), sanitizePayload(member)]));
 }
 
-function resolveLimits({ source, isWebsite, limits: sourceLimits }, config) {
+/** Returns a source's limits. `config.requestIntervalMs` cannot shorten the interval of a real website. */
+export function resolveLimits({ source, isWebsite, limits: sourceLimits }, config) {
   const limits = { ...DEFAULT_LIMITS, ...sourceLimits };
   const minIntervalMs = isWebsite && !config.origins?.[source] ? limits.requestIntervalMs : 0;
   return {

@@ -4,9 +4,11 @@ import { test } from 'node:test';
 import { LOCALES } from '@munpae/domain';
 import { loadConfig } from '../../config.js';
 import { parseIssuer } from '../parsing/issuer.js';
+import { resolveLimits } from './adapter.js';
 import {
   getDisabledReason,
   getResultsUrl,
+  getSourceDefinition,
   resolveDownloadUrl,
   SOURCE_DEFINITIONS,
   SOURCE_NAMES,
@@ -68,4 +70,12 @@ test('an optional source has an adapter only if OPTIONAL_SOURCES names it', () =
     () => loadIngestionConfig({ OPTIONAL_SOURCES: 'SH,SEOUL' }),
     /OPTIONAL_SOURCES must be .* SEOUL_YOUTH, SH/,
   );
+});
+
+test('no setting sends the real sites of Seoul more than one request a second', () => {
+  for (const source of ['SH', 'SEOUL_YOUTH']) {
+    const getInterval = (env) => resolveLimits(getSourceDefinition(source), loadIngestionConfig(env)).requestIntervalMs;
+    const environments = [{}, { INGEST_REQUEST_INTERVAL_MS: '0' }, { INGEST_REQUEST_INTERVAL_MS: '3000' }];
+    assert.deepEqual(environments.map(getInterval), [1000, 1000, 3000]);
+  }
 });

@@ -55,6 +55,12 @@ function resolveRepetitions(repetitions) {
   return first.endDate && isDivided ? { ...first, hasSplitDays: differentPeriods.length > 0 } : null;
 }
 
+// Beside those of the website or of the ranks, a later period without a rank or channel is for something else.
+function isUnexplainedExtension({ rank, channels, endDate }, periods) {
+  const mainPeriods = periods.filter((period) => period.rank || period.channels.includes('ONLINE'));
+  return !rank && channels.length === 0 && endDate > findMaximum(mainPeriods.map((period) => period.endDate));
+}
+
 /** Returns one period per rank and set of channels. One period in doubt makes them all unknown. */
 function listApplicationPeriods(stages) {
   const certainStages = stages.filter(({ isUncertain }) => !isUncertain);
@@ -66,7 +72,7 @@ function listApplicationPeriods(stages) {
       ({ rank, channels }) => `${rank} ${channels}`,
     ).values(),
   ].map(resolveRepetitions);
-  if (periods.includes(null)) return [];
+  if (periods.includes(null) || periods.some((period) => isUnexplainedExtension(period, periods))) return [];
   const isExplained = ({ endDate }) => !endDate || periods.some((period) => period.endDate === endDate);
   return stages.filter(({ isUncertain }) => isUncertain).every(isExplained) ? periods : [];
 }

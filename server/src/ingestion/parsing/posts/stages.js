@@ -150,7 +150,8 @@ function listOwnLabels(line, periods, index) {
   // `상시 접수 (모집신청일: …)` gives a period, and `(10.20.까지 연장)` puts the line's period in doubt.
   if (words.endsWith(':')) return [getLabel(line.text), ...words.split(':')];
   const remark = removeSpaces(`${words}${periods[index].text}${suffix.split(/[)\]]/)[0]}`);
-  return REVISED_PATTERN.test(remark) ? [getLabel(line.text), remark] : null;
+  const isException = REVISED_PATTERN.test(remark) || (/접수|신청|순위/.test(remark) && !/도착|제외|불가/.test(remark));
+  return isException ? [getLabel(line.text), remark] : null;
 }
 
 // A mistyped date is kept as an empty period, so that the other ranks' dates do not pass for the whole schedule.
