@@ -33,9 +33,9 @@ export const CREDENTIALS = [...new Set(SOURCE_DEFINITIONS.flatMap(({ credential 
 
 export const getSourceDefinition = (source) => SOURCE_DEFINITIONS.find((definition) => definition.source === source);
 
-/** Returns where a record's results are published, or null. An agency announces its own, also for a portal's copy. */
+/** Returns where a record's results are published, or null. A portal without such a page leaves them to the agency. */
 export const getResultsUrl = ({ source, issuer }) =>
-  getSourceDefinition(issuer)?.resultsUrl ?? getSourceDefinition(source).resultsUrl ?? null;
+  getSourceDefinition(source).resultsUrl ?? getSourceDefinition(issuer)?.resultsUrl ?? null;
 
 /** Returns the setting that keeps `source` off, as a sentence, or null if it is on. `config` is `config.ingestion`. */
 export function getDisabledReason(source, config) {

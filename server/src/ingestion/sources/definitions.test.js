@@ -38,9 +38,9 @@ test('a source without its key has no adapter', () => {
   assert.equal(getDisabledReason('HUG', loadIngestionConfig({})), 'HUG_API_KEY is not set');
 });
 
-test("a portal's copy links to the results of its agency", () => {
+test("a record links to its source's results, or else to its agency's", () => {
   assert.match(getResultsUrl({ source: 'MYHOME', issuer: 'LH' }), /^https:\/\/apply\.lh\.or\.kr\//);
-  assert.match(getResultsUrl({ source: 'APPLYHOME', issuer: '예시도시공사' }), /^https:\/\/www\.applyhome\.co\.kr\//);
+  assert.match(getResultsUrl({ source: 'APPLYHOME', issuer: 'SH' }), /^https:\/\/www\.applyhome\.co\.kr\//);
   assert.equal(getResultsUrl({ source: 'MYHOME', issuer: '예시도시공사' }), null);
 });
 
