@@ -2,6 +2,7 @@
 import { writeFile } from 'node:fs/promises';
 import { isPointInBounds } from '@munpae/domain';
 import { BOUNDARIES, NEW_DISTRICTS } from './generate-districts/boundaries.mjs';
+import { buildOutlineDrawing } from './generate-districts/drawing.mjs';
 import { buildOutlineTopology } from './generate-districts/outlines.mjs';
 import { findCentralSample, findPopulationCenter, samplePopulation } from './generate-districts/population.mjs';
 
@@ -44,8 +45,9 @@ const toLabel = ({ name, lat, lng }) => [name.split(' ').at(-1), lat, lng];
 const labelledDistricts = districts.filter(({ code, lat }) => lat !== null && !retiredCodes.includes(code));
 const regionCodes = [...new Set(districts.map(({ code }) => code.slice(0, 2)))];
 
+const topology = buildOutlineTopology(BOUNDARIES);
 const outlines = {
-  topology: buildOutlineTopology(BOUNDARIES),
+  drawing: buildOutlineDrawing(topology),
   regionLabels: regionCodes.map((code) => toLabel(createRow(code, code, findCentralSample(listSamples(code))))),
   districtLabels: [...labelledDistricts.filter((district) => !isWard(district)), DOKDO_LABEL].map(toLabel),
   wardLabels: labelledDistricts.filter(isWard).map(toLabel),
@@ -53,4 +55,4 @@ const outlines = {
 
 await writeFile(TABLE_URL, `[\n${districts.map((district) => JSON.stringify(district)).join(',\n')}\n]\n`);
 await writeFile(OUTLINES_URL, `${JSON.stringify(outlines)}\n`);
-console.log(`Wrote ${districts.length} districts and ${outlines.topology.arcs.flat().length} outline vertices.`);
+console.log(`Wrote ${districts.length} districts and ${topology.arcs.flat().length} outline vertices.`);

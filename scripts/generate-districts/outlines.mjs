@@ -11,9 +11,13 @@ const QUANTIZATION = 1e4;
 // Dokdo is below both limits, and users expect it on every map of Korea.
 const isOnDokdo = ([lng]) => lng > 131.8;
 
-/** Returns a simplified TopoJSON topology whose `districts` object holds every boundary. */
+/** Returns a simplified TopoJSON topology whose `districts` object holds every boundary, with its province code as `id`. */
 export function buildOutlineTopology(boundaries) {
-  const geometries = boundaries.map(({ polygons }) => ({ type: 'MultiPolygon', coordinates: polygons }));
+  const geometries = boundaries.map(({ code, polygons }) => ({
+    type: 'MultiPolygon',
+    id: code.slice(0, 2),
+    coordinates: polygons,
+  }));
   const detailed = topology({ districts: { type: 'GeometryCollection', geometries } }, QUANTIZATION);
   const weighted = presimplify(detailed);
   for (const vertex of weighted.arcs.flat().filter(isOnDokdo)) vertex[2] = Infinity;
