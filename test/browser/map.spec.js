@@ -12,13 +12,11 @@ import {
 } from '../support/mapNotices.js';
 import { expectNoAxeViolations } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
+import { getMap, getPins } from './support/map.js';
 import { applyFilters, getButton, getCard, getCards, openTab, swipeElement } from './support/screens.js';
 
 const LOCATION_BANNER = 'Turn on location to see notices near you';
 const MAP_SCRIPT_PATTERN = /LeafletMap.*\.js/;
-
-const getMap = (page) => page.getByRole('region', { name: /^Map of notices/ });
-const getPins = (page, { title }) => getMap(page).getByRole('button', { name: title });
 
 async function getCenterDistance(...locators) {
   const boxes = await Promise.all(locators.map((locator) => locator.boundingBox()));
@@ -87,9 +85,9 @@ test.describe('with location granted', () => {
 
 test('a cluster zooms in, and opens a list once it cannot split', async ({ page }) => {
   await page.goto('/map');
-  await getButton(page, 'Group of 3 pins').click();
+  await getButton(page, 'Group of 3 notices').click();
   await expect(getPins(page, JUNGNANG_NOTICE)).toHaveText(/^Closed/);
-  await getButton(page, 'Group of 2 pins').click();
+  await getButton(page, 'Group of 2 notices').click();
   await expect(getCards(page.getByRole('dialog', { name: '2 notices here' }))).toHaveCount(2);
   await expectNoAxeViolations(page);
   await page.getByText(NOWON_NOTICES[1].title).click();
@@ -149,7 +147,7 @@ test('offline, the pin list replaces the map until the connection returns', asyn
 test('a failed download of the map can be retried', async ({ page }) => {
   await page.route(MAP_SCRIPT_PATTERN, (route) => route.abort(), { times: 1 });
   await page.goto('/map');
-  await expect(page.getByText('Map needs a connection')).toBeVisible();
+  await expect(page.getByText('The map could not be loaded')).toBeVisible();
   await getButton(page, 'Try again').click();
   await expect(getPins(page, SUWON_NOTICE)).toBeInViewport();
 });

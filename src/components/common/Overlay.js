@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { blockTouches } from '../../feedback/touchBlock';
-import { colors } from '../../theme';
+import Scrim from './Scrim';
 import TouchBlocker from './TouchBlocker';
 
 /**
@@ -25,7 +25,7 @@ export default function Overlay({ label, onClose, style, children }) {
       onRequestClose={onClose}
     >
       <View style={[styles.overlay, style]}>
-        <View aria-hidden onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={styles.scrim} />
+        <Scrim onPress={onClose} />
         {children}
         <TouchBlocker />
       </View>
@@ -35,5 +35,4 @@ export default function Overlay({ label, onClose, style, children }) {
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, alignItems: 'center' },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
 });

@@ -1,69 +1,20 @@
-import { useCallback, useEffect, useState } from 'react';
-import { useServices, useStores, useSyncStore } from '../../hooks/stores';
-import useFilteredNotices from '../../hooks/useFilteredNotices';
-import useHasNotices from '../../hooks/useHasNotices';
-import useI18n from '../../hooks/useI18n';
-import useRefresh from '../../hooks/useRefresh';
+import { useDeferredValue } from 'react';
+import { useFilterStore, useNoticeStore } from '../../hooks/stores';
+import useMatchingNotices from '../../hooks/useMatchingNotices';
 import ScrollPanel from '../common/ScrollPanel';
-import StatePanel from '../common/StatePanel';
 import NoMatchesPanel from '../notices/NoMatchesPanel';
 import NoticeListState from '../notices/NoticeListState';
-import MapFallback from './MapFallback';
-import NoticeMap from './NoticeMap';
+import MapResults from './MapResults';
 import useMapArea from './useMapArea';
 
-/** Chooses between the map, the pin list that replaces it, and the empty states. The area outlasts all three. */
-export default function MapContent({ userPosition, onLocate }) {
-  const { t } = useI18n();
-  const { config } = useServices();
-  const { sync } = useStores();
-  const hasNotices = useHasNotices();
-  const notices = useFilteredNotices();
-  const area = useMapArea(userPosition);
-  const isOffline = useSyncStore((state) => state.isOffline);
-  const { isRefreshing, refreshNotices } = useRefresh();
-  const [hasLoadError, setHasLoadError] = useState(false);
-  const handleLoadError = useCallback(() => setHasLoadError(true), []);
-
-  useEffect(
-    () => sync.subscribe((state, previous) => previous.isOffline && !state.isOffline && setHasLoadError(false)),
-    [sync],
-  );
-
-  function handleRetry() {
-    setHasLoadError(false);
-    if (isOffline) refreshNotices();
+/** Chooses between the results and the empty states. The area persists across them. */
+export default function MapContent({ location, onLocate }) {
+  const listedNotices = useNoticeStore((state) => state.listedNotices);
+  const filters = useDeferredValue(useFilterStore((state) => state.filters));
+  const notices = useMatchingNotices(listedNotices, filters);
+  const area = useMapArea(location.homePosition);
+  if (notices.length === 0) {
+    return <ScrollPanel>{listedNotices.length > 0 ? <NoMatchesPanel /> : <NoticeListState />}</ScrollPanel>;
   }
-
-  if (notices.length === 0) return <ScrollPanel>{hasNotices ? <NoMatchesPanel /> : <NoticeListState />}</ScrollPanel>;
-  if (config.hasNativeMap && !isOffline && !hasLoadError) {
-    return (
-      <NoticeMap
-        notices={notices}
-        area={area}
-        userPosition={userPosition}
-        onLocate={onLocate}
-        onLoadError={handleLoadError}
-      />
-    );
-  }
-  return (
-    <MapFallback notices={notices} bounds={area.bounds}>
-      {config.hasNativeMap ? (
-        <StatePanel
-          icon="cloud-offline-outline"
-          title={t('map.offline')}
-          actionLabel={t('common.retry')}
-          onAction={handleRetry}
-          isBusy={isRefreshing}
-        />
-      ) : (
-        <StatePanel
-          icon="map-outline"
-          title={t('map.unavailable')}
-          message={t(userPosition ? 'map.nearbyAreaHint' : 'map.capitalAreaHint')}
-        />
-      )}
-    </MapFallback>
-  );
+  return <MapResults notices={notices} filters={filters} area={area} location={location} onLocate={onLocate} />;
 }

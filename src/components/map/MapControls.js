@@ -1,31 +1,42 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
 import { colors, shadows, sizes, spacing } from '../../theme';
 import Chip from '../common/Chip';
-import IconButton from '../common/IconButton';
-import EmptyAreaPanel from './EmptyAreaPanel';
-import { formatCount } from './mapText';
+import LocateButton from './LocateButton';
+import { formatCount, formatEmptyArea } from './mapText';
 import MapToolbar from './MapToolbar';
-import PinListSheet from './PinListSheet';
-import useAreaSearch from './useAreaSearch';
 
-/** The controls that float over the map. The bottom row gives way to a pin's sheet. */
-export default function MapControls({ notices, bounds, isSheetOpen, onLocate, onShowAll }) {
+function formatMessage(t, { search: { status }, areaSitesByNotice, unlocatedNotices }, isLocating) {
+  const count = areaSitesByNotice.size;
+  if (status && (status !== 'FRESH' || count > 0)) return formatCount(t, `map.result.${status}`, count);
+  if (isLocating && !status) return t('map.location.pending');
+  return count === 0 ? formatEmptyArea(t, unlocatedNotices.length) : null;
+}
+
+/** The controls that float over the map. The bottom row is hidden while a pin's sheet is open. */
+export default function MapControls({ results, location, isSheetOpen, onLocate, onShowAll, onOpenList }) {
   const { t } = useI18n();
-  const { areaNotices, status, searchArea } = useAreaSearch(notices, bounds);
-  const [isListOpen, setIsListOpen] = useState(false);
-  const count = areaNotices.length;
-  const emptyMessage = count === 0 ? t('map.emptyArea') : null;
+  const count = results.areaSitesByNotice.size;
+
+  function searchArea() {
+    location.cancelCentering();
+    results.search.searchArea();
+  }
+
+  function openAreaList() {
+    location.cancelCentering();
+    onOpenList({ kind: 'AREA' });
+  }
+
   return (
     <View style={styles.overlay}>
       <MapToolbar
-        notices={notices}
-        message={status ? formatCount(t, `map.result.${status}`, count) : emptyMessage}
+        unlocatedCount={results.unlocatedNotices.length}
+        message={formatMessage(t, results, location.isLocating)}
         onSearch={searchArea}
-      >
-        {count === 0 && <Chip role="button" label={t('map.showAll')} onPress={onShowAll} />}
-      </MapToolbar>
+        onOpenList={onOpenList}
+        onShowAll={count === 0 ? onShowAll : undefined}
+      />
       {!isSheetOpen && (
         <View style={styles.bottomRow}>
           <Chip
@@ -33,26 +44,11 @@ export default function MapControls({ notices, bounds, isSheetOpen, onLocate, on
             isSelected
             icon="list"
             label={formatCount(t, 'map.list', count)}
-            onPress={() => setIsListOpen(true)}
+            onPress={openAreaList}
             style={styles.listButton}
           />
-          <IconButton
-            variant="outline"
-            icon="locate"
-            label={t('map.locate')}
-            onPress={onLocate}
-            style={styles.locateButton}
-          />
+          <LocateButton isLocating={location.isLocating} onPress={onLocate} style={styles.locateButton} />
         </View>
-      )}
-      {isListOpen && (
-        <PinListSheet
-          title={formatCount(t, 'map.result.FRESH', count)}
-          hint={t('map.approximateHint')}
-          notices={areaNotices}
-          emptyState={<EmptyAreaPanel onShowAll={onShowAll} />}
-          onClose={() => setIsListOpen(false)}
-        />
       )}
     </View>
   );

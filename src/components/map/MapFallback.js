@@ -1,41 +1,53 @@
-import { listLocatedSites } from '@munpae/domain';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
 import { colors, spacing } from '../../theme';
-import Chip from '../common/Chip';
 import StyledText from '../common/StyledText';
 import EmptyAreaPanel from './EmptyAreaPanel';
+import { mergeSitesByNotice } from './mapPoints';
 import { formatCount } from './mapText';
 import MapToolbar from './MapToolbar';
 import PinList from './PinList';
-import useAreaSearch from './useAreaSearch';
 
-/** The pin list, under `children` that say why there is no map. It covers the country until the user searches `bounds`. */
-export default function MapFallback({ notices, bounds, children }) {
+/** The pin list, under `children` that say why there is no map. It covers the country until the user searches the area. */
+export default function MapFallback({ results, onOpenList, children }) {
   const { t } = useI18n();
-  const { areaNotices, status, searchArea } = useAreaSearch(notices, bounds);
+  const { filters, points, unlocatedNotices, areaSitesByNotice, search } = results;
   const [isAreaOnly, setIsAreaOnly] = useState(false);
-  const locatedNotices = useMemo(() => notices.filter((notice) => listLocatedSites(notice).length > 0), [notices]);
-  const listedNotices = isAreaOnly ? areaNotices : locatedNotices;
+  const nationwideSitesByNotice = useMemo(() => mergeSitesByNotice(points), [points]);
+  const sitesByNotice = isAreaOnly ? areaSitesByNotice : nationwideSitesByNotice;
+  const countKey = isAreaOnly ? `map.result.${search.status ?? 'FRESH'}` : 'map.nationwideCount';
+  const isSearchIncomplete = isAreaOnly && search.status !== null && search.status !== 'FRESH';
 
   function handleSearch() {
     setIsAreaOnly(true);
-    searchArea();
+    search.searchArea();
   }
 
   const header = (
     <>
       <View style={styles.tileArea}>{children}</View>
-      <MapToolbar notices={notices} onSearch={handleSearch}>
-        {isAreaOnly && <Chip role="button" label={t('map.showAll')} onPress={() => setIsAreaOnly(false)} />}
-      </MapToolbar>
-      <StyledText aria-live="polite" variant="label" style={styles.count}>
-        {formatCount(t, isAreaOnly ? `map.result.${status ?? 'FRESH'}` : 'map.nationwideCount', listedNotices.length)}
-      </StyledText>
+      <MapToolbar
+        unlocatedCount={unlocatedNotices.length}
+        onSearch={handleSearch}
+        onOpenList={onOpenList}
+        onShowAll={isAreaOnly ? () => setIsAreaOnly(false) : undefined}
+      />
+      {(sitesByNotice.size > 0 || isSearchIncomplete) && (
+        <StyledText aria-live="polite" variant="label" style={styles.count}>
+          {formatCount(t, countKey, sitesByNotice.size)}
+        </StyledText>
+      )}
     </>
   );
-  return <PinList notices={listedNotices} ListHeaderComponent={header} ListEmptyComponent={EmptyAreaPanel} />;
+  return (
+    <PinList
+      sitesByNotice={sitesByNotice}
+      filters={filters}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<EmptyAreaPanel unlocatedCount={unlocatedNotices.length} onOpenList={onOpenList} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,10 +6,10 @@ import { colors, radius, spacing } from '../../theme';
 import Chip from '../common/Chip';
 import StyledText from '../common/StyledText';
 import WrapRow from '../common/WrapRow';
-import UnlocatedButton from './UnlocatedButton';
+import { formatCount } from './mapText';
 
-/** The row of chips, above a search's result `message` and an action passed as `children`. */
-export default function MapToolbar({ notices, message, onSearch, children }) {
+/** The row of chips, above a status `message`. "Show all regions" appears only with `onShowAll`. */
+export default function MapToolbar({ unlocatedCount, message, onSearch, onOpenList, onShowAll }) {
   const { t } = useI18n();
   const query = useFilterStore((state) => state.filters.query.trim());
   const updateFilters = useFilterStore((state) => state.updateFilters);
@@ -20,7 +20,11 @@ export default function MapToolbar({ notices, message, onSearch, children }) {
     <View style={styles.toolbar}>
       <WrapRow style={styles.chips}>
         <Chip role="button" isSelected icon="refresh" label={t('map.searchArea')} onPress={onSearch} />
-        <UnlocatedButton notices={notices} />
+        <Chip
+          role="button"
+          label={formatCount(t, 'map.noLocation', unlocatedCount)}
+          onPress={() => onOpenList({ kind: 'UNLOCATED' })}
+        />
         {/* Browse's query filters the pins too, and the filter sheet does not show it. */}
         {query ? (
           <Chip
@@ -40,7 +44,7 @@ export default function MapToolbar({ notices, message, onSearch, children }) {
           </StyledText>
         ) : null}
       </View>
-      {children ? <View style={styles.action}>{children}</View> : null}
+      {onShowAll && <Chip role="button" label={t('map.showAll')} onPress={onShowAll} style={styles.action} />}
     </View>
   );
 }
@@ -48,8 +52,8 @@ export default function MapToolbar({ notices, message, onSearch, children }) {
 const styles = StyleSheet.create({
   toolbar: { alignItems: 'center', paddingHorizontal: spacing.sm, paddingTop: spacing.md, pointerEvents: 'box-none' },
   chips: { alignSelf: 'stretch', justifyContent: 'center', pointerEvents: 'box-none' },
-  action: { maxWidth: '100%', marginTop: spacing.sm },
-  status: { maxWidth: '100%' },
+  action: { marginTop: spacing.sm },
+  status: { maxWidth: '100%', pointerEvents: 'none' },
   message: {
     marginTop: spacing.sm,
     paddingHorizontal: spacing.md,

@@ -1,23 +1,29 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
-import { colors, radius, roundedTextClip, sizes, spacing, statusTones } from '../../theme';
+import { colors, radius, roundedTextClip, sizes, spacing, statusTones, tones } from '../../theme';
 import Icon from '../common/Icon';
 import StyledText from '../common/StyledText';
 
+const PIN_TONES = {
+  ...statusTones,
+  POSTPONED: { ...tones.caution, marker: tones.caution.text },
+  START_UNKNOWN: statusTones.UPCOMING,
+};
+
 /** A pin under its status name, so that colour is not the only cue, or without `status` a cluster's count. */
-function MarkerSymbol({ status, pinCount, isSelected }) {
+function MarkerSymbol({ status, noticeCount, isSelected }) {
   const { t } = useI18n();
   if (!status) {
     return (
       <View style={styles.cluster}>
         <StyledText variant="bodyStrong" color={colors.onHeader} maxScale={1.2} numberOfLines={1}>
-          {pinCount}
+          {noticeCount}
         </StyledText>
       </View>
     );
   }
-  const tone = statusTones[status];
+  const tone = PIN_TONES[status];
   return (
     <View style={styles.pin}>
       <StyledText

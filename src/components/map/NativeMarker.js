@@ -6,7 +6,7 @@ import MarkerSymbol from './MarkerSymbol';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const DRAW_DURATION_MS = 500;
 
-/** Android redraws a tracked marker continuously, so this one is drawn once: give it a new key when its look changes. */
+/** Android redraws a tracked marker continuously, so this one is drawn once: give it a new key when its content changes. */
 export default function NativeMarker({ marker, isSelected, onPress }) {
   const [isDrawn, setIsDrawn] = useState(false);
   useEffect(() => {
@@ -24,7 +24,7 @@ export default function NativeMarker({ marker, isSelected, onPress }) {
     >
       {/* TalkBack reads the marker's label, and VoiceOver that of its view. */}
       <View accessible role="button" aria-label={marker.label} collapsable={false}>
-        <MarkerSymbol status={marker.status} pinCount={marker.pinCount} isSelected={isSelected} />
+        <MarkerSymbol status={marker.status} noticeCount={marker.noticeCount} isSelected={isSelected} />
       </View>
     </Marker>
   );

@@ -1,85 +1,81 @@
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useClockStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
-import { COUNTRY_BOUNDS, getCenter, scaleBounds } from './geometry';
+import { getCenter, scaleBounds } from './geometry';
 import MapControls from './MapControls';
-import { describeMarker, formatCount } from './mapText';
+import { describeMarker } from './mapText';
 import { createMarkerIndex } from './markerIndex';
-import PinListSheet from './PinListSheet';
 import PinSheet from './PinSheet';
 import PlatformMap from './PlatformMap';
 
 // Below 1, because a map zooms out for bounds that exceed its view by a pixel.
 const SAME_ZOOM_FACTOR = 0.98;
 
-/** The map with its markers, controls and sheets. `area` is the result of `useMapArea`. */
-export default function NoticeMap({ notices, area, userPosition, onLocate, onLoadError }) {
+function findPin(points, { pointId, noticeId }) {
+  const sitesByNotice = points.find(({ id }) => id === pointId)?.sitesByNotice ?? [];
+  const [notice, sites] = [...sitesByNotice].find(([{ id }]) => id === noticeId) ?? [];
+  return notice ? { notice, sites } : null;
+}
+
+/** The map with its markers, controls and pin sheet. `results` is from `useMapResults` and `area` from `useMapArea`. */
+export default function NoticeMap({ results, area, location, onLocate, onShowAll, onOpenList, onLoadError }) {
   const i18n = useI18n();
   const today = useClockStore((state) => state.today);
-  const { bounds, homeBounds, viewport, updateViewport } = area;
-  const [camera, setCamera] = useState({ bounds, homeBounds });
-  if (camera.homeBounds !== homeBounds) setCamera({ bounds: homeBounds, homeBounds });
-  const moveCamera = (targetBounds) => setCamera({ bounds: { ...targetBounds }, homeBounds });
+  const { points, filters } = results;
+  const { bounds, viewport, cameraBounds, moveCamera } = area;
+  // A remounted map resumes at the last area instead of repeating the last camera move.
+  const [initialArea] = useState(area);
 
-  // Selections hold ids, so that an open sheet shows the dates of the latest sync.
-  const [selectedPinId, setSelectedPinId] = useState(null);
-  const [clusterNoticeIds, setClusterNoticeIds] = useState(null);
-  const clearSelection = useCallback(() => setSelectedPinId(null), []);
-  const markerIndex = useMemo(() => createMarkerIndex(notices), [notices]);
-  const selectedPin = useMemo(() => selectedPinId && markerIndex.findPin(selectedPinId), [markerIndex, selectedPinId]);
-  if (selectedPinId && !selectedPin) setSelectedPinId(null);
-  const clusterNotices = clusterNoticeIds && notices.filter(({ id }) => clusterNoticeIds.has(id));
-  const markers = viewport
-    ? markerIndex.listMarkers(viewport).map((marker) => describeMarker(i18n, marker, today))
-    : [];
+  // The selection holds ids, so that the sheet shows the dates of the latest sync.
+  const [selection, setSelection] = useState(null);
+  const clearSelection = useCallback(() => setSelection(null), []);
+  const selectedPin = selection && findPin(points, selection);
+  if (selection && !selectedPin) setSelection(null);
+
+  const markerIndex = useMemo(() => createMarkerIndex(points), [points]);
+  const markers = useMemo(
+    () => (viewport ? markerIndex.listMarkers(viewport).map((marker) => describeMarker(i18n, marker, today)) : []),
+    [i18n, markerIndex, today, viewport],
+  );
 
   function handleMarkerPress(marker) {
-    setSelectedPinId(marker.pin?.id ?? null);
-    if (marker.pin) {
+    const pointIds = marker.points.map(({ id }) => id);
+    location.cancelCentering();
+    setSelection(marker.notice && { markerId: marker.id, pointId: pointIds[0], noticeId: marker.notice.id });
+    if (marker.notice) {
       // The sheet would cover a pin in the lower half.
       if (marker.lat < getCenter(bounds).lat) moveCamera(scaleBounds(bounds, SAME_ZOOM_FACTOR, marker));
       return;
     }
     const expansionBounds = markerIndex.getExpansionBounds(marker, viewport);
     if (expansionBounds) moveCamera(expansionBounds);
-    else setClusterNoticeIds(new Set(markerIndex.listPins(marker).map(({ notice }) => notice.id)));
+    else onOpenList({ kind: 'CLUSTER', pointIds });
   }
 
-  // The controls come first, so that keyboards and screen readers reach the list before the markers.
   return (
-    <View style={styles.container}>
+    <>
+      {/* The controls come first, so that keyboards and screen readers reach the list before the markers. */}
       <MapControls
-        notices={notices}
-        bounds={bounds}
-        isSheetOpen={Boolean(selectedPin)}
+        results={results}
+        location={location}
+        isSheetOpen={selectedPin !== null}
         onLocate={onLocate}
-        onShowAll={() => moveCamera(COUNTRY_BOUNDS)}
+        onShowAll={onShowAll}
+        onOpenList={onOpenList}
       />
       <PlatformMap
-        cameraBounds={camera.bounds}
+        cameraBounds={cameraBounds === initialArea.cameraBounds ? initialArea.bounds : cameraBounds}
         viewport={viewport}
         markers={markers}
-        selectedPinId={selectedPinId}
-        userPosition={userPosition}
-        onViewportChange={updateViewport}
+        selectedMarkerId={selection?.markerId}
+        userPosition={location.position}
+        onViewportChange={area.updateViewport}
+        onUserInput={location.cancelCentering}
         onMarkerPress={handleMarkerPress}
         onMapPress={clearSelection}
         onLoadError={onLoadError}
       />
-      {selectedPin && <PinSheet key={selectedPin.id} pin={selectedPin} onClose={clearSelection} />}
-      {clusterNotices && (
-        <PinListSheet
-          title={formatCount(i18n.t, 'map.clusterTitle', clusterNotices.length)}
-          hint={i18n.t('map.approximateHint')}
-          notices={clusterNotices}
-          onClose={() => setClusterNoticeIds(null)}
-        />
-      )}
-    </View>
+      {selectedPin && <PinSheet key={selection.markerId} {...selectedPin} filters={filters} onClose={clearSelection} />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
-});

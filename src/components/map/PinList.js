@@ -1,20 +1,27 @@
 import { sortNotices } from '@munpae/domain';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useClockStore, useFilterStore } from '../../hooks/stores';
+import { useClockStore } from '../../hooks/stores';
 import { spacing } from '../../theme';
 import NoticeCard from '../notices/NoticeCard';
 
-/** Cards in the order chosen on Browse. `onOpen` runs before a card opens its notice. */
-export default function PinList({ notices, onOpen, ...listProps }) {
-  const sort = useFilterStore((state) => state.filters.sort);
+/** Cards in the order chosen on Browse. A card names its value of `sitesByNotice` if the notice has other sites too. */
+export default function PinList({ sitesByNotice, filters, ...listProps }) {
   const today = useClockStore((state) => state.today);
-  const sortedNotices = useMemo(() => sortNotices(notices, sort, today), [notices, sort, today]);
-  const renderNotice = ({ item }) => (
-    <View style={styles.item}>
-      <NoticeCard notice={item} onOpen={onOpen} />
-    </View>
+  const sortedNotices = useMemo(
+    () => sortNotices([...sitesByNotice.keys()], filters.sort, today),
+    [sitesByNotice, filters.sort, today],
   );
+
+  function renderNotice({ item: notice }) {
+    const sites = sitesByNotice.get(notice);
+    return (
+      <View style={styles.item}>
+        <NoticeCard notice={notice} filters={filters} sites={sites.length < notice.sites.length ? sites : undefined} />
+      </View>
+    );
+  }
+
   return (
     <FlatList
       testID="pin-list"

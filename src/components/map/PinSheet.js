@@ -1,24 +1,34 @@
+import { hasOfferFilter } from '@munpae/domain';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { blockTouches } from '../../feedback/touchBlock';
 import useI18n from '../../hooks/useI18n';
 import useOpenNotice from '../../hooks/useOpenNotice';
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import IconButton from '../common/IconButton';
+import MatchingAmount from '../notices/MatchingAmount';
 import NoticeSummary from '../notices/NoticeSummary';
 import useSheetFocus from './useSheetFocus';
 
 /** The selected pin's summary. It is not modal, so the map and its other pins stay usable. */
-export default function PinSheet({ pin: { notice, site }, onClose }) {
+export default function PinSheet({ notice, sites, filters, onClose }) {
   const { t } = useI18n();
   const openNotice = useOpenNotice();
   const summaryRef = useRef(null);
-  const closeSheet = useSheetFocus(summaryRef, onClose);
+  useSheetFocus(summaryRef, onClose);
+
+  function handleClosePress() {
+    blockTouches();
+    onClose();
+  }
+
   return (
     <View role="dialog" aria-label={notice.title} style={styles.sheet}>
       <ScrollView>
         <View ref={summaryRef} accessible tabIndex={0} style={styles.summary}>
-          <NoticeSummary notice={notice} site={site} badgeRowStyle={styles.badgeRow} />
+          <NoticeSummary notice={notice} sites={sites} isPin badgeRowStyle={styles.badgeRow} />
+          {hasOfferFilter(filters) && <MatchingAmount notice={notice} filters={filters} />}
         </View>
       </ScrollView>
       <ActionButton label={t('map.open')} onPress={() => openNotice(notice.id)} style={styles.openButton} />
@@ -26,7 +36,7 @@ export default function PinSheet({ pin: { notice, site }, onClose }) {
         variant="outline"
         icon="close"
         label={t('common.close')}
-        onPress={closeSheet}
+        onPress={handleClosePress}
         style={styles.closeButton}
       />
     </View>
@@ -46,7 +56,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadows.floating,
   },
-  summary: { margin: spacing.xs, padding: spacing.md - spacing.xs, borderRadius: radius.medium },
+  summary: { gap: spacing.xs, margin: spacing.xs, padding: spacing.md - spacing.xs, borderRadius: radius.medium },
   badgeRow: { minHeight: sizes.touchTarget - spacing.sm, paddingRight: sizes.touchTarget },
   openButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
   closeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },

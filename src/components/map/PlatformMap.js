@@ -20,19 +20,20 @@ function toRegion(bounds) {
 
 /**
  * Apple Maps on iOS and Google Maps on Android. The map moves whenever `cameraBounds` is a new object,
- * and reports `{ bounds, zoom }` to `onViewportChange` after every move.
+ * and reports `{ bounds, zoom }` to `onViewportChange` after every move. It calls `onUserInput` when the user touches it.
  */
 export default function PlatformMap(props) {
-  const { cameraBounds, viewport, markers, selectedPinId, userPosition } = props;
-  const { onViewportChange, onMarkerPress, onMapPress } = props;
+  const { cameraBounds, viewport, markers, selectedMarkerId, userPosition } = props;
+  const { onViewportChange, onUserInput, onMarkerPress, onMapPress } = props;
   const width = Math.min(useWindowDimensions().width, sizes.column);
   const mapRef = useRef(null);
   const appliedBoundsRef = useRef(null);
   const [initialRegion, setInitialRegion] = useState(() => toRegion(cameraBounds));
   const [isReady, setIsReady] = useState(false);
   const keyedMarkers = useMemo(
-    () => markers.map((marker) => ({ ...marker, key: [marker.id, marker.label, marker.id === selectedPinId].join() })),
-    [markers, selectedPinId],
+    () =>
+      markers.map((marker) => ({ ...marker, key: [marker.id, marker.label, marker.id === selectedMarkerId].join() })),
+    [markers, selectedMarkerId],
   );
   const mountedMarkers = useAppendOnlyMarkers(keyedMarkers);
 
@@ -74,6 +75,8 @@ export default function PlatformMap(props) {
       rotateEnabled={false}
       pitchEnabled={false}
       onMapReady={handleMapReady}
+      onTouchStart={onUserInput}
+      onRegionChangeStart={(_region, details) => details?.isGesture && onUserInput()}
       onRegionChangeComplete={(region) => region.longitudeDelta > 0 && reportRegion(region)}
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onMapPress()}
       style={styles.map}
@@ -82,7 +85,7 @@ export default function PlatformMap(props) {
         <NativeMarker
           key={marker.key}
           marker={marker}
-          isSelected={marker.id === selectedPinId}
+          isSelected={marker.id === selectedMarkerId}
           onPress={onMarkerPress}
         />
       ))}

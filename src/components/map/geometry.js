@@ -17,6 +17,9 @@ const TERRITORY_BOUNDS = [
 
 export const isInKorea = (point) => TERRITORY_BOUNDS.some((bounds) => isPointInBounds(point, bounds));
 
+export const containsBounds = (outer, inner) =>
+  outer.south <= inner.south && outer.west <= inner.west && outer.north >= inner.north && outer.east >= inner.east;
+
 export const getCenter = ({ south, west, north, east }) => ({ lat: (south + north) / 2, lng: (west + east) / 2 });
 
 export const createBounds = ({ lat, lng }, latSpan, lngSpan) => ({
@@ -45,7 +48,7 @@ function expandRangeToGrid(start, end, limit) {
 
 /**
  * Returns grid-aligned bounds that contain `bounds` and reveal only the grid cell of their centre, which can be the
- * user's position. Rounding each edge by itself would not do: two edges together can narrow the centre to a thin strip.
+ * user's position. Rounding each edge by itself is insufficient: two edges together can narrow the centre to a thin strip.
  */
 export function expandBoundsToGrid(bounds) {
   const [south, north] = expandRangeToGrid(bounds.south, bounds.north, 90);

@@ -1,56 +1,50 @@
-import { listLocatedSites } from '@munpae/domain';
 import Supercluster from 'supercluster';
 import { scaleBounds } from './geometry';
+import { mergeSitesByNotice } from './mapPoints';
 
 /** Zoom levels are those of 256-pixel web tiles. Points are district-level, so zooming further separates nothing. */
 export const MAX_ZOOM = 13;
+export const MIN_ZOOM = 5;
 export const TILE_SIZE = 256;
 
 const CLUSTER_RADIUS_PX = 60;
-// Markers just outside the viewport are in place when a pan reveals them.
+// Markers just outside the viewport are already mounted when a pan reveals them.
 const OVERSCAN_FACTOR = 1.3;
 // Maps round a requested zoom down; the margin keeps it above the level at which a cluster splits.
 const EXPANSION_ZOOM_MARGIN = 0.3;
 
-/** Returns one GeoJSON point per location. A notice's sites that share a point are one pin. */
-function groupPinsByPoint(notices) {
-  const featuresByPoint = new Map();
-  for (const notice of notices) {
-    for (const site of listLocatedSites(notice)) {
-      const key = `${site.lng},${site.lat}`;
-      if (!featuresByPoint.has(key)) {
-        const geometry = { type: 'Point', coordinates: [site.lng, site.lat] };
-        featuresByPoint.set(key, { type: 'Feature', geometry, properties: { pins: [] } });
-      }
-      const { pins } = featuresByPoint.get(key).properties;
-      if (pins.at(-1)?.notice !== notice) pins.push({ id: `${notice.id}@${key}`, notice, site });
-    }
-  }
-  return [...featuresByPoint.values()];
-}
-
-function toMarker({ geometry, properties: { cluster_id: clusterId, pinCount, pins } }) {
-  const [lng, lat] = geometry.coordinates;
-  const pin = pins?.length === 1 ? pins[0] : null;
-  return { id: pin?.id ?? `${lng},${lat}`, lat, lng, pin, pinCount: pinCount ?? pins.length, pins, clusterId };
-}
-
 /**
- * Clusters the notices' pins, each `{ id, notice, site }`.
- * A marker is `{ id, lat, lng, pinCount, pin }`, where `pin` is null for a cluster.
+ * @typedef {object} Marker A pin, or a cluster of several pins.
+ * @property {string} id
+ * @property {number} lat
+ * @property {number} lng
+ * @property {import('./mapPoints').MapPoint[]} points
+ * @property {number} noticeCount Distinct notices.
+ * @property {?object} notice Null for a cluster.
+ * @property {number} [clusterId] Absent if all pins share one point.
  */
-export function createMarkerIndex(notices) {
-  const features = groupPinsByPoint(notices);
-  const index = new Supercluster({
-    maxZoom: MAX_ZOOM,
-    extent: TILE_SIZE,
-    radius: CLUSTER_RADIUS_PX,
-    map: ({ pins }) => ({ pinCount: pins.length }),
-    reduce(total, { pinCount }) {
-      total.pinCount += pinCount;
-    },
-  }).load(features);
-  const listFeaturePins = (pointFeatures) => pointFeatures.flatMap(({ properties }) => properties.pins);
+
+const toFeature = (point) => ({
+  type: 'Feature',
+  geometry: { type: 'Point', coordinates: [point.lng, point.lat] },
+  properties: point,
+});
+
+export function createMarkerIndex(mapPoints) {
+  const options = { minZoom: MIN_ZOOM, maxZoom: MAX_ZOOM, extent: TILE_SIZE, radius: CLUSTER_RADIUS_PX };
+  const index = new Supercluster(options).load(mapPoints.map(toFeature));
+
+  /** @returns {Marker} */
+  function toMarker(feature) {
+    const [lng, lat] = feature.geometry.coordinates;
+    const { cluster: isCluster, cluster_id: clusterId } = feature.properties;
+    const points = (isCluster ? index.getLeaves(clusterId, Infinity) : [feature]).map(({ properties }) => properties);
+    const sitesByNotice = isCluster ? mergeSitesByNotice(points) : points[0].sitesByNotice;
+    const noticeCount = sitesByNotice.size;
+    const [notice = null] = !isCluster && noticeCount === 1 ? sitesByNotice.keys() : [];
+    const id = [lng, lat, notice?.id].join();
+    return { id, lat, lng, points, noticeCount, notice, clusterId };
+  }
 
   return {
     listMarkers({ bounds, zoom }) {
@@ -58,13 +52,10 @@ export function createMarkerIndex(notices) {
       return index.getClusters([west, south, east, north], zoom).map(toMarker);
     },
 
-    listPins: ({ pins, clusterId }) => pins ?? listFeaturePins(index.getLeaves(clusterId, Infinity)),
-
-    findPin: (pinId) => listFeaturePins(features).find(({ id }) => id === pinId),
-
     /** Returns the bounds at which a cluster splits, or null if it never does. */
     getExpansionBounds(marker, { bounds, zoom }) {
-      const expansionZoom = marker.pins ? Infinity : index.getClusterExpansionZoom(marker.clusterId);
+      if (marker.points.length === 1) return null;
+      const expansionZoom = index.getClusterExpansionZoom(marker.clusterId);
       if (expansionZoom > MAX_ZOOM) return null;
       return scaleBounds(bounds, 2 ** (zoom - expansionZoom - EXPANSION_ZOOM_MARGIN), marker);
     },

@@ -8,7 +8,7 @@ function appendNewMarkers(mountedMarkers, markers) {
 }
 
 /**
- * Returns the memoised `markers`, each with a `key`, in the order in which they were mounted, and holds changes back
+ * Returns the memoised `markers`, each with a `key`, in the order in which they were mounted, and defers changes
  * while the app is in the background. react-native-maps on Android overwrites instead of inserting, and does not track
  * a marker added while the activity is paused. Either leaves markers that can no longer be removed.
  */

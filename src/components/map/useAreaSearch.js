@@ -1,26 +1,24 @@
-import { hasSiteInBounds } from '@munpae/domain';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useStores } from '../../hooks/stores';
-import { expandBoundsToGrid } from './geometry';
+import { containsBounds, expandBoundsToGrid } from './geometry';
 
 /**
- * Returns `{ areaNotices, status, searchArea }`: the `notices` within `bounds`, and a search that refreshes them.
- * `status` is SEARCHING, FRESH or CACHED, or null if these bounds have not been searched.
+ * Returns `{ status, searchArea }`. `searchArea` refreshes the notices that match `filters` within `bounds`.
+ * `status` is SEARCHING, FRESH, OFFLINE or FAILED, or null if the last search does not cover these bounds and filters.
  */
-export default function useAreaSearch(notices, bounds) {
+export default function useAreaSearch(bounds, filters) {
   const stores = useStores();
   const [search, setSearch] = useState(null);
-  const areaNotices = useMemo(() => notices.filter((notice) => hasSiteInBounds(notice, bounds)), [notices, bounds]);
 
   async function searchArea() {
     // Offline, the cached result shows at once instead of after the request's timeout.
-    const pendingSearch = { bounds, status: stores.sync.getState().isOffline ? 'CACHED' : 'SEARCHING' };
+    const initialStatus = stores.sync.getState().isOffline ? 'OFFLINE' : 'SEARCHING';
+    const pendingSearch = { bounds: expandBoundsToGrid(bounds), filters, status: initialStatus };
     setSearch(pendingSearch);
-    const isFresh = await stores.notices
-      .getState()
-      .searchArea(expandBoundsToGrid(bounds), stores.filters.getState().filters);
-    setSearch((current) => (current === pendingSearch ? { bounds, status: isFresh ? 'FRESH' : 'CACHED' } : current));
+    const status = await stores.notices.getState().searchArea(pendingSearch.bounds, filters);
+    setSearch((current) => (current === pendingSearch ? { ...pendingSearch, status } : current));
   }
 
-  return { areaNotices, status: search?.bounds === bounds ? search.status : null, searchArea };
+  const isCovered = search?.filters === filters && containsBounds(search.bounds, bounds);
+  return { status: isCovered ? search.status : null, searchArea };
 }

@@ -3,11 +3,11 @@ import { useCallback, useEffect } from 'react';
 import { BackHandler } from 'react-native';
 import { moveFocus } from '../common/moveFocus';
 
-/** Moves the screen reader to a sheet's `contentRef`, closes the sheet on Android's back button, and returns its close handler. */
-export default function useSheetFocus(contentRef, onClose) {
+/** Moves the screen reader to a sheet's `contentRef` for each `contentKey`, and calls `onClose` on Android's back button. */
+export default function useSheetFocus(contentRef, onClose, contentKey) {
   useEffect(() => {
     moveFocus(contentRef.current);
-  }, [contentRef]);
+  }, [contentKey, contentRef]);
 
   useFocusEffect(
     useCallback(() => {
@@ -18,6 +18,4 @@ export default function useSheetFocus(contentRef, onClose) {
       return () => subscription.remove();
     }, [onClose]),
   );
-
-  return onClose;
 }

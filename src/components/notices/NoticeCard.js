@@ -11,19 +11,12 @@ import BookmarkButton from './BookmarkButton';
 import MatchingAmount from './MatchingAmount';
 import NoticeSummary from './NoticeSummary';
 
-/**
- * With `filters`, the card names the sites and the offer that match them; `sites` chooses the sites instead.
- * `onOpen` runs before the detail opens.
- */
-function NoticeCard({ notice, filters, sites = filters && listMatchingSites(notice, filters), onOpen, style }) {
+/** With `filters`, the card names the sites and the offer that match them; `sites` chooses the sites instead. */
+function NoticeCard({ notice, filters, sites = filters && listMatchingSites(notice, filters), style }) {
   const openNotice = useOpenNotice();
-  const handlePress = () => {
-    onOpen?.();
-    openNotice(notice.id);
-  };
   return (
     <Card testID="notice-card" style={[styles.card, style]}>
-      <Touchable onPress={handlePress} style={styles.content}>
+      <Touchable onPress={() => openNotice(notice.id)} style={styles.content}>
         <NoticeSummary notice={notice} sites={sites} badgeRowStyle={styles.badgeRow} />
         {filters && hasOfferFilter(filters) ? (
           <MatchingAmount notice={notice} filters={filters} />

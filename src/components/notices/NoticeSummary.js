@@ -1,10 +1,11 @@
 import { isNewNotice, isNotSelected, isSuspended } from '@munpae/domain';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNoticeStore } from '../../hooks/stores';
 import useBookmark from '../../hooks/useBookmark';
 import useDeadline from '../../hooks/useDeadline';
 import useI18n from '../../hooks/useI18n';
-import { formatHousingType, formatSiteLocation } from '../../i18n/noticeText';
+import { formatHousingType } from '../../i18n/noticeText';
 import { formatApplicationPeriod } from '../../i18n/scheduleText';
 import { spacing, tones } from '../../theme';
 import ApplicationProgress from '../application/ApplicationProgress';
@@ -16,10 +17,11 @@ import EligibilityBadge from '../eligibility/EligibilityBadge';
 import CountdownBadge from './CountdownBadge';
 import NoticeLocation from './NoticeLocation';
 import NoticeStatusBadge from './NoticeStatusBadge';
+import PinLocation from './PinLocation';
 import TraitBadges from './TraitBadges';
 
-/** Badges, title, location and period. The location is that of one map pin's `site`, or of `sites`, if given. */
-export default function NoticeSummary({ notice, site, sites, badgeRowStyle }) {
+/** Badges, title, location and period. The location is that of `sites`, if given; with `isPin` they share one map pin. */
+function NoticeSummary({ notice, sites, isPin = false, badgeRowStyle }) {
   const i18n = useI18n();
   const bookmark = useBookmark(notice.id);
   const deadline = useDeadline(notice, bookmark);
@@ -36,11 +38,8 @@ export default function NoticeSummary({ notice, site, sites, badgeRowStyle }) {
         <EligibilityBadge notice={notice} />
       </WrapRow>
       <StyledText variant="title">{notice.title}</StyledText>
-      {site ? (
-        <IconRow
-          icon="location-outline"
-          text={i18n.t('notice.approximateLocation', { location: formatSiteLocation(i18n, site) })}
-        />
+      {isPin ? (
+        <PinLocation notice={notice} sites={sites} />
       ) : (
         <NoticeLocation notice={notice} sites={sites} hasUnits />
       )}
@@ -55,6 +54,8 @@ export default function NoticeSummary({ notice, site, sites, badgeRowStyle }) {
     </View>
   );
 }
+
+export default memo(NoticeSummary);
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs },

@@ -3,7 +3,7 @@ import FilterButton from '../../components/filters/FilterButton';
 import Banner from '../../components/common/Banner';
 import TabHeader from '../../components/common/TabHeader';
 import MapContent from '../../components/map/MapContent';
-import useUserPosition from '../../components/map/useUserPosition';
+import useUserLocation from '../../components/map/useUserLocation';
 import StatusBanners from '../../components/sync/StatusBanners';
 import { showToast } from '../../feedback/toast';
 import { useServices } from '../../hooks/stores';
@@ -15,15 +15,17 @@ const LOCATION_OFF_STATUSES = ['DENIED', 'UNDETERMINED', 'UNAVAILABLE'];
 export default function MapScreen() {
   const { t } = useI18n();
   const { links } = useServices();
-  const { status, position, locateUser } = useUserPosition();
+  const location = useUserLocation();
+  const { status } = location;
 
   async function handleLocate() {
+    location.requestCentering();
     // After a refusal only the system settings can grant the permission.
     if (status === 'DENIED' && links.canOpenSystemSettings) {
       links.openSystemSettings();
       return;
     }
-    const nextStatus = await locateUser();
+    const nextStatus = await location.locateUser();
     if (nextStatus === 'UNAVAILABLE') showToast({ message: t('map.location.unavailable') });
     if (nextStatus === 'ABROAD') showToast({ message: t('map.location.abroad') });
     if (nextStatus === 'DENIED' && status === 'DENIED') showToast({ message: t('map.location.browserHint') });
@@ -42,7 +44,7 @@ export default function MapScreen() {
         />
       )}
       {status === 'ABROAD' && <Banner icon="earth-outline" tone={tones.primary} message={t('map.location.abroad')} />}
-      <MapContent userPosition={position} onLocate={handleLocate} />
+      <MapContent location={location} onLocate={handleLocate} />
     </View>
   );
 }

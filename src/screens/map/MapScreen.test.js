@@ -1,38 +1,28 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Alert, BackHandler, Linking } from 'react-native';
-import { renderApp, setAppState } from '../../../test/jest/renderApp';
+import {
+  BUSAN_PIN,
+  emitMapEvent,
+  listMarkerLabels,
+  LOCATION_BANNER,
+  openMap,
+  pressButton,
+  setDeviceLocation,
+  SUWON_PIN,
+} from '../../../test/jest/mapScreen';
+import { setAppState } from '../../../test/jest/renderApp';
 import {
   BUSAN_NOTICE,
+  BUSAN_POSITION,
   LATE_NOTICE,
-  MAP_NOTICES,
   NOWON_NOTICES,
   SUWON_NOTICE,
   SUWON_POSITION,
   UNLOCATED_NOTICE,
 } from '../../../test/support/mapNotices';
 
-const LOCATION_BANNER = 'Turn on location to see notices near you';
-const SUWON_PIN = `${SUWON_NOTICE.title}, Open, Gyeonggi 수원시 영통구 (approximate)`;
-const BUSAN_PIN = `${BUSAN_NOTICE.title}, Open, Busan 해운대구 (approximate)`;
-const BUSAN_POSITION = { latitude: 35.18, longitude: 129.08 };
-
-const pressButton = (name, scope = screen) => act(async () => fireEvent.press(scope.getByRole('button', { name })));
-const listMarkerLabels = () => screen.queryAllByTestId('map-marker').map(({ props }) => props.accessibilityLabel);
-
-function setDeviceLocation(status, coords) {
-  Location.getForegroundPermissionsAsync.mockResolvedValue({ status });
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ status });
-  Location.getLastKnownPositionAsync.mockResolvedValue(coords ? { coords } : null);
-}
-
-async function openMap(options) {
-  const app = await renderApp({ notices: MAP_NOTICES, url: 'munpae://map', ...options });
-  await screen.findByText('Search this area');
-  const map = screen.queryByTestId('native-map');
-  if (map) await act(async () => fireEvent(map, 'mapReady'));
-  return app;
-}
+const SUWON_REGION = { ...SUWON_POSITION, latitudeDelta: 0.1, longitudeDelta: 0.1 };
 
 beforeEach(() => {
   setDeviceLocation('denied');
@@ -59,8 +49,7 @@ describe('location', () => {
     expect(screen.queryByText(LOCATION_BANNER)).toBeNull();
     expect(listMarkerLabels()).toEqual([BUSAN_PIN]);
 
-    const region = { ...SUWON_POSITION, latitudeDelta: 0.1, longitudeDelta: 0.1 };
-    await act(async () => fireEvent(screen.getByTestId('native-map'), 'regionChangeComplete', region));
+    await emitMapEvent('regionChangeComplete', SUWON_REGION);
     await setAppState('active');
     expect(listMarkerLabels()).toEqual([SUWON_PIN]);
 
@@ -80,6 +69,60 @@ describe('location', () => {
     expect(screen.getByText(banner)).toBeOnTheScreen();
     expect(listMarkerLabels()).toContain(SUWON_PIN);
     expect(alert).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['no fix', 'granted', null],
+    ['a fix abroad', 'granted', { latitude: 33.59, longitude: 130.4 }],
+    ['a revoked permission', 'denied', null],
+  ])('"Go to my location" with %s leaves the map in Busan', async (_description, status, coords) => {
+    setDeviceLocation('granted', BUSAN_POSITION);
+    await openMap();
+    setDeviceLocation(status, coords);
+    await pressButton('Go to my location');
+    expect(screen.getByTestId('native-map')).toHaveProp('showsUserLocation', false);
+    expect(listMarkerLabels()).toEqual([BUSAN_PIN]);
+  });
+
+  test('a fix on a later return does not move a map that the user has moved', async () => {
+    setDeviceLocation('granted', null);
+    await openMap();
+    await emitMapEvent('regionChangeStart', SUWON_REGION, { isGesture: true });
+    await emitMapEvent('regionChangeComplete', SUWON_REGION);
+    setDeviceLocation('granted', BUSAN_POSITION);
+    await setAppState('active');
+    expect(screen.queryByText(LOCATION_BANNER)).toBeNull();
+    expect(listMarkerLabels()).toEqual([SUWON_PIN]);
+  });
+});
+
+describe('a slow first fix', () => {
+  let deliverFix;
+
+  beforeEach(async () => {
+    setDeviceLocation('granted');
+    const fix = new Promise((resolve) => {
+      deliverFix = () => act(async () => resolve({ coords: BUSAN_POSITION }));
+    });
+    Location.getLastKnownPositionAsync.mockReturnValue(fix);
+    await openMap();
+  });
+
+  test('shows progress, and then centres an untouched map', async () => {
+    expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Go to my location' })).toBeBusy();
+    await deliverFix();
+    expect(screen.queryByText('Finding your location…')).toBeNull();
+    expect(listMarkerLabels()).toEqual([BUSAN_PIN]);
+  });
+
+  test('keeps the user’s view until they ask for their location', async () => {
+    await emitMapEvent('touchStart');
+    await emitMapEvent('regionChangeComplete', SUWON_REGION);
+    await deliverFix();
+    expect(listMarkerLabels()).toEqual([SUWON_PIN]);
+    await pressButton('Go to my location');
+    expect(listMarkerLabels()).toEqual([BUSAN_PIN]);
   });
 });
 
@@ -109,8 +152,8 @@ describe('markers', () => {
 
   test('a cluster zooms in until it cannot split, and then opens a list', async () => {
     await openMap();
-    await pressButton('Group of 3 pins');
-    await pressButton('Group of 2 pins');
+    await pressButton('Group of 3 notices');
+    await pressButton('Group of 2 notices');
     expect(screen.getByText('2 notices here')).toBeOnTheScreen();
     NOWON_NOTICES.forEach(({ title }) => expect(screen.getByText(title)).toBeOnTheScreen());
   });

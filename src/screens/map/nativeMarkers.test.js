@@ -1,40 +1,34 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
-import { renderApp, setAppState } from '../../../test/jest/renderApp';
-import { MAP_NOTICES } from '../../../test/support/mapNotices';
+import { Platform } from 'react-native';
+import { emitMapEvent, listMarkerLabels, openMap } from '../../../test/jest/mapScreen';
+import { setAppState } from '../../../test/jest/renderApp';
 
 const BUSAN_REGION = { latitude: 35.25, longitude: 129, latitudeDelta: 0.5, longitudeDelta: 0.5 };
 const COUNTRY_REGION = { latitude: 36, longitude: 128, latitudeDelta: 4, longitudeDelta: 3 };
 
-const listLabels = () => screen.queryAllByTestId('map-marker').map(({ props }) => props.accessibilityLabel);
-const emitMapEvent = (...args) => act(async () => fireEvent(screen.getByTestId('native-map'), ...args));
 const pressControl = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
-beforeEach(async () => {
-  await renderApp({ notices: MAP_NOTICES, url: 'munpae://map' });
-  await screen.findByTestId('native-map');
-  await emitMapEvent('mapReady');
-});
+beforeEach(() => openMap());
 
 test('new markers are mounted after the existing ones', async () => {
   const capitalRegion = screen.getByTestId('native-map').props.initialRegion;
   const widerRegion = { ...capitalRegion, latitudeDelta: 8, longitudeDelta: 4 };
   for (const region of [widerRegion, BUSAN_REGION, COUNTRY_REGION, capitalRegion]) {
-    const previousLabels = listLabels();
+    const previousLabels = listMarkerLabels();
     await emitMapEvent('regionChangeComplete', region);
-    const retainedLabels = previousLabels.filter((label) => listLabels().includes(label));
-    expect(listLabels().slice(0, retainedLabels.length)).toEqual(retainedLabels);
+    const retainedLabels = previousLabels.filter((label) => listMarkerLabels().includes(label));
+    expect(listMarkerLabels().slice(0, retainedLabels.length)).toEqual(retainedLabels);
   }
   expect(screen.getAllByTestId('map-marker').filter(({ props }) => 'zIndex' in props)).toEqual([]);
 });
 
 test('markers do not change while the app is paused, as under a permission prompt', async () => {
-  const labels = listLabels();
+  const labels = listMarkerLabels();
   await setAppState('background');
   await emitMapEvent('regionChangeComplete', BUSAN_REGION);
-  expect(listLabels()).toEqual(labels);
+  expect(listMarkerLabels()).toEqual(labels);
   await setAppState('active');
-  expect(listLabels()).toEqual([expect.stringContaining('Busan')]);
+  expect(listMarkerLabels()).toEqual([expect.stringContaining('Busan')]);
 });
 
 test('Android unmounts the hidden map, and both platforms return to the same area', async () => {
@@ -44,15 +38,15 @@ test('Android unmounts the hidden map, and both platforms return to the same are
   expect(isUnmounted).toBe(Platform.OS === 'android');
   await pressControl('tab', 'Map');
   if (isUnmounted) await emitMapEvent('mapReady');
-  expect(listLabels()).toEqual([expect.stringContaining('Busan')]);
+  expect(listMarkerLabels()).toEqual([expect.stringContaining('Busan')]);
 });
 
-test('Undo appears inside the list sheet', async () => {
+test('Undo restores a bookmark removed in the list sheet', async () => {
   await pressControl('button', /list/i);
-  const sheet = within(screen.UNSAFE_getByType(Modal));
+  const sheet = within(screen.getByTestId('pin-list'));
   const [bookmarkButton] = sheet.getAllByRole('checkbox');
   await act(async () => fireEvent.press(bookmarkButton));
   await act(async () => fireEvent.press(bookmarkButton));
-  await act(async () => fireEvent.press(sheet.getByText('Undo')));
+  await act(async () => fireEvent.press(screen.getByText('Undo')));
   expect(bookmarkButton).toBeChecked();
 });

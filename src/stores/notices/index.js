@@ -5,6 +5,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { tolerantMetaSchema } from '../../services/api/meta.js';
 import { createPersistedStore } from '../persistence.js';
 import { findNotice } from '../selectors.js';
+import { runAreaSearch } from './areaSearch.js';
 import { createNoticeCache } from './noticeCache.js';
 import { compactNotices, isStoredNotice, mergeNotices, replaceNotices } from './noticeSet.js';
 import { trackVisits } from './visits.js';
@@ -156,16 +157,7 @@ export function createNoticeStore({ services, stores }) {
       }
     },
 
-    /** Adds the notices within `bounds` to the store. Resolves to false if the request failed. */
-    async searchArea(bounds, filters) {
-      try {
-        await services.api.notices.listInBounds({ bounds, filters, onPage: addNoticesInUse });
-        return true;
-      } catch (error) {
-        logger.logError('The area search failed', error);
-        return false;
-      }
-    },
+    searchArea: (bounds, filters) => runAreaSearch({ services, stores, addNotices: addNoticesInUse }, bounds, filters),
   }));
 
   let hasLoaded = false;

@@ -12,7 +12,7 @@ const MAX_LABEL_COUNT = 60;
 // In pixels, between centres.
 const LABEL_CLEARANCE = { x: 72, y: 60 };
 const MARKER_CLEARANCE = { x: 44, y: 31 };
-// A district's pins stand on its label's point, so the label moves under them.
+// A district's pins are at its label's point, so the label moves under them.
 const LABEL_OFFSETS = [0, 34];
 
 const projectPoint = (point, zoom) => L.CRS.EPSG3857.latLngToPoint(point, zoom);
@@ -20,7 +20,7 @@ const projectPoint = (point, zoom) => L.CRS.EPSG3857.latLngToPoint(point, zoom);
 const isClearOf = (pixels, { x, y }, clearance) =>
   pixels.every((pixel) => Math.abs(pixel.x - x) >= clearance.x || Math.abs(pixel.y - y) >= clearance.y);
 
-/** Drops each label that would crowd an earlier one. It depends on the zoom only, so a pan never swaps labels. */
+/** Drops each label within LABEL_CLEARANCE of an earlier one. It depends on the zoom only, so a pan never swaps labels. */
 function selectLabels(zoom, locale) {
   const candidates =
     zoom < MIN_DISTRICT_ZOOM

@@ -21,10 +21,22 @@ const CONTAINER_STYLE = {
 };
 
 /** The browser's PlatformMap: tiles from `config.mapTileUrl`, or else labelled district outlines. */
-export default function LeafletMap({ viewport, markers, selectedPinId, userPosition, onMarkerPress, ...mapOptions }) {
+export default function LeafletMap({
+  viewport,
+  markers,
+  selectedMarkerId,
+  userPosition,
+  onMarkerPress,
+  ...mapOptions
+}) {
   const { t } = useI18n();
   const { mapTileUrl, mapTileAttribution } = useServices().config;
   const { containerRef, map } = useLeafletMap({ tileUrl: mapTileUrl, ...mapOptions });
+
+  function changeZoom(delta) {
+    mapOptions.onUserInput();
+    map?.setZoom(map.getZoom() + delta);
+  }
 
   const renderMarker = (marker) => (
     <LeafletMarker
@@ -35,16 +47,20 @@ export default function LeafletMap({ viewport, markers, selectedPinId, userPosit
       label={marker.label}
       onPress={() => onMarkerPress(marker)}
     >
-      <MarkerSymbol status={marker.status} pinCount={marker.pinCount} isSelected={marker.id === selectedPinId} />
+      <MarkerSymbol
+        status={marker.status}
+        noticeCount={marker.noticeCount}
+        isSelected={marker.id === selectedMarkerId}
+      />
     </LeafletMarker>
   );
 
   return (
     <View style={styles.map}>
-      {!selectedPinId && (
+      {!selectedMarkerId && (
         <View style={styles.zoomButtons}>
-          <IconButton variant="outline" icon="add" label={t('map.zoomIn')} onPress={() => map.zoomIn()} />
-          <IconButton variant="outline" icon="remove" label={t('map.zoomOut')} onPress={() => map.zoomOut()} />
+          <IconButton variant="outline" icon="add" label={t('map.zoomIn')} onPress={() => changeZoom(1)} />
+          <IconButton variant="outline" icon="remove" label={t('map.zoomOut')} onPress={() => changeZoom(-1)} />
         </View>
       )}
       <div ref={containerRef} role="region" aria-label={t('map.label')} style={CONTAINER_STYLE} />

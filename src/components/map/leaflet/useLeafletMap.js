@@ -2,10 +2,10 @@ import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { COUNTRY_BOUNDS, scaleBounds } from '../geometry';
-import { MAX_ZOOM } from '../markerIndex';
+import { MAX_ZOOM, MIN_ZOOM } from '../markerIndex';
 import { createOutlineLayer } from './outlineLayer';
 
-const MIN_ZOOM = 5;
+const USER_INPUT_EVENTS = 'pointerdown wheel keydown';
 const REMOVAL_DELAY_MS = 500;
 
 const toLatLngBounds = ({ south, west, north, east }) => L.latLngBounds([south, west], [north, east]);
@@ -32,7 +32,7 @@ function createMap(container, tileUrl) {
 }
 
 /** Returns `{ containerRef, map }`. `map` is null until the element that takes the ref has a size. */
-export default function useLeafletMap({ tileUrl, cameraBounds, onViewportChange, onMapPress }) {
+export default function useLeafletMap({ tileUrl, cameraBounds, onViewportChange, onUserInput, onMapPress }) {
   const [map, setMap] = useState(null);
 
   const containerRef = useCallback(
@@ -60,6 +60,14 @@ export default function useLeafletMap({ tileUrl, cameraBounds, onViewportChange,
     const handlers = { moveend: () => handleMoveEnd(), click: () => handleClick() };
     map?.on(handlers);
     return () => map?.off(handlers);
+  }, [map]);
+
+  const handleUserInput = useEffectEvent(() => onUserInput());
+  useEffect(() => {
+    if (!map) return undefined;
+    const listener = () => handleUserInput();
+    L.DomEvent.on(map.getContainer(), USER_INPUT_EVENTS, listener);
+    return () => L.DomEvent.off(map.getContainer(), USER_INPUT_EVENTS, listener);
   }, [map]);
 
   useEffect(() => {

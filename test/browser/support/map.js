@@ -1,0 +1,3 @@
+export const getMap = (page) => page.getByRole('region', { name: /^Map of notices/ });
+
+export const getPins = (page, { title }) => getMap(page).getByRole('button', { name: title });
