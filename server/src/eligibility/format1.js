@@ -1,14 +1,20 @@
 // Installed apps that know only `formatVersion` 1 get the part of a rule set that they evaluate correctly.
 import { PURCHASE_AREAS, SUPPLY_AREAS } from './geography.js';
-import { citeConfirmed, createManualRule, createMinorsRule } from './ruleBuilders.js';
+import { citeConfirmed, createAnswerRule, createManualRule, createMinorsRule } from './ruleBuilders.js';
 
 const AREAS_BY_SCOPE = { AREA: SUPPLY_AREAS, PURCHASE_AREA: PURCHASE_AREAS, PROVINCE: [] };
 
-const PARENT_INCOME_RULES = [
-  // An unknown kind makes the category need review: that profile has no question on the parents' income.
-  { kind: 'NOTICE_TERM' },
-  createManualRule('부모님과 합친 소득이 기준 이하인지', "Whether your and your parents' income is within the limit"),
-];
+/** Returns a rule on a field that no format 1 profile has, which therefore needs review, and its explanation. */
+const createReviewRules = (ko, en) => [createAnswerRule('unanswerable', true), createManualRule(ko, en)];
+
+const PARENT_INCOME_RULES = createReviewRules(
+  '부모님과 합친 소득이 기준 이하인지',
+  "Whether your and your parents' income is within the limit",
+);
+const RECRUITMENT_RULES = createReviewRules(
+  '이 대상에 배정된 주택이 있는지',
+  'Whether any home is assigned to this group',
+);
 
 function convertRule(rule) {
   const { kind, limit } = rule;
@@ -29,7 +35,12 @@ function removeSecondChildBonus(rule) {
 /** Format 1 counts an adult child as a second child, so that add-on moves to a category that requires two minors. */
 function convertCategory(category) {
   const membershipRules = category.membershipRules.flatMap(convertRule);
-  const rules = category.rules.flatMap(convertRule);
+  // Format 1 does not read the unit types, which tell whether such a category is recruited.
+  const { isOptional, isNamedInUnitTypes } = category.recruitment ?? {};
+  const rules = [
+    ...category.rules.flatMap(convertRule),
+    ...(isOptional || isNamedInUnitTypes ? RECRUITMENT_RULES : []),
+  ];
   if (category.id === 'MULTICHILD' || !rules.some(getBonusKey)) return [{ ...category, membershipRules, rules }];
   const { id, label } = category;
   return [

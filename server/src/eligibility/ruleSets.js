@@ -148,8 +148,8 @@ const RULE_SET_2026 = createRuleSet({
  * posting dates. Agencies change tables on different days, hence the gaps.
  */
 export const CITED_RULE_SETS = [
-  // Notices of April and August 2025 print one car limit, and a notice of 6 November another.
-  createRuleSet2025({ effectiveFrom: '2025-04-01', effectiveUntil: '2025-11-05', carKrw: [38_030_000] }),
+  // Notices of March to August 2025 print one car limit, and a notice of 6 November another.
+  createRuleSet2025({ effectiveFrom: '2025-03-13', effectiveUntil: '2025-11-05', carKrw: [38_030_000] }),
   createRuleSet2025({ effectiveFrom: '2025-11-06', effectiveUntil: '2026-02-26', carKrw: [45_630_000] }),
   RULE_SET_2026,
 ];

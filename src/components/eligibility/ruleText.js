@@ -158,8 +158,6 @@ export function formatRuleSource({ t, locale }, { ruleSet, program, variant, cat
     variant !== 'STANDARD' && !citesDocument && (variant === 'RELAXED' ? 'relaxed' : 'nonStandard'),
     program.isTestedOnApplication && 'applicationDate',
   ];
-  return keys
-    .filter(Boolean)
-    .map((key) => t(`eligibility.source.${key}`, values))
-    .join(' ');
+  const texts = keys.filter(Boolean).map((key) => t(`eligibility.source.${key}`, values));
+  return [...texts, ...(program.note ? [program.note[locale]] : [])].join(' ');
 }

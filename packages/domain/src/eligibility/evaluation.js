@@ -21,6 +21,8 @@ const createReviewResult = (cause) => ({
 const UNKNOWN_YEAR_RESULT = createReviewResult('UNKNOWN_YEAR');
 const UNKNOWN_PROGRAM_RESULT = createReviewResult('UNKNOWN_PROGRAM');
 
+const getRuleGetters = memoizeByArgument(() => new Map());
+
 const hasResidenceRule = (rules) =>
   rules.some((rule) => rule.kind === 'RESIDENCE' || hasResidenceRule(rule.rules ?? []));
 
@@ -34,7 +36,10 @@ const readsLocation = memoizeByArgument(({ categories }) =>
  */
 export function createEligibilityEvaluator(profile, ruleSets, today) {
   const getContext = createContextGetter(profile);
-  const getRules = memoizeByArgument((notice) => findNoticeRules(notice, ruleSets, today));
+  // The rules of a notice do not depend on the profile, so they survive a new answer.
+  const getRules = getOrCreate(getRuleGetters(ruleSets), today, () =>
+    memoizeByArgument((notice) => findNoticeRules(notice, ruleSets, today)),
+  );
 
   function getNoticeContext(notice, location = notice) {
     const { program, ruleSet } = getRules(notice);

@@ -5,7 +5,6 @@ import {
   createAssetRules,
   createHouseholdOwnershipRule,
   createIncomeRule,
-  createManualRule,
   createResidenceRule,
   createRule,
   createSeoulResidenceRule,
@@ -19,6 +18,11 @@ const LH_CITATION = citeSingle('LH_LONG_TERM');
 const GH_CITATION = citeConfirmed('GH_LONG_TERM_1', 'GH_LONG_TERM_2');
 const SH_CITATION = citeConfirmed('SH_LONG_TERM_51', 'SH_LONG_TERM_52');
 const MIRINAE_CITATION = citeConfirmed('SH_MIRINAE_9', 'SH_MIRINAE_8');
+
+const GH_NOTE = {
+  ko: '소득 한도는 공고마다 달라서, 확인된 것 중 가장 낮은 70%를 보여 드려요.',
+  en: 'Each notice sets its own income limit; this is the lowest one seen, 70%.',
+};
 
 const createRules = (incomeRule, assets, citation) => [
   createHouseholdOwnershipRule(citation),
@@ -81,22 +85,18 @@ export function createLongTermJeonsePrograms({ longTermAssetsKrw, carKrw }) {
     assets: getAssets('LH'),
   });
   const ghIncomeRule = createIncomeRule({ percent: 70, ...SIZE_BONUS, ...CHILD_BONUS }, GH_CITATION, HAS_EXCEPTIONS);
-  const ghRules = [
-    ...createRules(ghIncomeRule, getAssets('GH'), GH_CITATION),
-    createManualRule(
-      '소득 기준을 이보다 높게 정한 공고인지',
-      'Whether the notice sets a higher income limit',
-      GH_CITATION,
-    ),
-  ];
+  const ghCategory = createGeneralCategory(GH_CITATION, {
+    rules: createRules(ghIncomeRule, getAssets('GH'), GH_CITATION),
+  });
   const mirinaeMatcher = { keywords: ['미리내집', '장기전세주택Ⅱ', '장기전세주택II'] };
   const seoulMatcher = { issuers: ISSUERS.SH, excludedKeywords: ['장기전세주택2', '장기전세2'] };
   return [
     createProgram('MIRINAE', '미리내집', 'Mirinae long-term jeonse', mirinaeMatcher, mirinaeCategories),
     createProgram('SH_LONG_TERM', 'SH 장기전세', 'SH long-term jeonse', seoulMatcher, seoulCategories),
     createProgram('LH_LONG_TERM', 'LH 장기전세', 'LH long-term jeonse', { issuers: ISSUERS.LH }, lhCategories),
-    createProgram('GH_LONG_TERM', 'GH 장기전세', 'GH long-term jeonse', { issuers: ISSUERS.GH }, [
-      createGeneralCategory(GH_CITATION, { rules: ghRules }),
-    ]),
+    {
+      ...createProgram('GH_LONG_TERM', 'GH 장기전세', 'GH long-term jeonse', { issuers: ISSUERS.GH }, [ghCategory]),
+      note: GH_NOTE,
+    },
   ];
 }

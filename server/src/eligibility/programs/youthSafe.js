@@ -47,14 +47,11 @@ function createPrivateCategories({ youthAssetsKrw, householdAssetsKrw, carKrw },
       createIncomeRule({ percent: 120, scope }, citation, HAS_EXCEPTIONS),
       createAssetRule('TOTAL_ASSETS', assetsKrw),
     ];
+    // A first round has every category. The few homes of a later one can be for any of them.
+    const base = { ...category, recruitment: { keywords: ['최초'], isOptional: true } };
     return [
-      addSuffix({ ...category, rules: [...specialRules, ...rules] }, 'SPECIAL', '특별공급', '(special supply)'),
-      addSuffix(
-        { ...category, rules, recruitment: { keywords: ['일반공급', '최초'], isOptional: true } },
-        'GENERAL',
-        '일반공급',
-        '(general supply)',
-      ),
+      addSuffix({ ...base, rules: [...specialRules, ...rules] }, 'SPECIAL', '특별공급', '(special supply)'),
+      addSuffix({ ...base, rules }, 'GENERAL', '일반공급', '(general supply)'),
     ];
   }
   const youth = createYouthCategory(citation, { rules: [createOwnOwnershipRule(citation)] });
@@ -73,6 +70,7 @@ export const createYouthSafePrograms = (limits) => [
     id: 'YOUTH_SAFE_PRIVATE',
     label: { ko: '청년안심주택(민간임대)', en: 'Youth safe housing (private)' },
     matchers: [{ rentalProgram: 'YOUTH_SAFE', keywords: ['민간임대'] }],
+    standardKeywords: ['추가'],
     documentIds: ['MARRIAGE'],
     categories: createPrivateCategories(limits),
   },
