@@ -7,7 +7,7 @@ import { createHappyProgram } from './programs/happy.js';
 import { createLongTermJeonsePrograms } from './programs/longTermJeonse.js';
 import { createLowIncomePrograms, SENIOR_WELFARE_PROGRAM } from './programs/lowIncome.js';
 import { createIntegratedProgram, createNationalPrograms } from './programs/national.js';
-import { createFamilyLeasePrograms, createPurchasedPrograms, YOUTH_LEASE_PROGRAM } from './programs/purchased.js';
+import { createLeasePrograms, createPurchasedPrograms, YOUTH_LEASE_PROGRAM } from './programs/purchased.js';
 import { createSalePrograms } from './programs/sales.js';
 import { UNRESTRICTED_PROGRAMS } from './programs/unrestricted.js';
 import { createYouthSafePrograms } from './programs/youthSafe.js';
@@ -101,7 +101,7 @@ const createPrograms = (limits) => [
   createIntegratedProgram(limits),
   ...createPurchasedPrograms(limits),
   YOUTH_LEASE_PROGRAM,
-  ...createFamilyLeasePrograms(limits),
+  ...createLeasePrograms(limits),
   ...createLowIncomePrograms(limits),
   ...createLongTermJeonsePrograms(limits),
   ...createYouthSafePrograms(limits),

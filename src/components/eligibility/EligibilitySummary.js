@@ -40,7 +40,7 @@ export default function EligibilitySummary({ notice, onPress }) {
       <StyledText variant="label" style={styles.summary}>
         {formatSummary(i18n, result, getScores(notice))}
       </StyledText>
-      <StyledText variant="label" color={colors.primary}>
+      <StyledText variant="label" color={colors.primary} style={styles.action}>
         {i18n.t('eligibility.showReasons')}
       </StyledText>
     </Touchable>
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     marginBottom: -spacing.sm,
   },
+  action: { marginLeft: 'auto' },
   summary: { flexGrow: 1, flexShrink: 1 },
 });

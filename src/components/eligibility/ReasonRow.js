@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing, staticPosition, tones } from '../../theme';
 import IconRow from '../common/IconRow';
 import StyledText from '../common/StyledText';
-import ValueRow from '../common/ValueRow';
 import DocumentPageLink from '../detail/DocumentPageLink';
 import { formatExplanation, formatReasonValue, formatRuleLabel, formatRuleLimit } from './ruleText';
 
@@ -17,15 +16,16 @@ export default function ReasonRow({ reason, textContext }) {
   const { kind, outcome, value, limit, waiver } = reason;
   const isAmount = AMOUNT_KINDS.includes(kind) && !waiver;
   const explanation = formatExplanation(textContext, reason);
-  const valueText = (
-    <>
-      <StyledText variant="bodyStrong">{formatReasonValue(textContext, reason)}</StyledText>
-      {isAmount && ` / ${formatRuleLimit(textContext, reason)}`}
-    </>
-  );
   return (
     <View style={styles.reason}>
-      <ValueRow label={formatRuleLabel(textContext, reason)} value={valueText} />
+      {/* Separate texts wrap as units, so that no line ends inside an amount. */}
+      <View accessible style={styles.row}>
+        <StyledText style={styles.label}>{formatRuleLabel(textContext, reason)}</StyledText>
+        <StyledText variant="bodyStrong" style={styles.value}>
+          {formatReasonValue(textContext, reason)}
+        </StyledText>
+        {isAmount && <StyledText style={styles.value}>{`/ ${formatRuleLimit(textContext, reason)}`}</StyledText>}
+      </View>
       {isAmount && value !== null && limit > 0 && (
         <View aria-hidden style={styles.track}>
           <View style={[styles.fill, styles[outcome], { width: `${Math.min(value / limit, 1) * 100}%` }]} />
@@ -41,6 +41,9 @@ export default function ReasonRow({ reason, textContext }) {
 
 const styles = StyleSheet.create({
   reason: { ...staticPosition, gap: spacing.xs },
+  row: { ...staticPosition, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.xs },
+  label: { flexGrow: 1, flexShrink: 1, marginRight: spacing.sm },
+  value: { flexShrink: 1, textAlign: 'right' },
   track: { ...staticPosition, borderRadius: radius.pill, backgroundColor: colors.primaryTint },
   fill: { ...staticPosition, height: sizes.dot, borderRadius: radius.pill },
   PASS: { backgroundColor: colors.primary },

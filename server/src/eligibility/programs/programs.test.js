@@ -122,9 +122,9 @@ describe('an amount passes at its limit and not one won above it', () => {
     ['public 청년안심', PUBLIC_YOUTH_SAFE, FAMILY, { monthlyIncomeKrw: 16_336_858 }],
     [
       'private 청년안심',
-      createRentalNotice('청년안심주택(민간임대)', '새빛역 모집'),
-      YOUTH,
-      { monthlyIncomeKrw: 4_576_036 },
+      createRentalNotice('청년안심주택(민간임대)', '새빛역 최초모집공고'),
+      { ...YOUTH, monthlyIncomeKrw: 9e6 },
+      { carValueKrw: 45_420_000 },
       REVIEW,
     ],
   ];
@@ -141,6 +141,7 @@ describe('an amount passes at its limit and not one won above it', () => {
 describe('conditions', () => {
   const fiftyYear = createRentalNotice('50년임대', '새빛 50년공공임대주택 예비입주자');
   const tenYear = createRentalNotice('공공임대', '새빛 10년 공공임대주택 예비입주자');
+  const laterPrivateRound = createRentalNotice('청년안심주택(민간임대)', '새빛역 추가모집공고');
   const lowIncomeParents = { parentCount: 2, parentIncomeKrw: 1e6, parentAssetsKrw: 1e8, parentCarValueKrw: 0 };
   const cases = [
     ['영구임대 admits a local recipient', PERMANENT, SENIOR, ELIGIBLE],
@@ -200,6 +201,12 @@ describe('conditions', () => {
       ELIGIBLE,
     ],
     ['청년 전세 1순위 admits nobody else', createLease('청년 전세임대 1순위'), YOUTH, INELIGIBLE],
+    ['청년 전세 2순위 has unknown limits', createLease('청년 전세임대 2순위'), YOUTH, REVIEW],
+    ['청년 전세 2순위 rejects a senior', createLease('청년 전세임대 2순위'), SENIOR, INELIGIBLE],
+    ['신혼 매입 without a type rejects a single person', createPurchase('신혼·신생아 매입임대'), YOUTH, INELIGIBLE],
+    ['신혼 매입 without a type has unknown limits', createPurchase('신혼·신생아 매입임대'), FAMILY, REVIEW],
+    ['a later round of private 청년안심 may be for couples only', laterPrivateRound, YOUTH, REVIEW],
+    ['a later round keeps the standard rules', laterPrivateRound, { ...YOUTH, isHomeowner: true }, INELIGIBLE],
     ['일반 전세임대 always needs review', createLease('기존주택 전세임대'), ADULT, REVIEW],
     ['a 50-year rental has no amounts', fiftyYear, { ...ADULT, monthlyIncomeKrw: 2e7 }, ELIGIBLE],
     ['a 50-year rental usually needs an account', fiftyYear, SENIOR, REVIEW],

@@ -10,6 +10,7 @@ import {
   createHouseholdOwnershipRule,
   createIncomeRule,
   createMaritalRule,
+  createNoticeTermRule,
   createOwnOwnershipRule,
   createStatusRule,
   ISSUERS,
@@ -34,6 +35,8 @@ const CERTIFIED_EXEMPTION = createConjunction(
   createMaritalRule(['SINGLE', 'MARRIED']),
   createStatusRule(CERTIFIED_FIELDS),
 );
+
+const STUDENT_RULES = [createAnswerRule('isStudent', true, YOUTH_CITATION)];
 
 // Type II is matched first, because `II` contains `I`.
 const NEWLYWED_KEYWORDS = { keywords: ['신혼'], excludedKeywords: ['청년', '다자녀'] };
@@ -164,7 +167,11 @@ export function createPurchasedPrograms(limits) {
       ...newlywedFields,
       id: 'PURCHASED_NEWLYWED_1',
       label: { ko: '신혼·신생아 매입임대 Ⅰ', en: 'Newlywed purchased rental I' },
-      matchers: listPurchaseMatchers(TYPE_1_KEYWORDS),
+      // A title without a type still tells whom the notice is for.
+      matchers: [
+        ...listPurchaseMatchers(TYPE_1_KEYWORDS),
+        { rentalProgram: 'PURCHASED', isNonStandard: true, ...NEWLYWED_KEYWORDS },
+      ],
       categories: type1,
     },
     {
@@ -173,9 +180,7 @@ export function createPurchasedPrograms(limits) {
       matchers: listPurchaseMatchers(YOUTH_KEYWORDS),
       selectionIds: YOUTH_SELECTION_IDS,
       documentIds: [...documentIds, 'ENROLMENT'],
-      categories: createYouthRankCategories(YOUTH_CITATION, limits, [
-        createAnswerRule('isStudent', true, YOUTH_CITATION),
-      ]),
+      categories: createYouthRankCategories(YOUTH_CITATION, limits, STUDENT_RULES),
     },
     {
       id: 'PURCHASED_MULTICHILD',
@@ -208,13 +213,23 @@ export const YOUTH_LEASE_PROGRAM = createLeaseProgram(
   { keywords: ['청년'], requiredKeywords: ['1순위'], excludedKeywords: ['2순위', '3순위'] },
   {
     documentIds: ['ENROLMENT', 'STATUS_CERTIFICATE'],
-    categories: [createCertifiedYouthCategory(YOUTH_CITATION, [createAnswerRule('isStudent', true, YOUTH_CITATION)])],
+    categories: [createCertifiedYouthCategory(YOUTH_CITATION, STUDENT_RULES)],
   },
 );
 
-export function createFamilyLeasePrograms(limits) {
+export function createLeasePrograms(limits) {
   const [type1, type2] = createNewlywedTypes(limits, LEASE_CITATION);
+  const youthCategory = createYouthCategory(YOUTH_CITATION, {
+    otherRules: STUDENT_RULES,
+    rules: [
+      createOwnOwnershipRule(YOUTH_CITATION),
+      createNoticeTermRule('순위별 소득·자산 기준', 'The income and asset limits of each rank', YOUTH_CITATION),
+    ],
+  });
   return [
+    createLeaseProgram('LEASE_YOUTH_OTHER', '청년 전세임대', 'Youth jeonse lease', YOUTH_KEYWORDS, {
+      categories: [youthCategory],
+    }),
     createLeaseProgram('LEASE_NEWLYWED_2', '신혼·신생아 전세임대 Ⅱ', 'Newlywed jeonse lease II', TYPE_2_KEYWORDS, {
       categories: type2,
     }),
