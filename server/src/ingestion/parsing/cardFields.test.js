@@ -91,6 +91,7 @@ test('only notices for which no individual can apply are left out', () => {
   const isExcluded = (title) => isCompanySupply(title) || isOperatorRecruitment(title);
   const excludedTitles = [
     '파주시 중소기업체 기관공급(행복주택)',
+    '새빛산단 행복주택 기업체 기숙사 추가모집 공고',
     '새빛 국민임대 기관 공급 공고',
     '공동생활가정 운영기관 2차 모집',
     '특화형 매입임대 운영기관 선정 공고',

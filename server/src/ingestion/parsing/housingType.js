@@ -6,7 +6,8 @@ const joinWords = (...values) => values.map(normalizeField).join('|').replaceAll
 const OPERATOR_RECRUITMENT_PATTERN =
   /(?<!입주자[및·,])운영(기관|예정자|사업자|자)(\d차|추가|재|공개|수시|상시)*(모집|공모|선정공[고모])/;
 // 이전기관 supply is for employees, and `일반공급 및 기관공급` or `기관공급 잔여세대` is also for individuals.
-const COMPANY_SUPPLY_PATTERN = /(?<!이전|(일반|개인|입주자)(공급|모집)?[및·,])기관공급(?![및·,]|포함|제외|후|잔여)/;
+const COMPANY_SUPPLY_PATTERN =
+  /(?<!이전|(일반|개인|입주자)(공급|모집)?[및·,])(기관공급|기업체기숙사)(?![및·,]|포함|제외|후|잔여)/;
 
 /** Whether a title recruits an operator instead of residents. */
 export const isOperatorRecruitment = (title) => OPERATOR_RECRUITMENT_PATTERN.test(joinWords(title));
