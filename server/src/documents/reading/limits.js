@@ -1,5 +1,5 @@
 import { parseAmount } from '@munpae/domain';
-import { listUnique } from '../../ingestion/parsing/values.js';
+import { groupBy, listUnique } from '../../ingestion/parsing/values.js';
 import { readIncomePercents } from './incomePercents.js';
 import { createFinding, findUnanimous, getSentenceStart, getTitle, searchPages } from './textSearch.js';
 import { findWaivers } from './waivers.js';
@@ -31,7 +31,7 @@ const REAL_ESTATE_PATTERN = createLimitPattern(`부동산(?:(?!자동차)${WORD_
 const SALE_ASSET_PATTERNS = ['차감한금액이', '청년특별공급.{0,8}?본인'].map(createLimitPattern);
 // A table whose caption or header gives the unit.
 const BARE_LIMITS_PATTERN =
-  /(?<=만원\).{0,12})총자산가액자동차가액기본(\d\d,\d00)(\d,\d{3})|총자산가액\(만원\)자동차가액\(만원\)기본(\d\d,\d00)이하(\d,\d{3})/g;
+  /총자산가액(?<=만원\).{0,17})자동차가액기본(\d\d,\d00)(\d,\d{3})|총자산가액\(만원\)자동차가액\(만원\)기본(\d\d,\d00)이하(\d,\d{3})/g;
 const NEXT_COLUMN_PATTERN = /^[\d,]+만원(?=이하)/;
 const ANY_ASSET_LIMIT_PATTERN = createLimitPattern('(?<![\\d억,])(?=\\d\\d,\\d00만)');
 const INCOME_PATTERN = /(?:월평균|중위)소득(?:\(원\))?[^\d■▪•※]{0,6}\d{2,3}(?:%|퍼센트)/g;
@@ -57,12 +57,11 @@ function searchLimits(pages, pattern, [minimum, maximum]) {
 
 /** Drops the limits that are another with a birth bonus, or an earlier year's value of one that precedes them. */
 function listBaseLimits(limits) {
+  const distinctLimits = [...groupBy(limits, ({ value }) => value).values()].map(([first]) => first);
   const isNear = (value, expected, tolerance) => Math.abs(value / expected - 1) < tolerance;
-  const hasBonus = ({ value }) =>
-    limits.some((base) =>
-      BIRTH_BONUS_FACTORS.some((factor) => isNear(value, base.value * factor, BIRTH_BONUS_TOLERANCE)),
-    );
-  const baseLimits = limits.filter((limit) => !hasBonus(limit));
+  const addsBonusTo = (base, value) =>
+    BIRTH_BONUS_FACTORS.some((factor) => isNear(value, base.value * factor, BIRTH_BONUS_TOLERANCE));
+  const baseLimits = distinctLimits.filter(({ value }) => !distinctLimits.some((base) => addsBonusTo(base, value)));
   const isRepetition = ({ value, page }) =>
     baseLimits.some((other) => other.page < page && isNear(value, other.value, MAX_YEARLY_CHANGE));
   return baseLimits.filter((limit) => !isRepetition(limit));
