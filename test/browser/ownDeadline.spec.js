@@ -107,3 +107,30 @@ test("an application's stages are in the Calendar whatever the filters, until it
   await expect(getCards(page)).toHaveText(/Not selected/);
   await expect(getCards(page)).not.toHaveText(/D-\d/);
 });
+
+test('a default chip that is too late warns, and applies once a later window is chosen', async ({ page, backend }) => {
+  await backend.setTime(Date.parse('2027-01-15T10:00:00+09:00'));
+  await page.goto('/settings');
+  await getChip(page, 'D-3').click();
+  await expect(getChip(page, 'D-3')).toBeChecked();
+  await openNotice({ page, backend }, SALE);
+  await toggleBookmark(page, SALE);
+  await page.goto('/bookmarks');
+  await page.getByText('No reminder: too late for D-3 · Confirm your window').click();
+  await getButton(page, /Choose your window/).click();
+  await page.getByRole('radio', { name: /General supply/ }).click();
+  await expect(page.getByText('Reminds you on Sun, Jan 17 at 09:00')).toBeVisible();
+});
+
+test('a server error is reported as a retry, not as a missing connection', async ({ page, backend }) => {
+  await page.route('**/reminders', (route) => route.fulfill({ status: 500 }));
+  await openNotice({ page, backend }, createNotice());
+  await getChip(page, 'D-3').click();
+  await getButton(page, 'Back').click();
+  const banner = page.getByText('The server has not saved a reminder change yet. Retrying').filter({ visible: true });
+  await expect(banner).toBeVisible();
+  await page.unrouteAll();
+  await backend.advanceTime(30_000);
+  await expect(banner).toBeHidden();
+  expect(await backend.db.selectFrom('reminders').select('state').execute()).toEqual([{ state: 'SCHEDULED' }]);
+});

@@ -93,6 +93,17 @@ for (const pushToken of [null, 'token']) {
       });
     }
 
+    test("a merge into a notice with chips announces that notice's document deadline", async () => {
+      const survivor = { ...notice, id: 'LH:2', sourceId: '2', aliases: ['LH:2'], documentEnd: '2027-01-13' };
+      await server.publish(survivor);
+      const device = await applyTo(notice);
+      await device.setReminders(survivor, [1]);
+      await publishAndSync(device, { ...notice, mergedIntoId: 'LH:2' }, { ...survivor, aliases: [notice.id, 'LH:2'] });
+      assert.deepEqual(await receiveUntil(device, '2027-01-09'), [
+        '01-07 DEADLINE_CHANGED Documents: Thu, Jan 14 16:00 → Wed, Jan 13 16:00 · 6 days left',
+      ]);
+    });
+
     test('a postponement is announced once and suspends the reminders until the new dates', async () => {
       const device = await followNotice(undatedNotice, [1], { pushToken });
       await publishChange(device, { ...undatedNotice, isPostponed: true });

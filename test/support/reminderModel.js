@@ -140,8 +140,8 @@ export function createReminderModel() {
         isApplied: own.isApplied || moved.isApplied,
         isFollowUpMuted: (own.isApplied ? own : moved).isFollowUpMuted,
       };
-      const followed = Object.keys(getOffsetsByKind(own)).length > 0 ? own : moved;
-      model.choices.set(RENTAL_ID, createChoice(followed, fields, null));
+      const isOwnRetained = own.isApplied === fields.isApplied && Object.keys(getOffsetsByKind(own)).length > 0;
+      model.choices.set(RENTAL_ID, createChoice(isOwnRetained ? own : moved, fields, null));
       model.choices.delete(DUPLICATE_ID);
       // Only the device has "I applied", so the server keeps the reminders of both until the next upload.
       const isEdited =

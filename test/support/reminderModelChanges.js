@@ -49,7 +49,13 @@ export function checkChange(model, notification, now) {
   const isSenderStale = isPush ? model.hasUnsentChoice : model.unsyncedNoticeIds.has(noticeId);
   const isCurrent = notice === model.noticesById.get(noticeId);
   assert.ok((isAccurate && isCurrent) || isSenderStale, `${id} is wrong: ${notification.body}`);
-  if (!isAccurate) return;
+  if (!isAccurate) {
+    // A push for an earlier choice still ends a suspension. The dates from before it then apply.
+    const isResumed = !getSuspension(notice) && choice?.settledNotice && getSuspension(choice.settledNotice);
+    if (isResumed) choice.settledNotice = choice.lastActiveNotice ?? choice.settledNotice;
+    return;
+  }
+  if (choice.settledNotice && !getSuspension(choice.settledNotice)) choice.lastActiveNotice = choice.settledNotice;
 
   const isNew = announcedKinds.some(
     (kind) =>

@@ -19,7 +19,7 @@ const createDevice = (installId) => ({
 
 const getRowKey = (notice, { kind, offsetDays }) => getReminderKey({ noticeId: notice?.id, kind, offsetDays });
 
-/** Holds devices and reminders in memory. It keeps reminders in step with notices and settings, and pushes nothing. */
+/** Holds devices and reminders in memory. It reconciles reminders with notices and settings, and pushes nothing. */
 export function createInstallStore({ clock, findNotice, isPushAvailable }) {
   const devicesById = new Map();
 

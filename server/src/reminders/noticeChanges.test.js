@@ -95,7 +95,7 @@ test('a withdrawal cancels the reminders and is pushed once', async () => {
   assert.deepEqual(await deliverChanges(), []);
 });
 
-test('a merge moves reminders, and announces the date only to those who did not know it', async () => {
+test('a merge moves reminders, and announces the date only to installs that did not follow the survivor', async () => {
   const duplicate = createNotice({ id: 'MYHOME:rental-7', applyEnd: '2027-01-19' });
   const moved = await followNotice(duplicate, [1]);
   const both = await followNotice(notice, [7, 1]);

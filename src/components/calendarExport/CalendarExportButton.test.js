@@ -46,7 +46,7 @@ test('shares one notice as a calendar file, and again after a failure', async ()
   expect(await screen.findByText('The calendar file could not be exported. Try again.')).toBeOnTheScreen();
 
   expect(await exportDeadlines('Add to calendar')).toEqual(['2027-01-17T08:00:00Z']);
-  expect(screen.queryByText(/^For Apple Calendar/) === null).toBe(isAndroid);
+  await waitFor(() => expect(screen.queryByText(/^For Apple Calendar/) === null).toBe(isAndroid));
   expect(offerFile.mock.lastCall).toEqual(
     isAndroid
       ? [

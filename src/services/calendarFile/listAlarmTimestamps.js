@@ -7,7 +7,7 @@ import {
   toTimestamp,
 } from '@munpae/domain';
 
-// Leaves time to import the file before an alarm that stands in for past ones.
+// Leaves time to import the file before an alarm that replaces past ones.
 const IMPORT_DELAY_MS = 10 * MINUTE_MS;
 
 /** Returns the instants of a calendar event's alarms. Each is after `now`, and before its period closes. */

@@ -18,10 +18,13 @@ const listSnapshotKeys = ({ notice, bookmark }) => [
   ...[bookmark, ...bookmark.origins].map(({ originAlias }) => originAlias),
 ];
 
-const findStoredSnapshot = ({ knownDeadlines }, subscription) =>
-  listSnapshotKeys(subscription)
+/** Returns the stored snapshot that was taken with the subscription's present choice, if any. */
+function findStoredSnapshot({ knownDeadlines }, subscription) {
+  const { kinds, windowId } = subscription;
+  return listSnapshotKeys(subscription)
     .map((key) => knownDeadlines[key])
-    .find(Boolean);
+    .find((stored) => stored && (!stored.choice || isEqual(stored.choice, { kinds, windowId })));
+}
 
 /** Whether the server may have pushed, or may yet push, a change for `subscription` that the device has no report of. */
 export function isAwaitingServer(inputs, subscription) {
@@ -65,10 +68,7 @@ function includePushedChanges(known, subscription, inputs) {
 /** Returns the deadline snapshot of each subscription. After a new choice, it is that of the version on screen. */
 export function selectKnownDeadlines({ state, subscriptions, missingNoticeIds, now }) {
   const entries = subscriptions.flatMap((subscription) => {
-    const { kinds, windowId } = subscription;
-    const stored = findStoredSnapshot(state, subscription);
-    const hasSameChoice = stored && (!stored.choice || isEqual(stored.choice, { kinds, windowId }));
-    const known = hasSameChoice ? stored : createDeadlineSnapshot(subscription, now);
+    const known = findStoredSnapshot(state, subscription) ?? createDeadlineSnapshot(subscription, now);
     return listSnapshotKeys(subscription).map((key) => [key, known]);
   });
   const retainedEntries = Object.entries(state.knownDeadlines).filter(([key]) => missingNoticeIds.includes(key));

@@ -13,7 +13,7 @@ export const listReminders = (state) => Object.values(state.remindersByNoticeId)
 
 export const listPendingReminders = (state) => listReminders(state).filter(isReminderPending);
 
-/** A chip implies that the user wants notifications. "I applied" does not, so only its card mentions a refusal. */
+/** A chip is an explicit request for notifications. "I applied" is not, so only its card reports a denied permission. */
 export const hasPendingChip = (state) => listPendingReminders(state).some(isApplicationReminder);
 
 /** Returns the id of the window that the profile suggests, or null. */

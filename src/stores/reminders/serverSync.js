@@ -32,9 +32,9 @@ const createUnsentReminder = ({ noticeId, kind, offsetDays, windowId, deadlineDa
 });
 
 /**
- * Returns the operations that talk to the server. Each rejects if a request should be repeated later.
+ * Returns the operations that send requests. Each rejects if a request should be repeated later.
  * Before a write, the reminders that it affects are saved as uncertain. If no answer arrives, the device delivers
- * them too: a duplicate is better than a loss.
+ * them too, which can duplicate a notification but cannot lose one.
  */
 export function createServerSync(context, reconcile) {
   const { services, stores } = context;
