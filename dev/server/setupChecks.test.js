@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { ROOT_DIRECTORY } from '../../scripts/expo.mjs';
@@ -38,6 +41,13 @@ test('a taken port is reported with the variable that changes it', async (contex
   await once(server, 'listening');
   const env = { HOST: '127.0.0.1', PORT: server.address().port };
   await assertScriptFails(['dev/server/start.js'], env, /^Port \d+ is in use\..* set PORT .*\n$/);
+});
+
+test('--iphone without an Expo session names the login command', async (context) => {
+  const homeDirectory = mkdtempSync(join(tmpdir(), 'munpae-home-'));
+  context.after(() => rmSync(homeDirectory, { recursive: true }));
+  const env = { HOME: homeDirectory, USERPROFILE: homeDirectory, EXPO_TOKEN: '' };
+  await assertScriptFails(['dev/server/start.js', '--iphone'], env, /^--iphone .*Not logged in.*npx expo login.*\n$/);
 });
 
 test('a missing browser is reported before any suite runs', () =>

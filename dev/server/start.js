@@ -8,18 +8,19 @@ import { checkDatabaseServer, ensureDatabase } from './databaseServer.js';
 import { startDevBackend } from './devBackend.js';
 import { loadDevConfig } from './devConfig.js';
 import { readEnvironment } from './environment.js';
-import { startExpo } from './expoServer.js';
+import { readExpoAccountName, startExpo } from './expoServer.js';
 import { checkPort } from './ports.js';
 import { exitWithError } from './setupError.js';
 
 const FLAG = { type: 'boolean', default: false };
 
 async function runDevEnvironment() {
-  const { values: flags } = parseArgs({ options: { push: FLAG, reset: FLAG } });
+  const { values: flags } = parseArgs({ options: { iphone: FLAG, push: FLAG, reset: FLAG } });
   const env = readEnvironment();
   const config = loadDevConfig({ ...env, LOG_LEVEL: env.LOG_LEVEL || 'warn' });
   const { serverUrl, databaseName, isSampleData, expoPort } = config;
 
+  const accountName = flags.iphone ? readExpoAccountName(env) : null;
   await checkDatabaseServer(serverUrl);
   await checkPort({ host: config.host, port: config.port, variableName: 'PORT' });
   await checkPort({ port: expoPort, variableName: 'EXPO_PORT' });
@@ -38,7 +39,14 @@ async function runDevEnvironment() {
   console.log(`${backend.ingestionResult.publishedCount} new or changed notices.`);
   console.log(`Reminders are delivered ${flags.push ? 'through the fake push gateway' : 'locally'}.\n`);
 
-  const expo = startExpo({ env, port: expoPort, apiPort: backend.port, isSampleData, hasFakePush: flags.push });
+  const expo = startExpo({
+    env,
+    port: expoPort,
+    apiPort: backend.port,
+    isSampleData,
+    hasFakePush: flags.push,
+    accountName,
+  });
   // Expo can also end by itself, so its exit is the one trigger of the shutdown.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
   process.on('exit', () => expo.kill());
