@@ -2,6 +2,7 @@ import { formatInteger } from '@munpae/domain';
 import { StyleSheet } from 'react-native';
 import { useFilterStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import useLiveRegion from '../../hooks/useLiveRegion';
 import useProfileFilter from '../../hooks/useProfileFilter';
 import { spacing } from '../../theme';
 import StyledText from '../common/StyledText';
@@ -14,12 +15,14 @@ export default function ResultHeader({ count }) {
   const filters = useFilterStore((state) => state.filters);
   const toggleFilter = useFilterStore((state) => state.toggleFilter);
   const openProfile = useProfileFilter();
+  const countText = t('browse.resultCount', { count, formattedCount: formatInteger(count) });
+  const liveRegionProps = useLiveRegion(countText, { announcesOnMount: true });
   return (
     <>
       <QuickFilterChips filters={filters} onToggle={toggleFilter} onCreateProfile={openProfile} style={styles.chips} />
       <WrapRow style={styles.summary}>
-        <StyledText aria-live="polite" variant="label">
-          {t('browse.resultCount', { count, formattedCount: formatInteger(count) })}
+        <StyledText {...liveRegionProps} variant="label">
+          {countText}
         </StyledText>
         <SortControl />
       </WrapRow>

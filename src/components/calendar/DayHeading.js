@@ -1,6 +1,7 @@
 import { formatLongDate } from '@munpae/domain';
 import { StyleSheet } from 'react-native';
 import useI18n from '../../hooks/useI18n';
+import useLiveRegion from '../../hooks/useLiveRegion';
 import { formatEventCounts } from '../../i18n/calendarText';
 import { getHolidayName } from '../../i18n/holidays';
 import { spacing, tones } from '../../theme';
@@ -12,15 +13,18 @@ import WrapRow from '../common/WrapRow';
 export default function DayHeading({ date, today, events }) {
   const i18n = useI18n();
   const holidayName = getHolidayName(i18n, date);
+  const dateText = formatLongDate(date, i18n.locale, today);
+  const countTexts = events ? formatEventCounts(i18n, events) : [];
+  const liveRegionProps = useLiveRegion([dateText, holidayName, ...countTexts].filter(Boolean).join(', '));
   return (
-    <WrapRow aria-live="polite" style={styles.heading}>
+    <WrapRow {...liveRegionProps} style={styles.heading}>
       <StyledText role="heading" aria-level={2} variant="title" style={styles.text}>
-        {formatLongDate(date, i18n.locale, today)}
+        {dateText}
       </StyledText>
       {holidayName ? <Badge label={holidayName} tone={tones.danger} /> : null}
       {events && (
         <StyledText variant="detail" style={styles.text}>
-          {formatEventCounts(i18n, events).join(' · ')}
+          {countTexts.join(' · ')}
         </StyledText>
       )}
     </WrapRow>

@@ -2,6 +2,7 @@ import { formatMonth, toMonth } from '@munpae/domain';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCalendarStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import useLiveRegion from '../../hooks/useLiveRegion';
 import { getSelectedDate } from '../../stores/calendarStore';
 import { BAR_TEXT_SCALE } from '../../theme';
 import StyledText from '../common/StyledText';
@@ -13,11 +14,12 @@ export default function MonthTitle({ today }) {
   const { locale } = useI18n();
   const { width } = useWindowDimensions();
   const month = useCalendarStore((state) => toMonth(getSelectedDate(state, today)));
+  const liveRegionProps = useLiveRegion(formatMonth(month, locale));
   return (
     <StyledText
       role="heading"
       aria-level={2}
-      aria-live="polite"
+      {...liveRegionProps}
       variant="subheading"
       maxScale={BAR_TEXT_SCALE}
       style={styles.title}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import useLiveRegion from '../../hooks/useLiveRegion';
 import { sizes, spacing, tones } from '../../theme';
 import Icon from './Icon';
 import StyledText from './StyledText';
@@ -6,6 +7,7 @@ import Touchable from './Touchable';
 
 /** A full-width status line. With `onPress` the whole line is a button. */
 export default function Banner({ icon, message, tone = tones.banner, onPress }) {
+  const liveRegionProps = useLiveRegion(message, { announcesOnMount: true });
   const toneStyle = { backgroundColor: tone.background, borderBottomColor: tone.border ?? tone.background };
   const content = (
     <>
@@ -17,13 +19,13 @@ export default function Banner({ icon, message, tone = tones.banner, onPress }) 
   );
   if (!onPress) {
     return (
-      <View role="status" aria-live="polite" style={[styles.banner, toneStyle]}>
+      <View role="status" {...liveRegionProps} style={[styles.banner, toneStyle]}>
         {content}
       </View>
     );
   }
   return (
-    <Touchable onPress={onPress} style={[styles.banner, styles.button, toneStyle]}>
+    <Touchable {...liveRegionProps} onPress={onPress} style={[styles.banner, styles.button, toneStyle]}>
       {content}
       <Icon name="chevron-forward" size={sizes.iconSmall} color={tone.text} />
     </Touchable>

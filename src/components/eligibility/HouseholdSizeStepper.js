@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
+import useLiveRegion from '../../hooks/useLiveRegion';
 import { spacing } from '../../theme';
 import IconButton from '../common/IconButton';
 import StyledText from '../common/StyledText';
@@ -8,6 +9,8 @@ const MAX_SIZE = 20;
 
 export default function HouseholdSizeStepper({ size, minSize, onChange }) {
   const { t } = useI18n();
+  const sizeText = t('eligibility.limits.householdSize', { size });
+  const liveRegionProps = useLiveRegion(sizeText);
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -17,8 +20,8 @@ export default function HouseholdSizeStepper({ size, minSize, onChange }) {
         disabled={size <= minSize}
         onPress={() => onChange(size - 1)}
       />
-      <StyledText aria-live="polite" variant="bodyStrong" style={styles.size}>
-        {t('eligibility.limits.householdSize', { size })}
+      <StyledText {...liveRegionProps} variant="bodyStrong" style={styles.size}>
+        {sizeText}
       </StyledText>
       <IconButton
         variant="outline"

@@ -3,6 +3,7 @@ import { useEffect, useId, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useClockStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import useLiveRegion from '../../hooks/useLiveRegion';
 import { colors, radius, sizes, spacing, textVariants, tones } from '../../theme';
 import IconRow from '../common/IconRow';
 import WrapRow from '../common/WrapRow';
@@ -44,6 +45,9 @@ export default function AnswerInput({ question, label, text, focusRequest, autoF
   const [isEditing, setIsEditing] = useState(Boolean(autoFocus));
   const { value, error = focusRequest?.error } = parseAnswerText(question, text, today);
   const showsError = Boolean(error) && (!isEditing || Boolean(focusRequest));
+  const errorText = showsError ? t(`profile.error.${error}`, { text: text.trim(), max: question.max }) : null;
+  const valueFeedback = value === undefined || showsError ? null : describeValue(i18n, question, value, today);
+  const liveRegionProps = useLiveRegion(errorText ?? valueFeedback?.text);
 
   useEffect(() => {
     if (focusRequest) inputRef.current.focus();
@@ -83,16 +87,9 @@ export default function AnswerInput({ question, label, text, focusRequest, autoF
         {question.type === 'AMOUNT' && <UnitButtons onPress={handleUnitPress} />}
         {children}
       </WrapRow>
-      <View id={feedbackId} aria-live="polite">
-        {showsError && (
-          <IconRow
-            {...FEEDBACK_STYLES.error}
-            text={t(`profile.error.${error}`, { text: text.trim(), max: question.max })}
-          />
-        )}
-        {value !== undefined && !showsError && (
-          <IconRow variant="label" {...describeValue(i18n, question, value, today)} />
-        )}
+      <View id={feedbackId} {...liveRegionProps}>
+        {showsError && <IconRow {...FEEDBACK_STYLES.error} text={errorText} />}
+        {valueFeedback && <IconRow variant="label" {...valueFeedback} />}
       </View>
     </View>
   );

@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { showToast } from '../../feedback/toast';
 import { useClockStore, useProfileStore, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import useLiveRegion from '../../hooks/useLiveRegion';
 import { colors, radius, spacing } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import StyledText from '../common/StyledText';
 import { completeFlags } from './FlagsInput';
 import ProfileQuestion from './ProfileQuestion';
 
-function QuestionForm({ question, heading }) {
+function QuestionForm({ question, heading, headingProps }) {
   const { t, locale } = useI18n();
   const profileStore = useStores().profile;
   const savedProfile = useProfileStore((state) => state.profile);
@@ -43,7 +44,7 @@ function QuestionForm({ question, heading }) {
 
   return (
     <View style={styles.panel}>
-      <StyledText aria-live="polite" variant="detail">
+      <StyledText {...headingProps} variant="detail">
         {heading}
       </StyledText>
       {questions
@@ -64,7 +65,8 @@ function QuestionForm({ question, heading }) {
 
 /** One profile question, asked where its answer changes a result. */
 export default function InlineQuestion(props) {
-  return <QuestionForm key={props.question.field} {...props} />;
+  const liveRegionProps = useLiveRegion(props.heading);
+  return <QuestionForm key={props.question.field} headingProps={liveRegionProps} {...props} />;
 }
 
 const styles = StyleSheet.create({

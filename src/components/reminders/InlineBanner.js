@@ -5,7 +5,7 @@ import Banner from '../common/Banner';
 /** A Banner with rounded corners, for use inside a card. */
 export default function InlineBanner({ tone = tones.banner, ...bannerProps }) {
   return (
-    <View aria-live="polite" style={styles.frame}>
+    <View style={styles.frame}>
       <Banner tone={{ ...tone, border: tone.background }} {...bannerProps} />
     </View>
   );
