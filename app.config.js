@@ -3,6 +3,7 @@ const { version } = require('./package.json');
 const APPLICATION_ID = 'kr.munpae.app';
 // Both stores require a higher number for each upload.
 const BUILD_NUMBER = 1;
+const NOTICE_PATH_PREFIX = '/notices/';
 const NAVY = '#071A3D';
 
 const TEXT = {
@@ -17,11 +18,27 @@ const createLocale = ({ name, locationUsage }) => ({
   android: { app_name: name },
 });
 
+/** Returns the host whose notice links open the app. Both platforms verify a host only over https on port 443. */
+function getAppLinkHost(publicWebUrl) {
+  if (!publicWebUrl) return undefined;
+  if (!URL.canParse(publicWebUrl)) throw new Error(`PUBLIC_WEB_URL must be a URL; received "${publicWebUrl}"`);
+  const { protocol, hostname, port } = new URL(publicWebUrl);
+  return protocol === 'https:' && !port ? hostname : undefined;
+}
+
+const createIntentFilter = (host) => ({
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: [{ scheme: 'https', host, pathPrefix: NOTICE_PATH_PREFIX }],
+});
+
 /** `projectRoot` is this directory, or dev/ for the development entry point. */
 module.exports = ({ projectRoot }) => {
   const resolvePath = (path) => `${projectRoot === __dirname ? '.' : '..'}/${path}`;
   const resolveImage = (name) => resolvePath(`assets/images/${name}.png`);
   const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+  const appLinkHost = getAppLinkHost(process.env.PUBLIC_WEB_URL?.trim());
 
   return {
     name: TEXT.en.name,
@@ -36,6 +53,7 @@ module.exports = ({ projectRoot }) => {
       bundleIdentifier: APPLICATION_ID,
       buildNumber: String(BUILD_NUMBER),
       userInterfaceStyle: 'light',
+      associatedDomains: appLinkHost && [`applinks:${appLinkHost}`],
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         CFBundleAllowMixedLocalizations: true,
@@ -47,6 +65,7 @@ module.exports = ({ projectRoot }) => {
     android: {
       package: APPLICATION_ID,
       versionCode: BUILD_NUMBER,
+      intentFilters: appLinkHost && [createIntentFilter(appLinkHost)],
       adaptiveIcon: {
         foregroundImage: resolveImage('adaptive-icon'),
         monochromeImage: resolveImage('adaptive-icon'),
@@ -69,7 +88,7 @@ module.exports = ({ projectRoot }) => {
       themeColor: NAVY,
       favicon: resolveImage('favicon'),
     },
-    extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
+    extra: { hasAndroidMapsKey: Boolean(androidMapsKey), appLinkHost },
     plugins: [
       ['expo-splash-screen', { image: resolveImage('splash'), imageWidth: 180, backgroundColor: NAVY }],
       ['expo-localization', { supportedLocales: Object.keys(TEXT) }],
@@ -87,6 +106,9 @@ module.exports = ({ projectRoot }) => {
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       resolvePath('plugins/withAndroidBackupRules'),
       'expo-background-task',
+      // An app built with Xcode 27 crashes at launch on iOS 27 without the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      resolvePath('plugins/withIosBackgroundLaunch'),
       ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     ],
   };

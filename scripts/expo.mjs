@@ -22,7 +22,8 @@ export const NATIVE_EXPORT_ARGUMENTS = [
 
 /** Runs the Expo CLI without the app settings of the shell and of `.env`. Rejects with its output on failure. */
 export function runIsolatedExpo(args, env = {}) {
-  const isAppSetting = (name) => name.startsWith('EXPO_PUBLIC_') || name === 'GOOGLE_MAPS_ANDROID_KEY';
+  const isAppSetting = (name) =>
+    name.startsWith('EXPO_PUBLIC_') || ['GOOGLE_MAPS_ANDROID_KEY', 'PUBLIC_WEB_URL'].includes(name);
   const shellEnv = Object.fromEntries(Object.entries(process.env).filter(([name]) => !isAppSetting(name)));
   return promisify(execFile)(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: ROOT_DIRECTORY,

@@ -10,9 +10,10 @@ const IDLE_CHECK_INTERVAL_MS = 100;
 
 async function serveApi({ config, logger, clock, db }) {
   const { host, port, webRoot, trustProxy, pushRelayUrl, reportEmail, publicWebUrl } = config;
+  const appLinks = { appleTeamId: config.appleTeamId, androidCertFingerprints: config.androidCertFingerprints };
   const shutdownSignal = waitForShutdownSignal(logger);
   const pushGateway = pushRelayUrl && createRelayGateway({ relayUrl: pushRelayUrl });
-  const api = buildApi({ db, clock, logger, pushGateway, webRoot, trustProxy, reportEmail, publicWebUrl });
+  const api = buildApi({ db, clock, logger, pushGateway, webRoot, trustProxy, reportEmail, publicWebUrl, appLinks });
   await api.ready();
   await api.listen({ host, port }).catch((error) => {
     throw new ConfigError(`Cannot listen on HOST=${host} PORT=${port}: ${error.message}`);

@@ -75,6 +75,16 @@ const optionalSourcesSchema = v.pipe(
   ),
 );
 
+const fingerprintsSchema = v.pipe(
+  v.string(),
+  v.toUpperCase(),
+  v.transform(splitList),
+  v.everyItem(
+    (fingerprint) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(fingerprint),
+    'must be a comma-separated list of SHA-256 fingerprints, each 32 hexadecimal bytes joined by colons',
+  ),
+);
+
 const environmentSchema = v.object({
   DATABASE_URL: createTextSchema(isDatabaseUrl, DATABASE_URL_ERROR),
   HOST: v.optional(createTextSchema(isHost, 'must be a host name or an IP address'), '127.0.0.1'),
@@ -84,6 +94,8 @@ const environmentSchema = v.object({
   TRUST_PROXY: v.optional(trustProxySchema, 'loopback'),
   WEB_ROOT: v.optional(webRootSchema),
   PUBLIC_WEB_URL: v.optional(originSchema),
+  APPLE_TEAM_ID: v.optional(v.pipe(v.string(), v.regex(/^[\dA-Z]{10}$/, 'must be 10 capital letters or digits'))),
+  ANDROID_CERT_FINGERPRINTS: v.optional(fingerprintsSchema),
   REPORT_EMAIL: v.optional(v.pipe(v.string(), v.email('must be an email address'))),
   PUSH_RELAY_URL: v.optional(httpUrlSchema),
   ...Object.fromEntries(CREDENTIALS.map(({ variableName }) => [variableName, v.optional(v.string())])),
@@ -113,6 +125,8 @@ export function loadConfig(env, { requiresDatabase = true } = {}) {
     pushRelayUrl: data.PUSH_RELAY_URL,
     reportEmail: data.REPORT_EMAIL,
     publicWebUrl: data.PUBLIC_WEB_URL,
+    appleTeamId: data.APPLE_TEAM_ID,
+    androidCertFingerprints: data.ANDROID_CERT_FINGERPRINTS,
     ingestion: {
       ...Object.fromEntries(CREDENTIALS.map(({ configName, variableName }) => [configName, data[variableName]])),
       optionalSources: data.OPTIONAL_SOURCES,

@@ -53,6 +53,8 @@ test('names every invalid variable in one error, without its value', () => {
     LOG_LEVEL: 'secret',
     TRUST_PROXY: '1',
     WEB_ROOT: 'secret-directory',
+    APPLE_TEAM_ID: 'secret',
+    ANDROID_CERT_FINGERPRINTS: 'AB:CD',
     PUSH_RELAY_URL: 'ftp://127.0.0.1/secret',
     INGEST_REQUEST_INTERVAL_MS: '-1',
     GH_ORIGIN: 'http://127.0.0.1/secret',

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { useServices } from '../hooks/stores';
 import useI18n from '../hooks/useI18n';
 import { colors } from '../theme';
 import { createLinking } from './linking';
@@ -25,7 +26,8 @@ const SCREEN_LOADERS = {
 
 export default function RootNavigator() {
   const { t } = useI18n();
-  const [linking] = useState(createLinking);
+  const { config } = useServices();
+  const [linking] = useState(() => createLinking(config));
   const documentTitle = { formatter: () => `${t('app.name')} · ${t('app.tagline')}` };
   return (
     <NavigationContainer theme={THEME} linking={linking} documentTitle={documentTitle}>

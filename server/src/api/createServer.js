@@ -6,6 +6,7 @@ import Fastify, { LogController } from 'fastify';
 import { BODY_LIMIT_BYTES, sendError, sendRouteNotFound } from './errors.js';
 import { createNoticeCatalog } from './notices/noticeCatalog.js';
 import { createRateLimitHook, rejectNulCharacters, requireInstallId } from './requestGuards.js';
+import { appLinkRoutes } from './routes/appLinks.js';
 import { healthRoutes } from './routes/health.js';
 import { metaRoutes } from './routes/meta.js';
 import { noticeRoutes } from './routes/notices.js';
@@ -51,6 +52,7 @@ async function installRoutes(app, { rateLimits, registerInstallDataRoutes, ...op
 async function apiRoutes(app, options) {
   app.addHook('onRequest', setResponseHeaders);
   app.register(healthRoutes, options);
+  app.register(appLinkRoutes, { ...options.appLinks });
   app.register(installRoutes, options);
 }
 
@@ -58,7 +60,8 @@ async function apiRoutes(app, options) {
  * Returns the API as a Fastify instance, independent of storage. `repository` has the interface of
  * `createNoticeRepository`, and `registerInstallDataRoutes(app)` adds the device and reminder routes.
  * The optional `registerPlugins(app)` runs before any route is added.
- * Further options: `clock`, `ruleSets`, `isPushAvailable`, `reportEmail`, `publicWebUrl`, `pageSize` and `rateLimits`.
+ * Further options: `clock`, `ruleSets`, `isPushAvailable`, `reportEmail`, `publicWebUrl`, `appLinks`, `pageSize` and
+ * `rateLimits`.
  */
 export function createServer({ repository, logger, webRoot, trustProxy = false, registerPlugins, ...options }) {
   const app = Fastify({
