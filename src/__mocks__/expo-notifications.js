@@ -1,6 +1,10 @@
 /* global beforeEach, jest */
 // A stateful stand-in for the native module. Tests read and set `mockDevice`, which is reset before each test.
+const { isRunningInExpoGo } = require('expo');
 const { Platform } = require('react-native');
+
+// Android 13 prompts until the second refusal, and iOS once.
+const MAX_REFUSAL_COUNT = Platform.OS === 'android' ? 2 : 1;
 
 const mockDevice = {};
 
@@ -9,6 +13,7 @@ function resetMockDevice() {
     // Android 13 reports `denied` before the first request.
     permission: { status: Platform.OS === 'android' ? 'denied' : 'undetermined', granted: false, canAskAgain: true },
     isPromptAccepted: true,
+    refusalCount: 0,
     isChannelBlocked: false,
     pushToken: null,
     scheduledById: new Map(),
@@ -36,15 +41,17 @@ module.exports = {
   AndroidImportance,
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(async (id, channel) => ({
-    ...channel,
-    id,
-    importance: mockDevice.isChannelBlocked ? AndroidImportance.NONE : channel.importance,
-  })),
+  setNotificationChannelAsync: jest.fn(async (id, channel) => {
+    if (isRunningInExpoGo()) throw new Error('null cannot be cast to non-null type NotificationsChannelsProvider');
+    return { ...channel, id, importance: mockDevice.isChannelBlocked ? AndroidImportance.NONE : channel.importance };
+  }),
   getPermissionsAsync: async () => mockDevice.permission,
   requestPermissionsAsync: jest.fn(async () => {
+    if (mockDevice.permission.granted || !mockDevice.permission.canAskAgain) return mockDevice.permission;
     const granted = mockDevice.isPromptAccepted;
-    mockDevice.permission = { status: granted ? 'granted' : 'denied', granted, canAskAgain: granted };
+    if (!granted) mockDevice.refusalCount += 1;
+    const canAskAgain = granted || mockDevice.refusalCount < MAX_REFUSAL_COUNT;
+    mockDevice.permission = { status: granted ? 'granted' : 'denied', granted, canAskAgain };
     return mockDevice.permission;
   }),
   async scheduleNotificationAsync(request) {

@@ -10,9 +10,10 @@ export function createConfig() {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     isSampleData: false,
     version,
+    appLinkHost: extra?.appLinkHost,
     mapTileUrl: process.env.EXPO_PUBLIC_MAP_TILE_URL || null,
     mapTileAttribution: process.env.EXPO_PUBLIC_MAP_TILE_ATTRIBUTION || null,
-    // Google Maps crashes an Android build that has no key. Expo Go has its own.
-    hasNativeMap: Platform.OS !== 'android' || isRunningInExpoGo() || extra?.hasAndroidMapsKey === true,
+    // Google Maps crashes an Android build that has no key. Expo Go uses its own key, which Google rejects.
+    hasNativeMap: Platform.OS !== 'android' || (extra?.hasAndroidMapsKey === true && !isRunningInExpoGo()),
   };
 }

@@ -5,7 +5,7 @@ import { getTranslator } from '../i18n';
 
 const CHANNEL_ID = 'deadlines';
 
-// Android reports `denied` before the first request too, so `canAskAgain` tells the two apart.
+// UNDETERMINED means that a request shows a prompt, which Android does again after one refusal.
 // Its `granted` covers the runtime permission only, and `status` also whether notifications are enabled.
 function toPermissionStatus({ status, granted, canAskAgain }) {
   if (granted) return status === 'granted' ? 'GRANTED' : 'DENIED';
@@ -21,7 +21,7 @@ const submitNotification = ({ id, noticeId, title, body, fireAt }, trigger) =>
   });
 
 /** Local notifications. Each is `{ id, noticeId, title, body }`, with `fireAt` (epoch milliseconds) when scheduled. */
-export function createNotificationService() {
+export function createNotificationService({ logger }) {
   const isAndroid = Platform.OS === 'android';
   const idsScheduledSinceLaunch = new Set();
   let lastTapKey = null;
@@ -35,14 +35,16 @@ export function createNotificationService() {
     }),
   });
 
+  // Expo Go rejects every channel call. Notifications then use the fallback channel of expo-notifications.
+  const createChannel = (locale) =>
+    Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: getTranslator(locale)('reminders.title'),
+      importance: Notifications.AndroidImportance.HIGH,
+    }).catch((error) => logger.logError('Creating the notification channel failed', error));
+
   // Android 13 prompts only once a channel exists, and the user can block that channel alone.
   async function readPermission(readSystemPermission, locale) {
-    const channel =
-      isAndroid &&
-      (await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: getTranslator(locale)('reminders.title'),
-        importance: Notifications.AndroidImportance.HIGH,
-      }));
+    const channel = isAndroid ? await createChannel(locale) : null;
     const status = toPermissionStatus(await readSystemPermission());
     return channel?.importance === Notifications.AndroidImportance.NONE ? 'DENIED' : status;
   }

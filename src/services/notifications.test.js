@@ -6,7 +6,6 @@ import { createNativeApp } from '../../test/jest/renderApp';
 import { createManualClock } from '../../test/support/appServices';
 import { createNotice } from '../../test/support/notices';
 import { registerBackgroundSync } from '../backgroundSync';
-import { createNotificationService } from './notifications';
 
 const { mockDevice } = require('expo-notifications');
 
@@ -98,5 +97,5 @@ test('the first run after a force stop restores the alarms', async () => {
 
 test('notifications that are disabled despite the runtime permission count as denied', async () => {
   mockDevice.permission = { status: 'denied', granted: true, canAskAgain: true };
-  expect(await createNotificationService().getPermissionStatus('en')).toBe('DENIED');
+  expect(await createNativeApp().services.notifications.getPermissionStatus('en')).toBe('DENIED');
 });

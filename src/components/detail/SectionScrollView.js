@@ -55,6 +55,7 @@ export default function SectionScrollView({ ref, header, sections, onHeaderHidde
       ref={scrollRef}
       testID="notice-sections"
       tabIndex={0}
+      keyboardShouldPersistTaps="handled"
       stickyHeaderIndices={STICKY_INDICES}
       scrollEventThrottle={SCROLL_THROTTLE_MS}
       onScroll={handleScroll}
@@ -70,6 +71,8 @@ export default function SectionScrollView({ ref, header, sections, onHeaderHidde
           ref={(view) => void (sectionRefs.current[id] = view)}
           testID={`section-${id}`}
           tabIndex={-1}
+          // Fabric would move the content out of this view, leaving the screen reader nothing to focus.
+          collapsable={false}
           onLayout={(event) => storeHeight(id, event)}
           style={styles.section}
         >

@@ -67,6 +67,35 @@ test('acceptance 9: a refusal shows the Settings hint and stores nothing', async
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
+test('acceptance 9: after a restart Android prompts once more, and each tap still ends in the hint', async () => {
+  mockDevice.isPromptAccepted = false;
+  await renderNotice(notice);
+  await pressControl('D-3');
+  expect(mockDevice.permission.canAskAgain).toBe(Platform.OS === 'android');
+  screen.unmount();
+
+  await renderNotice(notice);
+  for (const chipName of ['D-3', 'D-1']) {
+    await pressControl(chipName);
+    expect(screen.getByRole('checkbox', { name: chipName })).not.toBeChecked();
+    Linking.openSettings.mockClear();
+    await pressControl(SETTINGS_HINT, 'button');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  }
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 2 : 1);
+  expect([listTriggers(), app.stores.bookmarks.getState().bookmarksById]).toEqual([[], {}]);
+});
+
+test('a permission request that rejects is logged, and leads to Settings', async () => {
+  await renderNotice(notice);
+  requestPermissionsAsync.mockRejectedValueOnce(new Error('The React context has been lost'));
+  await pressControl('D-3');
+  expect(screen.getByRole('button', { name: SETTINGS_HINT })).toBeOnTheScreen();
+  expect(app.services.logger.listEntries()).toMatchObject([
+    { message: 'Requesting the notification permission failed' },
+  ]);
+});
+
 test('acceptance 12, without a token: a new deadline moves the triggers and is announced once', async () => {
   await renderNotice(notice);
   await pressControl('D-7');

@@ -7,10 +7,10 @@ import IconButton from '../../components/common/IconButton';
 import LoadingPanel from '../../components/common/LoadingPanel';
 import StackScreen from '../../components/common/StackScreen';
 import StatePanel from '../../components/common/StatePanel';
-import { useServices } from '../../hooks/stores';
 import useDialNumber from '../../hooks/useDialNumber';
 import useI18n from '../../hooks/useI18n';
 import useNotice from '../../hooks/useNotice';
+import useOpenLink from '../../hooks/useOpenLink';
 import { colors } from '../../theme';
 
 // The WebView hands any address outside `originWhitelist` to the system, which would let a page open other apps.
@@ -35,9 +35,9 @@ function usePageHistory(webViewRef, canGoBack) {
 }
 
 /** The agency's page in the in-app browser, on phones. */
-export default function OriginalNoticeScreen({ route }) {
+export default function OriginalNoticeScreen({ navigation, route }) {
   const { t } = useI18n();
-  const { links } = useServices();
+  const openLink = useOpenLink();
   const notice = useNotice(route.params.noticeId);
   // A sync may replace the notice while its page is open.
   const [url] = useState(notice?.originalUrl);
@@ -59,6 +59,12 @@ export default function OriginalNoticeScreen({ route }) {
     return isRequestAllowed(request);
   }
 
+  // iOS cancels a download's navigation without a load or error event, so a first page that is a file never loads.
+  function handleDownload({ nativeEvent }) {
+    openLink(nativeEvent.downloadUrl);
+    if (nativeEvent.downloadUrl === url) navigation.goBack();
+  }
+
   const renderLoading = () => (
     <View style={styles.loading}>
       <LoadingPanel message={t('original.loading')} />
@@ -69,13 +75,7 @@ export default function OriginalNoticeScreen({ route }) {
     <StackScreen
       title={t('original.title')}
       isScrollable={hasFailed}
-      action={
-        <IconButton
-          icon="open-outline"
-          label={t('original.openInBrowser')}
-          onPress={() => links.openExternalUrl(url)}
-        />
-      }
+      action={<IconButton icon="open-outline" label={t('original.openInBrowser')} onPress={() => openLink(url)} />}
     >
       {hasFailed ? (
         <StatePanel
@@ -102,8 +102,8 @@ export default function OriginalNoticeScreen({ route }) {
           onHttpError={showFailure}
           onContentProcessDidTerminate={showFailure}
           onRenderProcessGone={showFailure}
-          onFileDownload={({ nativeEvent }) => links.openExternalUrl(nativeEvent.downloadUrl)}
-          onOpenWindow={({ nativeEvent }) => links.openExternalUrl(nativeEvent.targetUrl)}
+          onFileDownload={handleDownload}
+          onOpenWindow={({ nativeEvent }) => openLink(nativeEvent.targetUrl)}
         />
       )}
     </StackScreen>

@@ -47,13 +47,18 @@ export function createReminderStore(context) {
     async requestPermission() {
       const { notifications } = services;
       const { locale } = stores.settings.getState();
-      let permission = await notifications.getPermissionStatus(locale);
-      if (permission === 'UNDETERMINED') {
-        set({ hasPrompted: true });
-        permission = await notifications.requestPermission(locale);
+      try {
+        let permission = await notifications.getPermissionStatus(locale);
+        if (permission === 'UNDETERMINED') {
+          set({ hasPrompted: true });
+          permission = await notifications.requestPermission(locale);
+        }
+        set({ permission });
+      } catch (error) {
+        services.logger.logError('Requesting the notification permission failed', error);
+        set({ permission: get().permission ?? 'UNDETERMINED', hasPrompted: true });
       }
-      set({ permission });
-      return permission === 'GRANTED';
+      return get().permission === 'GRANTED';
     },
 
     /** Selects or clears one chip, and bookmarks the notice. */
