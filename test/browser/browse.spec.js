@@ -145,7 +145,7 @@ test('a card names the site that matches the query or the district', async ({ pa
   await expect(getCards(page)).not.toContainText('안양');
 });
 
-test('under a budget, a card shows the offer that fits or says that its amounts are unknown', async ({
+test('under a budget and a size, a card shows the offer that fits or says what is unknown', async ({
   page,
   backend,
 }) => {
@@ -154,16 +154,17 @@ test('under a budget, a card shows the offer that fits or says that its amounts 
     ['46', 80_000_000, 90_000],
   ].map(([name, depositKrw, monthlyRentKrw]) => ({
     name,
+    areaM2: Number(name),
     applicantGroups: [],
     amounts: [{ depositKrw, monthlyRentKrw, basis: 'EXACT' }],
   }));
   await backend.publish([
     createNotice({ id: 'GH:4', unitTypes }),
-    createNotice({ id: 'GH:5', depositMinKrw: null, monthlyRentMinKrw: null }),
+    createNotice({ id: 'GH:5', depositMinKrw: null, monthlyRentMinKrw: null, areaMinM2: null, areaMaxM2: null }),
   ]);
   await page.goto('/browse');
-  await applyFilters(page, ['₩100K or less']);
-  await expect(getCards(page)).toHaveText([/₩80M.*₩90K/, /Amounts are only in the/]);
+  await applyFilters(page, ['₩100K or less', '40–60m²']);
+  await expect(getCards(page)).toHaveText([/₩80M.*₩90K.*46m²/, /Size unknown · Amounts are only in the/]);
 });
 
 test('the card of a withdrawn bookmark shows no deadline', async ({ page, backend }) => {

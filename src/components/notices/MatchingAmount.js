@@ -14,13 +14,8 @@ export default function MatchingAmount({ notice, filters }) {
   const matchingSummary = unitTypes.length > 0 ? summarizeOffers({ ...notice, unitTypes }, leadSummary) : null;
   const isOwnMatch = matchingSummary?.offer && matchingSummary.group === leadSummary.group;
   const summary = isOwnMatch ? matchingSummary : leadSummary;
-  const hasSizeFilter = filters.sizes.length > 0;
-  const size = formatAreaRange(i18n, getLeadAreas(summary));
-  if (hasSizeFilter && !size && !summary.offer) {
-    return <StyledText variant="caption">{t('card.unknownSizeAndAmount')}</StyledText>;
-  }
   const caption = joinTexts([
-    hasSizeFilter && (size || t('card.unknownSize')),
+    filters.sizes.length > 0 && (formatAreaRange(i18n, getLeadAreas(summary)) || t('card.unknownSize')),
     formatOfferScope(i18n, notice, summary),
     !isOwnMatch && listOffers(notice).length > 0 && t(matchingSummary ? 'card.otherGroupMatch' : 'card.unknownMatch'),
   ]);
