@@ -1,6 +1,7 @@
 // The oracle of the model-based test: what a user would receive if every change reached app and server at once.
 // It shares no reminder logic with the product.
 import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
 import { checkAnnouncements, checkChange, createChoice } from './reminderModelChanges.js';
 import {
   computeClosesAt,
@@ -14,7 +15,7 @@ import {
 
 const EMPTY_CHOICE = { windowId: null, offsets: [], isApplied: false, isFollowUpMuted: false };
 
-const pickFields = ({ seenNotice, settledNotice, ...fields }) => fields;
+const pickFields = (choice) => Object.fromEntries(Object.keys(EMPTY_CHOICE).map((field) => [field, choice[field]]));
 
 function listKindReminders({ notice, kind, offsets, windowId, reminderTime, now }) {
   const dates = listOwnDates(notice, kind, windowId, now);
@@ -155,7 +156,7 @@ export function createReminderModel() {
     splitChoices({ wasMergeSynced }) {
       const { own, moved, fields, isEdited } = merge;
       const merged = model.choices.get(RENTAL_ID);
-      const isUnchanged = JSON.stringify(pickFields(merged)) === JSON.stringify(fields);
+      const isUnchanged = isDeepStrictEqual(pickFields(merged), fields);
       model.choices.set(RENTAL_ID, createChoice(merged, pickFields(isUnchanged ? own : merged), null));
       const wasMergeSeen = wasMergeSynced || model.lastChanges.get(RENTAL_ID) !== merge.lastChange;
       const previous = wasMergeSeen ? merged : { ...moved, seenNotice: null };

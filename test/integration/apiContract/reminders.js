@@ -53,7 +53,7 @@ export function defineReminderTests(fixture) {
     assert.deepEqual(await summarizeReminders(client), ['LH:1 2027-01-22T00:00:00.000Z CANCELLED']);
   });
 
-  test('refuses a reminder that could never fire, naming the cause', async () => {
+  test('refuses a reminder that cannot fire, naming the cause, unless allowInactive is set', async () => {
     const { api, client } = fixture;
     await api.publish([
       createNotice({ id: 'LH:1', applyEnd: '2027-01-09' }),
@@ -64,12 +64,34 @@ export function defineReminderTests(fixture) {
       [{ noticeId: 'LH:2', offsetDays: 1 }, 409, 'NOTICE_WITHDRAWN'],
       [{ noticeId: 'LH:1', offsetDays: 3 }, 422, 'FIRE_AT_IN_PAST'],
       [{ noticeId: 'LH:1', offsetDays: 1, windowId: 'special' }, 422, 'WINDOW_NOT_FOUND'],
+      [{ noticeId: 'LH:1', offsetDays: 1, kind: 'CONTRACT' }, 422, 'DATE_UNKNOWN'],
     ];
     for (const [request, ...expected] of cases) {
       const { status, body } = await putReminder(client, request);
       assert.deepEqual([status, body.code], expected);
     }
     assert.deepEqual(await summarizeReminders(client), []);
+
+    for (const [request] of cases) await putReminder(client, { ...request, allowInactive: true });
+    assert.deepEqual(await summarizeReminders(client), [
+      'LH:1 2027-01-06T00:00:00.000Z CANCELLED',
+      'LH:1 2027-01-08T00:00:00.000Z SCHEDULED',
+      'LH:2 2027-01-16T00:00:00.000Z CANCELLED',
+      'LH:1 null CANCELLED',
+    ]);
+  });
+
+  test('keeps the kinds of one offset apart, and records a delivery that the device reports', async () => {
+    const { api, client } = fixture;
+    await api.publish([createNotice({ documentEnd: '2027-02-05' })]);
+    const request = { noticeId: 'LH:1001', offsetDays: 1 };
+    await putReminder(client, { ...request, deliveredDeadline: '2027-01-17' });
+    await deleteReminder(client, (await putReminder(client, { ...request, kind: 'DOCUMENTS' })).body.id);
+    assert.deepEqual(await summarizeReminders(client), [
+      'LH:1001 2027-01-16T00:00:00.000Z SENT',
+      'LH:1001 2027-02-04T00:00:00.000Z CANCELLED',
+    ]);
+    assert.equal((await putReminder(client, { ...request, kind: 'WINNERS' })).status, 400);
   });
 
   test("an install can delete its own data, and can neither read nor change another's", async () => {
