@@ -6,8 +6,7 @@ import LocateButton from './LocateButton';
 import { formatCount, formatEmptyArea } from './mapText';
 import MapToolbar from './MapToolbar';
 
-function formatMessage(t, { search: { status }, areaSitesByNotice, unlocatedNotices }, isLocating) {
-  const count = areaSitesByNotice.size;
+function formatMessage(t, { search: { status }, areaNoticeCount: count, unlocatedNotices }, isLocating) {
   if (status && (status !== 'FRESH' || count > 0)) return formatCount(t, `map.result.${status}`, count);
   if (isLocating && !status) return t('map.location.pending');
   return count === 0 ? formatEmptyArea(t, unlocatedNotices.length) : null;
@@ -16,7 +15,7 @@ function formatMessage(t, { search: { status }, areaSitesByNotice, unlocatedNoti
 /** The controls that float over the map. The bottom row is hidden while a pin's sheet is open. */
 export default function MapControls({ results, location, isSheetOpen, onLocate, onShowAll, onOpenList }) {
   const { t } = useI18n();
-  const count = results.areaSitesByNotice.size;
+  const count = results.areaNoticeCount;
 
   function searchArea() {
     location.cancelCentering();

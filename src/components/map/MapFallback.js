@@ -12,10 +12,10 @@ import PinList from './PinList';
 /** The pin list, under `children` that say why there is no map. It covers the country until the user searches the area. */
 export default function MapFallback({ results, onOpenList, children }) {
   const { t } = useI18n();
-  const { filters, points, unlocatedNotices, areaSitesByNotice, search } = results;
+  const { filters, points, unlocatedNotices, areaPoints, search } = results;
   const [isAreaOnly, setIsAreaOnly] = useState(false);
-  const nationwideSitesByNotice = useMemo(() => mergeSitesByNotice(points), [points]);
-  const sitesByNotice = isAreaOnly ? areaSitesByNotice : nationwideSitesByNotice;
+  const listedPoints = isAreaOnly ? areaPoints : points;
+  const sitesByNotice = useMemo(() => mergeSitesByNotice(listedPoints), [listedPoints]);
   const countKey = isAreaOnly ? `map.result.${search.status ?? 'FRESH'}` : 'map.nationwideCount';
   const isSearchIncomplete = isAreaOnly && search.status !== null && search.status !== 'FRESH';
 

@@ -21,15 +21,15 @@ const TITLE_KEYS = { AREA: 'map.result.FRESH', CLUSTER: 'map.clusterTitle', UNLO
  */
 export default function PinListSheet({ list: { kind, pointIds }, results, onOpenList, onShowAll, onClose }) {
   const { t } = useI18n();
-  const { filters, points, unlocatedNotices, areaSitesByNotice } = results;
+  const { filters, points, unlocatedNotices, areaPoints } = results;
   const titleRef = useRef(null);
   useSheetFocus(titleRef, onClose, kind);
   useLayoutEffect(() => blockTouches, [kind]);
 
   const sitesByNotice = useMemo(() => {
     if (kind === 'UNLOCATED') return new Map(unlocatedNotices.map((notice) => [notice, notice.sites]));
-    return kind === 'AREA' ? areaSitesByNotice : mergeSitesByNotice(points.filter(({ id }) => pointIds.includes(id)));
-  }, [kind, pointIds, points, unlocatedNotices, areaSitesByNotice]);
+    return mergeSitesByNotice(kind === 'AREA' ? areaPoints : points.filter(({ id }) => pointIds.includes(id)));
+  }, [kind, pointIds, points, unlocatedNotices, areaPoints]);
 
   const isEmptyArea = kind !== 'UNLOCATED' && sitesByNotice.size === 0;
   const title = formatCount(t, isEmptyArea ? 'map.list' : TITLE_KEYS[kind], sitesByNotice.size);

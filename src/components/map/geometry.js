@@ -5,6 +5,8 @@ const NEARBY_RADIUS_KM = 20;
 const KM_PER_DEGREE = 111.2;
 // About 28 km by 22 km.
 const SEARCH_GRID_DEGREES = 0.25;
+// A fraction of the view's width.
+const SAME_VIEW_TOLERANCE = 0.05;
 
 const CAPITAL_REGION_BOUNDS = { south: 37.15, west: 126.55, north: 37.8, east: 127.35 };
 export const COUNTRY_BOUNDS = { south: 33, west: 125.6, north: 38.7, east: 131.2 };
@@ -17,10 +19,17 @@ const TERRITORY_BOUNDS = [
 
 export const isInKorea = (point) => TERRITORY_BOUNDS.some((bounds) => isPointInBounds(point, bounds));
 
-export const containsBounds = (outer, inner) =>
-  outer.south <= inner.south && outer.west <= inner.west && outer.north >= inner.north && outer.east >= inner.east;
-
 export const getCenter = ({ south, west, north, east }) => ({ lat: (south + north) / 2, lng: (west + east) / 2 });
+
+/** Whether two bounds have the same centre and width. The height is ignored, because a banner changes it. */
+export function isSameView(first, second) {
+  const differences = [
+    first.west - second.west,
+    first.east - second.east,
+    getCenter(first).lat - getCenter(second).lat,
+  ];
+  return differences.every((degrees) => Math.abs(degrees) <= (first.east - first.west) * SAME_VIEW_TOLERANCE);
+}
 
 export const createBounds = ({ lat, lng }, latSpan, lngSpan) => ({
   south: lat - latSpan / 2,

@@ -41,6 +41,13 @@ function appendSites(sitesByNotice, notice, sites) {
   sitesByNotice.set(notice, sitesByNotice.get(notice)?.concat(sites) ?? sites);
 }
 
+/** Returns the number of distinct notices of `points`. */
+export function countNotices(points) {
+  const notices = new Set();
+  for (const { sitesByNotice } of points) sitesByNotice.forEach((_sites, notice) => notices.add(notice));
+  return notices.size;
+}
+
 /** Returns a Map from each distinct notice of `points` to its sites at those points. */
 export function mergeSitesByNotice(points) {
   const sitesByNotice = new Map();

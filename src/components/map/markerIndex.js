@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 import { scaleBounds } from './geometry';
-import { mergeSitesByNotice } from './mapPoints';
+import { countNotices } from './mapPoints';
 
 /** Zoom levels are those of 256-pixel web tiles. Points are district-level, so zooming further separates nothing. */
 export const MAX_ZOOM = 13;
@@ -39,9 +39,8 @@ export function createMarkerIndex(mapPoints) {
     const [lng, lat] = feature.geometry.coordinates;
     const { cluster: isCluster, cluster_id: clusterId } = feature.properties;
     const points = (isCluster ? index.getLeaves(clusterId, Infinity) : [feature]).map(({ properties }) => properties);
-    const sitesByNotice = isCluster ? mergeSitesByNotice(points) : points[0].sitesByNotice;
-    const noticeCount = sitesByNotice.size;
-    const [notice = null] = !isCluster && noticeCount === 1 ? sitesByNotice.keys() : [];
+    const noticeCount = countNotices(points);
+    const [notice = null] = !isCluster && noticeCount === 1 ? points[0].sitesByNotice.keys() : [];
     const id = [lng, lat, notice?.id].join();
     return { id, lat, lng, points, noticeCount, notice, clusterId };
   }
