@@ -22,9 +22,9 @@ function drawDistricts(random, { sources, tenure }) {
   ];
 }
 
-function createTitle({ name, tenure }, sites, roundNumber) {
-  if (sites.length > 1) return `${sites[0].shortProvinceName}지역 ${name} 예비입주자 ${roundNumber}차 모집`;
-  return `${sites[0].name} ${name} ${tenure === 'SALE' ? '입주자모집공고' : '입주자 모집'}`;
+function createTitle({ name, titleName = name, tenure }, sites, roundNumber) {
+  if (sites.length > 1) return `${sites[0].shortProvinceName}지역 ${titleName} 예비입주자 ${roundNumber}차 모집`;
+  return `${sites[0].name} ${titleName} ${tenure === 'SALE' ? '입주자모집공고' : '입주자 모집'}`;
 }
 
 // A revision has its original's date, so that it never changes a notice that an earlier run has published.

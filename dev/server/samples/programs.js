@@ -67,6 +67,7 @@ const YOUTH_PURCHASED = createRental('청년 매입임대', 'OTHER_RENTAL', {
   terms: { rent: '시중 시세의 40~50% 수준', tenancy: '2년, 요건 충족 시 재계약 4회 가능(최장 10년)' },
 });
 const JEONSE_LEASE = createRental('전세임대', 'OTHER_RENTAL', {
+  titleName: '신혼·신생아 전세임대 I',
   windows: LONG_WINDOW,
   terms: {
     rent: '- 임대보증금 : 지원금의 5%\n- 월임대료 : 지원금의 연 1.2~2.2% 이자',
@@ -96,7 +97,7 @@ const PROGRAM_WEIGHTS = [
   [1, { ...NATIONAL_RENTAL, sources: ['GH'] }],
   [2, { ...NATIONAL_RENTAL, sources: ['MYHOME'], windows: LONG_WINDOW }],
   [2, JEONSE],
-  [1, createRental('매입임대', 'OTHER_RENTAL', { sources: ['GH'] })],
+  [1, createRental('매입임대', 'OTHER_RENTAL', { titleName: '일반 매입임대 예비', sources: ['GH'] })],
   [2, YOUTH_PURCHASED],
   [2, JEONSE_LEASE],
   [2, createRental('통합공공임대', 'OTHER_RENTAL')],

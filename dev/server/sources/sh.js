@@ -34,7 +34,7 @@ const PROGRAMS = [
       ['후순위', 12, 12],
     ],
   }),
-  createProgram('신혼·신생아 매입임대', 'OTHER_RENTAL'),
+  createProgram('신혼·신생아 매입임대 II', 'OTHER_RENTAL'),
 ];
 
 export const hasCancellations = true;
