@@ -1,8 +1,6 @@
 import { isClosed } from './status.js';
 import { FOLLOW_UP_FIELDS } from './timeline.js';
 
-const ABRIDGED_FIELDS = ['unitTypes', 'applicationMethods', 'attachments'];
-
 export function getLastStageDate(notice) {
   let lastDate = notice.applyEnd;
   for (const field of FOLLOW_UP_FIELDS) if (notice[field] > lastDate) lastDate = notice[field];
@@ -11,10 +9,9 @@ export function getLastStageDate(notice) {
 
 export const areStagesOver = (notice, today) => isClosed(notice, today) && getLastStageDate(notice) < today;
 
-export const isAbridgeable = (notice) => !notice.isAbridged && ABRIDGED_FIELDS.some((field) => notice[field]?.length);
+export const isAbridgeable = ({ unitTypes, applicationMethods, attachments }) =>
+  Boolean(unitTypes?.length || applicationMethods?.length || attachments?.length);
 
-/** Returns the notice without its longest lists, as syncs and the device's cache hold one whose stages are over. */
-export const abridgeNotice = (notice) => ({
-  ...Object.fromEntries(Object.entries(notice).filter(([field]) => !ABRIDGED_FIELDS.includes(field))),
-  isAbridged: true,
-});
+/** Returns the notice without its longest lists, which matter little once it has closed. */
+export const abridgeNotice = ({ unitTypes, applicationMethods, attachments, ...notice }) =>
+  Object.assign(notice, { isAbridged: true });

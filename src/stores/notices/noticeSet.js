@@ -81,19 +81,21 @@ export const listEvictionCandidates = (notices, { pinnedIds, today }) =>
     .map(({ notice }) => notice);
 
 /**
- * Of the notices that are not pinned, abridges those whose stages are over, and removes those past retention and the
- * closed ones over the count limit. Returns `noticesById` itself if nothing changes.
+ * Of the notices that are not pinned, abridges the closed ones, and removes those past retention and the closed ones
+ * over the count limit. Returns `noticesById` itself if nothing changes.
  */
 export function compactNotices(noticesById, { pinnedIds, today }) {
   const retentionStartDate = getRetentionStartDate(today);
   const retained = new Map(noticesById);
   let hasAbridged = false;
   for (const notice of noticesById.values()) {
-    const isExpired = notice.applyEnd < retentionStartDate;
-    if (!(isExpired || isAbridgeable(notice)) || pinnedIds.has(notice.id) || !areStagesOver(notice, today)) continue;
-    if (isExpired) retained.delete(notice.id);
-    else retained.set(notice.id, abridgeNotice(notice));
-    hasAbridged ||= !isExpired;
+    if (pinnedIds.has(notice.id) || !isClosed(notice, today)) continue;
+    if (notice.applyEnd < retentionStartDate && areStagesOver(notice, today)) {
+      retained.delete(notice.id);
+    } else if (isAbridgeable(notice)) {
+      retained.set(notice.id, abridgeNotice(notice));
+      hasAbridged = true;
+    }
   }
   const excessCount = retained.size - MAX_NOTICE_COUNT;
   if (excessCount > 0) {
