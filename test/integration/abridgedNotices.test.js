@@ -11,7 +11,7 @@ const LISTS = {
 };
 const OPEN_NOTICE = createNotice({ id: 'LH:1', winnersAt: null, ...LISTS });
 const AWAITED_NOTICE = createNotice({ id: 'LH:2', applyStart: null, applyEnd: '2027-01-04', ...LISTS });
-const FINISHED_NOTICE = { ...AWAITED_NOTICE, id: 'LH:3', aliases: ['LH:3'], winnersAt: '2027-01-06' };
+const FINISHED_NOTICE = { ...AWAITED_NOTICE, id: 'LH:3', sourceId: '3', aliases: ['LH:3'], winnersAt: '2027-01-06' };
 const NOTICES = [OPEN_NOTICE, AWAITED_NOTICE, FINISHED_NOTICE];
 
 async function listWholeIdsOffline({ app, services, server }) {
