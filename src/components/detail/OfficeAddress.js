@@ -31,7 +31,9 @@ export default function OfficeAddress({ address, hasMapLink }) {
       <IconRow icon="location-outline" text={address} />
       <WrapRow style={styles.actions}>
         <TextLink label={t('method.copyAddress')} icon="copy-outline" onPress={copyAddress} />
-        {hasMapLink && <TextLink role="link" label={t('method.openMap')} icon="map-outline" onPress={openMap} />}
+        {hasMapLink && links.openMapSearch && (
+          <TextLink role="link" label={t('method.openMap')} icon="map-outline" onPress={openMap} />
+        )}
       </WrapRow>
     </>
   );
