@@ -29,6 +29,7 @@ test('the "New" and size filters apply to the pins and to an area search', async
   await expect(getPins(page, SUWON_NOTICE)).toBeVisible();
   // Nothing is new during the first visit.
   await page.reload({ waitUntil: 'networkidle' });
+  await expect(getPins(page, SUWON_NOTICE)).toBeVisible();
   await backend.publish([LATE_NOTICE, { ...CLUSTERED_NOTICE, areaMinM2: 31 }]);
   await getButton(page, 'Search this area').click();
   await expect(page.getByText('7 notices in this area')).toBeVisible();

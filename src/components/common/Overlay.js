@@ -24,7 +24,7 @@ export default function Overlay({ label, onClose, style, children }) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View style={[styles.overlay, style]}>
+      <View collapsable={false} onAccessibilityEscape={onClose} style={[styles.overlay, style]}>
         <Scrim onPress={onClose} />
         {children}
         <TouchBlocker />

@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
+import useLiveRegion from '../../hooks/useLiveRegion';
 import { colors, spacing } from '../../theme';
 import StyledText from '../common/StyledText';
 import EmptyAreaPanel from './EmptyAreaPanel';
 import { mergeSitesByNotice } from './mapPoints';
-import { formatCount } from './mapText';
+import { formatCount, formatEmptyArea } from './mapText';
 import MapToolbar from './MapToolbar';
 import PinList from './PinList';
 
@@ -18,6 +19,9 @@ export default function MapFallback({ results, onOpenList, children }) {
   const sitesByNotice = useMemo(() => mergeSitesByNotice(listedPoints), [listedPoints]);
   const countKey = isAreaOnly ? `map.result.${search.status ?? 'FRESH'}` : 'map.nationwideCount';
   const isSearchIncomplete = isAreaOnly && search.status !== null && search.status !== 'FRESH';
+  const hasCount = sitesByNotice.size > 0 || isSearchIncomplete;
+  const countText = formatCount(t, countKey, sitesByNotice.size);
+  const liveRegionProps = useLiveRegion(hasCount ? countText : formatEmptyArea(t, unlocatedNotices.length));
 
   function handleSearch() {
     setIsAreaOnly(true);
@@ -33,9 +37,9 @@ export default function MapFallback({ results, onOpenList, children }) {
         onOpenList={onOpenList}
         onShowAll={isAreaOnly ? () => setIsAreaOnly(false) : undefined}
       />
-      {(sitesByNotice.size > 0 || isSearchIncomplete) && (
-        <StyledText aria-live="polite" variant="label" style={styles.count}>
-          {formatCount(t, countKey, sitesByNotice.size)}
+      {hasCount && (
+        <StyledText {...liveRegionProps} variant="label" style={styles.count}>
+          {countText}
         </StyledText>
       )}
     </>

@@ -34,7 +34,8 @@ export default function MapResults({ notices, filters, area, location, onLocate 
 
   return (
     <View style={styles.container}>
-      <View aria-hidden={list !== null} inert={list !== null} style={styles.container}>
+      {/* Never flattened: aria-hidden would otherwise reparent the native map each time that a list opens. */}
+      <View collapsable={false} aria-hidden={list !== null} inert={list !== null} style={styles.container}>
         {hasMap ? (
           <NoticeMap
             results={results}

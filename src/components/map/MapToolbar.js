@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFilterStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import useLiveRegion from '../../hooks/useLiveRegion';
 import { colors, radius, spacing } from '../../theme';
 import Chip from '../common/Chip';
 import StyledText from '../common/StyledText';
@@ -13,9 +13,7 @@ export default function MapToolbar({ unlocatedCount, message, onSearch, onOpenLi
   const { t } = useI18n();
   const query = useFilterStore((state) => state.filters.query.trim());
   const updateFilters = useFilterStore((state) => state.updateFilters);
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  const liveRegionProps = useLiveRegion(message, { announcesOnMount: true });
   return (
     <View style={styles.toolbar}>
       <WrapRow style={styles.chips}>
@@ -37,7 +35,7 @@ export default function MapToolbar({ unlocatedCount, message, onSearch, onOpenLi
           />
         ) : null}
       </WrapRow>
-      <View role="status" style={styles.status}>
+      <View role="status" {...liveRegionProps} style={styles.status}>
         {message ? (
           <StyledText variant="label" color={colors.onHeader} maxScale={1.5} style={styles.message}>
             {message}

@@ -10,6 +10,8 @@ import PlatformMap from './PlatformMap';
 
 // Below 1, because a map zooms out for bounds that exceed its view by a pixel.
 const SAME_ZOOM_FACTOR = 0.98;
+// The selected pin's minimum distance above the centre, as a fraction of the height. Its sheet can cover the lower half.
+const SELECTED_PIN_OFFSET = 0.15;
 
 function findPin(points, { pointId, noticeId }) {
   const sitesByNotice = points.find(({ id }) => id === pointId)?.sitesByNotice ?? [];
@@ -43,8 +45,8 @@ export default function NoticeMap({ results, area, location, onLocate, onShowAll
     location.cancelCentering();
     setSelection(marker.notice && { markerId: marker.id, pointId: pointIds[0], noticeId: marker.notice.id });
     if (marker.notice) {
-      // The sheet would cover a pin in the lower half.
-      if (marker.lat < getCenter(bounds).lat) moveCamera(scaleBounds(bounds, SAME_ZOOM_FACTOR, marker));
+      const center = { lat: marker.lat - (bounds.north - bounds.south) * SELECTED_PIN_OFFSET, lng: marker.lng };
+      if (center.lat < getCenter(bounds).lat) moveCamera(scaleBounds(bounds, SAME_ZOOM_FACTOR, center));
       return;
     }
     const expansionBounds = markerIndex.getExpansionBounds(marker, viewport);

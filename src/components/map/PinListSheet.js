@@ -46,7 +46,7 @@ export default function PinListSheet({ list: { kind, pointIds }, results, onOpen
     );
 
   return (
-    <View style={styles.overlay}>
+    <View collapsable={false} onAccessibilityEscape={onClose} style={styles.overlay}>
       <Scrim onPress={onClose} />
       <SheetFrame role="dialog" aria-label={title} title={title} titleRef={titleRef} onClose={onClose}>
         <PinList

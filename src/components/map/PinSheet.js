@@ -24,7 +24,13 @@ export default function PinSheet({ notice, sites, filters, onClose }) {
   }
 
   return (
-    <View role="dialog" aria-label={notice.title} style={styles.sheet}>
+    <View
+      role="dialog"
+      aria-label={notice.title}
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      style={styles.sheet}
+    >
       <ScrollView>
         <View ref={summaryRef} accessible tabIndex={0} style={styles.summary}>
           <NoticeSummary notice={notice} sites={sites} isPin badgeRowStyle={styles.badgeRow} />
