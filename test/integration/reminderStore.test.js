@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { addDays, HOUR_MS, MINUTE_MS } from '@munpae/domain';
+import { REJECTION_COOLDOWN_MS } from '../../server/src/reminders/pushTokens.js';
 import { createMultiWindowNotice, createNotice } from '../support/notices.js';
 import { startDevice } from '../support/reminderDevice.js';
 import {
@@ -107,6 +108,19 @@ describe('handover', () => {
       device.notifications.displayed.map(({ id }) => id),
       Array(2).fill('reminder:LH:1001:7:2027-01-17'),
     );
+  });
+
+  test('a rejected token that is registered again takes reminders over only after a successful push', async () => {
+    const laterNotice = createNotice({ applyEnd: '2027-02-17' });
+    const device = await followNotice(laterNotice, [1], { pushToken: 'token' });
+    server.pushGateway.invalidTokens.add('token');
+    await publishAndSync(device, { ...laterNotice, applyEnd: '2027-02-18' });
+    server.now += REJECTION_COOLDOWN_MS;
+    await device.setReminders(laterNotice, [3]);
+    assert.deepEqual([getReminderState(device).registration.isPushPossible, listScheduled(device).length], [true, 2]);
+    server.pushGateway.invalidTokens.clear();
+    await publishAndSync(device, laterNotice);
+    assert.equal(listScheduled(device).length, 0);
   });
 
   test('after an invalid token the device presents the failed push and schedules the rest', async () => {

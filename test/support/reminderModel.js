@@ -142,7 +142,9 @@ export function createReminderModel() {
         isFollowUpMuted: (own.isApplied ? own : moved).isFollowUpMuted,
       };
       const isOwnRetained = own.isApplied === fields.isApplied && Object.keys(getOffsetsByKind(own)).length > 0;
-      model.choices.set(RENTAL_ID, createChoice(isOwnRetained ? own : moved, fields, null));
+      // While a removal is queued, the server still counts the user as a follower of the survivor.
+      const previous = isOwnRetained ? own : { ...moved, ...(model.hasUnsentChoice && { settledNotice: null }) };
+      model.choices.set(RENTAL_ID, createChoice(previous, fields, null));
       model.choices.delete(DUPLICATE_ID);
       // Only the device has "I applied", so the server keeps the reminders of both until the next upload.
       const isEdited =

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@munpae/domain';
 import { sql } from 'kysely';
 import { attemptPushes } from './attempts.js';
 import { loadNoticesByAlias } from './notices.js';
-import { rejectTokens } from './pushTokens.js';
+import { IS_TOKEN_UNVERIFIED, rejectTokens, verifyTokens } from './pushTokens.js';
 import { changeQueue, reminderQueue } from './queues.js';
 import { rollOverReminders } from './rescheduling.js';
 import { lockRows, runReminderTransaction } from './transactions.js';
@@ -24,7 +24,7 @@ async function claimBatch(db, queue, now) {
       RETURNING *
     )
     SELECT q.id, q.install_id, q.notice_id, q.window_id, q.attempt_count, ${queue.columns},
-      d.channel, d.push_token, d.notifications_enabled, d.locale,
+      d.channel, d.push_token, d.notifications_enabled, d.locale, ${IS_TOKEN_UNVERIFIED} AS is_token_unverified,
       -- The response to any later write has told the device that it delivers locally.
       CASE WHEN d.last_seen_at > d.token_rejected_at THEN NULL ELSE d.rejected_push_token END AS rejected_push_token
     FROM claimed q JOIN devices d USING (install_id)`.execute(db);
@@ -51,6 +51,8 @@ async function deliverBatch({ db, clock, pushGateway }, queue) {
 
   const rejectedRows = outcomes.filter(({ isNewRejection }) => isNewRejection).map(({ row }) => row);
   const throttledRows = outcomes.filter(({ isThrottled }) => isThrottled).map(({ row }) => row);
+  const verifiedRows = outcomes.filter(({ row, isPushed }) => isPushed && row.isTokenUnverified).map(({ row }) => row);
+  await verifyTokens(db, verifiedRows);
   if (rejectedRows.length > 0) await rejectTokens(db, rejectedRows, now);
   await runReminderTransaction(db, async (trx) => {
     await lockRows(trx, queue.table, matchRows(rows));

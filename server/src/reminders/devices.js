@@ -39,7 +39,8 @@ export async function saveDevice(trx, { installId, settings, hasGateway, now }) 
   const { pushToken: requestedToken, notificationsEnabled } = { ...previous, ...settings };
   const pushToken = isTokenRefused(previous, { pushToken: requestedToken, now }) ? null : requestedToken;
   const channel = hasGateway && pushToken && notificationsEnabled ? 'PUSH' : 'LOCAL';
-  const isRejectionOver = pushToken !== null || previous.tokenRejectedAt === null;
+  const isUnverified = channel === 'PUSH' && pushToken === previous.rejectedPushToken;
+  const isRejectionOver = !isUnverified && (pushToken !== null || previous.tokenRejectedAt === null);
   const device = await trx
     .updateTable('devices')
     .set({ ...settings, pushToken, channel, rejectedPushToken: isRejectionOver ? null : previous.rejectedPushToken })

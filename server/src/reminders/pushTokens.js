@@ -26,3 +26,15 @@ export const rejectTokens = (db, rows, now) =>
       WHERE channel = 'PUSH' AND (install_id, push_token) IN (SELECT * FROM unnest(
         ${rows.map(({ installId }) => installId)}::uuid[], ${rows.map(({ pushToken }) => pushToken)}::text[]))
       ORDER BY install_id FOR NO KEY UPDATE)`.execute(db);
+
+/** Whether the device `d` has registered a rejected token again, and no push to it has succeeded since. */
+export const IS_TOKEN_UNVERIFIED = sql`coalesce(d.push_token = d.rejected_push_token, false)`;
+
+/** Records that a push to the token of each of `rows` has succeeded. */
+export async function verifyTokens(db, rows) {
+  for (const { installId, pushToken } of rows) {
+    await sql`
+      UPDATE devices SET rejected_push_token = NULL
+      WHERE install_id = ${installId} AND push_token = ${pushToken}`.execute(db);
+  }
+}

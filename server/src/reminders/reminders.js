@@ -2,6 +2,7 @@ import { APPLICATION_KIND, getReminderDeadline, getReminderId } from '@munpae/do
 import { lockDevice } from './devices.js';
 import { UPSERTED_ORIGINS } from './merging.js';
 import { loadNoticesByAlias } from './notices.js';
+import { IS_TOKEN_UNVERIFIED } from './pushTokens.js';
 import { getOriginAlias, planRequestedReminder } from './requests.js';
 import { toNullableDate, toPreviousPlan } from './rescheduling.js';
 
@@ -45,7 +46,7 @@ const selectReminders = (db, installId) =>
       'r.state',
     ])
     .select(['r.isSelected', 'r.pushedDeadlines', 'd.channel', 'notices.updatedAt as noticeUpdatedAt'])
-    .select(['c.notified', 'c.nextAttemptAt as changeAttemptAt'])
+    .select(['c.notified', 'c.nextAttemptAt as changeAttemptAt', IS_TOKEN_UNVERIFIED.as('isTokenUnverified')])
     .where('r.installId', '=', installId);
 
 /** Returns the install's Reminders in every state, earliest first. */

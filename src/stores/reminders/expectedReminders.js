@@ -52,7 +52,7 @@ export function settleDeliveries(inputs, scheduledById, mayBeDropped) {
 }
 
 function isOwnedByServer({ notice, plan, remote, now }) {
-  if (!remote?.isSelected || remote.isUncertain || remote.channel !== 'PUSH') return false;
+  if (!remote?.isSelected || remote.isUncertain || remote.isTokenUnverified || remote.channel !== 'PUSH') return false;
   if (remote.deadlineDate === plan.deadlineDate) return remote.state === 'SCHEDULED';
   // The answer precedes a rollover, or one side has not seen the latest notice. The server follows its window by itself.
   const isServerDeadlineAt = (timestamp) =>

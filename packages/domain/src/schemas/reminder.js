@@ -58,6 +58,10 @@ export const reminderSchema = v.object({
   fireAt: v.nullable(timestampSchema),
   state: overrideTolerance(v.picklist(REMINDER_STATES), v.string()),
   channel: describeSchema(channelSchema, 'PUSH if the server delivers it, LOCAL if the device does'),
+  isTokenUnverified: describeSchema(
+    v.optional(v.boolean()),
+    'The token was rejected before and has had no push since, so the device should deliver it too',
+  ),
   isSelected: describeSchema(v.boolean(), 'False once the install has deleted it'),
   pushedDeadlines: describeSchema(
     v.array(dateSchema),
