@@ -19,7 +19,7 @@ function mergeRecords(base, local, stored) {
 
 /**
  * Three-way merge of JSON values: `local` and `stored` both derive from `base`. Records merge by key and lists by
- * item. In a conflict `local` wins, unless it was created without knowledge of `stored`.
+ * item. In a conflict `local` wins, unless it was created before `stored` was read.
  */
 export function mergeChanges(base, local, stored) {
   if (isEqual(stored, base) || isEqual(stored, local)) return local;
