@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
@@ -178,6 +178,17 @@ describe('attaching a file', () => {
     const bytes = await createNoticePdf({ applyStart: '2027-02-01', applyEnd: '2027-02-03' });
     await assert.rejects(attachFile(await saveFile(LH_FILE_NAME, bytes)), { code: 'OTHER_NOTICE' });
   });
+});
+
+test('a notice that was published before the migration keeps its content, then gains its document', async (testContext) => {
+  const { pool, ingest, countDownloads } = await setUpDocuments(testContext, { ghPosts: [createGhPost(1)] });
+  await pool.query('DROP TABLE notice_documents, document_downloads');
+  await pool.query(
+    await readFile(new URL('../../server/migrations/1799300000007_documents.sql', import.meta.url), 'utf8'),
+  );
+  assert.equal((await ingest()).publishedCount, 0);
+  await countDownloads();
+  assert.equal((await readNotices())['GH:901'].document.isAssetTestWaived, true);
 });
 
 test('the commands extract, attach and detach', async (testContext) => {

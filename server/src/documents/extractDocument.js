@@ -8,6 +8,8 @@ export const DOCUMENT_LIMITS = { maxByteCount: 30 * 2 ** 20, maxPageCount: 300, 
 const PROCESS_PATH = fileURLToPath(new URL('extractionProcess.js', import.meta.url));
 // PDF readers look this far from each end of a file for its markers.
 const MARKER_RANGE_BYTES = 1024;
+// From the watchdog and from V8. A shutdown's SIGINT or SIGTERM says nothing about the file.
+const MEMORY_SIGNALS = ['SIGKILL', 'SIGABRT', 'SIGTRAP'];
 
 /** Throws a DocumentError if `byteCount` is over the limit. */
 export function checkFileSize(byteCount, { maxByteCount } = DOCUMENT_LIMITS) {
@@ -28,8 +30,8 @@ function checkFormat(bytes) {
 function toProcessError(error, { timeoutMs, maxMemoryMb }) {
   if (error.name === 'AbortError') return error;
   if (error.killed) return new DocumentError('TIMEOUT', `parsing took more than ${timeoutMs} ms`);
-  if (error.signal) return new DocumentError('OUT_OF_MEMORY', `parsing needed more than ${maxMemoryMb} MB`);
-  return error;
+  const isOutOfMemory = MEMORY_SIGNALS.includes(error.signal);
+  return isOutOfMemory ? new DocumentError('OUT_OF_MEMORY', `parsing needed more than ${maxMemoryMb} MB`) : error;
 }
 
 /** Returns Node's arguments for the process that parses a PDF on its standard input. */
