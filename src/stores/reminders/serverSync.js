@@ -87,6 +87,13 @@ export function createServerSync(context, reconcile) {
     );
   }
 
+  /** Whether the relay has rejected the token. The server keeps trying it until a write acknowledges that. */
+  function isTokenRejected() {
+    const { registration, serverReminders } = getState();
+    const isLocal = ({ channel, isSelected }) => isSelected && channel === 'LOCAL';
+    return Boolean(registration?.isPushPossible) && Object.values(serverReminders).some(isLocal);
+  }
+
   async function createCurrentDevice(installId) {
     // Without a connection the system may withhold a token that is still valid.
     if (stores.sync.getState().isOffline) return createDevice(requireInputs());
@@ -161,7 +168,9 @@ export function createServerSync(context, reconcile) {
     }
     // The device precedes every new reminder, because the server purges idle installs.
     const needsDevice =
-      isDeviceOutdated(getState(), device) || listQueuedWrites().some(({ method }) => method === 'PUT');
+      isDeviceOutdated(getState(), device) ||
+      isTokenRejected() ||
+      listQueuedWrites().some(({ method }) => method === 'PUT');
     if (needsDevice && getState().refusals[DEVICE_KEY] !== JSON.stringify(device)) {
       await uploadDevice({ installId, scope, device });
     }
