@@ -7,6 +7,8 @@ export default function useOpenLink() {
   const { t } = useI18n();
   const { links } = useServices();
   return async (url) => {
-    if (!(await links.openExternalUrl(url))) showToast({ message: t('detail.linkFailed') });
+    const isOpened = await links.openExternalUrl(url);
+    if (!isOpened) showToast({ message: t('detail.linkFailed') });
+    return isOpened;
   };
 }

@@ -15,8 +15,14 @@ const KINDS = ['NOTICE', 'PLAN', 'FORM', 'OTHER'];
 export default function AttachmentsSheet({ attachments, onClose }) {
   const { t } = useI18n();
   const openLink = useOpenLink();
+
+  async function openAttachment(url) {
+    // The sheet would cover the toast that reports the failure.
+    if (!(await openLink(url))) onClose();
+  }
+
   const renderAttachment = ({ name, url }, index) => (
-    <Touchable key={index} role="link" onPress={() => openLink(url)} style={styles.attachment}>
+    <Touchable key={index} role="link" onPress={() => openAttachment(url)} style={styles.attachment}>
       <StyledText style={styles.name}>{name}</StyledText>
       <Icon name="open-outline" size={sizes.iconSmall} color={colors.primary} />
     </Touchable>

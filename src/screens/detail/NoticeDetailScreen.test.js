@@ -66,6 +66,7 @@ test("the notice's PDF and its forms open in the system's browser, not in the We
   fireEvent.press(await screen.findByText('위임장.hwp'));
   expect(Linking.openURL).toHaveBeenLastCalledWith('https://notices.example/files/form');
   expect(await screen.findByText('Could not open the link')).toBeOnTheScreen();
+  expect(screen.queryByText('위임장.hwp')).toBeNull();
 });
 
 test('a PDF from before a correction says so before it opens', async () => {
