@@ -51,7 +51,10 @@ test('a sync with no change makes two requests and stores only its time', async 
 
   app = await launchApp(services);
   const noticeState = app.notices;
-  assert.deepEqual(noticeState.ruleSets, JSON.parse(JSON.stringify(RULE_SETS)));
+  assert.deepEqual(
+    noticeState.ruleSets,
+    JSON.parse(JSON.stringify(RULE_SETS.filter(({ formatVersion }) => formatVersion > 1))),
+  );
   services.storage.writtenKeys = [];
   services.clock.advanceTime(DAY_MS);
   await app.sync.syncNow();
