@@ -6,6 +6,9 @@ const MAX_LISTED_REGION_COUNT = 3;
 /** Joins the texts that are not empty with a middle dot. */
 export const joinTexts = (texts) => texts.filter(Boolean).join(' · ');
 
+/** Translates `key`, a text about a withdrawn notice, or its `_hidden` variant if the agency has not cancelled it. */
+export const formatWithdrawal = ({ t }, notice, key) => (notice.isHidden ? t(key, { context: 'hidden' }) : t(key));
+
 export function formatRegion({ locale }, regionCode) {
   const region = getRegion(regionCode);
   return (locale === 'ko' ? region?.shortName : region?.englishName) ?? '';

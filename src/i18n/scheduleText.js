@@ -8,11 +8,10 @@ import {
   getWindowKind,
   hasMultipleDeadlines,
   isClosed,
-  isSuspended,
   listDeadlines,
   needsWindowChoice,
 } from '@munpae/domain';
-import { joinTexts } from './noticeText.js';
+import { formatWithdrawal, joinTexts } from './noticeText.js';
 
 export function formatMoment({ t, locale }, date, time, today) {
   const day = date === today ? t('schedule.today') : formatDate(date, locale, today);
@@ -65,7 +64,8 @@ function formatOfficeDeadline(i18n, notice, { origin, today }) {
 export function formatApplicationPeriod(i18n, notice, deadline, bookmark) {
   const { t } = i18n;
   const { origin, startDate, date, time, today } = deadline;
-  if (isSuspended(notice)) return t(notice.withdrawn ? 'schedule.withdrawn' : 'schedule.postponed');
+  if (notice.withdrawn) return formatWithdrawal(i18n, notice, 'schedule.withdrawn');
+  if (notice.isPostponed) return t('schedule.postponed');
   const finalPeriod = formatDeadlinePeriod(i18n, listDeadlines(notice).at(-1), today);
   if (isClosed(notice, today)) return finalPeriod;
 
@@ -105,6 +105,8 @@ export function formatShareMessage(i18n, notice, publicWebUrl) {
         t('detail.originalLink', { url: notice.originalUrl }),
       ]
     : [notice.originalUrl];
-  const title = notice.withdrawn ? `[${t('notice.withdrawn')}] ${notice.title}` : notice.title;
+  const title = notice.withdrawn
+    ? `[${formatWithdrawal(i18n, notice, 'notice.withdrawn')}] ${notice.title}`
+    : notice.title;
   return [title, ...(notice.isPostponed ? [t('schedule.postponed')] : dateLines), ...linkLines].join('\n');
 }

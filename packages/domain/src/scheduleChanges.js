@@ -6,7 +6,7 @@ const DATE_FIELDS = ['applyStart', 'applyEnd', 'applyEndTime', ...FOLLOW_UP_FIEL
 /** By the `field` of a date change: the field of the application window. */
 export const WINDOW_CHANGE_FIELDS = { windowStart: 'startDate', windowEnd: 'endDate', windowEndTime: 'endTime' };
 
-const STATE_FIELDS = ['id', 'withdrawn', 'isPostponed'];
+const STATE_FIELDS = ['id', 'withdrawn', 'isHidden', 'isPostponed'];
 const REVISION_FIELDS = ['source', 'sourceId', 'isCorrected', 'correctedAt', 'correctionReason'];
 const SNAPSHOT_WINDOW_FIELDS = ['id', 'label', 'isRestricted', ...Object.values(WINDOW_CHANGE_FIELDS)];
 

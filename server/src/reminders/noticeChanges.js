@@ -9,7 +9,7 @@ import { lockAllReminders } from './transactions.js';
 
 const REMINDER_FIELDS = [
   ...['applyEnd', 'applyEndTime', 'applicationWindows', ...FOLLOW_UP_FIELDS, 'documentEndTime'],
-  ...['withdrawn', 'isPostponed', 'mergedIntoId', 'aliases'],
+  ...['withdrawn', 'isHidden', 'isPostponed', 'mergedIntoId', 'aliases'],
 ];
 
 export const affectsReminders = ({ previous, current }) =>

@@ -1,7 +1,7 @@
 import { formatMonth } from '@munpae/domain';
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
-import { formatHousingType, formatLocation, joinTexts } from '../../i18n/noticeText';
+import { formatHousingType, formatLocation, formatWithdrawal, joinTexts } from '../../i18n/noticeText';
 import { formatApplicationPeriod } from '../../i18n/scheduleText';
 import { colors, radius, spacing } from '../../theme';
 import StyledText from '../common/StyledText';
@@ -33,7 +33,9 @@ export default function NoticeHero({ notice, bookmark, deadline }) {
         {joinTexts([formatLocation(i18n, notice), moveIn])}
       </StyledText>
       <StyledText variant="bodyStrong" color={colors.onHeader}>
-        {notice.withdrawn ? t('detail.withdrawn') : formatApplicationPeriod(i18n, notice, deadline, bookmark)}
+        {notice.withdrawn
+          ? formatWithdrawal(i18n, notice, 'detail.withdrawn')
+          : formatApplicationPeriod(i18n, notice, deadline, bookmark)}
       </StyledText>
     </View>
   );

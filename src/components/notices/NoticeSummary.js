@@ -5,7 +5,7 @@ import { useNoticeStore } from '../../hooks/stores';
 import useBookmark from '../../hooks/useBookmark';
 import useDeadline from '../../hooks/useDeadline';
 import useI18n from '../../hooks/useI18n';
-import { formatHousingType } from '../../i18n/noticeText';
+import { formatHousingType, formatWithdrawal } from '../../i18n/noticeText';
 import { formatApplicationPeriod } from '../../i18n/scheduleText';
 import { spacing, tones } from '../../theme';
 import ApplicationProgress from '../application/ApplicationProgress';
@@ -48,7 +48,11 @@ function NoticeSummary({ notice, sites, isPin = false, badgeRowStyle }) {
       ) : (
         <IconRow
           icon="time-outline"
-          text={notice.withdrawn ? i18n.t('card.withdrawn') : formatApplicationPeriod(i18n, notice, deadline, bookmark)}
+          text={
+            notice.withdrawn
+              ? formatWithdrawal(i18n, notice, 'card.withdrawn')
+              : formatApplicationPeriod(i18n, notice, deadline, bookmark)
+          }
         />
       )}
     </View>

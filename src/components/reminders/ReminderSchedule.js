@@ -6,6 +6,7 @@ import IconRow from '../common/IconRow';
 import { formatReminderDates } from './formatReminderDates';
 
 function getUnavailableReason({ notice, bookmark, chips, today }) {
+  if (notice.isHidden) return 'hidden';
   if (notice.withdrawn) return 'withdrawn';
   if (notice.isPostponed) return 'postponed';
   if (bookmark?.isApplied) return 'applied';

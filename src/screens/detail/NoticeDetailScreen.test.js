@@ -29,6 +29,12 @@ test('a link opens the notice from a cold start, in Korean', async () => {
   expect(screen.getByTestId('notice-hero')).toHaveTextContent(/접수 중마감 D-10.*1\.6\(수\) ~ 1\.17\(일\) 17:00/);
 });
 
+test('a hidden notice is not called withdrawn', async () => {
+  await openDetail({ notices: [createNotice({ withdrawn: true, isHidden: true })] });
+  expect(screen.getByTestId('notice-hero')).toHaveTextContent(/^No longer covered.*It may still be open/);
+  expect(screen.queryAllByText(/withdr[ae]w|cancelled/i)).toEqual([]);
+});
+
 test('the contact opens the dialler, and a device without one shows the number', async () => {
   await openDetail();
   Linking.openURL.mockRejectedValueOnce(new Error('No handler for tel:'));

@@ -1,6 +1,7 @@
 import { addDays, getClosingTimestamp, HOUR_MS, isSuspended, toTimestamp } from '@munpae/domain';
 import ical from 'ical-generator';
 import { getTranslator } from '../../i18n/index.js';
+import { formatWithdrawal } from '../../i18n/noticeText.js';
 import { formatShareMessage } from '../../i18n/scheduleText.js';
 import { listAlarmTimestamps } from './listAlarmTimestamps.js';
 import { listCalendarEvents } from './listCalendarEvents.js';
@@ -30,9 +31,11 @@ function listAlarms(event, { allDay, start }, { reminderTime, now }) {
   return listAlarmTimestamps(event, reminderTime, now).map(toAlarm);
 }
 
-function formatSummary({ t }, notice, { kind, time, label }) {
+function formatSummary(i18n, notice, { kind, time, label }) {
+  const { t } = i18n;
+  const state = notice.withdrawn ? formatWithdrawal(i18n, notice, 'notice.withdrawn') : t('calendarExport.postponed');
   const words = [
-    isSuspended(notice) && `[${t(notice.withdrawn ? 'notice.withdrawn' : 'calendarExport.postponed')}]`,
+    isSuspended(notice) && `[${state}]`,
     t(`calendarExport.event.${kind}`),
     time && t('calendarExport.time', { time }),
     label && `· ${label}`,

@@ -136,19 +136,40 @@ describe('fields', () => {
 });
 
 describe('hiding', () => {
-  test('withdraws a published notice until it is undone', async (context) => {
+  test('unlists a published notice until it is undone, without announcing a withdrawal', async (context) => {
     const ingestion = await setUpNotices(context);
-    const { readReminders } = await ingestion.addReminder('LH:1');
+    const { readReminders, receivePushKinds } = await ingestion.addReminder('LH:1');
     const { cautions } = (await readNotices())['LH:1'];
     await operator.hideNotices(ingestion, ['LH:1'], REASON);
     await ingestion.ingest();
-    await assertNotices({ 'LH:1': { withdrawn: true } });
+    await assertNotices({ 'LH:1': { withdrawn: true, isHidden: true } });
+    assert.deepEqual(await receivePushKinds(), ['HIDDEN']);
     assert.equal((await readReminders())[0].state, 'CANCELLED');
 
     await operator.unhideNotices(ingestion, ['LH:1']);
-    await assertNotices({ 'LH:1': { withdrawn: false, cautions } });
+    await assertNotices({ 'LH:1': { withdrawn: false, isHidden: null, cautions } });
+    assert.deepEqual(await receivePushKinds(), ['REINSTATED']);
     assert.equal((await readReminders())[0].state, 'SCHEDULED');
     await assert.rejects(operator.unhideNotices(ingestion, ['LH:1']), /LH:1 is not hidden/);
+  });
+
+  test("still announces the agency's later cancellation", async (context) => {
+    const ingestion = await setUpNotices(context);
+    const { receivePushKinds } = await ingestion.addReminder('LH:1');
+    await operator.hideNotices(ingestion, ['LH:1'], REASON);
+    await receivePushKinds();
+    ingestion.state.lhRows.push(createLhRevision(2, '[취소공고]'));
+    await ingestion.ingest();
+    await assertNotices({ 'LH:1': { withdrawn: true, isHidden: null } });
+    assert.deepEqual(await receivePushKinds(), ['WITHDRAWN']);
+  });
+
+  test('is not announced after the deadline', async (context) => {
+    const ingestion = await setUpNotices(context);
+    const { receivePushKinds } = await ingestion.addReminder('LH:1');
+    ingestion.clock.time = Date.parse('2027-01-21T00:00:00Z');
+    await operator.hideNotices(ingestion, ['LH:1'], REASON);
+    assert.deepEqual(await receivePushKinds(), []);
   });
 
   test('dismisses an unpublished record, which is named again when it gets a deadline', async (context) => {

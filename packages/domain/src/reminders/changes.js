@@ -68,25 +68,36 @@ function listDeadlineMoves(target, knownSchedule, now) {
   return second && second.current.date !== first.current.date ? [first, second] : [first];
 }
 
+/** Returns `{ kind, current }` for each deadline that is still ahead, or null if all known ones have passed. */
+function listUpcomingDeadlines(target, kinds, now) {
+  const deadlines = kinds
+    .map((kind) => ({ kind, current: getReminderDeadline({ ...target, kind }, now) }))
+    .filter(({ current }) => current);
+  const upcomingDeadlines = deadlines.filter(({ current }) => !hasDeadlinePassed(current, now));
+  return deadlines.length > 0 && upcomingDeadlines.length === 0 ? null : upcomingDeadlines;
+}
+
 /**
  * Compares a Subscription's notice with the deadline snapshot `known`. Returns null if there is nothing to announce,
- * or `{ kind, moves }`: WITHDRAWN, POSTPONED, REINSTATED, RESCHEDULED or DEADLINE_CHANGED, and the deadlines to state,
- * each `{ kind, previous?, current }`.
+ * or `{ kind, moves }`: WITHDRAWN, HIDDEN, POSTPONED, REINSTATED, RESCHEDULED or DEADLINE_CHANGED, and the deadlines
+ * to state, each `{ kind, previous?, current }`.
  */
 export function detectChange({ kinds = [APPLICATION_KIND], ...target }, known, now) {
   const { notice } = target;
   const knownSchedule = getSnapshotSchedule(known, notice);
-  if (notice.withdrawn) return knownSchedule.withdrawn ? null : { kind: 'WITHDRAWN', moves: [] };
+  if (notice.isHidden) {
+    const hadReminders = !knownSchedule.withdrawn && (notice.isPostponed || listUpcomingDeadlines(target, kinds, now));
+    return hadReminders ? { kind: 'HIDDEN', moves: [] } : null;
+  }
+  if (notice.withdrawn) {
+    return knownSchedule.withdrawn && !knownSchedule.isHidden ? null : { kind: 'WITHDRAWN', moves: [] };
+  }
   if (notice.isPostponed) {
     return knownSchedule.isPostponed && !knownSchedule.withdrawn ? null : { kind: 'POSTPONED', moves: [] };
   }
   if (knownSchedule.withdrawn || knownSchedule.isPostponed) {
-    const deadlines = kinds
-      .map((kind) => ({ kind, current: getReminderDeadline({ ...target, kind }, now) }))
-      .filter(({ current }) => current);
-    const moves = deadlines.filter(({ current }) => !hasDeadlinePassed(current, now));
-    if (deadlines.length > 0 && moves.length === 0) return null;
-    return { kind: knownSchedule.withdrawn ? 'REINSTATED' : 'RESCHEDULED', moves };
+    const moves = listUpcomingDeadlines(target, kinds, now);
+    return moves && { kind: knownSchedule.withdrawn ? 'REINSTATED' : 'RESCHEDULED', moves };
   }
   const moves = kinds.flatMap((kind) => listDeadlineMoves({ ...target, kind }, knownSchedule, now));
   return moves.length > 0 ? { kind: 'DEADLINE_CHANGED', moves } : null;

@@ -13,12 +13,14 @@ const TEXTS = {
     changeTitles: {
       DEADLINE_CHANGED: '마감일이 변경됐어요',
       WITHDRAWN: '공고가 취소됐어요',
+      HIDDEN: '이 공고의 안내를 중단해요',
       REINSTATED: '공고가 다시 게시됐어요',
       POSTPONED: '접수가 연기됐어요',
       RESCHEDULED: '새 일정이 나왔어요',
     },
     changeDetails: {
       WITHDRAWN: '이 공고의 마감 알림도 취소했어요.',
+      HIDDEN: '마감 알림을 더 이상 보내지 않아요. 접수 여부와 일정은 기관의 원문에서 확인해 주세요.',
       POSTPONED: '날짜는 아직 정해지지 않았어요. 새 일정이 나오면 알려드릴게요.',
     },
     stageNames: { DOCUMENTS: '서류 제출', CONTRACT: '계약' },
@@ -34,12 +36,14 @@ const TEXTS = {
     changeTitles: {
       DEADLINE_CHANGED: 'Deadline changed',
       WITHDRAWN: 'Notice withdrawn',
+      HIDDEN: 'Munpae no longer covers this notice',
       REINSTATED: 'Notice posted again',
       POSTPONED: 'Postponed, date to be announced',
       RESCHEDULED: 'New dates announced',
     },
     changeDetails: {
       WITHDRAWN: 'Its reminders are cancelled.',
+      HIDDEN: 'Its reminders have stopped. It may still be open, so check the original notice.',
       POSTPONED: 'Its reminders resume when the new dates are published.',
     },
     stageNames: { DOCUMENTS: 'Documents', CONTRACT: 'Contract' },

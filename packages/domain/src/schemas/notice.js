@@ -52,6 +52,10 @@ export const noticeSchema = describeSchema(
     contact: v.nullish(textSchema),
     originalUrl: overrideTolerance(webUrlSchema, v.string()),
     withdrawn: v.boolean(),
+    isHidden: describeSchema(
+      v.nullish(v.boolean()),
+      'The service no longer covers the notice. `withdrawn` is then true, although the agency has not cancelled it.',
+    ),
     isCorrected: v.nullish(v.boolean()),
     correctedAt: describeSchema(v.nullish(dateSchema), 'Date of the latest correction.'),
     correctionReason: v.nullish(textSchema),

@@ -53,7 +53,7 @@ export const NOTICE_SCHEDULE_ENTRIES = {
 /** The result of `createScheduleSnapshot`. */
 export const scheduleSnapshotSchema = v.object({
   ...v.entriesFromList(['id', 'source', 'sourceId', 'correctedAt', 'correctionReason'], v.optional(textSchema)),
-  ...v.entriesFromList(['withdrawn', 'isPostponed', 'isCorrected'], v.optional(v.boolean())),
+  ...v.entriesFromList(['withdrawn', 'isHidden', 'isPostponed', 'isCorrected'], v.optional(v.boolean())),
   ...DATE_ENTRIES,
   applicationWindows: v.array(
     v.object({

@@ -7,12 +7,13 @@ const HIDDEN_CAUTION = '문패에서 더 이상 안내하지 않는 공고예요
 
 export const isHidingCorrection = ({ field }) => field === HIDDEN_FIELD;
 
-/** Devices keep every notice that they have synced, so one can only be hidden by publishing it as withdrawn. */
-export function setHidden(notice, isHidden) {
+/** Devices keep every notice that they have synced, and unlist only a withdrawn one. A cancellation takes precedence. */
+export function setHidden({ isHidden: wasHidden, ...notice }, isHidden) {
+  if (notice.withdrawn && !wasHidden) return notice;
   const cautions = notice.cautions.filter((caution) => caution !== HIDDEN_CAUTION);
-  const isCancelled = notice.withdrawn && cautions.length === notice.cautions.length;
-  if (isCancelled) return notice;
-  return { ...notice, withdrawn: isHidden, cautions: isHidden ? [HIDDEN_CAUTION, ...cautions] : cautions };
+  return isHidden
+    ? { ...notice, withdrawn: true, isHidden, cautions: [HIDDEN_CAUTION, ...cautions] }
+    : { ...notice, withdrawn: false, cautions };
 }
 
 function deriveLocation(notice, values) {

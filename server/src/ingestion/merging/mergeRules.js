@@ -17,8 +17,8 @@ import { pickFields, SCHEDULE_FIELDS } from './scheduleFields.js';
  *   `getAlias` names the record that gave a field.
  */
 
-/** The Notice fields that no record gives: id assignment, the notice's document and publication set them. */
-export const UNMERGED_FIELDS = ['id', 'aliases', 'mergedIntoId', 'document', 'publishedAt', 'updatedAt'];
+/** The Notice fields that no record gives: id assignment, the document, the operator and publication set them. */
+export const UNMERGED_FIELDS = ['id', 'aliases', 'mergedIntoId', 'document', 'isHidden', 'publishedAt', 'updatedAt'];
 
 const LOCATION_FIELDS = ['complexName', 'regionCode', 'regionCodes', 'address', 'lat', 'lng', 'sites'];
 
