@@ -1,6 +1,6 @@
 import { formatLongDate } from '@munpae/domain';
 import { applyDocument, loadDocuments } from '../documents/index.js';
-import { applyCorrections, isHidingCorrection } from './corrections/applyCorrections.js';
+import { applyCorrections, isHidingCorrection, listGroupCorrections } from './corrections/applyCorrections.js';
 import { mergeRecords } from './merging/mergeRecords.js';
 import { listMemberRecords } from './noticeGroups.js';
 import { findNoticeDefect } from './noticeValidation.js';
@@ -50,7 +50,7 @@ export async function buildGroupNotices(db, groups, allCorrections) {
   const documentsByAlias = await loadDocuments(db, aliases);
   return groups.map((group) => {
     const records = listMemberRecords(group.members, recordsByAlias);
-    const corrections = allCorrections.filter(({ alias }) => group.aliases.includes(alias));
+    const corrections = listGroupCorrections(group, allCorrections);
     const inputs = { group, records, corrections, isHidden: corrections.some(isHidingCorrection) };
     try {
       return { ...inputs, ...buildNotice(inputs, documentsByAlias) };

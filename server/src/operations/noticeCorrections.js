@@ -64,6 +64,7 @@ export const hideNotices = (dependencies, aliases, reason) =>
       const sourceValue = sourceNotice ? getSourceValue(sourceNotice, HIDDEN_FIELD) : null;
       const columns = { field: HIDDEN_FIELD, value: true, sourceValue, ...createAuditColumns(dependencies, reason) };
       await saveCorrection(trx, group, columns);
+      for (const id of group.mergedIds ?? []) await saveCorrection(trx, { id, aliases: [id] }, columns);
     }
   });
 

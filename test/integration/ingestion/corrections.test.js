@@ -4,17 +4,11 @@ import { assertFields } from '../../../server/src/ingestion/sources/fixtures.js'
 import { createPost } from '../../../server/src/ingestion/sources/gh/fixtures.js';
 import { SALE_TYPE } from '../../../server/src/ingestion/sources/lh/fixtures.js';
 import * as operator from '../../../server/src/operations/noticeCorrections.js';
-import { assertNotices, readFindings, readNotices, setUpIngestion } from './harness.js';
+import { assertNotices, readFindings, readNotices } from './harness.js';
+import { REASON, setUpNotices } from './operatorHarness.js';
 import { createLhRevision, createLhRow, createMyhomeRow } from './providers.js';
 
-const REASON = '공고문 3쪽';
 const createUndatedPost = () => createPost({ closingDate: '-', complexes: null });
-
-async function setUpNotices(context, state = { lhRows: [createLhRow(1)] }) {
-  const ingestion = await setUpIngestion(context, state);
-  await ingestion.ingest();
-  return { ...ingestion, setFields: (id, ...assignments) => operator.setFields(ingestion, id, assignments, REASON) };
-}
 
 describe('fields', () => {
   test('a deadline moves the reminders, survives ingestion and is reported when the source changes it', async (context) => {
@@ -132,54 +126,6 @@ describe('fields', () => {
     await assert.rejects(operator.unsetFields(ingestion, 'LH:1', ['title']), /LH:1 has no correction of title/);
     await ingestion.ingest();
     assert.deepEqual(await readNotices(), notices);
-  });
-});
-
-describe('hiding', () => {
-  test('unlists a published notice until it is undone, without announcing a withdrawal', async (context) => {
-    const ingestion = await setUpNotices(context);
-    const { readReminders, receivePushKinds } = await ingestion.addReminder('LH:1');
-    const { cautions } = (await readNotices())['LH:1'];
-    await operator.hideNotices(ingestion, ['LH:1'], REASON);
-    await ingestion.ingest();
-    await assertNotices({ 'LH:1': { withdrawn: true, isHidden: true } });
-    assert.deepEqual(await receivePushKinds(), ['HIDDEN']);
-    assert.equal((await readReminders())[0].state, 'CANCELLED');
-
-    await operator.unhideNotices(ingestion, ['LH:1']);
-    await assertNotices({ 'LH:1': { withdrawn: false, isHidden: null, cautions } });
-    assert.deepEqual(await receivePushKinds(), ['REINSTATED']);
-    assert.equal((await readReminders())[0].state, 'SCHEDULED');
-    await assert.rejects(operator.unhideNotices(ingestion, ['LH:1']), /LH:1 is not hidden/);
-  });
-
-  test("still announces the agency's later cancellation", async (context) => {
-    const ingestion = await setUpNotices(context);
-    const { receivePushKinds } = await ingestion.addReminder('LH:1');
-    await operator.hideNotices(ingestion, ['LH:1'], REASON);
-    await receivePushKinds();
-    ingestion.state.lhRows.push(createLhRevision(2, '[취소공고]'));
-    await ingestion.ingest();
-    await assertNotices({ 'LH:1': { withdrawn: true, isHidden: null } });
-    assert.deepEqual(await receivePushKinds(), ['WITHDRAWN']);
-  });
-
-  test('is not announced after the deadline', async (context) => {
-    const ingestion = await setUpNotices(context);
-    const { receivePushKinds } = await ingestion.addReminder('LH:1');
-    ingestion.clock.time = Date.parse('2027-01-21T00:00:00Z');
-    await operator.hideNotices(ingestion, ['LH:1'], REASON);
-    assert.deepEqual(await receivePushKinds(), []);
-  });
-
-  test('dismisses an unpublished record, which is named again when it gets a deadline', async (context) => {
-    const ingestion = await setUpNotices(context, { ghPosts: [createUndatedPost()] });
-    await operator.hideNotices(ingestion, ['GH:901'], REASON);
-    assert.deepEqual(await readFindings(), []);
-    ingestion.state.ghPosts[0].closingDate = '2027-01-20';
-    await ingestion.ingest();
-    await assertNotices({});
-    assert.deepEqual(await readFindings(), ['GH:901 SOURCE_CHANGED']);
   });
 });
 

@@ -7,6 +7,14 @@ const HIDDEN_CAUTION = '문패에서 더 이상 안내하지 않는 공고예요
 
 export const isHidingCorrection = ({ field }) => field === HIDDEN_FIELD;
 
+/** Returns the corrections that apply to `group`. A hidden record does not hide a visible notice that it joins. */
+export function listGroupCorrections({ id, mergedIds, aliases, isPublished }, allCorrections) {
+  const corrections = allCorrections.filter(({ alias }) => aliases.includes(alias));
+  const hiddenIds = corrections.filter(isHidingCorrection).map(({ alias }) => alias);
+  const hasVisibleNotice = isPublished && [id, ...mergedIds].some((noticeId) => !hiddenIds.includes(noticeId));
+  return corrections.filter((correction) => !(hasVisibleNotice && isHidingCorrection(correction)));
+}
+
 /** Devices keep every notice that they have synced, and unlist only a withdrawn one. A cancellation takes precedence. */
 export function setHidden({ isHidden: wasHidden, ...notice }, isHidden) {
   if (notice.withdrawn && !wasHidden) return notice;
