@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getRetentionStartDate } from '@munpae/domain';
 import { iterateBatches } from './batches.js';
-import { getSourceValue, HIDDEN_FIELD } from './corrections/correctableFields.js';
+import { dependsOnDeadline, getSourceValue, isCorrectionExpired } from './corrections/correctableFields.js';
 import { compactValue } from './merging/compactValue.js';
 
 /**
@@ -16,14 +16,14 @@ import { compactValue } from './merging/compactValue.js';
 const INSERT_BATCH_SIZE = 1000;
 
 function listOutdatedCorrections({ sourceNotice, corrections }) {
-  return corrections.flatMap(({ field, value, sourceValue }) => {
+  return corrections.flatMap((correction) => {
+    const { field, value, sourceValue } = correction;
     const currentValue = getSourceValue(sourceNotice, field);
     if (isDeepStrictEqual(currentValue, sourceValue)) return [];
     const [previous, current, corrected] = [sourceValue, currentValue, value].map((item) => JSON.stringify(item));
-    const detail =
-      field === HIDDEN_FIELD
-        ? `the source changed applyEnd from ${previous} to ${current} after the notice was hidden`
-        : `the source changed ${field} from ${previous} to ${current}; the correction ${corrected} still applies`;
+    const sourceField = dependsOnDeadline(field) ? 'applyEnd' : field;
+    const effect = isCorrectionExpired(correction, sourceNotice, corrections) ? 'no longer applies' : 'still applies';
+    const detail = `the source changed ${sourceField} from ${previous} to ${current}; ${field}=${corrected} ${effect}`;
     return [{ code: 'SOURCE_CHANGED', detail }];
   });
 }

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { addMonths, isValidDate } from '@munpae/domain';
 import * as v from 'valibot';
 import { CORRECTABLE_FIELDS, getFieldSchema, parseWindowPath } from '../ingestion/corrections/correctableFields.js';
-import { isScheduleCorrection, setCorrectedDates } from '../ingestion/corrections/correctSchedule.js';
+import { listActiveScheduleCorrections, setCorrectedDates } from '../ingestion/corrections/correctSchedule.js';
 import { locateSite } from '../ingestion/location/index.js';
 import { compactValue } from '../ingestion/merging/compactValue.js';
 import { repairSchedule } from '../ingestion/merging/repairSchedule.js';
@@ -67,7 +67,7 @@ function assertKnownWindow({ field }, { applicationWindows }) {
 /** Throws unless the BuildResult, which includes `assignments`, can be published with every corrected value intact. */
 export function assertValidCorrections({ sourceNotice, notice, corrections, defect }, assignments, today) {
   if (defect) throw new CommandError(`The notice could not be published: ${defect.code}: ${defect.detail}.`);
-  const schedule = setCorrectedDates(sourceNotice, corrections.filter(isScheduleCorrection));
+  const schedule = setCorrectedDates(sourceNotice, listActiveScheduleCorrections(sourceNotice, corrections));
   for (const assignment of assignments) {
     assertKnownWindow(assignment, schedule);
     assertPlausibleDate(assignment, notice, today);

@@ -1,6 +1,11 @@
 // Each export stores a change and publishes the result in one transaction, so a rejected change stores nothing.
 import { toKoreaDate } from '@munpae/domain';
-import { getSourceValue, HIDDEN_FIELD } from '../ingestion/corrections/correctableFields.js';
+import {
+  getDateField,
+  getFieldValue,
+  getSourceValue,
+  HIDDEN_FIELD,
+} from '../ingestion/corrections/correctableFields.js';
 import {
   deleteCorrections,
   deleteRecordLink,
@@ -18,12 +23,24 @@ const publishChange = (dependencies, prepare) => publishStoredRecords(dependenci
 
 const createAuditColumns = ({ clock }, reason) => ({ reason, createdAt: new Date(clock.now()) });
 
+/** Deletes the corrected times of a BuildResult whose day `assignments` move. */
+async function deleteMovedTimes(trx, { group, notice, corrections }, assignments) {
+  const isMoved = (dateField) =>
+    assignments.some(({ field, value }) => field === dateField && value !== getFieldValue(notice, field));
+  const timeFields = corrections.map(({ field }) => field).filter((field) => isMoved(getDateField(field)));
+  if (timeFields.length > 0) await deleteCorrections(trx, group.aliases, timeFields);
+}
+
 /** Corrects the notice that holds `alias`. Each of `assignmentTexts` is `<field>=<value>`. */
 export async function setFields(dependencies, alias, assignmentTexts, reason) {
   const assignments = assignmentTexts.map(parseAssignment);
   return publishChange(dependencies, async (trx) => {
-    const [{ group, sourceNotice, defect }] = await inspectNotices(trx, [alias]);
+    const [previous] = await inspectNotices(trx, [alias]);
+    const { group, sourceNotice, defect } = previous;
     if (!sourceNotice) throw new CommandError(`The records of ${group.id} cannot be merged: ${defect.detail}`);
+    await deleteMovedTimes(trx, previous, assignments);
+    if (assignments.some(({ field }) => field === 'applyEnd'))
+      await deleteCorrections(trx, group.aliases, ['isPostponed']);
     for (const { field, value } of assignments) {
       const sourceValue = getSourceValue(sourceNotice, field);
       await saveCorrection(trx, group, { field, value, sourceValue, ...createAuditColumns(dependencies, reason) });
@@ -35,11 +52,16 @@ export async function setFields(dependencies, alias, assignmentTexts, reason) {
 
 export const unsetFields = (dependencies, alias, fields) =>
   publishChange(dependencies, async (trx) => {
-    const group = findGroup(await loadGroups(trx), alias);
+    const [previous] = await inspectNotices(trx, [alias]);
+    const { group, sourceNotice } = previous;
     const { id, aliases } = group;
     const deletedFields = await deleteCorrections(trx, aliases, fields);
     const absentField = fields.find((field) => !deletedFields.includes(field));
     if (absentField) throw new CommandError(`${id} has no correction of ${absentField}.`);
+    const restoredValues = sourceNotice
+      ? fields.map((field) => ({ field, value: getFieldValue(sourceNotice, field) }))
+      : [];
+    await deleteMovedTimes(trx, previous, restoredValues);
     const [result] = await buildResults(trx, [group]);
     // The last valid version would stay published, with the value that was to be removed.
     if (result.defect && !result.isHidden) {

@@ -99,6 +99,51 @@ describe('fields', () => {
     assert.doesNotMatch(cautions.join(), /연기/);
   });
 
+  test('a corrected time does not follow its date to another day', async (context) => {
+    const ingestion = await setUpNotices(context);
+    const { ingest, state, setFields } = ingestion;
+    await setFields('LH:1', 'applyEnd=2027-01-27', 'applyEndTime=18:00');
+    await setFields('LH:1', 'applyEnd=2027-01-27');
+    await assertNotices({ 'LH:1': { applyEndTime: '18:00' } });
+    await setFields('LH:1', 'applyEnd=2027-01-22');
+    await assertNotices({ 'LH:1': { applyEndTime: null } });
+
+    await setFields('LH:1', 'applyEndTime=18:00');
+    await operator.unsetFields(ingestion, 'LH:1', ['applyEnd']);
+    await assertNotices({ 'LH:1': { applyEnd: '2027-01-20', applyEndTime: '16:00' } });
+
+    await setFields('LH:1', 'applyEndTime=18:00');
+    state.lhRows[0].CLSG_DT = '2027.01.28';
+    await ingest();
+    await assertNotices({ 'LH:1': { applyEnd: '2027-01-28', applyEndTime: '16:00' } });
+    assert.deepEqual(await readFindings(), ['LH:1 SOURCE_CHANGED']);
+  });
+
+  test("the operator's postponement ends with a new deadline from the source or the operator", async (context) => {
+    const { ingest, state, setFields, addReminder } = await setUpNotices(context);
+    const { receivePushKinds } = await addReminder('LH:1');
+    await setFields('LH:1', 'isPostponed=true');
+    await ingest();
+    assert.deepEqual(await receivePushKinds(), ['POSTPONED']);
+    state.lhRows.push(createLhRevision(2, '[정정공고]', { CLSG_DT: '2027.01.27' }));
+    await ingest();
+    assert.deepEqual([await receivePushKinds(), await readFindings()], [['RESCHEDULED'], ['LH:1 SOURCE_CHANGED']]);
+
+    await setFields('LH:1', 'isPostponed=true');
+    await assertNotices({ 'LH:1': { isPostponed: true } });
+    await setFields('LH:1', 'applyEnd=2027-01-29');
+    await assertNotices({ 'LH:1': { isPostponed: null, applyEnd: '2027-01-29' } });
+  });
+
+  test("the operator's withdrawal is reported when the source moves the deadline", async (context) => {
+    const { ingest, state, setFields } = await setUpNotices(context);
+    await setFields('LH:1', 'withdrawn=true');
+    state.lhRows[0].CLSG_DT = '2027.01.28';
+    await ingest();
+    await assertNotices({ 'LH:1': { withdrawn: true } });
+    assert.deepEqual(await readFindings(), ['LH:1 SOURCE_CHANGED']);
+  });
+
   test('an invalid correction is refused with its reason, and changes nothing', async (context) => {
     const ingestion = await setUpNotices(context);
     const notices = await readNotices();
@@ -190,7 +235,7 @@ test('the commands find, correct, show and list a notice', async (context) => {
   ]) {
     assert.match(shown, pattern);
   }
-  assert.match(listed, /LH:1 .* applyEndTime +15:00 +16:00 +전화확인/);
+  assert.match(listed, /LH:1 .* applyEndTime +15:00 +2027-01-20 16:00 +전화확인/);
   assert.match(help, /applicantGroups=YOUTH,NEWLYWED/);
   assert.match(unknownId, /^No notice or record has the id LH:9\..*\n$/);
   assert.match(withoutReason, /required option '--reason <text>'/);

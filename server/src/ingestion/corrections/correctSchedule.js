@@ -4,17 +4,19 @@ import { POSTPONED_CAUTION } from '../merging/mergeSchedule.js';
 import { repairSchedule } from '../merging/repairSchedule.js';
 import { PERIOD_FIELDS, SCHEDULE_FIELDS } from '../merging/scheduleFields.js';
 import { removeMethodPeriods } from '../parsing/applicationMethods.js';
-import { getSourceValue, parseWindowPath, POSTPONED_VALUE } from './correctableFields.js';
-
-const TIME_FIELDS = {
-  applyEnd: 'applyEndTime',
-  documentEnd: 'documentEndTime',
-  startDate: 'startTime',
-  endDate: 'endTime',
-};
+import {
+  getSourceValue,
+  isCorrectionExpired,
+  parseWindowPath,
+  POSTPONED_VALUE,
+  TIME_FIELDS,
+} from './correctableFields.js';
 
 export const isScheduleCorrection = ({ field }) =>
   SCHEDULE_FIELDS.includes(field) || field === 'isPostponed' || Boolean(parseWindowPath(field));
+
+export const listActiveScheduleCorrections = (sourceNotice, corrections) =>
+  corrections.filter((item) => isScheduleCorrection(item) && !isCorrectionExpired(item, sourceNotice, corrections));
 
 /** Returns `target` with `values`. A time belongs to its day, so a moved date keeps only a time that `values` gives. */
 function assignDates(target, values) {

@@ -1,4 +1,4 @@
-import { noticeSchema } from '@munpae/domain';
+import { isValidDate, noticeSchema } from '@munpae/domain';
 import { UNMERGED_FIELDS } from '../merging/mergeRules.js';
 
 /** The pseudo-field of a correction that hides its notice. */
@@ -6,6 +6,13 @@ export const HIDDEN_FIELD = 'hidden';
 /** The source value of the deadline while the notice is postponed. */
 export const POSTPONED_VALUE = 'postponed';
 export const WINDOW_FIELDS = ['startDate', 'startTime', 'endDate', 'endTime'];
+/** By date field: the field of its time. */
+export const TIME_FIELDS = {
+  applyEnd: 'applyEndTime',
+  documentEnd: 'documentEndTime',
+  startDate: 'startTime',
+  endDate: 'endTime',
+};
 
 // These identify the preferred record, or follow from `sites` and from the revisions.
 const DERIVED_FIELDS = [
@@ -13,6 +20,7 @@ const DERIVED_FIELDS = [
   ...['regionCode', 'address', 'lat', 'lng'],
   ...['isCorrected', 'correctedAt', 'dateChanges'],
 ];
+const DEADLINE_DEPENDENT_FIELDS = ['applyEnd', 'isPostponed', 'withdrawn', HIDDEN_FIELD];
 const WINDOW_PATH_PATTERN = new RegExp(`^applicationWindows\\.(.+)\\.(${WINDOW_FIELDS.join('|')})$`);
 
 export const CORRECTABLE_FIELDS = Object.keys(noticeSchema.entries).filter(
@@ -31,12 +39,36 @@ export function getFieldSchema(field) {
   return noticeSchema.entries.applicationWindows.item.entries[parseWindowPath(field)?.windowField];
 }
 
+/** Returns the value of a field or window path, or null. */
+export function getFieldValue(notice, field) {
+  const path = parseWindowPath(field);
+  if (!path) return notice[field] ?? null;
+  return notice.applicationWindows.find(({ id }) => id === path.windowId)?.[path.windowField] ?? null;
+}
+
+/** Returns the field or window path of the date to which a time `field` belongs, otherwise undefined. */
+export function getDateField(field) {
+  const dateField = Object.keys(TIME_FIELDS).find((name) => TIME_FIELDS[name] === field.split('.').at(-1));
+  return dateField && field.replace(/\w+$/, dateField);
+}
+
+/** Whether a correction of `field` is outdated when the source changes the deadline. */
+export const dependsOnDeadline = (field) => DEADLINE_DEPENDENT_FIELDS.includes(field);
+
 /** Returns the value of the uncorrected `notice` whose change outdates a correction of `field`, or null. */
 export function getSourceValue(notice, field) {
-  const path = parseWindowPath(field);
-  if (path) return notice.applicationWindows.find(({ id }) => id === path.windowId)?.[path.windowField] ?? null;
-  // A record is often hidden because it has no deadline, so the operator must learn that it got one.
-  if (field === 'applyEnd' || field === HIDDEN_FIELD)
-    return notice.isPostponed ? POSTPONED_VALUE : (notice.applyEnd ?? null);
-  return notice[field] ?? null;
+  if (field === 'withdrawn' && notice.withdrawn) return field;
+  if (dependsOnDeadline(field)) return notice.isPostponed ? POSTPONED_VALUE : getFieldValue(notice, 'applyEnd');
+  const dateField = getDateField(field);
+  if (!dateField) return getFieldValue(notice, field);
+  return [getFieldValue(notice, dateField), getFieldValue(notice, field)].join(' ').trim() || null;
+}
+
+/** A postponement expires when the source changes the deadline, and a time when the source moves its uncorrected day. */
+export function isCorrectionExpired({ field, sourceValue }, sourceNotice, corrections) {
+  if (field === 'isPostponed') return getSourceValue(sourceNotice, field) !== sourceValue;
+  const dateField = getDateField(field);
+  if (!dateField || corrections.some((correction) => correction.field === dateField)) return false;
+  const [previousDate] = sourceValue?.split(' ') ?? [];
+  return isValidDate(previousDate) && previousDate !== getFieldValue(sourceNotice, dateField);
 }
