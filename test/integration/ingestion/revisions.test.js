@@ -251,3 +251,14 @@ test('supply to companies is left out, and withdrawn if an earlier parser publis
   await assertNotices({ 'LH:1': { withdrawn: true } });
   assert.deepEqual([(await ingest()).publishedCount, await readFindings()], [0, []]);
 });
+
+for (const suffix of [' 잠정 연기 공고', '(입주자격 변경)', ' 접수 일시 중단']) {
+  test(`a post that adds "${suffix}" to an unclosed notice's title gives a caution and a finding`, async (context) => {
+    const { ingest, state } = await setUpIngestion(context, { lhRows: [createLhRow(1)] });
+    await ingest();
+    state.lhRows.push(createLhRow(2, { PAN_NM: createLhRow(1).PAN_NM + suffix, PAN_DT: '20270106' }));
+    await ingest();
+    assert.match((await readNotices())['LH:1'].cautions[0], /^비슷한 새 공고/);
+    assert.deepEqual(await readFindings(), ['LH:1 UNCERTAIN_REVISION']);
+  });
+}

@@ -1,7 +1,13 @@
 import { compareAliases, isAgencySource } from '../aliases.js';
 import { groupBy } from '../parsing/values.js';
 import { hasCommonRegion, hasCommonSite, hasDifferentBlocks, hasDifferentSites, listBuckets } from './matchKeys.js';
-import { areTitlesEquivalent, areTitlesSimilar, differsByOneJamo, removeDates } from './titleSimilarity.js';
+import {
+  addsRevisionTerm,
+  areTitlesEquivalent,
+  areTitlesSimilar,
+  differsByOneJamo,
+  removeDates,
+} from './titleSimilarity.js';
 
 /** A portal's record that names no agency's revision is a revision in the portal's own sequence. */
 const getRevisionId = (key) => key.revisionAlias ?? key.alias;
@@ -91,17 +97,29 @@ function linkRevision(partition, revision, candidates) {
   return createLinks(alternatives, true);
 }
 
+const isLatestRevision = ({ getGroup }, key) => !getGroup(key).some((other) => isEarlierRevision(key, other));
+
+/** Returns the uncertain links from an original whose title extends a live notice's like an unknown revision marker. */
+const listUnmarkedRevisionLinks = (partition, original, revisions) =>
+  revisions
+    .filter((earlier) => earlier.revisionKind !== 'CANCELLATION' && isSameRound(earlier, original))
+    .filter((earlier) => addsRevisionTerm(earlier.title, original.title) && canRevise(earlier, original))
+    .filter((earlier) => isSimilar(earlier, original) && isLatestRevision(partition, earlier))
+    .map((earlier) => ({ earlier, later: original, isAlternative: false }));
+
 /**
  * Returns the uncertain links from `revision` to live notices with its title that no rule may join, as their posting
  * date or programme differs. An original can only be the reissue of a postponed notice.
  */
-function listReissueLinks({ getGroup }, revision, sameTitleRevisions) {
-  const isLatest = (key) => !getGroup(key).some((other) => isEarlierRevision(key, other));
+function listReissueLinks(partition, revision, sameTitleRevisions) {
   const isUnclosed = ({ applyEnd, revisionKind }) => revisionKind !== 'CANCELLATION' && applyEnd >= revision.postedAt;
   return sameTitleRevisions
     .filter((earlier) => earlier.isPostponed || (revision.revisionKind !== 'ORIGINAL' && isUnclosed(earlier)))
     .filter(
-      (earlier) => isEarlierRevision(earlier, revision) && hasCommonRegion(earlier, revision) && isLatest(earlier),
+      (earlier) =>
+        isEarlierRevision(earlier, revision) &&
+        hasCommonRegion(earlier, revision) &&
+        isLatestRevision(partition, earlier),
     )
     .map((earlier) => ({ earlier, later: revision, isAlternative: false }));
 }
@@ -126,7 +144,10 @@ export function linkRevisions(partition, keys) {
     const reissueLinks = listBuckets(revisions, ({ title }) => [title]).flatMap((sameTitleRevisions) =>
       sameTitleRevisions.flatMap((revision) => listReissueLinks(partition, revision, sameTitleRevisions)),
     );
+    const unmarkedLinks = revisions
+      .filter(({ revisionKind, title }) => revisionKind === 'ORIGINAL' && addsRevisionTerm('', title))
+      .flatMap((original) => listUnmarkedRevisionLinks(partition, original, revisions));
     const linkedRevisions = new Set(links.map(({ later }) => later));
-    return [...links, ...reissueLinks.filter(({ later }) => !linkedRevisions.has(later))];
+    return [...links, ...unmarkedLinks, ...reissueLinks.filter(({ later }) => !linkedRevisions.has(later))];
   });
 }

@@ -22,6 +22,20 @@ const TYPO_PATTERNS = STANDARD_TERMS.filter(({ length }) => length >= MIN_MISSPE
 // `2호` alone can number a building.
 const UNIT_COUNT_PATTERN = /(?<=(?:물량|세대)\(?)\d+(?:호|세대)|총?\d+세대|총\d+호/g;
 const REVISION_NOTE_PATTERN = /[[(][^[\]()]*(?:변경|정정|수정|연장|연기|단축)[\])]/g;
+const REVISION_TERMS = [
+  '정정',
+  '수정',
+  '변경',
+  '연장',
+  '연기',
+  '단축',
+  '취소',
+  '철회',
+  '중단',
+  '중지',
+  '보류',
+  '재공고',
+];
 const DATE_PATTERN = /(?:공고일:?)?(?:20)?\d\d\.\d\d?\.\d\d?/g;
 const PUNCTUATION_PATTERN = /(?<!\d)[^\p{L}\d]|[^\p{L}\d](?!\d)/gu;
 
@@ -61,6 +75,9 @@ function isSubsequence(shorter, longer) {
 
 // A number or a Latin word is one token, so `A1` is not a part of `A14`, nor `I` of `II`.
 const listTokens = (text) => text.match(/\d+|[A-Za-z]+|./g) ?? [];
+
+export const addsRevisionTerm = (earlierTitle, laterTitle) =>
+  REVISION_TERMS.some((term) => laterTitle.includes(term) && !earlierTitle.includes(term));
 
 export const removeDates = (title) => title.replace(DATE_PATTERN, '');
 
