@@ -5,7 +5,10 @@ import { mergeRecords } from './merging/mergeRecords.js';
 import { listMemberRecords } from './noticeGroups.js';
 import { findNoticeDefect } from './noticeValidation.js';
 import { listUnique } from './parsing/values.js';
+import { loadEnabledSources } from './runHistory.js';
 import { loadRecords } from './sourceRecords.js';
+
+const SOURCE_OFF_CAUTION = '이 공고의 정정이나 취소는 더 이상 반영되지 않아요. 최신 일정은 원문에서 꼭 확인해 주세요.';
 
 /**
  * @typedef {object} BuildResult
@@ -13,6 +16,7 @@ import { loadRecords } from './sourceRecords.js';
  * @property {object[]} records Its ranked records.
  * @property {import('./corrections/correctionStore.js').Correction[]} corrections
  * @property {boolean} isHidden
+ * @property {boolean} isSourceOff The source of its preferred record is no longer collected.
  * @property {{ code: string, detail: string, error?: Error } | null} defect Why `notice` must not be served.
  * @property {object} [sourceNotice] The Notice before the corrections. This and the rest are absent if merging threw.
  * @property {object} [notice]
@@ -29,11 +33,15 @@ function formatUncertainLinkCaution({ isEarlier, revisionKind, otherApplyEnd }) 
   return `비슷한 ${kindName}${deadline}가 있어요. 이 공고의 일정이 바뀌었는지 원문에서 꼭 확인해 주세요.`;
 }
 
-function buildNotice({ group, records, corrections }, documentsByAlias) {
+function buildNotice({ group, records, corrections, isSourceOff }, documentsByAlias) {
   const { id, aliases, uncertainLinks } = group;
   const { content, fieldAliases, schedule } = mergeRecords(records);
   const documentedContent = applyDocument(content, { records, documentsByAlias, fieldAliases });
-  const cautions = [...listUnique(uncertainLinks.map(formatUncertainLinkCaution)), ...documentedContent.cautions];
+  const cautions = [
+    ...(isSourceOff ? [SOURCE_OFF_CAUTION] : []),
+    ...listUnique(uncertainLinks.map(formatUncertainLinkCaution)),
+    ...documentedContent.cautions,
+  ];
   const sourceNotice = { id, aliases, ...documentedContent, cautions };
   const notice = applyCorrections(sourceNotice, corrections, schedule.cautions);
   return { sourceNotice, notice, fieldAliases, schedule, defect: findNoticeDefect(notice) };
@@ -48,10 +56,12 @@ export async function buildGroupNotices(db, groups, allCorrections) {
   const aliases = groups.flatMap(({ members }) => members.map(({ alias }) => alias));
   const recordsByAlias = await loadRecords(db, aliases);
   const documentsByAlias = await loadDocuments(db, aliases);
+  const enabledSources = await loadEnabledSources(db);
   return groups.map((group) => {
     const records = listMemberRecords(group.members, recordsByAlias);
     const corrections = listGroupCorrections(group, allCorrections);
-    const inputs = { group, records, corrections, isHidden: corrections.some(isHidingCorrection) };
+    const isSourceOff = !enabledSources.includes(records[0].source);
+    const inputs = { group, records, corrections, isHidden: corrections.some(isHidingCorrection), isSourceOff };
     try {
       return { ...inputs, ...buildNotice(inputs, documentsByAlias) };
     } catch (error) {

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { getRetentionStartDate } from '@munpae/domain';
+import { getRetentionStartDate, isClosed } from '@munpae/domain';
 import { iterateBatches } from './batches.js';
 import { dependsOnDeadline, getSourceValue, isCorrectionExpired } from './corrections/correctableFields.js';
 import { compactValue } from './merging/compactValue.js';
@@ -38,14 +38,17 @@ function listUncertainRevisions({ group, notice }, today) {
 }
 
 function listUnresolvedProblems(result, today) {
-  const { records, notice, schedule, defect } = result;
+  const { records, notice, schedule, defect, isSourceOff } = result;
   const isObsolete = records[0].postedAt < getRetentionStartDate(today) && !(notice?.applyEnd >= today);
-  if (defect) return isObsolete ? [] : [defect];
+  if (defect) return isObsolete || (isSourceOff && !result.group.isPublished) ? [] : [defect];
   const isRevisionUndated =
     schedule.isRevisionUndated &&
     notice.applyEnd >= today &&
     !result.corrections.some(({ field }) => field === 'applyEnd');
   return [
+    ...(isSourceOff && !isClosed(notice, today)
+      ? [{ code: 'SOURCE_OFF', detail: `${records[0].source} is off, so the notice is no longer updated` }]
+      : []),
     ...(isRevisionUndated
       ? [{ code: 'UNDATED_REVISION', detail: `its correction ${records[0].alias} has no deadline` }]
       : []),

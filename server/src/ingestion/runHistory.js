@@ -33,9 +33,16 @@ export async function saveSourceStatuses(db, sources, now) {
   }
 }
 
-/** Deletes the status of every source that is not among `enabledSources`, so that it is never reported as stale. */
-export const deleteDisabledStatuses = (db, enabledSources) =>
-  sql`DELETE FROM source_statuses WHERE source <> ALL (${enabledSources})`.execute(db);
+/** Keeps a status row for `enabledSources` only, so that no other source is reported as stale. */
+export async function saveEnabledSources(db, enabledSources) {
+  await sql`DELETE FROM source_statuses WHERE source <> ALL (${enabledSources})`.execute(db);
+  await sql`
+    INSERT INTO source_statuses (source) SELECT unnest(${enabledSources}::text[]) ON CONFLICT DO NOTHING`.execute(db);
+}
+
+/** Returns the sources that were on in the latest run, whatever this process's configuration. */
+export const loadEnabledSources = async (db) =>
+  (await db.selectFrom('sourceStatuses').select('source').execute()).map(({ source }) => source);
 
 /** Records a published run with each source's status. */
 export function finishRun(db, runId, { sources, publishedCount }, now) {

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@munpae/domain';
 import { collectSource } from './collectSource.js';
 import { runWithIngestionLock } from './ingestionLock.js';
 import { publishStoredRecords } from './publishStoredRecords.js';
-import { deleteDisabledStatuses, failRun, finishRun, saveSourceStatuses, startRun } from './runHistory.js';
+import { failRun, finishRun, saveEnabledSources, saveSourceStatuses, startRun } from './runHistory.js';
 import { listEnabledSources } from './sources/definitions.js';
 import { createSourceAdapters } from './sources/index.js';
 
@@ -90,7 +90,7 @@ export async function runIngestion({ db, pool, config, clock, logger, signal, li
   const result = await runWithIngestionLock({ pool, logger }, async (lockSignal) => {
     const runId = await startRun(db, clock.now(), { isPartial: Boolean(selectedSources) });
     try {
-      await deleteDisabledStatuses(db, listEnabledSources(config.ingestion));
+      await saveEnabledSources(db, listEnabledSources(config.ingestion));
       const runSignal = signal ? AbortSignal.any([signal, lockSignal]) : lockSignal;
       const summary = await collectAndPublish({
         db,

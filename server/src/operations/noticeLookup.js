@@ -41,6 +41,15 @@ export async function listAffectedNotices(db, aliases) {
   );
 }
 
+/** Returns one BuildResult for each published notice whose preferred record is from `source`. */
+export async function listSourceNotices(db, source) {
+  const { groups } = await loadGroups(db);
+  return buildResults(
+    db,
+    groups.filter(({ isPublished, members }) => isPublished && members[0].alias.startsWith(`${source}:`)),
+  );
+}
+
 /** Returns `matchCount` and the newest BuildResults with a record whose id, title or site contains all of `words`. */
 export async function searchNotices(db, words) {
   const normalizeText = (text) => normalizeTitle(text).toUpperCase();

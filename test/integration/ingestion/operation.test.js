@@ -98,7 +98,9 @@ test('runs never overlap, and an aborted run frees the lock without publishing',
 
   controller.abort();
   await assert.rejects(run, { name: 'AbortError' });
-  assert.deepEqual(await readStatus(), { syncedAt: null, lastIngestAt: null });
+  const { syncedAt, lastIngestAt, ...statuses } = await readStatus();
+  const results = Object.values(statuses).filter(({ updatedAt, error }) => updatedAt || error);
+  assert.deepEqual([syncedAt, lastIngestAt, results], [null, null, []]);
   assert.equal((await ingestion.ingest()).publishedCount, 5);
 });
 

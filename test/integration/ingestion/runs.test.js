@@ -114,7 +114,10 @@ test('a source without its key gets no request, and is neither failed nor stale'
   const { sourceErrors, sourceUpdatedAt } = await fetchMeta();
   assert.deepEqual([sourceErrors, Object.keys(sourceUpdatedAt)], [{}, ['APPLYHOME', 'GH', 'LH', 'MYHOME']]);
   assert.ok(!ingestion.requests.some(({ path }) => path.startsWith('/Select')));
-  assert.deepEqual(listProblems(await readOperatorStatus({ ...ingestion, config })), []);
+  assert.deepEqual(
+    listProblems(await readOperatorStatus({ ...ingestion, config })).map((problem) => problem.split('\n')[0]),
+    ['HUG:20270106-11: SOURCE_OFF: HUG is off, so the notice is no longer updated'],
+  );
 });
 
 test("HUG's empty list needs the operator's attention for a day, and never reaches users", async (context) => {

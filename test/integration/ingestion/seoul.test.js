@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getRentalProgram } from '@munpae/domain';
+import { loadConfig } from '../../../server/src/config.js';
 import { renderBody } from '../../../server/src/ingestion/parsing/posts/fixtures.js';
 import { createRow } from '../../../server/src/ingestion/sources/seoulYouth/fixtures.js';
 import { createLines, createPost } from '../../../server/src/ingestion/sources/sh/fixtures.js';
@@ -24,6 +25,25 @@ test('a source that is off gets no request and no status', async (context) => {
   );
   const { SH, SEOUL_YOUTH } = await readStatus();
   assert.deepEqual([SH, SEOUL_YOUTH], [undefined, undefined]);
+});
+
+test('the notices of a source that is turned off keep their reminders, say so, and can be hidden together', async (context) => {
+  const shPosts = [createPost(), createPost({ seq: '800', title: '솔내 국민임대 입주자 모집공고', lines: [] })];
+  const { ingest, env, addReminder, runScript } = await setUpSeoul(context, { shPosts, seoulYouthRows: [createRow()] });
+  await ingest();
+  const { readReminders, receivePushKinds } = await addReminder('SH:900');
+  await ingest({ config: loadConfig({ ...env, OPTIONAL_SOURCES: 'SEOUL_YOUTH' }) });
+  assert.match((await readNotices())['SH:900'].cautions[0], /더 이상 반영되지 않아요/);
+  assert.deepEqual(
+    [await readFindings(), await receivePushKinds(), (await readReminders())[0].state],
+    [['SH:900 SOURCE_OFF'], [], 'SCHEDULED'],
+  );
+
+  await runScript('notice', 'hide', '--source', 'SH', '--reason', '게시 중단 요청');
+  await assertNotices({ 'SH:900': { isHidden: true }, 'SEOUL_YOUTH:7001': { withdrawn: false } });
+  await runScript('notice', 'unhide', '--source', 'SH');
+  await ingest();
+  await assertNotices({ 'SH:900': { withdrawn: false, cautions: [] }, 'SEOUL_YOUTH:7001': {} });
 });
 
 for (const marker of ['(수정) ', '[정정] ', '']) {

@@ -1,5 +1,6 @@
 import { InvalidArgumentError, Option } from 'commander';
 import { CORRECTABLE_FIELDS, WINDOW_FIELDS } from '../../ingestion/corrections/correctableFields.js';
+import { SOURCE_NAMES } from '../../ingestion/sources/definitions.js';
 import { formatSummaries } from '../formatNotice.js';
 import {
   hideNotices,
@@ -10,8 +11,8 @@ import {
   unlinkRecords,
   unsetFields,
 } from '../noticeCorrections.js';
-import { listAffectedNotices } from '../noticeLookup.js';
-import { runCommand } from '../runCommand.js';
+import { listAffectedNotices, listSourceNotices } from '../noticeLookup.js';
+import { CommandError, runCommand } from '../runCommand.js';
 
 const SET_HELP = `
 Fields:
@@ -38,7 +39,7 @@ const createReasonOption = () =>
 const runChange = (ids, applyChange) =>
   runCommand(async (dependencies) => {
     const { publishedCount } = await applyChange(dependencies);
-    console.log(formatSummaries(await listAffectedNotices(dependencies.db, ids)));
+    if (ids.length > 0) console.log(formatSummaries(await listAffectedNotices(dependencies.db, ids)));
     console.log(`New or changed notices: ${publishedCount}`);
   });
 
@@ -58,17 +59,35 @@ function registerFieldCommands(program) {
     .description("remove corrections, so that the sources' values apply again")
     .arguments('<id> <fields...>')
     .action((id, fields) => runChange([id], (dependencies) => unsetFields(dependencies, id, fields)));
-  program
-    .command('hide')
-    .description('take notices off the lists and cancel their reminders, or dismiss unpublished records')
-    .argument('<ids...>')
-    .addOption(createReasonOption())
-    .action((ids, { reason }) => runChange(ids, (dependencies) => hideNotices(dependencies, ids, reason)));
-  program
-    .command('unhide')
-    .description('undo hide')
-    .argument('<ids...>')
-    .action((ids) => runChange(ids, (dependencies) => unhideNotices(dependencies, ids)));
+}
+
+/** Returns the ids of the notices of `source` whose hidden state equals `isHidden`. */
+async function listSourceIds(db, source, isHidden) {
+  const results = (await listSourceNotices(db, source)).filter((result) => result.isHidden === isHidden);
+  if (results.length === 0) throw new CommandError(`${source} has no ${isHidden ? 'hidden' : 'visible'} notice.`);
+  return results.map(({ group }) => group.id);
+}
+
+function registerHidingCommands(program) {
+  const addHidingCommand = (name, description, changeNotices) =>
+    program
+      .command(name)
+      .description(description)
+      .argument('[ids...]')
+      .addOption(new Option('--source <name>', 'every published notice of this source').choices(SOURCE_NAMES))
+      .action((ids, { source, reason }, command) => {
+        if (Boolean(source) === ids.length > 0) command.error('error: give either ids or --source');
+        return runChange(ids, async (dependencies) => {
+          const targetIds = source ? await listSourceIds(dependencies.db, source, name === 'unhide') : ids;
+          return changeNotices(dependencies, targetIds, reason);
+        });
+      });
+  addHidingCommand(
+    'hide',
+    'take notices off the lists and stop their reminders, or dismiss unpublished records',
+    hideNotices,
+  ).addOption(createReasonOption());
+  addHidingCommand('unhide', 'undo hide', unhideNotices);
 }
 
 function registerLinkCommands(program) {
@@ -89,5 +108,6 @@ function registerLinkCommands(program) {
 
 export function registerCorrectionCommands(program) {
   registerFieldCommands(program);
+  registerHidingCommands(program);
   registerLinkCommands(program);
 }
