@@ -35,6 +35,8 @@ function parseTime(value, { isClosing = false } = {}) {
   const [, meridiem, hour, minute, spelledMinute] = removeSuffix(value).match(TIME_PATTERN) ?? [];
   if (!hour) return null;
   if (!meridiem && hour.length === 1 && (isClosing || hour < EARLIEST_OPENING_HOUR)) return null;
+  // People write it for both noon and midnight.
+  if (meridiem === '오전' && hour === '12') return null;
   const hourOfDay = meridiem === '오후' && hour < 12 ? Number(hour) + 12 : hour;
   const time = `${padNumber(hourOfDay)}:${padNumber(minute ?? spelledMinute ?? 0)}`;
   if (time === '24:00') return '23:59';

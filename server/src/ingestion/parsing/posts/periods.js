@@ -16,10 +16,23 @@ const PERIOD_PATTERN = new RegExp(
   'g',
 );
 const BRACKETED_HOURS_PATTERN = new RegExp(String.raw`\( ?(${TIME}${SEPARATOR}${TIME}) ?\)`, 'g');
+// A half hour, a Latin meridiem, a second session, or other hours on the last day.
+const TIME_QUALIFIER_PATTERN = new RegExp(
+  `^ ?(?:반(?:까지)?(?![가-힣])|[AP]M|, ?${TIME}${SEPARATOR})|^[^\\d]*(?:마지막|마감|최종|종료) ?(?:날|일|당일)\\D*?(?<lastDayTime>${TIME})`,
+  'i',
+);
 
 // Operators post some notices after they have opened.
 const MAX_DAYS_BEFORE_POSTING = 120;
 const MAX_DAYS_AHEAD = 240;
+
+/** Returns the text of a matched period, without its times if `suffix` changes their meaning. */
+function getPeriodText(match, suffix) {
+  const qualifier = suffix.match(TIME_QUALIFIER_PATTERN);
+  const { isUntil = '', start, end, closingTime } = match.groups;
+  if (!qualifier || !(isUntil || end || closingTime)) return match[0].trim();
+  return end ? `${start} ~ ${end} ${qualifier.groups.lastDayTime ?? ''}`.trim() : isUntil + start;
+}
 
 /** Returns `{ prefix, text, suffix }` for each period of a line: the text since the previous one, its own, the rest. */
 export function findPeriods(line) {
@@ -34,7 +47,8 @@ export function findPeriods(line) {
     if (!year && !weekday && separator !== '월' && !/\.$/.test(match.groups.start)) return [];
     const prefix = text.slice(endIndex, match.index);
     endIndex = match.index + match[0].length;
-    return [{ prefix, text: match[0].trim(), suffix: text.slice(endIndex) }];
+    const suffix = text.slice(endIndex);
+    return [{ prefix, text: getPeriodText(match, suffix), suffix }];
   });
 }
 
