@@ -82,6 +82,7 @@ test('a place name does not match across words or inside another place name', ()
     ['산청', '부산청년 매입임대'],
     ['대구', '부산 해운대구 행복주택'],
     ['서구', '서울 강서구 행복주택'],
+    ['수지', '수원당수지구 A-4블록'],
   ]) {
     assert.deepEqual(listMatchingQueries({ title }, [query]), [], `title=${title}`);
   }
@@ -103,6 +104,9 @@ test('a place name matches inside a compound name', () => {
     ['남양주', '남양주왕숙'],
     ['광교행복', '수원광교 행복주택'],
     ['세종', '대전세종 매입임대'],
+    ['수지', '용인시 수지구 매입임대'],
+    ['수지구', '용인시 수지구 매입임대'],
+    ['당수지구', '수원당수지구 A-4블록'],
     ['분양주택', '공공분양주택'],
   ]) {
     assert.deepEqual(listMatchingQueries({ title }, [query]), [query], `title=${title}`);

@@ -9,7 +9,7 @@ const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v'];
 const ROMAN_NUMERAL_PATTERN = /\b(?:i{1,3}|i?v)\b(?!-[a-z\d])/g;
 
 // Titles join these words to their neighbours without a space.
-const UNSPACED_WORDS = /분양|임대|주택(?!지)|모집|입주자|행복|국민|공공|부부|청년|매입|예비|세대|지역|아파트/g;
+const UNSPACED_WORDS = /분양|임대|주택(?!지)|모집|입주자|행복|국민|공공|부부|청년|매입|예비|세대|지역|지구|아파트/g;
 // The second syllable of each match: the last of a word, or the start of a place name inside another one.
 const EXCLUDED_START_PATTERN = /남양(?=주)|운대(?= ?구)|[가-힣][동서남북](?=구 )|[가-힣]{2}(?= )/g;
 const EXCLUDED_START = '\0';
