@@ -28,7 +28,7 @@ describe('a notice needs review whatever the profile', () => {
       'NON_STANDARD',
       { title: `새빛 행복주택 (${marker})` },
     ]),
-    ...['산업단지형 자격완화', '일자리 연계형', '주거약자용'].map((marker) => [
+    ...['산업단지형 자격완화', '일자리 연계형', '창업특화', '주거약자용'].map((marker) => [
       'RESTRICTED',
       { title: `새빛 행복주택 (${marker})` },
     ]),

@@ -29,6 +29,8 @@ const PROGRAM_GROUPS = {
 
 // These have a separate programme for each group, such as 청년 매입임대.
 const GROUP_PROGRAM_PATTERN = /매입임대|전세임대|기숙사형|미리내집|희망하우징/;
+// Purchased homes for one occupation or theme, such as 창업특화주택, set their own conditions.
+const THEMED_PATTERN = /특화|창업|예술인/;
 
 /** Returns the applicant groups that labels such as `16A(대학생,청년)` name. */
 export function parseGroups(labels) {
@@ -42,6 +44,7 @@ function getProgramGroups({ title, housingType, programName }) {
   const titleGroups = parseGroups([title]);
   const isGroupProgram =
     housingType === 'OTHER_RENTAL' && program !== 'YOUTH_SAFE' && GROUP_PROGRAM_PATTERN.test(`${programName} ${title}`);
+  if (isGroupProgram && titleGroups.length === 0 && THEMED_PATTERN.test(title)) return [];
   if (!isGroupProgram || titleGroups.length === 0) return PROGRAM_GROUPS[program] ?? ['GENERAL'];
   // The youth programmes admit students of any age.
   return titleGroups.includes('YOUTH') ? [...titleGroups, 'STUDENT'] : titleGroups;

@@ -15,6 +15,7 @@ const CASES = [
   ['OTHER_RENTAL', '사회주택', '청년마을 입주자 모집', ''],
   ['OTHER_RENTAL', '매입임대', '일반 매입임대', 'ELDERLY GENERAL LOW_INCOME'],
   ['OTHER_RENTAL', '매입임대', '고령군 청년 매입임대', 'YOUTH STUDENT'],
+  ['OTHER_RENTAL', '매입임대', '새빛 창업특화주택 입주자 모집', ''],
   ['OTHER_RENTAL', '전세임대', '다자녀 전세임대', 'MULTICHILD'],
   ['OTHER_RENTAL', '장기전세', '장기전세주택2(미리내집)', 'NEWLYWED'],
 ];
