@@ -1,16 +1,18 @@
-import { summarizeOffers } from '@munpae/domain';
+import { findRentTiers, summarizeOffers } from '@munpae/domain';
 import { useMemo } from 'react';
-import { useProfileStore } from './stores';
 import useApplicantGroups from './useApplicantGroups';
+import useEligibilityEvaluator from './useEligibilityEvaluator';
 
-const selectHasIncome = ({ profile }) => (profile?.monthlyIncomeKrw == null ? null : profile.monthlyIncomeKrw > 0);
-
-/** Returns the result of `summarizeOffers` for the user's profile, with the `groups` and `hasIncome` that it used. */
+/** Returns the result of `summarizeOffers` for the user's profile, with the OfferCriteria that it used. */
 export default function useOfferSummary(notice) {
   const groups = useApplicantGroups(notice);
-  const hasIncome = useProfileStore(selectHasIncome);
-  return useMemo(
-    () => ({ ...summarizeOffers(notice, { groups, hasIncome }), groups, hasIncome }),
-    [notice, groups, hasIncome],
-  );
+  const { profile, getRules } = useEligibilityEvaluator();
+  return useMemo(() => {
+    const criteria = {
+      groups,
+      hasIncome: profile?.monthlyIncomeKrw == null ? null : profile.monthlyIncomeKrw > 0,
+      rentTiers: profile ? findRentTiers(profile, getRules(notice)?.ruleSet, groups) : undefined,
+    };
+    return { ...summarizeOffers(notice, criteria), ...criteria };
+  }, [notice, groups, profile, getRules]);
 }

@@ -90,7 +90,7 @@ const isMinimumOverGroups = (notice, { name, label, applicantGroups, basis }, gr
   (Boolean(group) || notice.housingType === 'HAPPY');
 
 /** Says which homes the result of `summarizeOffers` describes and on which basis, or why it has no amounts. */
-export function formatOfferScope(i18n, notice, { offer, group }) {
+export function formatOfferScope(i18n, notice, { offer, group, isTierUnknown }) {
   const { t, locale } = i18n;
   if (!offer) return formatMissingAmounts(i18n, notice, group);
   const { siteName, name, label, units, applicantGroups, basis } = offer;
@@ -106,5 +106,6 @@ export function formatOfferScope(i18n, notice, { offer, group }) {
   return joinTexts([
     scope ? t(`offer.scope.${basis}`, { scope }) : basis !== 'EXACT' && t(`offer.basis.${basis}`),
     isMinimumOverGroups(notice, offer, group) && t('offer.variesByGroup'),
+    isTierUnknown && t('offer.variesByIncome'),
   ]);
 }

@@ -4,6 +4,7 @@ import {
   createComplexMinimumNotice,
   createDocumentedNotice,
   createMedianNotice,
+  createRent,
   createTwoComplexNotice,
   createUnitType,
 } from '../../test/support/unitTypes';
@@ -14,6 +15,9 @@ const I18N = { locale: 'ko', t: getTranslator('ko') };
 const NO_AMOUNTS = { depositMinKrw: null, monthlyRentMinKrw: null };
 const SALE = createMultiWindowNotice({
   unitTypes: [createUnitType({ name: '74A', amounts: [{ priceKrw: 480_296_000, basis: 'AVERAGE' }] })],
+});
+const BANDED_RENTAL = createNotice({
+  unitTypes: [createUnitType({ name: '26', amounts: [createRent(3_000_000, 60_000, { label: '소득 1구간' })] })],
 });
 
 test.each([
@@ -30,6 +34,7 @@ test.each([
     [],
   ],
   ['보증금 3,200만 · 월 14만', '최저 금액 · 대상에 따라 더 높아요', createComplexMinimumNotice(), ['YOUTH']],
+  ['보증금 300만 · 월 6만', '26형 · 소득 1구간 기준 · 소득에 따라 더 높아요', BANDED_RENTAL, []],
   [null, '신혼부부 금액은 공고문에만 있어요', createComplexMinimumNotice(), ['NEWLYWED']],
   [null, '금액은 공고문에만 있어요', createNotice(NO_AMOUNTS), []],
   [null, '', createNotice({ ...NO_AMOUNTS, isAbridged: true }), []],

@@ -17,6 +17,7 @@ export * from './offers.js';
 export * from './programs.js';
 export * from './regions.js';
 export * from './reminders/index.js';
+export * from './rentTiers.js';
 export * from './retention.js';
 export * from './schemas/index.js';
 export * from './search.js';

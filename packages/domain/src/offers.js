@@ -1,4 +1,5 @@
 import { memoizeByArgument } from './cache.js';
+import { matchesRentTiers } from './rentTiers.js';
 
 /**
  * @typedef {object} Offer One element of a unit type's `amounts`, with the fields of that unit type.
@@ -20,6 +21,7 @@ import { memoizeByArgument } from './cache.js';
  * @typedef {object} OfferCriteria
  * @property {string[]} [groups] The user's applicant groups, best first. Empty without a profile.
  * @property {?boolean} [hasIncome] Selects between the two rent tiers for youth. Null if unknown.
+ * @property {import('./rentTiers.js').RentTiers} [rentTiers]
  */
 
 const WITH_INCOME_PATTERN = /소득\s*(있|有)/;
@@ -106,21 +108,25 @@ const listFallbackOffers = (notice) =>
 /**
  * Returns what a card leads with. `offer` is null if only the notice's document has the user's amounts. `group` is
  * null unless the notice has rows for one of `groups`. `areaRange` is `[min, max]` over the user's unit types, or null.
+ * `isTierUnknown` is present if `offer` is the lowest rent tier because `rentTiers` does not determine the user's.
  * @param {object} notice
  * @param {OfferCriteria} [criteria]
- * @returns {{ offer: ?Offer, group: ?string, areaRange: ?number[] }}
+ * @returns {{ offer: ?Offer, group: ?string, areaRange: ?number[], isTierUnknown?: true }}
  */
-export function summarizeOffers(notice, { groups = [], hasIncome = null } = {}) {
+export function summarizeOffers(notice, { groups = [], hasIncome = null, rentTiers } = {}) {
   const allTypes = notice.unitTypes ?? [];
   const [group = null] = listOfferedGroups(notice, groups);
   const matchingTypes = groups.length > 0 ? filterUnitTypes(notice, group, hasIncome) : allTypes;
   const ownTypes = group || matchingTypes.some(({ name }) => name) ? matchingTypes : allTypes;
   const offers = listOffers(notice).length > 0 ? ownTypes.flatMap(listUnitTypeOffers) : listFallbackOffers(notice);
   const isOwnOffer = (offer) =>
-    ownTypes.length === allTypes.length || !isMinimumOfOtherGroup(offer, ownTypes, allTypes);
+    matchesRentTiers(offer.label, rentTiers) !== false &&
+    (ownTypes.length === allTypes.length || !isMinimumOfOtherGroup(offer, ownTypes, allTypes));
+  const offer = findLeadOffer(offers.filter(isOwnOffer));
   return {
-    offer: findLeadOffer(offers.filter(isOwnOffer)),
+    offer,
     group,
+    ...(matchesRentTiers(offer?.label, rentTiers) === null && { isTierUnknown: true }),
     areaRange: getAreaRange(ownTypes) ?? getAreaRange([{ areaM2: notice.areaMinM2, areaMaxM2: notice.areaMaxM2 }]),
   };
 }

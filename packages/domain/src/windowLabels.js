@@ -41,7 +41,10 @@ const AGENCY_TERMS = [
   ['초기 분납금 별도', 'First instalment not included'],
   ['가군', 'Tier A'],
   ['나군', 'Tier B'],
-  ['(\\d)구간', 'Income band $1'],
+  ['수급자 등', 'benefit recipients and others'],
+  ['일반', 'general'],
+  ['(?:소득 )?(\\d)구간', 'Income band $1'],
+  ['기타\\s*소득\\s*구간 포함', 'and above'],
 ];
 
 // Includes 外, which negates the word before it.

@@ -21,5 +21,8 @@ test('the labels that ingestion composes are translated, also after a site name'
 test('a term is not translated inside a longer word or before a negation', () => {
   assert.equal(formatWindowLabel('예비신혼부부', 'en'), 'Engaged couples (예비신혼부부)');
   assert.equal(formatTierLabel('청년(소득 있음)', 'en'), 'Youth (with income)');
+  assert.equal(formatTierLabel('가군(수급자 등)', 'en'), 'Tier A (benefit recipients and others)');
+  assert.equal(formatTierLabel('나군(일반)', 'en'), 'Tier B (general)');
+  assert.equal(formatTierLabel('소득 6구간(기타소득구간 포함)', 'en'), 'Income band 6 (and above)');
   assert.equal(formatTierLabel('고령자(주거약자용外)', 'en'), '고령자(주거약자용外)');
 });
