@@ -21,6 +21,7 @@ export * from './rentTiers.js';
 export * from './retention.js';
 export * from './schemas/index.js';
 export * from './search.js';
+export * from './siteNames.js';
 export * from './sorting.js';
 export * from './status.js';
 export * from './timeline.js';

@@ -1,4 +1,4 @@
-import { isNoticeSummaryRow } from '@munpae/domain';
+import { isNoticeSummaryRow, matchesSiteNumber } from '@munpae/domain';
 
 /**
  * @typedef {object} HomeRow A row of the homes table.
@@ -13,7 +13,9 @@ const COLLAPSED_ROW_COUNT = 3;
 
 const getSiteName = ({ name, district }) => name ?? district;
 
-const listDescribedSites = ({ sites }) => sites.filter((site) => getSiteName(site) || site.address);
+// The district of an only site is already under the notice's title.
+const listDescribedSites = ({ sites }) =>
+  sites.filter(({ name, address, district }) => name || address || (district && sites.length > 1));
 
 export const hasHomeDetails = (notice) =>
   Boolean(notice.units || notice.areaMinM2 || notice.depositMinKrw || notice.priceMinKrw) ||
@@ -25,9 +27,17 @@ const listSiteNames = (unitTypes) => [
 
 const removeSpaces = (text) => text?.replaceAll(' ', '');
 
-// Similar names are not matched: a wrong address is worse than a separate LOCATION row.
 const isNamedSite = (site, siteName) =>
   removeSpaces(getSiteName(site)) === removeSpaces(siteName) || (!site.name && siteName?.endsWith(` ${site.district}`));
+
+/** Merely similar or ambiguous names are not matched: a wrong address is worse than a separate LOCATION row. */
+function findSite(sites, siteName, allSiteNames) {
+  const namedSite = sites.find((site) => isNamedSite(site, siteName));
+  if (namedSite) return namedSite;
+  const [site, otherSite] = sites.filter(({ name }) => matchesSiteNumber(name, siteName));
+  const isUnique = site && !otherSite && allSiteNames.filter((name) => matchesSiteNumber(site.name, name)).length === 1;
+  return isUnique ? site : undefined;
+}
 
 /**
  * Returns the rows for `unitTypes`, by site: `firstSiteName`, then the others in the order of the notice's `sites`.
@@ -38,7 +48,7 @@ export function listHomeRows(notice, unitTypes, firstSiteName) {
   const allSiteNames = listSiteNames(notice.unitTypes ?? []);
   const isSingleSite = sites.length === 1 && allSiteNames.length === 1;
   const sitesByName = new Map(
-    allSiteNames.map((siteName) => [siteName, sites.find((site) => isSingleSite || isNamedSite(site, siteName))]),
+    allSiteNames.map((siteName) => [siteName, isSingleSite ? sites[0] : findSite(sites, siteName, allSiteNames)]),
   );
 
   function getSortIndex(siteName) {

@@ -1,6 +1,6 @@
 import { createNotice } from '../../../test/support/notices';
 import { createMedianNotice, createUnitType } from '../../../test/support/unitTypes';
-import { collapseHomeRows, listHomeRows } from './homeRows';
+import { collapseHomeRows, hasHomeDetails, listHomeRows } from './homeRows';
 
 const describeRows = (notice, firstSiteName) =>
   listHomeRows(notice, notice.unitTypes, firstSiteName).map(({ kind, name, address }) =>
@@ -25,6 +25,31 @@ test('a complex gets the address of the site with its name, and never that of a 
     'TYPE 26',
     'LOCATION 한울4단지 한울로 4',
   ]);
+});
+
+test.each([
+  ['가람2 A-53블록 행복주택', 'A53블록(38단지)', true],
+  ['가람(2) C26블록', 'C26블록(26단지)', true],
+  ['가람신도시RH-11BL 영구임대', '가람신도시 RH-11BL', true],
+  ['가람2 A-53블록 행복주택', 'A5블록', false],
+  ['가람2(A1)', '가람2(A2)', false],
+  ['가람2 A2', '가람2(A1)', false],
+  ['가람 11단지', '1단지', false],
+])('the unit types of %s belong to the site %s: %p', (siteName, name, expected) => {
+  const notice = createNotice({
+    sites: [
+      { name, address: '가람로 1' },
+      { name: '솔내', address: '솔내로 2' },
+    ],
+    unitTypes: [createUnitType({ siteName, name: '26' })],
+  });
+  expect(describeRows(notice).includes(`SITE ${siteName} 가람로 1`)).toBe(expected);
+  expect(describeRows(notice).includes(`LOCATION ${name} 가람로 1`)).toBe(!expected);
+});
+
+test('a single district is neither a row nor a reason to show the section', () => {
+  const notice = { sites: [{ district: '부천시' }], unitTypes: [] };
+  expect([describeRows(notice), hasHomeDetails(notice)]).toEqual([[], false]);
 });
 
 test('the summary of the notice precedes its districts, which follow the order of its sites', () => {

@@ -1,5 +1,5 @@
+import { matchesSiteName } from '@munpae/domain';
 import { parseGroups } from '../../ingestion/parsing/groups.js';
-import { matchesSiteName } from '../../ingestion/parsing/siteNames.js';
 import { createUnitType, findAmountExtremes } from '../../ingestion/parsing/unitTypes.js';
 import { groupBy, listUnique } from '../../ingestion/parsing/values.js';
 import { listUnitTypeRents } from './unitTypeMatching.js';

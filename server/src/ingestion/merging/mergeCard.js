@@ -1,7 +1,7 @@
+import { matchesSiteName } from '@munpae/domain';
 import { removeMethodPeriods } from '../parsing/applicationMethods.js';
 import { markSuperseded } from '../parsing/attachments.js';
 import { sumCounts } from '../parsing/numbers.js';
-import { matchesSiteName } from '../parsing/siteNames.js';
 import { sortUnitTypes } from '../parsing/unitTypes.js';
 import { groupBy } from '../parsing/values.js';
 
