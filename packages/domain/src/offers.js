@@ -22,6 +22,7 @@ import { matchesRentTiers } from './rentTiers.js';
  * @property {string[]} [groups] The user's applicant groups, best first. Empty without a profile.
  * @property {?boolean} [hasIncome] Selects between the two rent tiers for youth. Null if unknown.
  * @property {import('./rentTiers.js').RentTiers} [rentTiers]
+ * @property {number} [areaOverM2] The user qualifies only for homes larger than this.
  */
 
 const WITH_INCOME_PATTERN = /소득\s*(있|有)/;
@@ -113,11 +114,14 @@ const listFallbackOffers = (notice) =>
  * @param {OfferCriteria} [criteria]
  * @returns {{ offer: ?Offer, group: ?string, areaRange: ?number[], isTierUnknown?: true }}
  */
-export function summarizeOffers(notice, { groups = [], hasIncome = null, rentTiers } = {}) {
+export function summarizeOffers(notice, { groups = [], hasIncome = null, rentTiers, areaOverM2 } = {}) {
   const allTypes = notice.unitTypes ?? [];
   const [group = null] = listOfferedGroups(notice, groups);
   const matchingTypes = groups.length > 0 ? filterUnitTypes(notice, group, hasIncome) : allTypes;
-  const ownTypes = group || matchingTypes.some(({ name }) => name) ? matchingTypes : allTypes;
+  const groupTypes = group || matchingTypes.some(({ name }) => name) ? matchingTypes : allTypes;
+  const ownTypes = areaOverM2
+    ? groupTypes.filter(({ areaM2, areaMaxM2 }) => (areaMaxM2 ?? areaM2 ?? Infinity) > areaOverM2)
+    : groupTypes;
   const offers = listOffers(notice).length > 0 ? ownTypes.flatMap(listUnitTypeOffers) : listFallbackOffers(notice);
   const isOwnOffer = (offer) =>
     matchesRentTiers(offer.label, rentTiers) !== false &&

@@ -4,6 +4,7 @@ import { PROGRAM_NOTICES, SERVED_RULE_SETS } from '../../../server/src/eligibili
 import { renderApp } from '../../../test/jest/renderApp';
 import { createNotice } from '../../../test/support/notices';
 import { createCoupleProfile, createSingleProfile, REFERENCE_PROFILES } from '../../../test/support/profiles';
+import { createRent, createUnitType } from '../../../test/support/unitTypes';
 import { getTranslator } from '../../i18n';
 import {
   formatExplanation,
@@ -45,6 +46,18 @@ test('the result and the list of conditions show one set of limits', async () =>
   await pressButton('All conditions');
   expectTexts(card, ['₩6,000,000', '/ Up to ₩10,618,958', 'Up to ₩10,618,958', 'Household of 3']);
   expect(card.queryByText(/9,802,115/)).toBeNull();
+});
+
+test.each([
+  [3_000_000, '46m²'],
+  [4_000_000, '74m²'],
+])('with an income of %i the amounts are those of the %s type, like the result', async (monthlyIncomeKrw, expected) => {
+  const unitTypes = [46, 74].map((areaM2) =>
+    createUnitType({ name: `${areaM2}`, areaM2, amounts: [createRent(areaM2 * 1_000_000, 300_000)] }),
+  );
+  const fields = { ...NATIONAL_FIELDS, applicantGroups: [], areaMinM2: 46, areaMaxM2: 74, unitTypes };
+  await openNotice(fields, createSingleProfile({ monthlyIncomeKrw }));
+  expectTexts(within(screen.getByTestId('notice-facts')), [expected, 'Likely eligible']);
 });
 
 test('a household of one has no limit for two earners', async () => {

@@ -100,3 +100,11 @@ export const evaluateEligibility = (notice, profile, ruleSets, today) =>
 export const listApplicantGroups = memoizeByArgument(({ categories }) => [
   ...new Set(categories.flatMap(({ category, isMember }) => (isMember ? (category.applicantGroups ?? []) : []))),
 ]);
+
+/** Returns the area in m² that every home exceeds for which an EligibilityResult is LIKELY_ELIGIBLE, or 0. */
+export function getEligibleAreaBound({ categories }) {
+  const boundsM2 = categories
+    .filter(({ eligibilityStatus }) => eligibilityStatus === 'LIKELY_ELIGIBLE')
+    .map(({ category }) => category.areaOverM2 ?? 0);
+  return boundsM2.length > 0 ? Math.min(...boundsM2) : 0;
+}
