@@ -1,6 +1,6 @@
 // Turns the editor markup of a board post into lines that know the headings above them.
 import { normalizeField, parseText } from '../text.js';
-import { findPeriods } from './periods.js';
+import { findPeriods, LAST_DAY_TIME_PATTERN } from './periods.js';
 
 const BLOCK_TAGS = /^(p|div|br|li|ul|ol|dl|dt|dd|h\d|table|caption|tr|td|th|blockquote|section)$/;
 // Struck-through text is a superseded value.
@@ -96,7 +96,9 @@ function joinContinuations(blocks) {
     const isContinuation =
       typeof previous === 'string' &&
       typeof block === 'string' &&
-      (/[~∼〜～→]$/.test(previous) || CONTINUATION_PATTERN.test(normalizeField(block)));
+      (/[~∼〜～→]$/.test(previous) ||
+        CONTINUATION_PATTERN.test(normalizeField(block)) ||
+        (LAST_DAY_TIME_PATTERN.test(block) && isLabel(block) && !isLabel(previous)));
     joinedBlocks.push(isContinuation ? `${joinedBlocks.pop()} ${block}` : block);
   }
   return joinedBlocks;

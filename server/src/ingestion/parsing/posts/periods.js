@@ -16,9 +16,14 @@ const PERIOD_PATTERN = new RegExp(
   'g',
 );
 const BRACKETED_HOURS_PATTERN = new RegExp(String.raw`\( ?(${TIME}${SEPARATOR}${TIME}) ?\)`, 'g');
-// A half hour, a Latin meridiem, a second session, or other hours on the last day.
+const LAST_DAY = '(?:마지막|마감|최종|종료) ?(?:날|일|당일)';
+/** Matches a remark that only gives the closing time of the last day. */
+export const LAST_DAY_TIME_PATTERN = new RegExp(
+  String.raw`^(?:까지|단|접수|[^가-힣\d])*${LAST_DAY}(?:은|에는|의 경우)?[ :]*(?:${TIME}${SEPARATOR})?(${TIME}) ?(?:까지|에? ?(?:마감|종료)|\)|$)(?!.*(?:서류|도착|취소))`,
+);
+// A half hour, a Latin meridiem, a second session, or any other time on the last day.
 const TIME_QUALIFIER_PATTERN = new RegExp(
-  `^ ?(?:반(?:까지)?(?![가-힣])|[AP]M|, ?${TIME}${SEPARATOR})|^[^\\d]*(?:마지막|마감|최종|종료) ?(?:날|일|당일)\\D*?(?<lastDayTime>${TIME})`,
+  String.raw`^ ?(?:반(?:까지)?(?![가-힣])|[AP]M|, ?${TIME}${SEPARATOR}|\D*${LAST_DAY}\D*${TIME})`,
   'i',
 );
 
@@ -28,10 +33,10 @@ const MAX_DAYS_AHEAD = 240;
 
 /** Returns the text of a matched period, without its times if `suffix` changes their meaning. */
 function getPeriodText(match, suffix) {
-  const qualifier = suffix.match(TIME_QUALIFIER_PATTERN);
   const { isUntil = '', start, end, closingTime } = match.groups;
-  if (!qualifier || !(isUntil || end || closingTime)) return match[0].trim();
-  return end ? `${start} ~ ${end} ${qualifier.groups.lastDayTime ?? ''}`.trim() : isUntil + start;
+  if (!TIME_QUALIFIER_PATTERN.test(suffix) || !(isUntil || end || closingTime)) return match[0].trim();
+  const [, lastDayTime = ''] = suffix.match(LAST_DAY_TIME_PATTERN) ?? [];
+  return end ? `${start} ~ ${end} ${lastDayTime}`.trim() : isUntil + start;
 }
 
 /** Returns `{ prefix, text, suffix }` for each period of a line: the text since the previous one, its own, the rest. */
