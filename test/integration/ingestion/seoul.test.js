@@ -112,3 +112,13 @@ test('a private house is located, and its closing at 24:00 is also a caution for
   const [reminder] = await (await addReminder(notice.id)).readReminders();
   assert.equal(reminder.deadlineDate, '2027-01-11');
 });
+
+test('a house that repeats its title during its unclosed round gives a finding', async (context) => {
+  const content = renderBody(['■청약신청 : ‘27. 01. 09. (토) 09:00 ~ 23:00']);
+  const { ingest } = await setUpSeoul(context, {
+    seoulYouthRows: [createRow({ boardId: 7002, content }), createRow()],
+  });
+  await ingest();
+  assert.match((await readNotices())['SEOUL_YOUTH:7001'].cautions[0], /^비슷한 새 공고\(2027년 1월 9일/);
+  assert.deepEqual(await readFindings(), ['SEOUL_YOUTH:7001 UNCERTAIN_REVISION']);
+});

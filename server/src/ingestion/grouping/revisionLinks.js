@@ -1,5 +1,6 @@
 import { compareAliases, isAgencySource } from '../aliases.js';
 import { groupBy } from '../parsing/values.js';
+import { getSourceDefinition } from '../sources/definitions.js';
 import { hasCommonRegion, hasCommonSite, hasDifferentBlocks, hasDifferentSites, listBuckets } from './matchKeys.js';
 import {
   addsRevisionTerm,
@@ -109,12 +110,13 @@ const listUnmarkedRevisionLinks = (partition, original, revisions) =>
 
 /**
  * Returns the uncertain links from `revision` to live notices with its title that no rule may join, as their posting
- * date or programme differs. An original can only be the reissue of a postponed notice.
+ * date or programme differs. Where titles repeat, an original can only be the reissue of a postponed notice.
  */
 function listReissueLinks(partition, revision, sameTitleRevisions) {
   const isUnclosed = ({ applyEnd, revisionKind }) => revisionKind !== 'CANCELLATION' && applyEnd >= revision.postedAt;
+  const canReplace = revision.revisionKind !== 'ORIGINAL' || getSourceDefinition(revision.source).hasUniqueTitles;
   return sameTitleRevisions
-    .filter((earlier) => earlier.isPostponed || (revision.revisionKind !== 'ORIGINAL' && isUnclosed(earlier)))
+    .filter((earlier) => earlier.isPostponed || (canReplace && isUnclosed(earlier)))
     .filter(
       (earlier) =>
         isEarlierRevision(earlier, revision) &&

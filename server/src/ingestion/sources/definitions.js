@@ -17,6 +17,7 @@ import * as sourceList from './sourceList.js';
  * @property {string} [resultsUrl] Where shortlists and winners are published.
  * @property {string[]} [documentOrigins] Origins whose files may be downloaded. Absent where downloads are restricted.
  * @property {boolean} [hasOwnTitles] Its titles differ from the agency's, so its records are matched by block.
+ * @property {boolean} [hasUniqueTitles] A title has one round at a time, so a repetition may replace an unclosed notice.
  * @property {boolean} [isPreferredPortal] Its record ranks above those of other portals.
  */
 

@@ -5,6 +5,7 @@ export const definition = {
   role: 'PORTAL',
   origin: 'https://soco.seoul.go.kr',
   isOptional: true,
+  hasUniqueTitles: true,
   isWebsite: true,
   limits: { requestIntervalMs: 1_000, maxPageCount: 150 },
   loadModule: () => import('./request.js'),
