@@ -11,7 +11,7 @@ const describeLaterDeadlines = (dates) =>
 const describeEarlierClosing = (time) => `마지막 날 ${time}에 먼저 끝나는 접수가 있어요. 접수별 시간을 확인해 주세요.`;
 
 const describeImplausibleDeadlines = (dates) =>
-  `기관 자료에 공고일보다 빠른 마감일(${dates.map((date) => date.replaceAll('-', '.')).join(', ')})이 적힌 곳이 있어요. 공고문을 확인해 주세요.`;
+  `기관 자료에 접수 기간보다 빠른 마감일(${dates.map((date) => date.replaceAll('-', '.')).join(', ')})이 적힌 곳이 있어요. 공고문을 확인해 주세요.`;
 
 const VARYING_FOLLOW_UP_CAUTION = '발표·서류·계약 일정이 단지나 대상마다 달라요. 가장 빠른 날짜로 안내해요.';
 
@@ -63,11 +63,15 @@ export const findDocumentEndTime = (schedules, { documentEnd }) =>
 export function resolveSchedule({ entries, otherDeadlines = [], followUps = [], cautions = [], postedAt }) {
   const deadlines = listUnique([...entries.map(({ endDate }) => endDate), ...otherDeadlines]).sort();
   const isImplausible = (date) => isImplausibleDeadline(date, deadlines, postedAt);
+  const plausibleEntries = entries.filter(({ endDate }) => !isImplausible(endDate));
+  const precedesOpening = (date) =>
+    plausibleEntries.length > 0 &&
+    plausibleEntries.every(({ startDate, endDate }) => date < startDate && date < endDate);
+  const ignoredDates = deadlines.filter((date) => isImplausible(date) || precedesOpening(date));
   const { scheduleCautions, ...application } = resolveApplication(
-    entries.filter(({ endDate }) => !isImplausible(endDate)),
-    otherDeadlines.filter((date) => !isImplausible(date)),
+    plausibleEntries,
+    otherDeadlines.filter((date) => !ignoredDates.includes(date)),
   );
-  const ignoredDates = deadlines.filter(isImplausible);
   if (ignoredDates.length > 0) scheduleCautions.push(describeImplausibleDeadlines(ignoredDates));
   // A stage that precedes the first application day is left over from an earlier schedule.
   const listDates = (field) =>

@@ -212,6 +212,12 @@ describe('implausible and undecided deadlines', () => {
     assert.match(record.scheduleCautions.join(), /2026\.01\.20/);
   });
 
+  test("a list deadline before the opening day leaves the detail's, with a caution", () => {
+    const record = parseNotice({ row: { CLSG_DT: '2027.01.17' }, detail });
+    assertFields(record, { applyStart: '2027-01-18', applyEnd: '2027-01-20', applyEndTime: '16:00' });
+    assert.match(record.scheduleCautions.join(), /2027\.01\.17/);
+  });
+
   test("a schedule before the posting date leaves the other fields' deadline", () => {
     for (const overrides of [{ SBSC_ACP_CLSG_DT: '2026.01.20' }, { ACP_DTTM: '2026.01.18 10:00 ~ 2026.01.20 16:10' }]) {
       assert.equal(parseNotice({ detail: { dsSplScdl: [createRentalSchedule(overrides)] } }).applyEnd, '2027-01-20');
