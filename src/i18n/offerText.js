@@ -89,9 +89,19 @@ const isMinimumOverGroups = (notice, { name, label, applicantGroups, basis }, gr
   notice.applicantGroups.length !== 1 &&
   (Boolean(group) || notice.housingType === 'HAPPY');
 
+// The minimum that a portal gives for these programmes is the rent of their lowest tier.
+const isMinimumOverTiers = (notice, { label, basis }) =>
+  basis === 'MINIMUM' && !label && ['PERMANENT', 'INTEGRATED'].includes(getRentalProgram(notice));
+
+function formatVariation({ t }, notice, { offer, group, isTierUnknown }) {
+  if (isTierUnknown || isMinimumOverTiers(notice, offer)) return t('offer.variesByIncome');
+  return isMinimumOverGroups(notice, offer, group) && t('offer.variesByGroup');
+}
+
 /** Says which homes the result of `summarizeOffers` describes and on which basis, or why it has no amounts. */
-export function formatOfferScope(i18n, notice, { offer, group, isTierUnknown }) {
+export function formatOfferScope(i18n, notice, summary) {
   const { t, locale } = i18n;
+  const { offer, group } = summary;
   if (!offer) return formatMissingAmounts(i18n, notice, group);
   const { siteName, name, label, units, applicantGroups, basis } = offer;
   const hasOtherSites = notice.unitTypes?.some((unitType) => unitType.siteName && unitType.siteName !== siteName);
@@ -105,7 +115,6 @@ export function formatOfferScope(i18n, notice, { offer, group, isTierUnknown }) 
   ]);
   return joinTexts([
     scope ? t(`offer.scope.${basis}`, { scope }) : basis !== 'EXACT' && t(`offer.basis.${basis}`),
-    isMinimumOverGroups(notice, offer, group) && t('offer.variesByGroup'),
-    isTierUnknown && t('offer.variesByIncome'),
+    formatVariation(i18n, notice, summary),
   ]);
 }

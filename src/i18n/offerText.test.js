@@ -35,6 +35,12 @@ test.each([
   ],
   ['보증금 3,200만 · 월 14만', '최저 금액 · 대상에 따라 더 높아요', createComplexMinimumNotice(), ['YOUTH']],
   ['보증금 300만 · 월 6만', '26형 · 소득 1구간 기준 · 소득에 따라 더 높아요', BANDED_RENTAL, []],
+  [
+    '보증금 3,200만',
+    '최저 금액 · 소득에 따라 더 높아요',
+    createNotice({ housingType: 'OTHER_RENTAL', programName: '영구임대' }),
+    [],
+  ],
   [null, '신혼부부 금액은 공고문에만 있어요', createComplexMinimumNotice(), ['NEWLYWED']],
   [null, '금액은 공고문에만 있어요', createNotice(NO_AMOUNTS), []],
   [null, '', createNotice({ ...NO_AMOUNTS, isAbridged: true }), []],
