@@ -41,6 +41,13 @@ test('"I applied" asks for permission and schedules reminders, until the switch 
   expect(listScheduledTitles()).toEqual([]);
 });
 
+test('after "I applied" the hero has the date that its D-n counts to, not the application period', async () => {
+  await applyToNotice();
+  const hero = screen.getByTestId('notice-hero');
+  expect(hero).toHaveTextContent(/Shortlist D-Day.*Applied · Shortlist today/);
+  expect(hero).not.toHaveTextContent(/Dec 31/);
+});
+
 test('"I applied" is kept when the permission is refused, and only its card says so', async () => {
   mockDevice.isPromptAccepted = false;
   const { stores } = await applyToNotice();

@@ -4,12 +4,21 @@ import useI18n from '../../hooks/useI18n';
 import { formatHousingType, formatLocation, formatWithdrawal, joinTexts } from '../../i18n/noticeText';
 import { formatApplicationPeriod } from '../../i18n/scheduleText';
 import { colors, radius, spacing } from '../../theme';
+import { formatApplicationProgress } from '../application/progressText';
 import StyledText from '../common/StyledText';
 import WrapRow from '../common/WrapRow';
 import GlossaryButton from '../glossary/GlossaryButton';
 import CountdownBadge from '../notices/CountdownBadge';
 import NoticeStatusBadge from '../notices/NoticeStatusBadge';
 import TraitBadges from '../notices/TraitBadges';
+
+/** Returns the dates that the hero's D-n counts to. */
+function formatHeroDates(i18n, notice, deadline, bookmark) {
+  if (notice.withdrawn) return formatWithdrawal(i18n, notice, 'detail.withdrawn');
+  return bookmark?.isApplied && !notice.isPostponed
+    ? formatApplicationProgress(i18n, notice, bookmark, deadline.today)
+    : formatApplicationPeriod(i18n, notice, deadline, bookmark);
+}
 
 export default function NoticeHero({ notice, bookmark, deadline }) {
   const i18n = useI18n();
@@ -33,9 +42,7 @@ export default function NoticeHero({ notice, bookmark, deadline }) {
         {joinTexts([formatLocation(i18n, notice), moveIn])}
       </StyledText>
       <StyledText variant="bodyStrong" color={colors.onHeader}>
-        {notice.withdrawn
-          ? formatWithdrawal(i18n, notice, 'detail.withdrawn')
-          : formatApplicationPeriod(i18n, notice, deadline, bookmark)}
+        {formatHeroDates(i18n, notice, deadline, bookmark)}
       </StyledText>
     </View>
   );
