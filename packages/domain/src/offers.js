@@ -1,5 +1,6 @@
 import { memoizeByArgument } from './cache.js';
 import { matchesRentTiers } from './rentTiers.js';
+import { isNamedSite, matchesSiteNumber } from './siteNames.js';
 
 /**
  * @typedef {object} Offer One element of a unit type's `amounts`, with the fields of that unit type.
@@ -23,6 +24,7 @@ import { matchesRentTiers } from './rentTiers.js';
  * @property {?boolean} [hasIncome] Selects between the two rent tiers for youth. Null if unknown.
  * @property {import('./rentTiers.js').RentTiers} [rentTiers]
  * @property {number} [areaOverM2] The user qualifies only for homes larger than this.
+ * @property {?object[]} [sites] The sites that the card names. Their offers take precedence.
  */
 
 const WITH_INCOME_PATTERN = /소득\s*(있|有)/;
@@ -81,12 +83,18 @@ const getUpfrontKrw = ({ priceKrw, depositKrw }) => priceKrw ?? depositKrw ?? Nu
 const compareOffers = (first, second) =>
   getUpfrontKrw(first) - getUpfrontKrw(second) || (first.monthlyRentKrw ?? 0) - (second.monthlyRentKrw ?? 0);
 
-/** Returns the median of the whole notice where there is one, else the offer with the lowest price or deposit. */
+/** Returns the median of the whole notice where there is one, else the lowest median, price or deposit. */
 function findLeadOffer(offers) {
   const medians = offers.filter(({ basis }) => basis === 'MEDIAN');
   const median = medians.length === 1 ? medians[0] : medians.find(isNoticeSummaryRow);
-  return median ?? [...offers].sort(compareOffers)[0] ?? null;
+  return median ?? [...(medians.length > 0 ? medians : offers)].sort(compareOffers)[0] ?? null;
 }
+
+const listSiteOffers = (offers, sites) =>
+  offers.filter(
+    ({ siteName }) =>
+      siteName && sites?.some((site) => isNamedSite(site, siteName) || matchesSiteNumber(site.name, siteName)),
+  );
 
 const FALLBACK_AMOUNTS = [
   { noticeField: 'priceMinKrw', field: 'priceKrw', basis: 'MINIMUM' },
@@ -114,7 +122,7 @@ const listFallbackOffers = (notice) =>
  * @param {OfferCriteria} [criteria]
  * @returns {{ offer: ?Offer, group: ?string, areaRange: ?number[], isTierUnknown?: true }}
  */
-export function summarizeOffers(notice, { groups = [], hasIncome = null, rentTiers, areaOverM2 } = {}) {
+export function summarizeOffers(notice, { groups = [], hasIncome = null, rentTiers, areaOverM2, sites } = {}) {
   const allTypes = notice.unitTypes ?? [];
   const [group = null] = listOfferedGroups(notice, groups);
   const matchingTypes = groups.length > 0 ? filterUnitTypes(notice, group, hasIncome) : allTypes;
@@ -126,7 +134,8 @@ export function summarizeOffers(notice, { groups = [], hasIncome = null, rentTie
   const isOwnOffer = (offer) =>
     matchesRentTiers(offer.label, rentTiers) !== false &&
     (ownTypes.length === allTypes.length || !isMinimumOfOtherGroup(offer, ownTypes, allTypes));
-  const offer = findLeadOffer(offers.filter(isOwnOffer));
+  const ownOffers = offers.filter(isOwnOffer);
+  const offer = findLeadOffer(listSiteOffers(ownOffers, sites)) ?? findLeadOffer(ownOffers);
   return {
     offer,
     group,

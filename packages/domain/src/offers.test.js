@@ -20,6 +20,14 @@ test('the deposit and the rent come from one complex', () => {
   assert.deepEqual(getLeadAmounts(createTwoComplexNotice()), [6_100_000, 121_900, 'MINIMUM']);
 });
 
+test('a card that names some sites leads with an offer of theirs, if they have one', () => {
+  const getDeposit = (notice, sites) => getLeadAmounts(notice, { sites })[0];
+  assert.equal(getDeposit(createTwoComplexNotice(), [{ name: '솔내 1단지' }]), 23_000_000);
+  assert.equal(getDeposit(createTwoComplexNotice(), [{ name: '가람3단지' }]), 6_100_000);
+  assert.equal(getDeposit(createMedianNotice(), [{ district: '강서구' }]), 190_000_000);
+  assert.equal(getDeposit(createMedianNotice(), [{ district: '강서구' }, { district: '금천구' }]), 160_000_000);
+});
+
 test('without unitTypes the two minima are not paired', () => {
   assert.deepEqual(listOffers(createNotice()), []);
   assert.deepEqual(getLeadAmounts(createNotice()), [32_000_000, undefined, 'MINIMUM']);

@@ -26,3 +26,10 @@ export function matchesSiteNumber(firstName, secondName) {
     .sort((first, second) => first.length - second.length);
   return /\D\d+$/.test(shortKey) && longKey.endsWith(shortKey);
 }
+
+const removeSpaces = (text) => text?.replaceAll(' ', '');
+
+/** Whether a unit type's `siteName` is the name of `site`, or its district if it has no name. */
+export const isNamedSite = (site, siteName) =>
+  removeSpaces(site.name ?? site.district) === removeSpaces(siteName) ||
+  (!site.name && siteName?.endsWith(` ${site.district}`));

@@ -4,9 +4,9 @@ import { formatOfferAmounts, formatOfferScope } from '../../i18n/offerText';
 import StyledText from '../common/StyledText';
 
 /** A list card's amounts: one real offer for the user's group, and which homes it describes. */
-export default function LeadAmount({ notice }) {
+export default function LeadAmount({ notice, sites }) {
   const i18n = useI18n();
-  const summary = useOfferSummary(notice);
+  const summary = useOfferSummary(notice, sites);
   const scope = formatOfferScope(i18n, notice, summary);
   return (
     <>

@@ -1,4 +1,4 @@
-import { isNoticeSummaryRow, matchesSiteNumber } from '@munpae/domain';
+import { isNamedSite, isNoticeSummaryRow, matchesSiteNumber } from '@munpae/domain';
 
 /**
  * @typedef {object} HomeRow A row of the homes table.
@@ -24,11 +24,6 @@ export const hasHomeDetails = (notice) =>
 const listSiteNames = (unitTypes) => [
   ...new Set(unitTypes.filter((unitType) => !isNoticeSummaryRow(unitType)).map(({ siteName }) => siteName ?? null)),
 ];
-
-const removeSpaces = (text) => text?.replaceAll(' ', '');
-
-const isNamedSite = (site, siteName) =>
-  removeSpaces(getSiteName(site)) === removeSpaces(siteName) || (!site.name && siteName?.endsWith(` ${site.district}`));
 
 /** Merely similar or ambiguous names are not matched: a wrong address is worse than a separate LOCATION row. */
 function findSite(sites, siteName, allSiteNames) {

@@ -34,7 +34,7 @@ export default function PinSheet({ notice, sites, filters, onClose }) {
       <ScrollView>
         <View ref={summaryRef} accessible tabIndex={0} style={styles.summary}>
           <NoticeSummary notice={notice} sites={sites} isPin badgeRowStyle={styles.badgeRow} />
-          {hasOfferFilter(filters) && <MatchingAmount notice={notice} filters={filters} />}
+          {hasOfferFilter(filters) && <MatchingAmount notice={notice} sites={sites} filters={filters} />}
         </View>
       </ScrollView>
       <ActionButton label={t('map.open')} onPress={() => openNotice(notice.id)} style={styles.openButton} />

@@ -6,10 +6,10 @@ import { formatAreaRange, formatOfferAmounts, formatOfferScope, getLeadAreas } f
 import StyledText from '../common/StyledText';
 
 /** A card's amounts under a budget or size filter: an offer that matches it, or else what is unknown. */
-export default function MatchingAmount({ notice, filters }) {
+export default function MatchingAmount({ notice, sites, filters }) {
   const i18n = useI18n();
   const { t } = i18n;
-  const leadSummary = useOfferSummary(notice);
+  const leadSummary = useOfferSummary(notice, sites);
   const unitTypes = listMatchingUnitTypes(notice, filters);
   const matchingSummary = unitTypes.length > 0 ? summarizeOffers({ ...notice, unitTypes }, leadSummary) : null;
   const isOwnMatch = matchingSummary?.offer && matchingSummary.group === leadSummary.group;

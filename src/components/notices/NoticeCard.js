@@ -19,9 +19,9 @@ function NoticeCard({ notice, filters, sites = filters && listMatchingSites(noti
       <Touchable onPress={() => openNotice(notice.id)} style={styles.content}>
         <NoticeSummary notice={notice} sites={sites} badgeRowStyle={styles.badgeRow} />
         {filters && hasOfferFilter(filters) ? (
-          <MatchingAmount notice={notice} filters={filters} />
+          <MatchingAmount notice={notice} sites={sites} filters={filters} />
         ) : (
-          <LeadAmount notice={notice} />
+          <LeadAmount notice={notice} sites={sites} />
         )}
         <ReminderSummary noticeId={notice.id} />
       </Touchable>
