@@ -28,14 +28,13 @@ const listPlaceNames = (sites) =>
 const getNoticeText = memoizeByArgument((notice) =>
   createSearchText(
     [notice.title, notice.programName, PROGRAM_NAMES[getRentalProgram(notice) ?? notice.housingType]],
-    listPlaceNames(notice.sites ?? []),
+    () => listPlaceNames(notice.sites ?? []),
   ),
 );
 
 const createSiteEntry = (site, locatedSites) => ({
   site,
-  searchText: createSearchText(
-    [site.name, [getRegion(site.regionCode)?.shortName, site.district].join(' ')],
+  searchText: createSearchText([site.name, [getRegion(site.regionCode)?.shortName, site.district].join(' ')], () =>
     listPlaceNames(locatedSites),
   ),
 });

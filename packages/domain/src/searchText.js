@@ -14,41 +14,47 @@ const UNSPACED_WORDS = /분양|임대|주택(?!지)|모집|입주자|행복|국�
 const EXCLUDED_START_PATTERN = /남양(?=주)|운대(?= ?구)|[가-힣][동서남북](?=구 )|[가-힣]{2}(?= )/g;
 const EXCLUDED_START = '\0';
 
-const toSpacedWords = (text) =>
+const normalizeCharacters = (text) =>
   text
     .replace(NON_JAMO_RUNS, (run) => run.normalize('NFKC'))
     .toLowerCase()
-    .replace(ROMAN_NUMERAL_PATTERN, (numeral) => ROMAN_NUMERALS.indexOf(numeral) + 1)
-    .replace(SEPARATORS, ' ');
+    .replace(ROMAN_NUMERAL_PATTERN, (numeral) => ROMAN_NUMERALS.indexOf(numeral) + 1);
 
-const removeSpaces = (text) => text.replace(/ /g, '');
+const toUnspacedText = (text) => normalizeCharacters(text).replace(SEPARATORS, '');
+
+function createStartMask(text, placeNames) {
+  const spacedText = placeNames.reduce((result, name) => result.replaceAll(name, `${name} `), `${text} `);
+  return normalizeCharacters(spacedText)
+    .replace(SEPARATORS, ' ')
+    .replace(UNSPACED_WORDS, ' $& ')
+    .replace(EXCLUDED_START_PATTERN, `.${EXCLUDED_START}`)
+    .replace(/ /g, '');
+}
 
 /**
- * @typedef {object} SearchText Two strings of equal length.
+ * @typedef {object} SearchText
  * @property {string} text Without spacing, punctuation or letter case.
- * @property {string} startMask EXCLUDED_START where a term cannot start, as 양주 in 분양주택 or in 남양주.
+ * @property {() => string} getStartMask Returns a string as long as `text`, with EXCLUDED_START where a term cannot
+ *   start, as 양주 in 분양주택 or in 남양주. Only a text that contains a term needs it.
  */
 
 /**
  * @param {?string[]} fields No term matches across two of them.
- * @param {string[]} placeNames Each ends a word wherever it occurs, as 화성 does in 화성동탄.
+ * @param {() => string[]} listPlaceNames Each name ends a word wherever it occurs, as 화성 does in 화성동탄.
  * @returns {SearchText}
  */
-export function createSearchText(fields, placeNames) {
-  const text = placeNames.reduce((result, name) => result.replaceAll(name, `${name} `), `${fields.join(' | ')} `);
-  const words = toSpacedWords(text).replace(UNSPACED_WORDS, ' $& ');
-  return {
-    text: removeSpaces(words),
-    startMask: removeSpaces(words.replace(EXCLUDED_START_PATTERN, `.${EXCLUDED_START}`)),
-  };
+export function createSearchText(fields, listPlaceNames) {
+  const text = fields.join(' | ');
+  let startMask;
+  return { text: toUnspacedText(text), getStartMask: () => (startMask ??= createStartMask(text, listPlaceNames())) };
 }
 
 function createTermMatcher(term) {
   const pattern = createTermPattern(term);
-  return ({ text, startMask }) => {
+  return ({ text, getStartMask }) => {
     pattern.lastIndex = 0;
     for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-      if (term.length === 1 || startMask[match.index] !== EXCLUDED_START) return true;
+      if (term.length === 1 || getStartMask()[match.index] !== EXCLUDED_START) return true;
       pattern.lastIndex = match.index + 1;
     }
     return false;
@@ -57,4 +63,4 @@ function createTermMatcher(term) {
 
 /** Returns one predicate on a SearchText for each word of `query`. */
 export const createTermMatchers = (query) =>
-  query.split(/\s+/).map(toSpacedWords).map(removeSpaces).filter(Boolean).map(createTermMatcher);
+  query.split(/\s+/).map(toUnspacedText).filter(Boolean).map(createTermMatcher);
