@@ -1,4 +1,4 @@
-import { groupBy, memoizeByArgument } from './cache.js';
+import { memoizeByArgument } from './cache.js';
 import { listWindowDeadlines } from './deadlines.js';
 
 /**
@@ -12,47 +12,36 @@ import { listWindowDeadlines } from './deadlines.js';
  * @property {boolean} [isBookmarked]
  */
 
-const listGroups = (items, getKey) => [...groupBy(items, getKey).values()];
-
-const listLabels = (periods) => [...new Set(periods.map(({ label }) => label).filter(Boolean))];
-
-function listWindowEvents(notice) {
-  const { applyStart, applyEnd, applyEndTime = null } = notice;
-  const windows = listWindowDeadlines(notice);
-  const closings = [...windows];
-  if (!windows.some(({ date, time }) => date === applyEnd && (!applyEndTime || time === applyEndTime))) {
-    closings.push({ date: applyEnd, time: applyEndTime });
-  }
-  const openings = windows.filter(({ startDate, date }) => startDate && startDate < date);
-  if (applyStart && applyStart < applyEnd && !windows.some(({ startDate }) => startDate === applyStart)) {
-    openings.push({ startDate: applyStart });
-  }
-  return [
-    ...listGroups(openings, ({ startDate }) => startDate).map((group) => ({
-      date: group[0].startDate,
-      kind: 'APPLY_START',
-      notice,
-      time: null,
-      labels: listLabels(group),
-    })),
-    ...listGroups(closings, ({ date, time }) => `${date} ${time}`).map((group) => ({
-      date: group[0].date,
-      kind: 'APPLY_END',
-      notice,
-      time: group[0].time,
-      labels: listLabels(group),
-      isSingleDay: group.every(({ startDate, date }) => startDate === date),
-    })),
-  ];
+/** Appends `event` with `label`, unless one of `events` has its kind and instant and takes the label instead. */
+function mergeEvent(events, event, label) {
+  const merged = events.find(
+    ({ kind, date, time }) => kind === event.kind && date === event.date && time === event.time,
+  );
+  if (!merged) events.push(event);
+  else if (event.isSingleDay === false) merged.isSingleDay = false;
+  const { labels } = merged ?? event;
+  if (label && !labels.includes(label)) labels.push(label);
 }
 
-/** The result of `listWindowEvents` for a notice without windows, which most are. */
-function listPeriodEvents(notice) {
+function listApplicationEvents(notice) {
   const { applyStart, applyEnd, applyEndTime = null } = notice;
-  const isSingleDay = applyStart === applyEnd;
-  const events = [{ date: applyEnd, kind: 'APPLY_END', notice, time: applyEndTime, labels: [], isSingleDay }];
-  if (applyStart && !isSingleDay)
-    events.push({ date: applyStart, kind: 'APPLY_START', notice, time: null, labels: [] });
+  const events = [];
+  const addOpening = ({ startDate, label }) =>
+    mergeEvent(events, { date: startDate, kind: 'APPLY_START', notice, time: null, labels: [] }, label);
+  const addClosing = ({ startDate, date, time, label }) =>
+    mergeEvent(events, { date, kind: 'APPLY_END', notice, time, labels: [], isSingleDay: startDate === date }, label);
+
+  const windows = listWindowDeadlines(notice);
+  for (const window of windows) {
+    if (window.startDate && window.startDate < window.date) addOpening(window);
+    addClosing(window);
+  }
+  if (applyStart && applyStart < applyEnd && !windows.some(({ startDate }) => startDate === applyStart)) {
+    addOpening({ startDate: applyStart });
+  }
+  if (!windows.some(({ date, time }) => date === applyEnd && (!applyEndTime || time === applyEndTime))) {
+    addClosing({ startDate: windows.length === 0 ? applyStart : null, date: applyEnd, time: applyEndTime });
+  }
   return events;
 }
 
@@ -63,7 +52,7 @@ function listPeriodEvents(notice) {
  */
 export const listNoticeEvents = memoizeByArgument((notice) => {
   if (notice.isPostponed) return [];
-  const events = notice.applicationWindows.length > 0 ? listWindowEvents(notice) : listPeriodEvents(notice);
+  const events = listApplicationEvents(notice);
   if (notice.winnersAt) events.push({ date: notice.winnersAt, kind: 'WINNERS', notice, time: null, labels: [] });
   return events;
 });
