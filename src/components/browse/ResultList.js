@@ -1,3 +1,4 @@
+import { hasOfferFilter, listMatchingSites } from '@munpae/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet } from 'react-native';
@@ -13,6 +14,9 @@ import ResultHeader from './ResultHeader';
 const PAGE_SIZE = 30;
 // react-native-web dismisses on any scroll, including the return to the top while the user types.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+// Keyed by position, cards are updated instead of mounted when the results change.
+const getPositionKey = (_notice, index) => String(index);
 
 /** Lists sorted `notices` in pages. A change of `filters` returns to the top of the first page. */
 function ResultList({ notices, filters }) {
@@ -33,6 +37,12 @@ function ResultList({ notices, filters }) {
     previousFiltersRef.current = filters;
   }, [filters]);
 
+  // A card receives only what it shows of the filters, so a keystroke skips the cards that it does not change.
+  const offerFilters = hasOfferFilter(filters) ? filters : null;
+  const renderCard = ({ item }) => (
+    <NoticeCard notice={item} sites={listMatchingSites(item, filters)} filters={offerFilters} style={styles.card} />
+  );
+
   const footer = hasNextPage ? (
     <ActionButton variant="outline" label={t('browse.showMore')} onPress={showNextPage} />
   ) : (
@@ -44,7 +54,8 @@ function ResultList({ notices, filters }) {
       ref={listRef}
       testID="result-list"
       data={visibleNotices}
-      renderItem={({ item }) => <NoticeCard notice={item} filters={filters} style={styles.card} />}
+      keyExtractor={getPositionKey}
+      renderItem={renderCard}
       ListHeaderComponent={<ResultHeader count={notices.length} />}
       ListEmptyComponent={NoMatchesPanel}
       ListFooterComponent={notices.length > 0 ? footer : null}
