@@ -10,5 +10,6 @@ export default function TabScene({ children }) {
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  inactive: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+  // Unlike `visibility`, this is not inherited, so the browser does not restyle the tab that it hides.
+  inactive: Platform.select({ web: { contentVisibility: 'hidden' }, default: {} }),
 });

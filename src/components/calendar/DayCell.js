@@ -5,7 +5,7 @@ import { shallow } from 'zustand/shallow';
 import useI18n from '../../hooks/useI18n';
 import { formatEventCounts } from '../../i18n/calendarText';
 import { getHolidayName } from '../../i18n/holidays';
-import { colors, radius, roundedTextClip, scaleWithText, sizes, spacing } from '../../theme';
+import { colors, radius, roundedTextClip, scaleWithText, sizes, spacing, staticPosition } from '../../theme';
 import StyledText from '../common/StyledText';
 import Touchable from '../common/Touchable';
 import BookmarkMark from './BookmarkMark';
@@ -41,7 +41,7 @@ function DayCell({ ref, date, weekday, events = [], today, isInMonth, isSelected
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onSelect(date, { shouldMoveFocus: !isInMonth, shouldScroll: true })}
-      style={styles.cell}
+      style={[styles.cell, !hasBookmark && styles.unpositioned]}
     >
       {/* The number and the marks share one native text view, unless the number has a circle. */}
       <StyledText
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radius.small,
   },
+  unpositioned: staticPosition,
   day: { alignSelf: 'stretch', paddingTop: NUMBER_INSET, paddingHorizontal: 1, textAlign: 'center' },
   circle: {
     ...roundedTextClip,

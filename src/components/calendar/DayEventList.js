@@ -77,7 +77,8 @@ export default function DayEventList({ today, filters, notices, eventsByDate, ch
       renderItem={renderRow}
       ListHeaderComponent={header}
       initialNumToRender={2}
-      windowSize={5}
+      // Every mounted row is updated at each change of day. With a smaller window, a fling can outrun the rows.
+      windowSize={4}
       onLayout={handleLayout}
       onScroll={handleScroll}
       refreshing={isRefreshing}

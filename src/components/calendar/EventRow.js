@@ -6,7 +6,7 @@ import useI18n from '../../hooks/useI18n';
 import useOpenNotice from '../../hooks/useOpenNotice';
 import { formatEventKind } from '../../i18n/calendarText';
 import { formatHousingType, joinTexts } from '../../i18n/noticeText';
-import { colors, spacing, surfaces } from '../../theme';
+import { colors, spacing, staticPosition, surfaces } from '../../theme';
 import Badge from '../common/Badge';
 import IconRow from '../common/IconRow';
 import StyledText from '../common/StyledText';
@@ -53,7 +53,7 @@ function EventRow({ event, today, filters }) {
 export default memo(EventRow);
 
 const styles = StyleSheet.create({
-  row: { ...surfaces.card, gap: spacing.xs, marginTop: spacing.sm },
+  row: { ...surfaces.card, ...staticPosition, gap: spacing.xs, marginTop: spacing.sm },
   badges: { gap: spacing.xs },
   kind: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

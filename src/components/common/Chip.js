@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, spacing, tones } from '../../theme';
+import { colors, radius, sizes, spacing, staticPosition, tones } from '../../theme';
 import Icon from './Icon';
 import StyledText from './StyledText';
 import Touchable from './Touchable';
@@ -37,6 +37,7 @@ export default function Chip(props) {
 
 const styles = StyleSheet.create({
   chip: {
+    ...staticPosition,
     minHeight: sizes.touchTarget,
     minWidth: sizes.tabBar,
     maxWidth: '100%',
