@@ -19,7 +19,13 @@ let backend;
 
 async function startBackend() {
   const config = { ...loadDevConfig({ HOST: '127.0.0.1', PORT: '0' }), databaseUrl: database.databaseUrl };
-  backend = await startDevBackend({ config, logger: createLogger({ level: 'silent' }), startTime: NOW });
+  // The worker would read documents in the background, and change notices between the requests of a test.
+  backend = await startDevBackend({
+    config,
+    logger: createLogger({ level: 'silent' }),
+    startTime: NOW,
+    hasDocuments: false,
+  });
 }
 
 async function sendRequest(path, body) {

@@ -12,7 +12,7 @@ const FUTURE_DAY_COUNT = 30;
  * Starts the mock sources with notices around `clock`'s date. Edits are stored in the database,
  * because a restart that undid them would reach the app as another changed deadline.
  */
-export async function startSampleSources({ pool, clock }) {
+export async function startSampleSources({ pool, clock, hasDocuments }) {
   const getToday = () => toKoreaDate(clock.now());
   const notices = generateSampleNotices({
     startDate: addDays(getToday(), -PAST_DAY_COUNT),
@@ -24,7 +24,7 @@ export async function startSampleSources({ pool, clock }) {
   const storedRevisions = new Map(rows.map(({ id, revisions }) => [id, revisions]));
   for (const notice of notices) notice.revisions = storedRevisions.get(notice.serialNumber) ?? notice.revisions;
 
-  const { ingestionConfig, posts, close } = await startMockSources({ notices, clock });
+  const { ingestionConfig, posts, close } = await startMockSources({ notices, clock, hasDocuments });
 
   async function saveRevisions(notice, revisions) {
     await pool.query('INSERT INTO sample_edits VALUES ($1, $2) ON CONFLICT (id) DO UPDATE SET revisions = $2', [

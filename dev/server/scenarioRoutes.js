@@ -50,7 +50,7 @@ const SCENARIOS = {
   async 'move-deadline'(context, notice, { dayCount }) {
     const sample = findEditableSample(context, notice);
     await context.samples.moveDeadline(sample, { dayCount, today: toKoreaDate(context.clock.now()) });
-    await context.ingestSources();
+    await context.ingestSources(sample.sources);
     const { applyEnd } = await findNotice(context.db, notice.id);
     return `the final deadline moved from ${notice.applyEnd} to ${applyEnd}`;
   },
@@ -64,7 +64,7 @@ const SCENARIOS = {
       );
     }
     await context.samples.postCancellation(sample);
-    await context.ingestSources();
+    await context.ingestSources(sample.sources);
     const { withdrawn } = await findNotice(context.db, notice.id);
     if (!withdrawn) throw new Error(`Ingestion did not withdraw ${notice.id} after its cancellation.`);
     return 'withdrawn';

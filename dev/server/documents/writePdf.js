@@ -11,6 +11,9 @@ const FONT_SIZE = 8;
 const LINE_HEIGHT = 11;
 const MARGIN = 40;
 
+// Shared by all files, because parsing it costs more than writing one.
+let font;
+
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
 /** Returns the cells of `rows` with their `lines`, `rowIndex` and `columnIndex`. */
@@ -55,8 +58,9 @@ function drawTable(pdf, rows) {
  */
 export async function writePdf(pages, options) {
   // Most users of the mock sources never request a document.
-  const { default: PDFDocument } = await import('pdfkit');
-  const pdf = new PDFDocument({ size: 'A4', margin: MARGIN, font: FONT_PATH, autoFirstPage: false, ...options });
+  const [{ default: PDFDocument }, fontkit] = await Promise.all([import('pdfkit'), import('fontkit')]);
+  font ??= fontkit.openSync(FONT_PATH);
+  const pdf = new PDFDocument({ size: 'A4', margin: MARGIN, font, autoFirstPage: false, ...options });
   for (const blocks of pages) {
     pdf.addPage().fontSize(FONT_SIZE);
     for (const block of blocks) {

@@ -1,4 +1,3 @@
-import { createSampleDocument } from '../documents/sampleDocument.js';
 import {
   countUnits,
   formatAreaRange,
@@ -120,7 +119,7 @@ const renderCard = (post) =>
 
 export const hasCancellations = true;
 
-export async function registerRoutes(app, { posts }) {
+export async function registerRoutes(app, { posts, sendDocument }) {
   app.get('/co/coa/selectMainView.do', (_request, reply) =>
     sendPage(reply, posts.listPosts('GH').map(renderCard).join('')),
   );
@@ -135,9 +134,8 @@ export async function registerRoutes(app, { posts }) {
     return post?.notice.sources.includes('GH') ? sendPage(reply, renderDetail(post)) : reply.callNotFound();
   });
 
-  app.get('/sr/:board/selectFileDown.do', async ({ query }, reply) => {
+  app.get('/sr/:board/selectFileDown.do', ({ query }, reply) => {
     const post = posts.findPost(query.pbancNo);
-    if (!post?.notice.sources.includes('GH')) return reply.callNotFound();
-    return reply.type('application/pdf').send(await createSampleDocument(post));
+    return post?.notice.sources.includes('GH') ? sendDocument(reply, post) : reply.callNotFound();
   });
 }

@@ -1,4 +1,3 @@
-import { createSampleDocument } from '../documents/sampleDocument.js';
 import { JEONSE } from '../samples/programs.js';
 import { createSite, getDayNumber, getSerialNumber, listDistricts } from '../samples/sampleParts.js';
 import { addBusinessDays, createSchedule, isBusinessDay } from '../samples/schedules.js';
@@ -45,16 +44,16 @@ const createRows = ({ notice, schedule }) =>
     })),
   );
 
-export async function registerRoutes(app, { posts }) {
+export async function registerRoutes(app, { posts, sendDocument }) {
   app.get('/SelectListInfo.do', async ({ query }) => {
     if (query.API_KEY !== apiKey) return [];
     const openPosts = posts.listPosts('HUG').filter(({ hasClosed }) => !hasClosed);
     return openPosts.length > 0 ? openPosts.flatMap(createRows) : [{ ERROR_CODE: '03', ERROR_MSG: 'NO_DATA' }];
   });
 
-  app.get('/hug/homepage_file_upload/:fileName', async ({ params }, reply) => {
+  app.get('/hug/homepage_file_upload/:fileName', ({ params }, reply) => {
     const getFileName = ({ notice }) => `jeonse_notice_${formatCompactDate(notice.postedAt).slice(2)}.pdf`;
     const post = posts.listPosts('HUG').find((candidate) => getFileName(candidate) === params.fileName);
-    return post ? reply.type('application/pdf').send(await createSampleDocument(post)) : reply.callNotFound();
+    return post ? sendDocument(reply, post) : reply.callNotFound();
   });
 }

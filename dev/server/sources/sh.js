@@ -1,6 +1,5 @@
 import { getWeekday } from '@munpae/domain';
 import { formatPrintedDate } from '../documents/noticeBlocks.js';
-import { createSampleDocument } from '../documents/sampleDocument.js';
 import { createRental } from '../samples/programs.js';
 import { createSite, getDayNumber, getSerialNumber, listDistricts } from '../samples/sampleParts.js';
 import { addBusinessDays, createSchedule, isBusinessDay, shiftSchedule } from '../samples/schedules.js';
@@ -101,7 +100,7 @@ function renderPost({ id, notice, schedule }) {
 }
 
 // A revision replaces the earlier post, under a new number and the old date.
-export async function registerRoutes(app, { posts }) {
+export async function registerRoutes(app, { posts, sendDocument }) {
   const findPost = ({ seq }) => posts.listPosts('SH').find(({ id, isSuperseded }) => id === seq && !isSuperseded);
 
   app.get('/app/lay2/program/:menu/www/brd/:board/list.do', ({ query }, reply) => {
@@ -116,9 +115,7 @@ export async function registerRoutes(app, { posts }) {
     findPost(query) ? sendPage(reply, renderPost(findPost(query))) : reply.callNotFound(),
   );
 
-  app.get('/app/com/file/innoFD.do', async ({ query }, reply) =>
-    findPost(query)
-      ? reply.type('application/pdf').send(await createSampleDocument(findPost(query)))
-      : reply.callNotFound(),
+  app.get('/app/com/file/innoFD.do', ({ query }, reply) =>
+    findPost(query) ? sendDocument(reply, findPost(query)) : reply.callNotFound(),
   );
 }
