@@ -8,7 +8,7 @@ export const DOCUMENT_LIMITS = { maxByteCount: 30 * 2 ** 20, maxPageCount: 300, 
 const PROCESS_PATH = fileURLToPath(new URL('extractionProcess.js', import.meta.url));
 // PDF readers look this far from each end of a file for its markers.
 const MARKER_RANGE_BYTES = 1024;
-// From the watchdog and from V8. A shutdown's SIGINT or SIGTERM says nothing about the file.
+// From extractionProcess.js and from V8. A shutdown's SIGINT or SIGTERM says nothing about the file.
 const MEMORY_SIGNALS = ['SIGKILL', 'SIGABRT', 'SIGTRAP'];
 
 /** Throws a DocumentError if `byteCount` is over the limit. */
@@ -35,12 +35,7 @@ function toProcessError(error, { timeoutMs, maxMemoryMb }) {
 }
 
 /** Returns Node's arguments for the process that parses a PDF on its standard input. */
-export const listProcessArguments = (limits = DOCUMENT_LIMITS) => [
-  // Makes V8 collect garbage well before the resident size reaches the cap.
-  `--max-old-space-size=${Math.ceil(limits.maxMemoryMb / 2)}`,
-  PROCESS_PATH,
-  JSON.stringify(limits),
-];
+export const listProcessArguments = (limits = DOCUMENT_LIMITS) => [PROCESS_PATH, JSON.stringify(limits)];
 
 /**
  * Reads a PDF in a child process. Rejects with a DocumentError if the file is refused.

@@ -28,9 +28,11 @@ const PAGE_NUMBER_PATTERN = /^-\d+-$/;
 const FOOTNOTE_MARK_PATTERN = /^\*+\d?$/;
 const SYLLABLE_PATTERN = /^[가-힣]$/;
 const SPACED_SYLLABLES_PATTERN = /^[가-힣]( [가-힣])*$/;
+// `normalizeText` only trims a run without a match, and most runs have none.
+const UNNORMALIZED_PATTERN = /[^ -_a-~가-힣·•※■▪○]| {2}/;
 
 const normalizeText = (text) =>
-  text
+  sanitizeString(text)
     .replace(/[‘’`´′]/g, "'")
     .replace(/[∼〜～]|(?<= )–(?= ?['\d])/g, '~')
     .replace(/[․‧・･ㆍ∙⋅]/g, '·')
@@ -86,7 +88,7 @@ function joinFragments(line, page, offsetY) {
     if (fragment.text.endsWith(' ')) runs.at(-1).text += ' ';
   }
   for (const run of runs) {
-    run.text = normalizeText(sanitizeString(run.text));
+    run.text = UNNORMALIZED_PATTERN.test(run.text) ? normalizeText(run.text) : run.text.trim();
     run.key = run.text.replaceAll(' ', '');
   }
   return runs.filter(({ key }) => key && !PAGE_NUMBER_PATTERN.test(key));
@@ -138,7 +140,9 @@ export function buildCells(runs) {
       cell.bottom = run.bottom;
       cell.runs.push(run);
     } else {
-      cells.push({ ...run, runs: [run] });
+      // A spread that adds a property is several times slower.
+      const { text, key, left, right, top, bottom, size, page } = run;
+      cells.push({ text, key, left, right, top, bottom, size, page, runs: [run] });
     }
   }
   return cells;

@@ -1,4 +1,4 @@
-import { parseAmount } from '@munpae/domain';
+import { parseAmount } from '@munpae/domain/amountParsing';
 import { groupBy, listUnique } from '../../ingestion/parsing/values.js';
 import { readIncomePercents } from './incomePercents.js';
 import { createFinding, findUnanimous, getSentenceStart, getTitle, searchPages } from './textSearch.js';
@@ -35,45 +35,56 @@ const BARE_LIMITS_PATTERN =
 const NEXT_COLUMN_PATTERN = /^[\d,]+만원(?=이하)/;
 const ANY_ASSET_LIMIT_PATTERN = createLimitPattern('(?<![\\d억,])(?=\\d\\d,\\d00만)');
 const INCOME_PATTERN = /(?:월평균|중위)소득(?:\(원\))?[^\d■▪•※]{0,6}\d{2,3}(?:%|퍼센트)/g;
+// A rank for the households above the percentage, which is then a priority and no limit.
+const UNLIMITED_RANK_PATTERN = /\d순위[^\d■▪•※]{0,30}월평균소득의?\d{2,3}%초과(?:세대|가구)/g;
 
 const LATER_STAGE_PATTERN = /재계약|갱신|할증|분양전환(자격|대상|시점)/;
+const FORM_PATTERN = /귀하|\((서명또는)?인\)|\(서명\)|^.{0,40}신청서/;
 const BIRTH_BONUS_PATTERN = /(출산|출생)한?자녀.{0,12}\d(명|인)/;
 // The limits in these notices concern only a later purchase of the home.
 const UNTESTED_PROGRAM_PATTERN = /든든전세/;
 
+const isNear = (value, expected, tolerance) => Math.abs(value / expected - 1) < tolerance;
 const concernsApplication = (match) => !LATER_STAGE_PATTERN.test(getSentenceStart(match));
 const followsBirthCondition = ({ before, groups: [label] }) =>
   !label.match(LAST_ROW) && BIRTH_BONUS_PATTERN.test(before.slice(-40) + label);
 
+/** Returns the first limit of each printed amount that `pattern` captures, if that amount is in range. */
 function searchLimits(pages, pattern, [minimum, maximum]) {
-  return searchPages(pages, pattern)
-    .filter((match) => concernsApplication(match) && !followsBirthCondition(match))
-    .flatMap((match) => {
-      const amounts = [match.groups[1].replace(')', ''), ...(match.after.match(NEXT_COLUMN_PATTERN) ?? [])];
-      return amounts.map((amount) => ({ ...match, value: parseAmount(amount).value }));
-    })
-    .filter(({ value }) => value >= minimum && value <= maximum);
+  const limitsByAmount = new Map();
+  for (const match of searchPages(pages, pattern)) {
+    const { groups, after, page } = match;
+    for (const amount of [groups[1].replace(')', ''), ...(after.match(NEXT_COLUMN_PATTERN) ?? [])]) {
+      if (limitsByAmount.has(amount) || !concernsApplication(match) || followsBirthCondition(match)) continue;
+      limitsByAmount.set(amount, { value: parseAmount(amount).value, after, page });
+    }
+  }
+  return [...limitsByAmount.values()].filter(({ value }) => value >= minimum && value <= maximum);
+}
+
+/** Returns the first limit of each amount, except those that are another with a birth bonus. */
+function removeBonusLimits(limits) {
+  const distinctLimits = [...groupBy(limits, ({ value }) => value).values()].map(([first]) => first);
+  const addsBonusTo = (base, value) =>
+    BIRTH_BONUS_FACTORS.some((factor) => isNear(value, base.value * factor, BIRTH_BONUS_TOLERANCE));
+  return distinctLimits.filter(({ value }) => !distinctLimits.some((base) => addsBonusTo(base, value)));
 }
 
 /** Drops the limits that are another with a birth bonus, or an earlier year's value of one that precedes them. */
 function listBaseLimits(limits) {
-  const distinctLimits = [...groupBy(limits, ({ value }) => value).values()].map(([first]) => first);
-  const isNear = (value, expected, tolerance) => Math.abs(value / expected - 1) < tolerance;
-  const addsBonusTo = (base, value) =>
-    BIRTH_BONUS_FACTORS.some((factor) => isNear(value, base.value * factor, BIRTH_BONUS_TOLERANCE));
-  const baseLimits = distinctLimits.filter(({ value }) => !distinctLimits.some((base) => addsBonusTo(base, value)));
+  const baseLimits = removeBonusLimits(limits);
   const isRepetition = ({ value, page }) =>
     baseLimits.some((other) => other.page < page && isNear(value, other.value, MAX_YEARLY_CHANGE));
   return baseLimits.filter((limit) => !isRepetition(limit));
 }
 
-function listAssetLimits(pages) {
+function listAssetLimits(pages, printedLimits) {
   const saleLimits = SALE_ASSET_PATTERNS.flatMap((pattern) =>
     searchLimits(pages, pattern, ASSET_RANGE_KRW)
       .sort((first, second) => first.value - second.value)
       .slice(0, 1),
   );
-  return saleLimits.length > 0 ? saleLimits : listBaseLimits(searchLimits(pages, ASSET_PATTERN, ASSET_RANGE_KRW));
+  return saleLimits.length > 0 ? saleLimits : listBaseLimits(printedLimits);
 }
 
 /** Whether the pages of `limits` print another base limit, for applicants whose wording no rule knows. */
@@ -86,8 +97,20 @@ function hasUnreadLimit(pages, limits) {
   return printedLimits.some((printed) => limits.every(({ value }) => value !== printed.value));
 }
 
+/** Whether a limit that was dropped as an earlier year's stands outside the forms, where it can be a category's own. */
+function hasAmbiguousLimit(pages, limits, printedLimits) {
+  const isInForm = ({ page }) => FORM_PATTERN.test(pages[page - 1].key);
+  return removeBonusLimits([...limits, ...printedLimits]).some(
+    (printed) =>
+      !limits.includes(printed) &&
+      !isInForm(printed) &&
+      limits.some(({ value }) => isNear(printed.value, value, MAX_YEARLY_CHANGE)),
+  );
+}
+
 function readIncomeFacts(pages, waivers) {
   if (waivers.income) return { isIncomeTestWaived: createFinding(true, waivers.income) };
+  if (searchPages(pages, UNLIMITED_RANK_PATTERN).length > 0) return {};
   const incomeLimitPercents = readIncomePercents(pages, waivers.isRelaxed);
   // A relaxed notice still prints the limits that it waives, possibly in words that no rule knows.
   const match = waivers.isRelaxed ? incomeLimitPercents : searchPages(pages, INCOME_PATTERN).find(concernsApplication);
@@ -97,13 +120,15 @@ function readIncomeFacts(pages, waivers) {
 function readAssetFacts(pages, waivers) {
   if (waivers.assets) return { isAssetTestWaived: createFinding(true, waivers.assets) };
   const [realEstateLimit] = searchLimits(pages, REAL_ESTATE_PATTERN, ASSET_RANGE_KRW);
-  const limits = listAssetLimits(pages).filter(({ value }) => value !== realEstateLimit?.value);
+  const printedLimits = searchLimits(pages, ASSET_PATTERN, ASSET_RANGE_KRW);
+  const limits = listAssetLimits(pages, printedLimits).filter(({ value }) => value !== realEstateLimit?.value);
   // One merged cell can waive both tests, and then only the income test stands beside it in the text.
   if (waivers.income && !limits.some(({ after }) => /^\(.{0,6}동일/.test(after))) return {};
   const amounts = listUnique(limits.map(({ value }) => value)).sort((first, second) => first - second);
+  const mayBeIncomplete = hasUnreadLimit(pages, limits) || hasAmbiguousLimit(pages, limits, printedLimits);
   return {
     isAssetTestWaived: createFinding(false, limits[0] ?? realEstateLimit),
-    totalAssetLimitsKrw: hasUnreadLimit(pages, limits) ? undefined : createFinding(amounts, limits[0]),
+    totalAssetLimitsKrw: mayBeIncomplete ? undefined : createFinding(amounts, limits[0]),
   };
 }
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { createTextPages } from '../fixtures.js';
+import { createTextPages, readBlocks } from '../fixtures.js';
 import { readLimits } from './limits.js';
 
 const STANDARD_LIMITS = '• 월평균소득 70% 이하 • 총자산가액 34,500만원 이하, 자동차가액 4,542만원 이하';
@@ -79,6 +79,14 @@ describe('asset and car limits', () => {
     assert.deepEqual(readValues('총자산 34,500만원 이하 (청년은 25,100만원 이하)'), { isAssetTestWaived: false });
   });
 
+  test("omits a list in which a later page's similar limit may be another category's", async () => {
+    const { facts } = await readBlocks(
+      ['■ 신혼부부Ⅰ의 신청자격', STANDARD_LIMITS],
+      ['■ 신혼부부Ⅱ의 신청자격', '• 월평균소득 130% 이하', '• 총자산가액 36,200만원 이하'],
+    );
+    assert.deepEqual([facts.isAssetTestWaived, facts.totalAssetLimitsKrw], [false, undefined]);
+  });
+
   test("ignores an annexed form's earlier limits", () => {
     const values = readValues(STANDARD_LIMITS, '신청서: 총자산 33,700만원 이하, 자동차 4,563만원 이하');
     assert.deepEqual([values.totalAssetLimitsKrw, values.carLimitKrw], [[345_000_000], 45_420_000]);
@@ -91,6 +99,7 @@ describe('asset and car limits', () => {
   for (const text of [
     '전세임대 • 재계약 자격: 월평균소득 105% 이하, 총자산 34,500만원 이하, 자동차 3,708만원 이하',
     '신혼희망타운 • 총자산가액(362백만원)을 초과하는 주택은 대출상품에 가입해야 합니다.',
+    '매입임대 • 1순위 가구당 월평균소득 130% 이하 세대 • 2순위 가구당 월평균소득 130% 초과 세대',
     `든든전세주택 입주자 모집 ${STANDARD_LIMITS}`,
   ]) {
     test(`finds no test for applicants in "${text}"`, () => assert.deepEqual(readValues(text), {}));

@@ -22,7 +22,7 @@ const RESTRICTED_PATTERNS = {
   IN_PERSON: createPattern(
     `${FEW_APPLICANTS}(?:현장|방문)(?:${APPLICATION}|\\(|을방문|에서|대행|인터넷|예약)${IS_ACCEPTED}`,
   ),
-  POSTAL: createPattern(`${FEW_APPLICANTS}우편(?:신청|청약)${IS_ACCEPTED}`),
+  POSTAL: createPattern(`${FEW_APPLICANTS}우편${APPLICATION}${IS_ACCEPTED}`),
 };
 const VISIT_DETAILS_PATTERN = createPattern(
   `(?:현장|방문)${APPLICATION}(?:장소|자구비|(?:기간|일정)?[)\\]>:']{0,3}\\d{2,4}\\.\\d)`,

@@ -48,7 +48,7 @@ export function labelRentRows(table) {
   }));
   const labels = buildCells(bodyRuns)
     .filter(({ right }) => right < table.downPaymentHeader.left)
-    .map((cell) => ({ ...cell, kind: getKind(cell, headerCells), order: bodyRuns.indexOf(cell.runs[0]) }))
+    .map((cell) => Object.assign(cell, { kind: getKind(cell, headerCells), order: bodyRuns.indexOf(cell.runs[0]) }))
     .filter(({ kind }) => kind);
   const rowsByLabel = new Map(labels.map((label) => [label, listCoveredRows(label, labels, rows)]));
   const findCaption = (pattern) => captions.map(({ key }) => key.match(pattern)?.[1]).find(Boolean);

@@ -28,12 +28,18 @@ const isInRange = (value, [minimum, maximum]) => value >= minimum && value <= ma
 
 /** Returns a Box for each match of `pattern` in a run, because narrow columns join into one run. */
 function splitRun(run, pattern) {
+  if (run.text.search(pattern) < 0) return [];
+  const { key, top, bottom, size, page } = run;
   const getX = (index) => run.left + ((run.right - run.left) * index) / run.text.length;
   return [...run.text.matchAll(pattern)].map(({ 0: text, index }) => ({
-    ...run,
     text,
+    key,
     left: getX(index),
     right: getX(index + text.length),
+    top,
+    bottom,
+    size,
+    page,
     run,
   }));
 }
@@ -102,7 +108,7 @@ function findDeposit(line, balance, downPayments) {
 function readRows(bodyRuns, headers, unitKrw) {
   const numbers = bodyRuns
     .flatMap((run) => splitRun(run, NUMBER_PATTERN))
-    .map((box) => ({ ...box, value: Number(box.text.replaceAll(',', '')) }));
+    .map((box) => Object.assign(box, { value: Number(box.text.replaceAll(',', '')) }));
   const amountHeaders = [headers.downPayment, headers.balance, headers.rent].filter(Boolean);
   const [downPayments, balances, rents] = amountHeaders.map((header) => {
     const column = { left: header.left - header.size, right: header.right + header.size };

@@ -1,4 +1,4 @@
-import { REGIONS } from '@munpae/domain';
+import { REGIONS } from '@munpae/domain/regions';
 import { listUnique } from '../../ingestion/parsing/values.js';
 import { createFinding, getSentenceStart, searchPages } from './textSearch.js';
 

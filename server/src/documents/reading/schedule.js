@@ -1,8 +1,11 @@
-import { compareStrings } from '@munpae/domain';
+import { addDays } from '@munpae/domain/dates';
+import { compareStrings } from '@munpae/domain/sorting';
 import { findMaximum, findMinimum, groupBy } from '../../ingestion/parsing/values.js';
 import { listPrintedDates, readPostingDate } from './scheduleDates.js';
 import { listScheduleEntries } from './scheduleTables.js';
 import { createFinding, findUnanimous } from './textSearch.js';
+
+const MAX_DAYS_BETWEEN_RANKS = 21;
 
 function toPeriod(entries) {
   const dates = entries.flatMap((entry) => entry.dates);
@@ -14,7 +17,10 @@ function toPeriod(entries) {
 function findOverallPeriod(entries) {
   const periods = [...groupBy(entries, (entry) => (entry.isInline ? entry : entry.page)).values()].map(toPeriod);
   if (periods.some(({ dates }) => dates.some(({ date }) => !date))) return undefined;
-  return periods.find(({ start, end }) => periods.every((other) => start <= other.start && other.end <= end));
+  const period = periods.find(({ start, end }) => periods.every((other) => start <= other.start && other.end <= end));
+  // A table that ends long after all the others has probably taken in a later stage.
+  const otherEnd = findMaximum(periods.filter((other) => other !== period).map(({ end }) => end));
+  return otherEnd && period?.end > addDays(otherEnd, MAX_DAYS_BETWEEN_RANKS) ? undefined : period;
 }
 
 // Visits often end earlier than online applications on the same day.
@@ -64,6 +70,7 @@ export function readSchedule(pages, cells) {
   const announcements = listEntries('WINNERS').flatMap(({ dates }) => dates);
   const winnersAt = findUnanimous(announcements.map((day) => createFinding(day.date, day)));
   // The application column can have taken in the dates of a later stage.
-  if (winnersAt?.value <= period.applyEnd?.value) return { applyStart: period.applyStart };
+  if (announcements.some(({ date }) => date && date <= period.applyEnd?.value))
+    return { applyStart: period.applyStart };
   return { ...period, winnersAt: winnersAt?.value > (period.applyStart?.value ?? postedAt) ? winnersAt : undefined };
 }

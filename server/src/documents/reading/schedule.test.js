@@ -53,6 +53,31 @@ test('does not take the row of a later stage for an application day', async () =
   assert.deepEqual([facts.applyEnd, facts.applyEndTime], ['2027-01-20', '16:00']);
 });
 
+test('ends the application column at the second header row of a chart', async () => {
+  const facts = await readFacts(
+    [
+      ['신청접수', '서류심사 대상자 발표', '서류제출'],
+      ['1.18(월)\n10:00\n~\n1.20(수)\n16:00', '2.1(월)', '2.2(화) ~ 2.5(금)'],
+    ],
+    [
+      ['주택공개', '계약체결', '입주'],
+      ['4.19(월) ~ 4.21(수)', '5.3(월)', '6.1(화)'],
+    ],
+  );
+  assert.deepEqual(facts, { applyStart: '2027-01-18', applyEnd: '2027-01-20', applyEndTime: '16:00' });
+});
+
+test('omits a deadline that is not before every winners date', async () => {
+  const facts = await readFacts(createColumns('1.18(월) ~ 4.19(월)', '4.15(목)\n4.22(목)'));
+  assert.deepEqual(facts, { applyStart: '2027-01-18' });
+});
+
+test('omits a period that one table extends weeks beyond that of the others', async () => {
+  const tables = ['1.18(월) ~ 3.5(금)', PERIOD].map((period) => createColumns(period));
+  const { facts } = await readBlocks(...tables.map((table) => [TITLE, table]));
+  assert.deepEqual(facts, { winnersAt: '2027-04-15' });
+});
+
 test('gives no deadline for an open-ended period', async () => {
   const facts = await readFacts(createColumns('1.18(월) 10:00\n~ 별도 공지 시까지', '개별 안내'));
   assert.deepEqual(facts, { applyStart: '2027-01-18' });

@@ -1,4 +1,4 @@
-import { addDays, getWeekday, isValidDate } from '@munpae/domain';
+import { addDays, getWeekday, isValidDate } from '@munpae/domain/dates';
 import { parseDate, parseDateTime } from '../../ingestion/parsing/dates.js';
 import { groupBy } from '../../ingestion/parsing/values.js';
 import { searchPages } from './textSearch.js';

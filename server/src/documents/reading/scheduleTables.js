@@ -41,8 +41,19 @@ function listBodyCells(cells, header, headerRow) {
   // A column of dates can continue with the rows of later stages.
   const isLaterRow = (cell) =>
     cell.right < header.left && !headerRow.includes(cell) && cell.stage && /^(서류|계약)|발표$/.test(cell.key);
+  // A chart that is too wide for the page continues below, under a second row of stage names.
+  const startsSecondHeader = (cell) => {
+    if (!cell.stage || cell.stage === header.stage || headerRow.includes(cell)) return false;
+    const row = cellsBelow.filter((other) => /[가-힣\d]/.test(other.key) && getVerticalGap(other, cell) < cell.size);
+    return (
+      row.length > 1 &&
+      row.filter(({ stage }) => stage).length > row.length / 2 &&
+      !row.some(({ text }) => startsWithDate(text))
+    );
+  };
   const isEnd = (cell) =>
-    HEADING_PATTERN.test(cell.key) || [isParagraph, isFootnote, isLaterRow].some((test) => test(cell));
+    HEADING_PATTERN.test(cell.key) ||
+    [isParagraph, isFootnote, isLaterRow, startsSecondHeader].some((test) => test(cell));
   let bottom = header.bottom;
   for (const cell of cellsBelow.toSorted((first, second) => first.top - second.top)) {
     if (cell.top - bottom > MAX_ROW_GAP * header.size || isEnd(cell)) {
@@ -110,7 +121,7 @@ function listTableEntries(allCells) {
   );
   const cells = allCells
     .filter(({ page }) => datedPages.has(page) || datedPages.has(page - 1))
-    .map((cell) => ({ ...cell, stage: getStage(cell) }));
+    .map((cell) => Object.assign(cell, { stage: getStage(cell) }));
   const labels = cells
     .filter(({ stage }) => stage && stage !== 'OTHER')
     .sort((first, second) => first.top - second.top);
@@ -128,6 +139,7 @@ function listTableEntries(allCells) {
 
 /**
  * Returns what each schedule table or labelled line gives for the application period and for the winners' announcement.
+ * Sets `stage` on the cells near dates.
  *
  * @returns {ScheduleEntry[]}
  */

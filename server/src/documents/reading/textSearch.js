@@ -13,18 +13,21 @@ const SENTENCE_BOUNDARY_PATTERN = /[■□▪▫◽•○●※]|니다\./;
  * @returns {TextMatch[]}
  */
 export const searchPages = (pages, pattern) =>
-  pages.flatMap(({ key, number }) =>
-    [...key.matchAll(pattern)].map((match) => {
-      const endIndex = match.index + match[0].length;
-      return {
-        text: match[0],
-        groups: match.slice(1),
-        before: key.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index),
-        after: key.slice(endIndex, endIndex + CONTEXT_LENGTH),
-        page: number,
-      };
-    }),
-  );
+  // `matchAll` copies its pattern, which costs more than searching a page.
+  pages
+    .filter(({ key }) => key.search(pattern) >= 0)
+    .flatMap(({ key, number }) =>
+      [...key.matchAll(pattern)].map((match) => {
+        const endIndex = match.index + match[0].length;
+        return {
+          text: match[0],
+          groups: match.slice(1),
+          before: key.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index),
+          after: key.slice(endIndex, endIndex + CONTEXT_LENGTH),
+          page: number,
+        };
+      }),
+    );
 
 /** Returns the part of a match's sentence or list item that precedes it. */
 export const getSentenceStart = ({ before }) => before.split(SENTENCE_BOUNDARY_PATTERN).at(-1);

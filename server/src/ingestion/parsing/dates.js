@@ -1,4 +1,4 @@
-import { isValidDate, isValidTime } from '@munpae/domain';
+import { isValidDate, isValidTime } from '@munpae/domain/dates';
 import { normalizeField } from './text.js';
 
 // Years outside this range, such as 0001, 2099 and 9999, are placeholders for an undecided date.

@@ -1,4 +1,5 @@
-import { compareStrings, groupBy } from '@munpae/domain';
+import { groupBy } from '@munpae/domain/cache';
+import { compareStrings } from '@munpae/domain/sorting';
 
 export { groupBy };
 
