@@ -2,7 +2,7 @@ import * as sourceList from '../../../server/src/ingestion/sources/sourceList.js
 
 /**
  * @typedef {object} SourceMock The module in this directory that has the name of the source's directory.
- * @property {(app, context: { posts, clock }) => Promise<void>} registerRoutes A Fastify plugin.
+ * @property {(app, context: { posts, clock, sendDocument }) => Promise<void>} registerRoutes A Fastify plugin.
  * @property {(date: string, random) => object[]} [createSamples] Its own samples for a date, beside PROGRAMS.
  * @property {(posts, notice) => object} [findPost] Needed if a `sourceId` is not the id of a post.
  * @property {boolean} [hasCancellations]
