@@ -101,10 +101,10 @@ test('no request carries profile data', async ({ page, context }) => {
   // A launch, a sync, a window chosen from the profile and a reminder make every kind of request.
   await page.goto('/notices/LH:2001');
   const reminderResponse = page.waitForResponse(
-    (response) => response.request().method() === 'PUT' && response.url().endsWith('/reminders'),
+    (response) => response.url().endsWith('/reminders') && response.request().postDataJSON()?.windowId === 'general',
   );
   await page.getByRole('checkbox', { name: /D-1/ }).click();
-  await page.getByRole('dialog').getByText('일반공급').click();
+  await page.getByRole('radio', { name: /^일반공급/ }).click();
   await reminderResponse;
 
   const { profile } = await page.evaluate(() => JSON.parse(localStorage.getItem('munpae:profile')).data);

@@ -96,11 +96,13 @@ test('Back from a notice returns to the open list at its scroll offset', async (
   await page.goto('/map');
   await getButton(page, 'List (60)').click();
   const card = getCard(page, '새빛 140단지');
+  // The list renders further cards as its last one comes into view.
   await expect(async () => {
-    await page.getByTestId('pin-list').evaluate((list) => (list.scrollTop += 600));
-    expect(await card.count()).toBe(1);
+    const target = (await card.count()) > 0 ? card : getCard(page, '새빛').last();
+    await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await expect(card).toBeInViewport({ ratio: 1, timeout: 200 });
   }).toPass({ intervals: [100] });
-  await card.scrollIntoViewIfNeeded();
+  await card.click({ trial: true });
   const expectedBox = await card.boundingBox();
   await card.click();
   await expect(page.getByRole('heading', { name: '새빛 140단지' })).toBeVisible();
