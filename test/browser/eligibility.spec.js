@@ -71,11 +71,10 @@ test('a senior settles a review on the card, and gets a rank', async ({ page, ba
   const card = page.getByRole('group', { name: '신청 자격' });
   await expect(card).toContainText('자격 확인 필요');
   await expectNoAxeViolations(page);
-  await answerInlineQuestions(page, {
-    '해당하는 자격이 있나요?': '주거급여 수급자',
-    '주민등록상 거주 지역': '경기',
-    '사는 시·군·구': '수원시',
-  });
+  await answerInlineQuestions(page, { '해당하는 자격이 있나요?': '주거급여 수급자', '주민등록상 거주 지역': '경기' });
+  await expect(getVisibleText(page, '사는 시·군·구')).toBeInViewport();
+  await expect(card.getByRole('heading', { name: '신청 자격' })).toBeInViewport();
+  await answerInlineQuestions(page, { '사는 시·군·구': '수원시' });
   await expect(card).toContainText(/신청 가능 예상.*저소득 고령자.*예상 순위1순위/);
 });
 

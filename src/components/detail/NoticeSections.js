@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useRef } from 'react';
+import { memo, useCallback, useDeferredValue, useRef } from 'react';
 import useBookmark from '../../hooks/useBookmark';
 import useDeadline from '../../hooks/useDeadline';
 import ApplicationCard from '../application/ApplicationCard';
@@ -27,13 +27,14 @@ function NoticeSections({ notice, onHeroHiddenChange }) {
   const bookmark = useBookmark(notice.id);
   const deadline = useDeadline(notice, bookmark);
   const scrollRef = useRef(null);
+  const showEligibility = useCallback(() => scrollRef.current?.scrollToSection('eligibility'), []);
   const hasMethods = notice.applicationMethods?.length > 0 || listAttachments(notice).length > 0;
   const checklist = <DocumentChecklist notice={notice} />;
 
   const header = (
     <>
       <NoticeHero notice={notice} bookmark={bookmark} deadline={deadline} />
-      <FactCard notice={notice} onShowEligibility={() => scrollRef.current.scrollToSection('eligibility')} />
+      <FactCard notice={notice} onShowEligibility={showEligibility} />
     </>
   );
   const sections = {
@@ -53,7 +54,7 @@ function NoticeSections({ notice, onHeroHiddenChange }) {
     }),
     eligibility: (
       <DeferredContent>
-        <EligibilitySection notice={notice} />
+        <EligibilitySection notice={notice} onAnswerSave={showEligibility} />
         {!hasMethods && checklist}
       </DeferredContent>
     ),

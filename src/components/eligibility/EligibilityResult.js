@@ -9,7 +9,7 @@ import ReasonRow from './ReasonRow';
 import ScoreRows from './ScoreRows';
 
 /** The reasons of the user's category, what a review depends on, and the expected rank and points. */
-export default function EligibilityResult({ notice, hasClosed }) {
+export default function EligibilityResult({ notice, hasClosed, onAnswerSave }) {
   const i18n = useI18n();
   const { t, locale } = i18n;
   const { profile, today, getRules, getResult, getScores } = useEligibilityEvaluator();
@@ -39,8 +39,16 @@ export default function EligibilityResult({ notice, hasClosed }) {
             ))}
         </>
       ) : null}
-      {question ? <InlineQuestion question={question} heading={otherText || t('eligibility.dependsOnAnswer')} /> : null}
-      {scores.length > 0 && !question && <ScoreRows scores={scores} profile={profile} today={today} />}
+      {question ? (
+        <InlineQuestion
+          question={question}
+          onSave={onAnswerSave}
+          heading={otherText || t('eligibility.dependsOnAnswer')}
+        />
+      ) : null}
+      {scores.length > 0 && !question && (
+        <ScoreRows scores={scores} profile={profile} today={today} onAnswerSave={onAnswerSave} />
+      )}
     </>
   );
 }

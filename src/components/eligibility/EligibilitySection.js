@@ -19,7 +19,7 @@ import StandardLimits from './StandardLimits';
 const COLLAPSED_LINE_COUNT = 2;
 
 /** The one eligibility card: the notice's groups and own lines, the user's result and rank, and the limits. */
-function EligibilitySection({ notice }) {
+function EligibilitySection({ notice, onAnswerSave }) {
   const i18n = useI18n();
   const { t } = i18n;
   const navigation = useNavigation();
@@ -50,7 +50,7 @@ function EligibilitySection({ notice }) {
         />
       ) : null}
       {lines.length > 0 && <BulletList lines={lines} />}
-      {(result || !hasRules) && <EligibilityResult notice={notice} hasClosed={hasClosed} />}
+      {(result || !hasRules) && <EligibilityResult notice={notice} hasClosed={hasClosed} onAnswerSave={onAnswerSave} />}
       {hasRules && (
         <>
           {(isExpanded || !result) && <StandardLimits notice={notice} isExpanded={isExpanded} hasClosed={hasClosed} />}

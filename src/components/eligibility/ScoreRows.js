@@ -10,7 +10,7 @@ import InlineQuestion from '../profile/InlineQuestion';
 import { addQualifier, formatPoints, formatScore } from './scoreText';
 
 /** The expected rank, stage and points. They open to show each item's share, and a question that narrows a range. */
-export default function ScoreRows({ scores, profile, today }) {
+export default function ScoreRows({ scores, profile, today, onAnswerSave }) {
   const i18n = useI18n();
   const { t, locale } = i18n;
   const [isExpanded, setIsExpanded] = useState(false);
@@ -45,7 +45,9 @@ export default function ScoreRows({ scores, profile, today }) {
         </Fragment>
       ))}
       {isExpanded && hasLaterRank && <StyledText variant="caption">{t('eligibility.score.laterRank')}</StyledText>}
-      {isExpanded && question ? <InlineQuestion question={question} heading={t('eligibility.score.question')} /> : null}
+      {isExpanded && question ? (
+        <InlineQuestion question={question} onSave={onAnswerSave} heading={t('eligibility.score.question')} />
+      ) : null}
       {hasDetails ? (
         <TextLink
           aria-expanded={isExpanded}

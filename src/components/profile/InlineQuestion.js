@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showToast } from '../../feedback/toast';
+import { blockTouches } from '../../feedback/touchBlock';
 import { useClockStore, useProfileStore, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useLiveRegion from '../../hooks/useLiveRegion';
@@ -12,7 +13,7 @@ import StyledText from '../common/StyledText';
 import { completeFlags } from './FlagsInput';
 import ProfileQuestion from './ProfileQuestion';
 
-function QuestionForm({ question, heading, headingProps }) {
+function QuestionForm({ question, heading, headingProps, onSave }) {
   const { t, locale } = useI18n();
   const profileStore = useStores().profile;
   const savedProfile = useProfileStore((state) => state.profile);
@@ -37,9 +38,12 @@ function QuestionForm({ question, heading, headingProps }) {
       // An answer that contradicts another one brings up both questions.
       setVisibleFields([...visibleFields, errors[0].field, errors[0].otherField]);
       setFocusRequest({ ...errors[0] });
-    } else if (!(await profileStore.getState().saveProfile(profile))) {
-      showToast({ message: t('profile.failure.SAVE_FAILED') });
+      return;
     }
+    blockTouches();
+    const isStored = await profileStore.getState().saveProfile(profile);
+    if (!isStored) showToast({ message: t('profile.failure.SAVE_FAILED') });
+    onSave();
   }
 
   return (
@@ -63,7 +67,7 @@ function QuestionForm({ question, heading, headingProps }) {
   );
 }
 
-/** One profile question, asked where its answer changes a result. */
+/** One profile question, asked where its answer changes a result. `onSave` is called once the profile has it. */
 export default function InlineQuestion(props) {
   const liveRegionProps = useLiveRegion(props.heading);
   return <QuestionForm key={props.question.field} headingProps={liveRegionProps} {...props} />;
