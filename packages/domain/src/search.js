@@ -25,9 +25,17 @@ const PROGRAM_NAMES = {
 const listPlaceNames = (sites) =>
   [...new Set(sites.map(({ district }) => district?.split(' ')[0].slice(0, -1)))].filter((name) => name?.length > 1);
 
+// Titles put the number of the type either after 신생아 or after the programme's name.
+const NEWBORN_TYPE_PATTERN = /(신생아)\s*(?:매입|전세)임대(?:주택)?\s*([ⅠⅡ]|II?\b|[12](?![\d차]))/;
+
 const getNoticeText = memoizeByArgument((notice) =>
   createSearchText(
-    [notice.title, notice.programName, PROGRAM_NAMES[getRentalProgram(notice) ?? notice.housingType]],
+    [
+      notice.title,
+      notice.programName,
+      PROGRAM_NAMES[getRentalProgram(notice) ?? notice.housingType],
+      NEWBORN_TYPE_PATTERN.exec(notice.title)?.slice(1).join(''),
+    ],
     () => listPlaceNames(notice.sites ?? []),
   ),
 );

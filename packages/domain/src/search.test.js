@@ -64,7 +64,12 @@ test("matches the source's name of the programme and the one on the card", () =>
 
 test('a Roman numeral equals its digit', () => {
   const expected = ['신생아2', '신생아Ⅱ', '신생아II'];
-  for (const title of ['신혼·신생아Ⅱ 매입임대', '신혼·신생아 II 매입임대', '신혼·신생아2 매입임대']) {
+  for (const title of [
+    '신혼·신생아Ⅱ 매입임대',
+    '신혼·신생아 II 매입임대',
+    '신혼·신생아2 매입임대',
+    '신혼·신생아 매입임대주택Ⅱ(전세형)',
+  ]) {
     assert.deepEqual(listMatchingQueries({ title }, [...expected, '신생아1', '신생아Ⅰ']), expected);
   }
   assert.deepEqual(listMatchingQueries({ title: '가람 I-PARK' }, ['ipark', 'i-park']), ['ipark', 'i-park']);
