@@ -1,6 +1,6 @@
 import { memoizeByArgument } from './cache.js';
 import { matchesRentTiers } from './rentTiers.js';
-import { isNamedSite, matchesSiteNumber } from './siteNames.js';
+import { isNamedSite, listPlaceNames, matchesSiteNumber } from './siteNames.js';
 
 /**
  * @typedef {object} Offer One element of a unit type's `amounts`, with the fields of that unit type.
@@ -90,11 +90,17 @@ function findLeadOffer(offers) {
   return median ?? [...(medians.length > 0 ? medians : offers)].sort(compareOffers)[0] ?? null;
 }
 
-const listSiteOffers = (offers, sites) =>
-  offers.filter(
-    ({ siteName }) =>
-      siteName && sites?.some((site) => isNamedSite(site, siteName) || matchesSiteNumber(site.name, siteName)),
+/** LH can name a site by its brand and its unit types by city and block, so the city is the second criterion. */
+function listSiteOffers(offers, sites) {
+  if (!sites) return [];
+  const namedOffers = offers.filter(({ siteName }) => siteName);
+  const siteOffers = namedOffers.filter(({ siteName }) =>
+    sites.some((site) => isNamedSite(site, siteName) || matchesSiteNumber(site.name, siteName)),
   );
+  if (siteOffers.length > 0) return siteOffers;
+  const placeNames = listPlaceNames(sites);
+  return namedOffers.filter(({ siteName }) => placeNames.some((name) => siteName.startsWith(name)));
+}
 
 const FALLBACK_AMOUNTS = [
   { noticeField: 'priceMinKrw', field: 'priceKrw', basis: 'MINIMUM' },

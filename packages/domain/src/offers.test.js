@@ -24,6 +24,7 @@ test('a card that names some sites leads with an offer of theirs, if they have o
   const getDeposit = (notice, sites) => getLeadAmounts(notice, { sites })[0];
   assert.equal(getDeposit(createTwoComplexNotice(), [{ name: '솔내 1단지' }]), 23_000_000);
   assert.equal(getDeposit(createTwoComplexNotice(), [{ name: '가람3단지' }]), 6_100_000);
+  assert.equal(getDeposit(createTwoComplexNotice(), [{ name: '가람3단지', district: '솔내시' }]), 23_000_000);
   assert.equal(getDeposit(createMedianNotice(), [{ district: '강서구' }]), 190_000_000);
   assert.equal(getDeposit(createMedianNotice(), [{ district: '강서구' }, { district: '금천구' }]), 160_000_000);
 });

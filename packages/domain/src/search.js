@@ -2,6 +2,7 @@ import { memoizeByArgument } from './cache.js';
 import { getRentalProgram } from './programs.js';
 import { getRegion } from './regions.js';
 import { createSearchText, createTermMatchers } from './searchText.js';
+import { listPlaceNames } from './siteNames.js';
 
 // The Korean name on a card's type badge, which `programName` may not contain.
 const PROGRAM_NAMES = {
@@ -20,10 +21,6 @@ const PROGRAM_NAMES = {
   LONG_TERM_JEONSE: '장기전세',
   YOUTH_SAFE: '청년안심주택',
 };
-
-/** Returns the names of the sites' cities, counties and boroughs without their suffix: 화성 for 화성시 동탄구. */
-const listPlaceNames = (sites) =>
-  [...new Set(sites.map(({ district }) => district?.split(' ')[0].slice(0, -1)))].filter((name) => name?.length > 1);
 
 // Titles put the number of the type either after 신생아 or after the programme's name.
 const NEWBORN_TYPE_PATTERN = /(신생아)\s*(?:매입|전세)임대(?:주택)?\s*([ⅠⅡ]|II?\b|[12](?![\d차]))/;

@@ -33,3 +33,7 @@ const removeSpaces = (text) => text?.replaceAll(' ', '');
 export const isNamedSite = (site, siteName) =>
   removeSpaces(site.name ?? site.district) === removeSpaces(siteName) ||
   (!site.name && siteName?.endsWith(` ${site.district}`));
+
+/** Returns the names of the sites' cities, counties and boroughs without their suffix: 화성 for 화성시 동탄구. */
+export const listPlaceNames = (sites) =>
+  [...new Set(sites.map(({ district }) => district?.split(' ')[0].slice(0, -1)))].filter((name) => name?.length > 1);
