@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import en from './en';
-import ko from './ko';
+import en from './en.json';
+import ko from './ko.json';
 
 const listEntries = (catalog, prefix = '') =>
   Object.entries(catalog).flatMap(([key, value]) =>

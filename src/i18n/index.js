@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
-import en from './en/index.js';
-import ko from './ko/index.js';
+import en from './en.json' with { type: 'json' };
+import ko from './ko.json' with { type: 'json' };
 
 const i18n = createInstance();
 i18n.init({

@@ -4,8 +4,6 @@ import { compareStrings, compareTimes } from './sorting.js';
 import { isClosed } from './status.js';
 import { getNextStage, getStageDueDate, listFollowUpStages } from './timeline.js';
 
-export * from './scheduleChanges.js';
-
 /**
  * @typedef {object} BookmarkEntry
  * @property {object} notice

@@ -6,8 +6,6 @@ import { getDistrictKey, parseDistrictKey, REGION_CODES } from './regions.js';
 import { createQueryMatcher, createSiteSearch } from './search.js';
 import { getStatus, isListed } from './status.js';
 
-export * from './offerFilters.js';
-
 /** The allowed values of each multi-select filter, other than `districts`. */
 export const FILTER_OPTIONS = {
   types: HOUSING_TYPES,

@@ -27,7 +27,7 @@ test('every source directory is listed, declares its role and has a display name
     if (role === 'AGENCY') assert.equal(parseIssuer(source.toLowerCase()), source);
   }
   for (const locale of LOCALES) {
-    const catalog = JSON.parse(readFileSync(new URL(`../../../../src/i18n/${locale}/sources.json`, import.meta.url)));
+    const catalog = JSON.parse(readFileSync(new URL(`../../../../src/i18n/${locale}.json`, import.meta.url)));
     assert.deepEqual(Object.keys(catalog.source).sort(), SOURCE_NAMES.toSorted());
   }
 });
