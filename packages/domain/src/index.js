@@ -8,6 +8,7 @@ export * from './coalesceCalls.js';
 export * from './comparison.js';
 export * from './dates.js';
 export * from './deadlines.js';
+export * from './documentPages.js';
 export * from './eligibility/index.js';
 export * from './enums.js';
 export * from './filters.js';

@@ -1,4 +1,4 @@
-import { formatInteger } from '@munpae/domain';
+import { formatInteger, getPageKeyFact } from '@munpae/domain';
 import { formatTable } from '../operations/formatTable.js';
 import { isDocumentCaution } from './applying/removeDocumentFacts.js';
 
@@ -36,7 +36,10 @@ export function formatOutcome({ group: { id }, notice, defect }) {
   if (!document) return `${id}: stored; nothing is shown until its other documents are attached too`;
   const namedTypes = unitTypes.filter(({ name }) => name);
   const pricedCount = namedTypes.filter(({ amounts }) => amounts.some(({ documentPage }) => documentPage)).length;
-  const parts = [...Object.keys(document.pages), `rents of ${pricedCount} of ${namedTypes.length} unit types`];
+  const parts = [
+    ...new Set(Object.keys(document.pages).map(getPageKeyFact)),
+    `rents of ${pricedCount} of ${namedTypes.length} unit types`,
+  ];
   const ownCautions = cautions.filter(isDocumentCaution);
   return [`${id} shows: ${parts.join(', ')}`, ...ownCautions.map((caution) => `  Caution: ${caution}`)].join('\n');
 }

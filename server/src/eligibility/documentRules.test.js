@@ -91,3 +91,12 @@ test('a document gives no firm answer on a notice for a particular group', () =>
   const notice = addDocument({ ...YOUTH_NOTICE, title: '새빛 창업지원주택' }, WAIVERS);
   assert.equal(getStatus(notice, createSingleProfile()), REVIEW);
 });
+
+test("an asset limit cites its own page, or else that of the document's first limit", () => {
+  const getPage = (pages) => {
+    const notice = { ...YOUTH_NOTICE, document: { totalAssetLimitsKrw: [108e6, 251e6], pages } };
+    return findReason(notice, createSingleProfile(), 'TOTAL_ASSETS').documentPage;
+  };
+  assert.equal(getPage({ totalAssetLimitsKrw: 7, 'totalAssetLimitsKrw.251000000': 9 }), 9);
+  assert.equal(getPage({ totalAssetLimitsKrw: 7, 'totalAssetLimitsKrw.108000000': 9 }), 7);
+});

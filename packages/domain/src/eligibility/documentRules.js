@@ -1,4 +1,5 @@
 // The facts of `notice.document` replace the standard rules. A replaced rule has `isFromDocument` and `documentPage`.
+import { getValuePageKey } from '../documentPages.js';
 import { REGIONS } from '../regions.js';
 
 // The largest relative change of an asset limit between two years, with which a printed limit finds its category.
@@ -6,18 +7,24 @@ const MAX_LIMIT_DEVIATION = 0.1;
 // Agencies round the 10% and 20% birth add-ons differently, so these factors are upper bounds.
 const MAX_CHILD_BONUS_FACTORS = [1, 1.11, 1.21];
 
-const citeDocument = (rule, { pages }, fact, changes) => ({
+const citeDocument = (rule, { pages }, pageKey, changes) => ({
   ...rule,
   isFromDocument: true,
-  documentPage: pages?.[fact],
+  documentPage: pages?.[pageKey],
   ...changes,
 });
+
+function getAmountPageKey({ pages }, fact, amountKrw) {
+  const key = getValuePageKey(fact, amountKrw);
+  return pages?.[key] ? key : fact;
+}
 
 /** The document gives a base limit between `minKrw` and `maxKrw`, and not its birth add-ons. */
 function replaceBaseLimit(rule, document, fact, minKrw, maxKrw = minKrw) {
   const { amountsKrw } = rule.limit;
-  if (minKrw === amountsKrw[0] && maxKrw === minKrw) return citeDocument(rule, document, fact);
-  return citeDocument(rule, document, fact, {
+  const pageKey = getAmountPageKey(document, fact, minKrw);
+  if (minKrw === amountsKrw[0] && maxKrw === minKrw) return citeDocument(rule, document, pageKey);
+  return citeDocument(rule, document, pageKey, {
     limit: { ...rule.limit, amountsKrw: [minKrw] },
     maxLimit: { amountsKrw: MAX_CHILD_BONUS_FACTORS.map((factor) => Math.ceil(maxKrw * factor)) },
   });
@@ -94,7 +101,11 @@ function listAddedRules(document, standardRules) {
   return entries
     .filter(([kind, , amountKrw]) => amountKrw && !standardRules.some((rule) => rule.kind === kind))
     .map(([kind, fact, amountKrw]) =>
-      citeDocument({ kind, limit: { amountsKrw: [amountKrw] }, hasExceptions: true }, document, fact),
+      citeDocument(
+        { kind, limit: { amountsKrw: [amountKrw] }, hasExceptions: true },
+        document,
+        getAmountPageKey(document, fact, amountKrw),
+      ),
     );
 }
 

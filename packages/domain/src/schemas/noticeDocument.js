@@ -26,6 +26,7 @@ export const noticeDocumentSchema = v.strictObject({
   ),
   pages: describeSchema(
     v.record(v.string(), quantitySchema),
-    'The page of each fact above, and of each Notice field that the document filled, by field name.',
+    'The page of each fact above, and of each Notice field that the document filled, by field name. ' +
+      '`totalAssetLimitsKrw.<amount>` is set for a limit on another page than the first.',
   ),
 });

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { noticeDocumentSchema } from '@munpae/domain';
+import { getPageKeyFact, noticeDocumentSchema } from '@munpae/domain';
 import { isAgencySource } from '../../ingestion/aliases.js';
 import { compactValue } from '../../ingestion/merging/compactValue.js';
 import { pickFields } from '../../ingestion/merging/scheduleFields.js';
@@ -63,13 +63,14 @@ export function applyDocument(content, { records, documentsByAlias, fieldAliases
     Object.assign(notice, changes.at(-1).values);
   }
   const factNames = ELIGIBILITY_FACTS.filter((name) => name in extraction.facts);
+  const pageKeys = Object.keys(extraction.pages).filter((key) => factNames.includes(getPageKeyFact(key)));
   return compactValue({
     ...notice,
     cautions: [...changes.flatMap(({ cautions = [] }) => cautions), ...content.cautions],
     document: {
       url: documents[0].fileUrl || listLatestRecords(records).flatMap(listNoticeFiles)[0]?.url,
       ...pickFields(extraction.facts, factNames),
-      pages: Object.assign(pickFields(extraction.pages, factNames), ...changes.map(({ pages }) => pages)),
+      pages: Object.assign(pickFields(extraction.pages, pageKeys), ...changes.map(({ pages }) => pages)),
     },
   });
 }

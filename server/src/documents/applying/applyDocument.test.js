@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 import { createRecord } from '../../ingestion/fixtures.js';
 import { assertFields } from '../../ingestion/sources/fixtures.js';
 import { SCHEDULE } from '../fixtures.js';
+import { readDocument } from '../reading/readDocument.js';
 import { applyExtraction, createFile, createLhRecord, createStoredDocument, mergeWithDocuments } from './fixtures.js';
 import { removeDocumentFacts } from './removeDocumentFacts.js';
 
@@ -142,5 +143,18 @@ describe('revisions', () => {
       ...WAIVER,
       pages: { isIncomeTestWaived: 7 },
     });
+  });
+});
+
+test('publishes the page of each asset limit', () => {
+  const pdfPages = ['• 대학생 총자산가액 10,800만원 이하', '• 청년 총자산가액 25,100만원 이하'].map((text) => ({
+    width: 595,
+    height: 842,
+    fragments: [{ text, left: 50, right: 300, y: 100, size: 10 }],
+  }));
+  assert.deepEqual(applyExtraction(readDocument(pdfPages), createLhRecord()).document.pages, {
+    isAssetTestWaived: 1,
+    totalAssetLimitsKrw: 1,
+    'totalAssetLimitsKrw.251000000': 2,
   });
 });

@@ -20,12 +20,12 @@ export const createFile = (fileId) => ({
 export const createLhRecord = (overrides) =>
   createRecord('LH:1', { hasDetail: true, applyStart: '2027-01-18', attachments: [createFile(1)], ...overrides });
 
-/** Returns a StoredDocument of `record` with every fact on page 7. */
-export const createStoredDocument = (record, { facts = {}, rents = [] }) => ({
+/** Returns a StoredDocument of `record`. Without `pages`, every fact is on page 7. */
+export const createStoredDocument = (record, { facts = {}, rents = [], pages }) => ({
   alias: getAlias(record),
   fileUrl: record.attachments?.[0].url ?? '',
   revision: getRevision(record),
-  extraction: { facts, rents, pages: Object.fromEntries(Object.keys(facts).map((name) => [name, 7])) },
+  extraction: { facts, rents, pages: pages ?? Object.fromEntries(Object.keys(facts).map((name) => [name, 7])) },
 });
 
 /** Merges `sourceRecords`, applies `documents`, and asserts that the result may be published. */

@@ -117,6 +117,21 @@ function readIncomeFacts(pages, waivers) {
   return { isIncomeTestWaived: createFinding(false, incomeLimitPercents ?? match), incomeLimitPercents };
 }
 
+/** Returns the Finding of the ascending amounts of `limits`, which each category can print on its own page. */
+function createLimitsFinding(limits) {
+  const amounts = listUnique(limits.map(({ value }) => value)).sort((first, second) => first - second);
+  const finding = createFinding(amounts, limits[0]);
+  const otherPageItems = amounts
+    .map((amount) =>
+      createFinding(
+        amount,
+        limits.find(({ value }) => value === amount),
+      ),
+    )
+    .filter(({ page }) => page !== finding.page);
+  return otherPageItems.length > 0 ? { ...finding, otherPageItems } : finding;
+}
+
 function readAssetFacts(pages, waivers) {
   if (waivers.assets) return { isAssetTestWaived: createFinding(true, waivers.assets) };
   const [realEstateLimit] = searchLimits(pages, REAL_ESTATE_PATTERN, ASSET_RANGE_KRW);
@@ -124,11 +139,10 @@ function readAssetFacts(pages, waivers) {
   const limits = listAssetLimits(pages, printedLimits).filter(({ value }) => value !== realEstateLimit?.value);
   // One merged cell can waive both tests, and then only the income test stands beside it in the text.
   if (waivers.income && !limits.some(({ after }) => /^\(.{0,6}동일/.test(after))) return {};
-  const amounts = listUnique(limits.map(({ value }) => value)).sort((first, second) => first - second);
   const mayBeIncomplete = hasUnreadLimit(pages, limits) || hasAmbiguousLimit(pages, limits, printedLimits);
   return {
     isAssetTestWaived: createFinding(false, limits[0] ?? realEstateLimit),
-    totalAssetLimitsKrw: mayBeIncomplete ? undefined : createFinding(amounts, limits[0]),
+    totalAssetLimitsKrw: mayBeIncomplete ? undefined : createLimitsFinding(limits),
   };
 }
 

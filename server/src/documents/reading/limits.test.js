@@ -68,7 +68,11 @@ describe('asset and car limits', () => {
 
   test('lists the limit of each category, with the first page', () => {
     const pages = createTextPages('행복주택', '총자산가액 34,500만원 이하', '총자산가액이 10,800만원 이하');
-    assert.deepEqual(readLimits(pages).totalAssetLimitsKrw, { value: [108_000_000, 345_000_000], page: 2 });
+    assert.deepEqual(readLimits(pages).totalAssetLimitsKrw, {
+      value: [108_000_000, 345_000_000],
+      page: 2,
+      otherPageItems: [{ value: 108_000_000, page: 3 }],
+    });
     assert.deepEqual(
       readValues('총자산 기준 검증 안 함 34,500만원 이하 25,100만원 이하').totalAssetLimitsKrw,
       [251_000_000, 345_000_000],

@@ -1,3 +1,4 @@
+import { getValuePageKey } from '@munpae/domain/documentPages';
 import { readContactPhone } from './contactPhone.js';
 import { buildCells, buildLayout } from './layout.js';
 import { readLimits } from './limits.js';
@@ -20,7 +21,7 @@ import { createFinding } from './textSearch.js';
  * @typedef {object} Extraction
  * @property {Record<string, unknown>} facts Only those that are certain; docs/documents.md lists them
  * @property {Rent[]} rents
- * @property {Record<string, number>} pages The first page of each fact, and of `rents`
+ * @property {Record<string, number>} pages The first page of each fact, and of `rents`. See also `getValuePageKey`
  */
 
 function readMethodFacts(pages) {
@@ -36,6 +37,11 @@ function readMethodFacts(pages) {
   };
 }
 
+const listPageEntries = ([name, { page, otherPageItems = [] }]) => [
+  [name, page],
+  ...otherPageItems.map((item) => [getValuePageKey(name, item.value), item.page]),
+];
+
 /**
  * @param {import('./pdfPages.js').PdfPage[]} pdfPages
  * @returns {Extraction}
@@ -50,7 +56,7 @@ export function readDocument(pdfPages) {
     contactPhone: readContactPhone(layout.pages),
   }).filter(([, finding]) => finding?.value != null);
   const rents = readRents(layout);
-  const pages = Object.fromEntries(findings.map(([name, { page }]) => [name, page]));
+  const pages = Object.fromEntries(findings.flatMap(listPageEntries));
   return {
     facts: Object.fromEntries(findings.map(([name, { value }]) => [name, value])),
     rents,

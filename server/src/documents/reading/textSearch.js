@@ -1,5 +1,6 @@
 /**
- * @typedef {{ value: unknown, page: number }} Finding A fact and the page that states it
+ * @typedef {{ value: unknown, page: number, otherPageItems?: Finding[] }} Finding A fact and the page that states it.
+ *   `otherPageItems` are the elements of a list `value` that another page states
  * @typedef {{ text: string, groups: string[], before: string, after: string, page: number }} TextMatch
  */
 
