@@ -1,5 +1,5 @@
 import { isValidDate, isValidTime } from '@munpae/domain/dates';
-import { normalizeField } from './text.js';
+import { normalizeField, replaceRemarks } from './text.js';
 
 // Years outside this range, such as 0001, 2099 and 9999, are placeholders for an undecided date.
 const MIN_YEAR = 2000;
@@ -19,8 +19,7 @@ const padNumber = (value) => String(value).padStart(2, '0');
 
 // Parentheses hold weekdays and remarks such as a lunch break.
 const removeRemarks = (value) =>
-  normalizeField(value)
-    .replace(/\([^)]*\)/g, ' ')
+  replaceRemarks(normalizeField(value), ' ')
     .replace(/[※*].*/, '')
     .replace(/\s+/g, ' ')
     .trim();

@@ -105,3 +105,7 @@ const PERIODS = {
 for (const [text, expected] of Object.entries(PERIODS)) {
   test(`period "${text}"`, () => assert.deepEqual(Object.values(parsePeriod(text)), expected));
 }
+
+test('a date before many unclosed parentheses is unknown', () => {
+  assert.equal(parseDate(`2027.01.18(월) ${'('.repeat(1_000_000)}`), null);
+});

@@ -53,15 +53,17 @@ export function listItems(value) {
 export const listStatements = (values) =>
   listUnique(values.flatMap(listItems).flatMap((item) => removeBullet(item).split(SENTENCE_BOUNDARY_PATTERN)));
 
-const listSentences = (values) =>
+// The length is tested first, because SENTENCE_END_PATTERN is quadratic.
+const listSentences = (values, maxLength) =>
   listStatements(values).filter(
-    (sentence) => SENTENCE_END_PATTERN.test(sentence) && !DEPENDENT_SENTENCE_PATTERN.test(sentence),
+    (sentence) =>
+      sentence.length <= maxLength && SENTENCE_END_PATTERN.test(sentence) && !DEPENDENT_SENTENCE_PATTERN.test(sentence),
   );
 
 /** Selects a few whole, short sentences from an agency's notes. A cut sentence could say the opposite. */
 export function parseCautions(values) {
-  const candidates = listSentences(values).filter(
-    (sentence) => sentence.length <= MAX_CAUTION_LENGTH && !BOILERPLATE_PATTERN.test(sentence),
+  const candidates = listSentences(values, MAX_CAUTION_LENGTH).filter(
+    (sentence) => !BOILERPLATE_PATTERN.test(sentence),
   );
   const getTopic = (sentence) => CAUTION_TOPICS.find((topic) => topic.test(sentence));
   const cautions = CAUTION_TOPICS.map((topic) => candidates.find((sentence) => getTopic(sentence) === topic));
@@ -70,8 +72,8 @@ export function parseCautions(values) {
 
 /** Returns the sentence of an agency's notes that says who may apply, as a list of at most one line. */
 export const findEligibilitySentences = (values) =>
-  listSentences(values)
-    .filter((sentence) => sentence.length <= MAX_ELIGIBILITY_LENGTH && ELIGIBILITY_SENTENCE_PATTERN.test(sentence))
+  listSentences(values, MAX_ELIGIBILITY_LENGTH)
+    .filter((sentence) => ELIGIBILITY_SENTENCE_PATTERN.test(sentence))
     .slice(0, 1);
 
 /** Returns `heading: requirement` on one line, or null without a requirement. */

@@ -29,3 +29,8 @@ test('a long correction reason ends after a whole line or word', () => {
   assert.match(parseCorrectionReason(['2027.4.29. '.repeat(40)]), /^(2027\.4\.29\. ){17}2027\.4\.29\.…$/);
   assert.equal(parseCorrectionReason([]), null);
 });
+
+test('skips a very long sentence with many unclosed remarks', () => {
+  const caution = '중복 신청하면 모두 무효가 됩니다.';
+  assert.deepEqual(parseCautions(['니다('.repeat(300_000), caution]), [caution]);
+});

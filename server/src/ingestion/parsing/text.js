@@ -31,3 +31,7 @@ export function parseIdentifier(value) {
 
 /** Returns a type code with `length` digits. A code that arrives as a JSON number has lost its leading zeros. */
 export const parseCode = (value, length) => normalizeField(value).padStart(length, '0');
+
+/** Replaces each remark in parentheses. Matching an unclosed one too keeps the time linear. */
+export const replaceRemarks = (text, replacement) =>
+  text.replace(/\([^)]*\)?/g, (remark) => (remark.endsWith(')') ? replacement : remark));

@@ -52,3 +52,7 @@ for (const rawTitle of [
     assert.deepEqual([title, revisionKind], [rawTitle, 'ORIGINAL']);
   });
 }
+
+test('reads a title with a long run of separators', () => {
+  assert.equal(parseTitle(`새빛${'_'.repeat(500_000)}주택 정정공고`).revisionKind, 'CORRECTION');
+});

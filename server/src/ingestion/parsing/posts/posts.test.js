@@ -251,3 +251,7 @@ test('a channel that the post rules out is not a method', () => {
   assert.deepEqual(listKinds('○ 등기우편 접수(일반우편 접수 불가)'), ['POSTAL']);
   assert.deepEqual(listKinds('○ 신청방법 : 거주지 동 주민센터 접수'), ['IN_PERSON']);
 });
+
+test('a line with thousands of dates makes the application period unknown', () => {
+  assert.equal(parsePost([PERIOD_LINE, `■ 2순위 접수 : ${'2027. 1. 21. , '.repeat(20_000)}`]).applyEnd, null);
+});

@@ -1,4 +1,5 @@
 // Decides which stage each period of a board post belongs to, from its label and the headings above it.
+import { replaceRemarks } from '../text.js';
 import { listUnique, removeDuplicates } from '../values.js';
 import { findPeriods } from './periods.js';
 
@@ -51,8 +52,11 @@ const KNOWN_WORDS_PATTERN = new RegExp(
   'gi',
 );
 
+// The label of a period depends on all text before it, so the time is quadratic in this count.
+const MAX_PERIODS_PER_LINE = 50;
+
 const removeSpaces = (text) => text.replaceAll(' ', '');
-const removeRemarks = (label) => label.replace(/\([^)]*\)|[[\]<>]/g, '');
+const removeRemarks = (label) => replaceRemarks(label, '').replace(/[[\]<>]/g, '');
 const hasUnknownWords = (label) => removeRemarks(label).replace(KNOWN_WORDS_PATTERN, '') !== '';
 const isSentence = (label) => /니다|세요/.test(label);
 
@@ -160,9 +164,15 @@ function findMistypedPeriods(text) {
   return prefix ? [{ prefix, text: '', suffix: '' }] : [];
 }
 
+/** A line with more than MAX_PERIODS_PER_LINE periods has one empty period, like a mistyped one. */
+function listLinePeriods(text) {
+  const periods = findPeriods(text);
+  if (periods.length > MAX_PERIODS_PER_LINE) return [{ prefix: periods[0].prefix, text: '', suffix: '' }];
+  return periods.length > 0 ? periods : findMistypedPeriods(text);
+}
+
 function listLineStages(line) {
-  const readablePeriods = findPeriods(line.text);
-  const periods = readablePeriods.length > 0 ? readablePeriods : findMistypedPeriods(line.text);
+  const periods = listLinePeriods(line.text);
   const headings = periods.length > 0 && listHeadings(line);
   return periods.flatMap(({ text }, index) => {
     const ownLabels = headings && listOwnLabels(line, periods, index);
