@@ -9,6 +9,9 @@ const KOREA_OFFSET_MS = 9 * HOUR_MS;
 const parseUtcDate = (date) => Date.UTC(+date.slice(0, 4), +date.slice(5, 7) - 1, +date.slice(8, 10));
 const formatUtcDate = (timestamp) => new Date(timestamp).toISOString().slice(0, 10);
 
+/** Returns the `YYYY-MM-DD` of a four-digit year, a month and a day, as numbers or digits. It may be invalid. */
+export const joinDateParts = (...parts) => parts.map((part) => String(part).padStart(2, '0')).join('-');
+
 export const isValidDate = (value) =>
   typeof value === 'string' && /^\d{4}-\d{2}-\d{2}$/.test(value) && formatUtcDate(parseUtcDate(value)) === value;
 

@@ -1,7 +1,8 @@
+import { END_OF_DAY } from './dates.js';
 import { isClosed } from './status.js';
 
 // An unknown closing time sorts after every known one of that day.
-const UNKNOWN_TIME = '24:00';
+const UNKNOWN_TIME = END_OF_DAY;
 
 /** Orders strings by code unit, which is chronological for dates and times. */
 export const compareStrings = (first, second) => (first < second ? -1 : first > second ? 1 : 0);

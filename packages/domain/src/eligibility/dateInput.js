@@ -1,4 +1,4 @@
-import { isValidDate } from '../dates.js';
+import { isValidDate, joinDateParts } from '../dates.js';
 
 const DATE_PATTERNS = [
   /^(\d{4}|\d{2})(\d{2})(\d{2})$/,
@@ -28,7 +28,7 @@ export function parseDateInput(input, { minDate, maxDate }) {
 
   const [, year, month, day] = match;
   const dates = (year.length === 4 ? [year] : [`19${year}`, `20${year}`])
-    .map((fullYear) => `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`)
+    .map((fullYear) => joinDateParts(fullYear, month, day))
     .filter(isValidDate);
   if (dates.length === 0) return { error: 'DATE_NONEXISTENT' };
   const datesInRange = dates.filter((date) => date >= minDate && date <= maxDate);

@@ -1,5 +1,5 @@
-import { addDays, getWeekday, isValidDate } from '@munpae/domain/dates';
-import { parseDate, parseDateTime } from '../../ingestion/parsing/dates.js';
+import { addDays, isValidDate, joinDateParts } from '@munpae/domain/dates';
+import { matchesWeekday, parseDate, parseDateTime } from '../../ingestion/parsing/dates.js';
 import { groupBy } from '../../ingestion/parsing/values.js';
 import { searchPages } from './textSearch.js';
 
@@ -12,7 +12,6 @@ import { searchPages } from './textSearch.js';
  * @property {boolean} isOffline Whether it is labelled as a day for visits or post
  */
 
-const WEEKDAYS = '일월화수목금토';
 const MAX_DAYS_AFTER_POSTING = 800;
 
 const POSTING_DATE_PATTERN = /(?<!최초(?:입주자)?(?:모집)?)공고일[은:([']{0,3}((?:20)?\d\d[.년]\d\d?[.월]\d\d?)/g;
@@ -37,12 +36,13 @@ export function readPostingDate(pages) {
 }
 
 function resolveDate([, year, month, day, , weekday], earlierDate, postedAt) {
-  const formatDate = (fullYear) => `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   const baseYear = Number((postedAt ?? earlierDate)?.slice(0, 4));
   const candidates = year ? [year.padStart(4, '20')] : [baseYear, baseYear + 1];
-  const date = candidates.map(formatDate).find((candidate) => year || candidate >= (postedAt ?? earlierDate));
+  const date = candidates
+    .map((fullYear) => joinDateParts(fullYear, month, day))
+    .find((candidate) => year || candidate >= (postedAt ?? earlierDate));
   const isPlausible = !postedAt || (date >= postedAt && date <= addDays(postedAt, MAX_DAYS_AFTER_POSTING));
-  return isValidDate(date) && isPlausible && (!weekday || WEEKDAYS[getWeekday(date)] === weekday) ? date : null;
+  return isValidDate(date) && isPlausible && matchesWeekday(date, weekday) ? date : null;
 }
 
 function parseClosingTime(date, textAfter, isRangeEnd) {

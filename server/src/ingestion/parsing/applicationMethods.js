@@ -1,3 +1,4 @@
+import { END_OF_DAY } from '@munpae/domain';
 import { parseText } from './text.js';
 import { findMaximum, findMinimum, removeDuplicates } from './values.js';
 
@@ -81,7 +82,7 @@ export function addInPersonEntry(entries, methods) {
   const method = methods.find(({ kind }) => kind === 'IN_PERSON');
   const period = method && findCommonPeriod([method]);
   const closesLater = ({ endDate, endTime }) =>
-    endDate > period.endDate || (endDate === period.endDate && (endTime ?? '24:00') > period.endTime);
+    endDate > period.endDate || (endDate === period.endDate && (endTime ?? END_OF_DAY) > period.endTime);
   if (!period || !entries.some(closesLater)) return entries;
   const defaultLabel = findCommonPeriod(entries) && ONLINE_WINDOW_LABEL;
   return [

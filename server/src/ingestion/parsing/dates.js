@@ -1,4 +1,4 @@
-import { isValidDate, isValidTime } from '@munpae/domain/dates';
+import { getWeekday, isValidDate, isValidTime, joinDateParts } from '@munpae/domain/dates';
 import { normalizeField, replaceRemarks } from './text.js';
 
 // Years outside this range, such as 0001, 2099 and 9999, are placeholders for an undecided date.
@@ -14,6 +14,12 @@ const TIME_PATTERN = /^(오전|오후)? ?(\d\d?) ?(?:: ?(\d\d)(?::\d\d(?:\.\d+)?
 const RANGE_SEPARATOR_PATTERN = /부터(?: ?~)?|[~∼〜–—]| - /;
 
 const UNKNOWN_DATE_TIME = { date: null, time: null };
+
+/** The syllable of each weekday, from Sunday. */
+export const WEEKDAYS = '일월화수목금토';
+
+/** Whether a valid `date` falls on the printed `weekday`, or none is printed. */
+export const matchesWeekday = (date, weekday) => !weekday || WEEKDAYS[getWeekday(date)] === weekday;
 
 const padNumber = (value) => String(value).padStart(2, '0');
 
@@ -44,7 +50,7 @@ function parseTime(value, { isClosing = false } = {}) {
 }
 
 function createDateTime([year, month, day], timeText, options) {
-  const date = `${year}-${padNumber(month)}-${padNumber(day)}`;
+  const date = joinDateParts(year, month, day);
   // Other trailing text, such as a second date or a foreign time zone, changes what the date means.
   const hasUnknownSuffix = timeText !== '' && !TIME_PATTERN.test(timeText);
   if (hasUnknownSuffix || year < MIN_YEAR || year > MAX_YEAR || !isValidDate(date)) return UNKNOWN_DATE_TIME;

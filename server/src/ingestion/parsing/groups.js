@@ -1,5 +1,5 @@
 import { APPLICANT_GROUPS, getRentalProgram } from '@munpae/domain';
-import { normalizeField } from './text.js';
+import { joinWords } from './text.js';
 
 // 노부모부양 is absent on purpose: that supply is for the supporting child, not for the elderly parent.
 const GROUP_PATTERNS = {
@@ -34,7 +34,7 @@ const THEMED_PATTERN = /특화|창업|예술인/;
 
 /** Returns the applicant groups that labels such as `16A(대학생,청년)` name. */
 export function parseGroups(labels) {
-  const text = labels.map(normalizeField).join('|').replaceAll(' ', '');
+  const text = joinWords(...labels);
   return APPLICANT_GROUPS.filter((group) => GROUP_PATTERNS[group].test(text));
 }
 

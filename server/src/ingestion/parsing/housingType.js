@@ -1,6 +1,4 @@
-import { normalizeField } from './text.js';
-
-const joinWords = (...values) => values.map(normalizeField).join('|').replaceAll(' ', '');
+import { joinWords } from './text.js';
 
 // `(운영기관 : …)` only names the operator, and `입주자 및 운영기관 모집` is also for residents.
 const OPERATOR_RECRUITMENT_PATTERN =

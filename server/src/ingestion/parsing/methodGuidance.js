@@ -1,7 +1,7 @@
 // Reads what an agency's free text says about the ways to apply.
 import { parsePeriod } from './dates.js';
 import { listLines, listStatements, removeBullet } from './prose.js';
-import { listUnique, removeDuplicates } from './values.js';
+import { getOnlyValue, listUnique, removeDuplicates } from './values.js';
 
 // 모바일 alone is absent: `모바일 청약 불가` leaves the website open.
 const KIND_PATTERNS = { ONLINE: /인터넷|온라인|청약 ?플러스/, IN_PERSON: /현장|방문|센터에서/, POSTAL: /우편/ };
@@ -78,8 +78,6 @@ function listLabelledValues(texts, linePattern, kind) {
   });
 }
 
-const getOnlyValue = (values) => (values.length === 1 ? values[0] : null);
-
 /**
  * @typedef {object} MethodGuidance
  * @property {string[]} kinds the ways to apply that the texts name
@@ -103,7 +101,7 @@ export function parseMethodGuidance(texts) {
     (kind) => kind !== 'IN_PERSON' || !restriction,
   );
   const isAtCommunityCenter = inPersonStatements.some((statement) => COMMUNITY_CENTER_PATTERN.test(statement));
-  const findAddress = (kind) => getOnlyValue(listUnique(listLabelledValues(texts, ADDRESS_LINE_PATTERN, kind)));
+  const findAddress = (kind) => getOnlyValue(listLabelledValues(texts, ADDRESS_LINE_PATTERN, kind));
   const periods = listLabelledValues(texts, PERIOD_LINE_PATTERN, 'IN_PERSON').map(parsePeriod);
   return {
     kinds: listUnique(mentions.map(({ kind }) => kind)).filter((kind) => !deniedKinds.includes(kind)),

@@ -14,6 +14,11 @@ export function parseText(value) {
 /** Returns a field for pattern matching: full-width digits and signs become ASCII, and a missing value ''. */
 export const normalizeField = (value) => parseText(value)?.normalize('NFKC') ?? '';
 
+export const removeSpaces = (text) => text.replaceAll(' ', '');
+
+/** Returns normalised fields without spaces, joined so that no word matches across two of them. */
+export const joinWords = (...values) => removeSpaces(values.map(normalizeField).join('|'));
+
 /** Cuts text between words, so that no date or amount loses digits. */
 export const truncateText = (text, maxLength) =>
   text.length <= maxLength

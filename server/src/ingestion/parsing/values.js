@@ -11,6 +11,12 @@ export const listRows = (dataset) => [dataset].flat().filter(isObject);
 /** Returns the distinct known values, in their first order. */
 export const listUnique = (values) => [...new Set(values)].filter((value) => value != null);
 
+/** Returns the one distinct known value, or null if there are several or none. */
+export function getOnlyValue(values) {
+  const uniqueValues = listUnique(values);
+  return uniqueValues.length === 1 ? uniqueValues[0] : null;
+}
+
 /** Returns the smallest known number, date or time, or null. */
 export const findMinimum = (values) => listUnique(values).sort(compareStrings)[0] ?? null;
 

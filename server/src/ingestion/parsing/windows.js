@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { compareStrings } from '@munpae/domain';
 import { parseGroups } from './groups.js';
+import { removeSpaces } from './text.js';
 import { findMinimum, groupBy, listUnique, sortByContent } from './values.js';
 
 // Bookmarks store a window's id, so it derives from who applies in the window and never from its dates.
@@ -21,7 +22,6 @@ const WINDOW_KINDS = [
 const UNNAMED_KIND = { id: 'site' };
 const UNNAMED_LABEL = '그 밖의 접수';
 
-const removeSpaces = (text) => text.replaceAll(' ', '');
 const hashLabel = (label) => createHash('sha256').update(removeSpaces(label)).digest('hex').slice(0, 8);
 
 function getKind({ label }) {

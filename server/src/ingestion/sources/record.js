@@ -2,7 +2,7 @@ import { resolveGroups } from '../parsing/groups.js';
 import { isCompanySupply, isOperatorRecruitment } from '../parsing/housingType.js';
 import { resolveSchedule } from '../parsing/schedule.js';
 import { sortUnitTypes } from '../parsing/unitTypes.js';
-import { listUnique, removeDuplicates } from '../parsing/values.js';
+import { getOnlyValue, listUnique, removeDuplicates } from '../parsing/values.js';
 import { getResultsUrl } from './definitions.js';
 
 const REQUIRED_FIELDS = { sourceId: 'INVALID_ID', title: 'INVALID_TITLE', postedAt: 'INVALID_POSTING_DATE' };
@@ -66,7 +66,6 @@ export function createRecord({ groupLabels = [], isClosedEarly, placeholderYear,
   if (isCompanySupply(fields.title)) return createExclusion('EXCLUDED_COMPANY_SUPPLY');
 
   const sites = removeDuplicates(fields.sites).filter((site) => site && Object.values(site).some(Boolean));
-  const siteNames = listUnique(sites.map(({ name }) => name));
   const record = {
     revisedAt: fields.postedAt,
     originalPostedAt: null,
@@ -92,7 +91,7 @@ export function createRecord({ groupLabels = [], isClosedEarly, placeholderYear,
     cautions: [],
     ...fields,
     sites,
-    complexName: siteNames.length === 1 ? siteNames[0] : null,
+    complexName: getOnlyValue(sites.map(({ name }) => name)),
     provinceNames: listUnique(fields.provinceNames),
     applicantGroups: resolveGroups(fields, groupLabels),
     unitTypes: listUnitTypes(fields),

@@ -2,7 +2,7 @@
 import { parseMethodGuidance } from '../methodGuidance.js';
 import { parsePhone } from '../phone.js';
 import { parseUrl } from '../url.js';
-import { listUnique } from '../values.js';
+import { getOnlyValue, listUnique } from '../values.js';
 import { listPostLines } from './outline.js';
 import { getLabel, isAboutLaterStage, listChannels, listStages } from './stages.js';
 
@@ -33,8 +33,6 @@ function listValues(lines, labelPattern) {
     return text.includes(':') && labelPattern.test(getLabel(text)) ? [text.replace(/^[^:]*: ?/, '')] : [];
   });
 }
-
-const getOnlyValue = (values) => (listUnique(values).length === 1 ? values[0] : null);
 
 const findSupply = (lines) =>
   getOnlyValue(

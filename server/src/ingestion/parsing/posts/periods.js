@@ -1,8 +1,7 @@
 // Finds the periods in a line of a board post, and reads them in spite of misprinted years.
-import { addDays, countDaysBetween, END_OF_DAY, getWeekday, isValidDate } from '@munpae/domain';
-import { parsePeriod } from '../dates.js';
+import { addDays, countDaysBetween, END_OF_DAY, isValidDate, joinDateParts } from '@munpae/domain';
+import { matchesWeekday, parsePeriod, WEEKDAYS } from '../dates.js';
 
-const WEEKDAYS = '일월화수목금토';
 const DATE = String.raw`(?:['‘’\x60] ?)?(?:(\d{4}|[2-9]\d) ?[-./년] ?)?(1[0-2]|0?[1-9]) ?([-./월]) ?(\d\d?)(?![\d:시]| ?순위)(?: ?[.일])?(?: ?\( ?([${WEEKDAYS}]) ?\)\.?)?`;
 const TIME = String.raw`(?:오[전후] ?)?\d\d?(?: ?: ?\d\d(?::\d\d)?|시(?!간)(?: ?\d\d?분)?)(?!\d)`;
 const SEPARATOR = String.raw`(?: ?부터(?: ?~)?| ?[~∼〜–—-]) ?`;
@@ -57,25 +56,24 @@ export function findPeriods(line) {
   });
 }
 
-const formatDate = (year, month, day) => `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-
 /**
  * Returns `{ date, isMisprinted }`, or null. A year that is absent, or that puts the date outside `range`, is replaced by
  * the one that puts it inside, if the weekday agrees. Without a weekday only an end before its start is repaired.
  */
 function resolveDate(text, [earliestDate, latestDate], { isEnd }) {
   const [, year, month, , day, weekday] = text.match(DATE_PATTERN);
-  const hasWeekday = (date) => !weekday || WEEKDAYS[getWeekday(date)] === weekday;
   const isInRange = (date) => isValidDate(date) && date >= earliestDate && date <= latestDate;
   const nearestDate = [0, 1]
-    .map((offset) => formatDate(+earliestDate.slice(0, 4) + offset, month, day))
+    .map((offset) => joinDateParts(+earliestDate.slice(0, 4) + offset, month, day))
     .find(isInRange);
-  const writtenDate = year ? formatDate(year.padStart(4, '20'), month, day) : nearestDate;
+  const writtenDate = year ? joinDateParts(year.padStart(4, '20'), month, day) : nearestDate;
   if (!isValidDate(writtenDate)) return null;
-  if (isInRange(writtenDate)) return { date: writtenDate, isMisprinted: !hasWeekday(writtenDate) };
+  if (isInRange(writtenDate)) return { date: writtenDate, isMisprinted: !matchesWeekday(writtenDate, weekday) };
   // Winners can be announced a year after the notice, and some waiting lists stay open as long.
-  if (writtenDate > latestDate && (weekday ? hasWeekday(writtenDate) : !nearestDate)) return { date: writtenDate };
-  const isRepairable = nearestDate && (weekday ? hasWeekday(nearestDate) : isEnd && writtenDate < earliestDate);
+  if (writtenDate > latestDate && (weekday ? matchesWeekday(writtenDate, weekday) : !nearestDate))
+    return { date: writtenDate };
+  const isRepairable =
+    nearestDate && (weekday ? matchesWeekday(nearestDate, weekday) : isEnd && writtenDate < earliestDate);
   return isRepairable ? { date: nearestDate, isMisprinted: true } : null;
 }
 

@@ -1,5 +1,5 @@
 // Decides which stage each period of a board post belongs to, from its label and the headings above it.
-import { replaceRemarks } from '../text.js';
+import { removeSpaces, replaceRemarks } from '../text.js';
 import { listUnique, removeDuplicates } from '../values.js';
 import { findPeriods } from './periods.js';
 
@@ -55,7 +55,6 @@ const KNOWN_WORDS_PATTERN = new RegExp(
 // The label of a period depends on all text before it, so the time is quadratic in this count.
 const MAX_PERIODS_PER_LINE = 50;
 
-const removeSpaces = (text) => text.replaceAll(' ', '');
 const removeRemarks = (label) => replaceRemarks(label, '').replace(/[[\]<>]/g, '');
 const hasUnknownWords = (label) => removeRemarks(label).replace(KNOWN_WORDS_PATTERN, '') !== '';
 const isSentence = (label) => /니다|세요/.test(label);

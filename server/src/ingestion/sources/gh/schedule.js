@@ -10,7 +10,7 @@ import {
 import { findPlaceholderYear, parseDate, parsePeriod } from '../../parsing/dates.js';
 import { parseMethodGuidance } from '../../parsing/methodGuidance.js';
 import { parseText } from '../../parsing/text.js';
-import { listUnique } from '../../parsing/values.js';
+import { getOnlyValue, listUnique } from '../../parsing/values.js';
 import { resolveDetailSchedule } from '../detailSchedule.js';
 import { listSectionLines, splitLabel } from './guidance.js';
 import { GH_ORIGIN } from './urls.js';
@@ -71,7 +71,6 @@ const isInPerson = ({ label }) => label === IN_PERSON_WINDOW_LABEL;
 
 function listMethods(entries, methodGuidance, officeAddresses) {
   const inPersonEntries = entries.filter(isInPerson);
-  const addresses = listUnique(officeAddresses.map(parseText));
   return listApplicationMethods({
     kinds: [
       ...methodGuidance.kinds,
@@ -80,7 +79,7 @@ function listMethods(entries, methodGuidance, officeAddresses) {
     ],
     guidance: methodGuidance,
     url: GH_ORIGIN,
-    officeAddress: addresses.length === 1 ? addresses[0] : null,
+    officeAddress: getOnlyValue(officeAddresses.map(parseText)),
     mainPeriod: findCommonPeriod(entries.filter((entry) => !isInPerson(entry))),
     inPersonPeriod:
       inPersonEntries.length > 0

@@ -1,4 +1,4 @@
-import { normalizeField } from '../../parsing/text.js';
+import { joinWords } from '../../parsing/text.js';
 
 const RECRUITMENT_PATTERN = /(입주자|입주대[기상]자|예비자|잔여세대|일반)(추가|상시|수시|정기|재)?모집/;
 // A result repeats the whole title of its notice.
@@ -29,8 +29,6 @@ const PROGRAM_PATTERNS = [
   ['도시형생활주택', /도시형생활/],
   ['공공임대', /공공임대/],
 ];
-
-const joinWords = (title) => normalizeField(title).replaceAll(' ', '');
 
 /** Whether a title recruits residents, for a rental or a sale. */
 export function isRecruitment(title) {
