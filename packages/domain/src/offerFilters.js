@@ -2,7 +2,7 @@ import { memoizeByArgument } from './cache.js';
 import { listOffers } from './offers.js';
 
 /** Exclusive floor area in m², as `[above, upTo]`. 60 and 85 are the statutory size classes. */
-export const SIZE_RANGES = {
+const SIZE_RANGES = {
   UP_TO_30: [0, 30],
   UP_TO_40: [30, 40],
   UP_TO_60: [40, 60],

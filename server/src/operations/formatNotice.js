@@ -13,7 +13,7 @@ const listSection = (heading, header, rows) =>
   rows.length > 0 ? [`${heading}\n${formatTable([header, ...rows])}`] : [];
 
 /** Returns how a BuildResult appears to users. */
-export function describeState({ group, notice, defect, isHidden }) {
+function describeState({ group, notice, defect, isHidden }) {
   if (isHidden) return 'hidden';
   if (defect) return `${group.isPublished ? 'outdated' : 'unpublished'} (${defect.code})`;
   if (!group.isPublished) return 'not yet published';

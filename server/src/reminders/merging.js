@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { transferChangeNotifications } from './changeNotifications.js';
 
 /** Returns the SQL expression of a reminder's origins, for the row that `tableName` names. */
-export function getOriginsExpression(tableName) {
+function getOriginsExpression(tableName) {
   const row = sql.table(tableName);
   return sql`coalesce(${row}.origins, jsonb_build_object(${row}.notice_id, ${row}.window_id))`;
 }

@@ -2,7 +2,7 @@ import { getDisplayedAlias, hasWindow, planReminder } from '@munpae/domain';
 import { ApiError } from '../api/errors.js';
 
 export const MAX_SCHEDULED_REMINDERS = 300;
-export const MAX_STORED_REMINDERS = 3000;
+const MAX_STORED_REMINDERS = 3000;
 
 function assertSchedulable({ request: { noticeId }, notice, existing, plan, now }) {
   const { kind, offsetDays, windowId } = plan;

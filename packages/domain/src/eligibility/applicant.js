@@ -5,7 +5,7 @@ export const MAX_PREGNANCY_DAYS = 300;
 /** The options of `subscriptionPaymentCount`. Each is the lower bound of a range, and 0 means no account. */
 export const PAYMENT_COUNT_BOUNDS = [0, 1, 6, 12, 24];
 export const ADULT_AGE = 19;
-export const SENIOR_AGE = 65;
+const SENIOR_AGE = 65;
 const NON_HOMEOWNER_START_AGE = 30;
 const DAYS_PER_YEAR = 365.25;
 // Dates further from an anniversary than this are alike for every rule. A `marginDays` must be smaller.

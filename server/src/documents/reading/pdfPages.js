@@ -10,7 +10,7 @@ import { DocumentError } from '../documentError.js';
 const MIN_CHARACTERS_PER_PAGE = 40;
 
 /** @returns {PdfPage} */
-export function toPdfPage({ width, height, transform: [a, b, c, d, e, f] }, items) {
+function toPdfPage({ width, height, transform: [a, b, c, d, e, f] }, items) {
   const fragments = items
     .filter((item) => item.height > 0 && item.str.trim())
     .map((item) => {

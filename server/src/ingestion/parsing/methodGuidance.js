@@ -26,7 +26,7 @@ const RESTRICTION_PREFIX_PATTERN = /^.*(?:위하여|위해|접수는|신청은|�
 const MAX_RESTRICTION_LENGTH = 80;
 
 const COMMUNITY_CENTER_PATTERN = /(주민|행정복지)센터/;
-export const COMMUNITY_CENTER_NOTE = '주소지 관할 행정복지센터(주민센터)에서 접수해요.';
+const COMMUNITY_CENTER_NOTE = '주소지 관할 행정복지센터(주민센터)에서 접수해요.';
 const CONTACT_DEADLINE_PATTERN = /(\d{2,4}\.\d\d?\.\d\d?)\.?(?:\(.\))? ?까지 (?:사전 ?)?(?:연락|예약)/;
 const RESERVATION_PATTERN = /사전(에 연락| ?예약)/;
 
