@@ -107,7 +107,8 @@ describe('list', () => {
   }
 
   test('a placeholder deadline is stored for a new notice, but never over a real one', async (t) => {
-    const lh = await startLh(t, { rows: createRows([1, 2]) });
+    const detail = { dsSplScdl: [{ SBSC_ACP_CLSG_DT: '2027.01.09' }] };
+    const lh = await startLh(t, { rows: createRows([1, 2]), detail });
     await lh.collect();
     lh.state.detail = { dsSplScdl: [{ SBSC_ACP_CLSG_DT: '9999.12.31' }] };
     lh.state.rows = [
