@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/jest/renderApp';
 import { createNotice } from '../../../test/support/notices';
 
+jest.useFakeTimers();
+
 const { mockDevice, requestPermissionsAsync } = require('expo-notifications');
 
 const NOTICE = createNotice({

@@ -7,6 +7,8 @@ import { Platform } from 'react-native';
 import { renderApp } from '../../../test/jest/renderApp';
 import { createMultiWindowNotice, createNotice } from '../../../test/support/notices';
 
+jest.useFakeTimers();
+
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 // The package's mock lacks this Android property.

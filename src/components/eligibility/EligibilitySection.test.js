@@ -14,6 +14,8 @@ import {
   formatUncheckedReason,
 } from './ruleText';
 
+jest.useFakeTimers();
+
 const NATIONAL_FIELDS = { housingType: 'NATIONAL_RENTAL', programName: '국민임대', title: '가람 국민임대 예비입주자' };
 
 async function openNotice(fields, profile) {

@@ -4,6 +4,8 @@ import { Linking, Platform } from 'react-native';
 import { renderApp, setAppState } from '../../../test/jest/renderApp';
 import { createMultiWindowNotice, createNotice, NOW } from '../../../test/support/notices';
 
+jest.useFakeTimers();
+
 const { mockDevice, requestPermissionsAsync, setNotificationChannelAsync } = require('expo-notifications');
 
 const SETTINGS_HINT = 'Notifications are off. Open Settings';

@@ -22,6 +22,8 @@ import {
   UNLOCATED_NOTICE,
 } from '../../../test/support/mapNotices';
 
+jest.useFakeTimers();
+
 const SUWON_REGION = { ...SUWON_POSITION, latitudeDelta: 0.1, longitudeDelta: 0.1 };
 
 beforeEach(() => {

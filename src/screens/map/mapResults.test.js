@@ -11,6 +11,8 @@ import {
   UNLOCATED_BUSAN_NOTICES,
 } from '../../../test/support/mapNotices';
 
+jest.useFakeTimers();
+
 const updateFilters = ({ stores }, filters) => act(async () => stores.filters.getState().updateFilters(filters));
 
 beforeEach(() => setDeviceLocation('denied'));

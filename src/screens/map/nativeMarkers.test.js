@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { emitMapEvent, listMarkerLabels, openMap } from '../../../test/jest/mapScreen';
 import { setAppState } from '../../../test/jest/renderApp';
 
+jest.useFakeTimers();
+
 const BUSAN_REGION = { latitude: 35.25, longitude: 129, latitudeDelta: 0.5, longitudeDelta: 0.5 };
 const COUNTRY_REGION = { latitude: 36, longitude: 128, latitudeDelta: 4, longitudeDelta: 3 };
 

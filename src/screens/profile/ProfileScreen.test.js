@@ -2,6 +2,8 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { renderApp } from '../../../test/jest/renderApp';
 import { createMemoryStorage } from '../../../test/support/memoryStorage';
 
+jest.useFakeTimers();
+
 const STORAGE_KEY = 'munpae:profile';
 
 async function openProfile(profile, { shouldFail } = {}) {
