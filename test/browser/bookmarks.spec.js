@@ -30,7 +30,16 @@ test('a swipe removes a bookmark, and Undo restores it', async ({ page, backend 
   await expect(getCard(page, RENTAL.title)).toBeVisible();
 });
 
-test('Undo restores both cards after a double tap, and after two swipes', async ({ page, backend }) => {
+test('a double tap on the bookmark button does not remove the next card', async ({ page, backend }) => {
+  await bookmarkNotices({ page, backend }, [RENTAL, SALE]);
+  await expect(getCards(page)).toHaveText([/안산/, /수원/]);
+  await getChip(getCards(page).first(), /^Bookmark/).dblclick({ delay: 30 });
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await expect(page.getByTestId('touch-blocker')).toBeHidden();
+  await expect(getCards(page)).toHaveText([/수원/]);
+});
+
+test('Undo restores both cards after two taps, and after two swipes', async ({ page, backend }) => {
   await bookmarkNotices({ page, backend }, [RENTAL, SALE]);
   const tapFirstButton = () => getChip(getCards(page).first(), /^Bookmark/).click();
   for (const removeFirstCard of [tapFirstButton, () => swipeElement(getCards(page).first(), -240)]) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
+import { blockTouches } from '../../feedback/touchBlock';
 import useI18n from '../../hooks/useI18n';
 import useToggleBookmark from '../../hooks/useToggleBookmark';
 import { colors, radius, spacing } from '../../theme';
@@ -30,7 +31,7 @@ export default function SwipeToRemove({ notice }) {
       onSwipeableOpen={() => toggleBookmark(notice)}
       containerStyle={styles.container}
     >
-      <NoticeCard notice={notice} />
+      <NoticeCard notice={notice} onBookmarkToggle={blockTouches} />
     </Swipeable>
   );
 }

@@ -3,10 +3,16 @@ import useI18n from '../../hooks/useI18n';
 import useToggleBookmark from '../../hooks/useToggleBookmark';
 import IconButton from '../common/IconButton';
 
-export default function BookmarkButton({ notice, style }) {
+export default function BookmarkButton({ notice, onToggle, style }) {
   const { t } = useI18n();
   const isBookmarked = Boolean(useBookmark(notice.id));
   const toggleBookmark = useToggleBookmark();
+
+  function handlePress() {
+    toggleBookmark(notice);
+    onToggle?.();
+  }
+
   return (
     <IconButton
       role="checkbox"
@@ -14,7 +20,7 @@ export default function BookmarkButton({ notice, style }) {
       label={t('bookmarks.toggle', { title: notice.title })}
       icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
       variant={isBookmarked ? 'selected' : 'outline'}
-      onPress={() => toggleBookmark(notice)}
+      onPress={handlePress}
       style={style}
     />
   );

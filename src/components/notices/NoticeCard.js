@@ -12,7 +12,13 @@ import MatchingAmount from './MatchingAmount';
 import NoticeSummary from './NoticeSummary';
 
 /** With `filters`, the card names the sites and the offer that match them; `sites` chooses the sites instead. */
-function NoticeCard({ notice, filters, sites = filters && listMatchingSites(notice, filters), style }) {
+function NoticeCard({
+  notice,
+  filters,
+  sites = filters && listMatchingSites(notice, filters),
+  onBookmarkToggle,
+  style,
+}) {
   const openNotice = useOpenNotice();
   return (
     <Card testID="notice-card" style={[styles.card, style]}>
@@ -25,7 +31,7 @@ function NoticeCard({ notice, filters, sites = filters && listMatchingSites(noti
         )}
         <ReminderSummary noticeId={notice.id} />
       </Touchable>
-      <BookmarkButton notice={notice} style={styles.bookmark} />
+      <BookmarkButton notice={notice} onToggle={onBookmarkToggle} style={styles.bookmark} />
     </Card>
   );
 }
