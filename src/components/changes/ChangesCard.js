@@ -3,6 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useBookmarkStore, useServices, useStores } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import { isOrphan } from '../../stores/notices/noticeSet';
 import { tones } from '../../theme';
 import TextLink from '../common/TextLink';
 import ChangeList from './ChangeList';
@@ -31,12 +32,13 @@ function NoticeChanges({ notice }) {
   const unseen = getUnseenChanges(seenSnapshot, notice);
   if (unseen) {
     const hasNewDate = correctedAt && correctedAt !== seenSnapshot.correctedAt;
+    const updateDate = isOrphan(notice) ? null : toKoreaDate(Date.parse(updatedAt));
     return (
       <ChangeList
         notice={notice}
         title={t('changes.unseenTitle')}
         tone={tones.caution}
-        changedAt={hasNewDate ? correctedAt : toKoreaDate(Date.parse(updatedAt))}
+        changedAt={hasNewDate ? correctedAt : updateDate}
         dateChanges={unseen.dateChanges}
         reason={unseen.isCorrected ? correctionReason : null}
       />

@@ -15,6 +15,8 @@ export const MAX_NOTICE_COUNT = 2000;
 // Marks a kept notice that the server no longer lists. Any version that the server sends later replaces it.
 const ORPHAN_UPDATED_AT = new Date(0).toISOString();
 
+export const isOrphan = ({ updatedAt }) => updatedAt === ORPHAN_UPDATED_AT;
+
 const listFields = (...types) =>
   Object.keys(noticeSchema.entries).filter((field) => types.includes(noticeSchema.entries[field].type));
 
@@ -31,10 +33,9 @@ export function isStoredNotice(value) {
 /** Another database can publish the same source records under another id. */
 function linkOrphans(noticesById, candidates) {
   for (const orphan of noticesById.values()) {
-    if (orphan.updatedAt !== ORPHAN_UPDATED_AT) continue;
+    if (!isOrphan(orphan)) continue;
     const successor = candidates.find(
-      ({ updatedAt, aliases }) =>
-        updatedAt !== ORPHAN_UPDATED_AT && aliases.some((alias) => orphan.aliases.includes(alias)),
+      (notice) => !isOrphan(notice) && notice.aliases.some((alias) => orphan.aliases.includes(alias)),
     );
     if (successor) noticesById.set(orphan.id, { ...orphan, mergedIntoId: successor.id });
   }
