@@ -1,8 +1,7 @@
 import { listActiveFilters } from '@munpae/domain';
 import { useShallow } from 'zustand/react/shallow';
+import { PROFILE_FILTERS } from '../stores/filterStore';
 import { useFilterStore, useProfileStore } from './stores';
-
-const PROFILE_FILTERS = ['hideIneligible', 'isEligibleOnly'];
 
 /** Returns `{ name, value }` for each selection that has an effect, among the result of `selectFilters(filters)`. */
 export default function useActiveFilters(selectFilters) {

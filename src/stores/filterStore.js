@@ -2,6 +2,9 @@ import { BUDGET_FILTERS, DEFAULT_FILTERS, FILTER_OPTIONS, SORT_ORDERS, toggleFil
 import * as v from 'valibot';
 import { createPersistedStore } from './persistence.js';
 
+/** The flags that have an effect only with a profile. */
+export const PROFILE_FILTERS = ['hideIneligible', 'isEligibleOnly'];
+
 const schema = v.object({
   filters: v.object({
     ...Object.fromEntries(Object.entries(FILTER_OPTIONS).map(([name, values]) => [name, v.array(v.picklist(values))])),

@@ -1,5 +1,6 @@
 import { isValidDate, PROFILE_QUESTIONS } from '@munpae/domain';
 import * as v from 'valibot';
+import { PROFILE_FILTERS } from './filterStore.js';
 import { createPersistedStore } from './persistence.js';
 
 const ANSWER_SCHEMAS = {
@@ -29,7 +30,7 @@ export const createProfileStore = ({ services, stores }) =>
     /** Resolves to whether the profile left device storage. */
     deleteProfile() {
       set({ profile: null });
-      stores.filters.getState().updateFilters({ hideIneligible: false });
+      stores.filters.getState().updateFilters(Object.fromEntries(PROFILE_FILTERS.map((name) => [name, false])));
       return flush();
     },
   }));

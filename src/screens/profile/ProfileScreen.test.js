@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { renderApp } from '../../../test/jest/renderApp';
+import { createNativeApp, renderApp } from '../../../test/jest/renderApp';
 import { createMemoryStorage } from '../../../test/support/memoryStorage';
 
 jest.useFakeTimers();
@@ -124,6 +124,13 @@ test('deletes the profile from storage after a confirmation', async () => {
   pressButton('Delete');
   await waitUntilClosed();
   expect([...storage.values.values()].join()).not.toContain('1998-03-05');
+});
+
+test('deleting the profile clears the filters that a later profile would activate', async () => {
+  const { filters, profile } = createNativeApp().stores;
+  filters.getState().updateFilters({ hideIneligible: true, isEligibleOnly: true });
+  await profile.getState().deleteProfile();
+  expect(filters.getState().filters).toMatchObject({ hideIneligible: false, isEligibleOnly: false });
 });
 
 test('offers a retry instead of an empty form when the saved profile cannot be read', async () => {
