@@ -17,7 +17,7 @@ import { colors, sizes } from './theme';
 
 export default function App({ services }) {
   const stores = getStores(services);
-  const areFontsReady = useAppFonts();
+  const areFontsReady = useAppFonts(services.logger);
   const areSettingsReady = useStore(stores.settings, (state) => state.loadStatus !== 'LOADING');
   // Until the copies of the bookmarked notices are read, the cache may show dates that they supersede.
   const areNoticesReady = useStore(stores.notices, (state) => !state.isCacheLoading && state.loadStatus !== 'LOADING');

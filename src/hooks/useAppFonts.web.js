@@ -12,12 +12,12 @@ const FONTS = [
  * Nothing waits for the fonts: text is drawn in the system font until Pretendard arrives. They load before any text
  * needs them, so that fonts from the HTTP cache are ready for the first layout, which then is not repeated.
  */
-export default function useAppFonts() {
+export default function useAppFonts(logger) {
   useEffect(() => {
     const fontFaces = FONTS.map(([family, url, descriptors]) => new FontFace(family, `url("${url}")`, descriptors));
     fontFaces.forEach((fontFace) => document.fonts.add(fontFace));
-    Promise.allSettled(fontFaces.map((fontFace) => fontFace.load()));
+    fontFaces.forEach((fontFace) => fontFace.load().catch((error) => logger.logError('Loading a font failed', error)));
     return () => fontFaces.forEach((fontFace) => document.fonts.delete(fontFace));
-  }, []);
+  }, [logger]);
   return true;
 }

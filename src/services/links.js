@@ -13,5 +13,6 @@ export const createLinkService = ({ logger }) => ({
   }),
   hasInAppBrowser: true,
   canOpenSystemSettings: true,
-  openSystemSettings: () => Linking.openSettings(),
+  openSystemSettings: () =>
+    Linking.openSettings().catch((error) => logger.logError('Opening the system settings failed', error)),
 });

@@ -55,6 +55,13 @@ describe('links', () => {
     ]);
   });
 
+  test('logs a failure to open the system settings, and does not reject', async () => {
+    const { links, logger } = createServices();
+    Linking.openSettings.mockRejectedValueOnce(new Error('No activity found'));
+    await links.openSystemSettings();
+    expect(logger.listEntries()).toMatchObject([{ message: 'Opening the system settings failed' }]);
+  });
+
   test('opens only http and https addresses', async () => {
     const { links } = createServices();
     const urls = ['javascript:alert(1)', 'intent://notice', 'https://notices.example/1'];
