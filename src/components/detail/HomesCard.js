@@ -6,9 +6,8 @@ import BulletList from '../common/BulletList';
 import Card from '../common/Card';
 import StyledText from '../common/StyledText';
 import ValueRow from '../common/ValueRow';
+import { BOUND_FIELDS } from './homeRows';
 import HomeTable from './HomeTable';
-
-const BOUND_FIELDS = ['priceMinKrw', 'priceMaxKrw', 'depositMinKrw', 'monthlyRentMinKrw'];
 
 /** The supply summary, the unit types with their amounts, and the lease terms. */
 export default function HomesCard({ notice }) {

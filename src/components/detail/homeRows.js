@@ -11,6 +11,8 @@ import { isNamedSite, isNoticeSummaryRow, matchesSiteNumber } from '@munpae/doma
 
 const COLLAPSED_ROW_COUNT = 3;
 
+export const BOUND_FIELDS = ['priceMinKrw', 'priceMaxKrw', 'depositMinKrw', 'monthlyRentMinKrw'];
+
 const getSiteName = ({ name, district }) => name ?? district;
 
 // The district of an only site is already under the notice's title.
@@ -18,7 +20,7 @@ const listDescribedSites = ({ sites }) =>
   sites.filter(({ name, address, district }) => name || address || (district && sites.length > 1));
 
 export const hasHomeDetails = (notice) =>
-  Boolean(notice.units || notice.areaMinM2 || notice.depositMinKrw || notice.priceMinKrw) ||
+  ['units', 'areaMinM2', 'areaMaxM2', ...BOUND_FIELDS].some((field) => notice[field]) ||
   [notice.unitTypes, notice.leaseTerms, listDescribedSites(notice)].some((list) => list?.length > 0);
 
 const listSiteNames = (unitTypes) => [

@@ -64,3 +64,8 @@ test.each([
 ])('the rows %s collapse to %i', (kinds, expectedCount) => {
   expect(collapseHomeRows(kinds.split(' ').map((kind) => ({ kind })))).toHaveLength(expectedCount);
 });
+
+test.each(['monthlyRentMinKrw', 'priceMaxKrw', 'areaMaxM2'])('%s alone gives a notice its homes section', (field) => {
+  expect(hasHomeDetails({ sites: [] })).toBe(false);
+  expect(hasHomeDetails({ sites: [], [field]: 59 })).toBe(true);
+});
