@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@munpae/domain';
 import * as Location from 'expo-location';
+import { resolveWithTimeout } from './timeout';
 
 const POSITION_TIMEOUT_MS = 10_000;
 const MAX_POSITION_AGE_MS = 10 * MINUTE_MS;
@@ -30,14 +31,9 @@ export function createLocationService({ logger }) {
 
     /** Resolves to null when no fix arrives within POSITION_TIMEOUT_MS, which is common indoors. */
     getPosition: () =>
-      new Promise((resolve) => {
-        const timeoutId = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-        readPosition()
-          .then(resolve, (error) => {
-            logger.logError('Reading the position failed', error);
-            resolve(null);
-          })
-          .finally(() => clearTimeout(timeoutId));
+      resolveWithTimeout(readPosition(), POSITION_TIMEOUT_MS).catch((error) => {
+        logger.logError('Reading the position failed', error);
+        return null;
       }),
   };
 }

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { resolveWithTimeout } from './timeout';
 
 // Without a connection, iOS neither returns a token nor fails.
 const REGISTRATION_TIMEOUT_MS = 10_000;
@@ -6,17 +7,15 @@ const REGISTRATION_TIMEOUT_MS = 10_000;
 /** The app's side of PushGateway, over the device's native APNs or FCM token. */
 export const createPushGateway = ({ logger }) => ({
   /** Resolves to the token, or to null if the device or the build has none. */
-  register: () =>
-    new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(null), REGISTRATION_TIMEOUT_MS);
-      Notifications.getDevicePushTokenAsync()
-        .then(({ data }) => resolve(data))
-        .catch((error) => {
-          logger.logError('Push token registration failed', error);
-          resolve(null);
-        })
-        .finally(() => clearTimeout(timer));
-    }),
+  async register() {
+    try {
+      const token = await resolveWithTimeout(Notifications.getDevicePushTokenAsync(), REGISTRATION_TIMEOUT_MS);
+      return token?.data ?? null;
+    } catch (error) {
+      logger.logError('Push token registration failed', error);
+      return null;
+    }
+  },
 
   /** Calls `handler(payload)` for each push that arrives while the app runs. Returns a function that unsubscribes. */
   onReceive(handler) {

@@ -1,6 +1,7 @@
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFilterStore, useProfileStore } from '../../hooks/stores';
+import { useFilterStore } from '../../hooks/stores';
+import useHasProfile from '../../hooks/useHasProfile';
 import useI18n from '../../hooks/useI18n';
 import useProfileFilter from '../../hooks/useProfileFilter';
 import { selectCalendarFilters } from '../../stores/filterStore';
@@ -21,7 +22,7 @@ function SetupCard() {
   const isPending = useFilterStore((state) => isStoreLoaded(state) && !state.isSetupDismissed);
   const dismissSetup = useFilterStore((state) => state.dismissSetup);
   const hasRegion = useFilterStore((state) => state.filters.regions.length > 0);
-  const hasProfile = useProfileStore((state) => state.profile !== null);
+  const hasProfile = useHasProfile();
   const isComplete = hasRegion && hasProfile;
 
   useEffect(() => {

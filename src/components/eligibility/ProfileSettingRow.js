@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useProfileStore } from '../../hooks/stores';
+import useHasProfile from '../../hooks/useHasProfile';
 import useI18n from '../../hooks/useI18n';
 import SettingRow from '../common/SettingRow';
 
 export default function ProfileSettingRow() {
   const { t } = useI18n();
   const navigation = useNavigation();
-  const hasProfile = useProfileStore((state) => state.profile !== null);
+  const hasProfile = useHasProfile();
   return (
     <SettingRow
       title={t('profile.title')}

@@ -1,4 +1,4 @@
-import { useProfileStore } from '../../hooks/stores';
+import useHasProfile from '../../hooks/useHasProfile';
 import useI18n from '../../hooks/useI18n';
 import SettingRow from '../common/SettingRow';
 import ToggleSwitch from '../common/ToggleSwitch';
@@ -6,7 +6,7 @@ import ToggleSwitch from '../common/ToggleSwitch';
 /** The `hideIneligible` switch or, without a profile, the way to create one. */
 export default function EligibilityFilterRow({ filters, onToggle, onCreateProfile }) {
   const { t } = useI18n();
-  const hasProfile = useProfileStore((state) => state.profile !== null);
+  const hasProfile = useHasProfile();
   if (!hasProfile) {
     return (
       <SettingRow

@@ -1,4 +1,4 @@
-import { useProfileStore } from '../../hooks/stores';
+import useHasProfile from '../../hooks/useHasProfile';
 import useI18n from '../../hooks/useI18n';
 import useNewNoticeCount from '../../hooks/useNewNoticeCount';
 import Chip from '../common/Chip';
@@ -7,7 +7,7 @@ import WrapRow from '../common/WrapRow';
 /** "Likely eligible", which first asks for a profile, and "New" where `filters` has that flag. */
 export default function QuickFilterChips({ filters, onToggle, onCreateProfile, style }) {
   const { t } = useI18n();
-  const hasProfile = useProfileStore((state) => state.profile !== null);
+  const hasProfile = useHasProfile();
   const newCount = useNewNoticeCount(filters);
   return (
     <WrapRow style={style}>

@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { useEffect } from 'react';
+import useBackButton from '../../hooks/useBackButton';
 import { moveFocus } from '../common/moveFocus';
 
 /** Moves the screen reader to a sheet's `contentRef` for each `contentKey`, and calls `onClose` on Android's back button. */
@@ -9,13 +8,5 @@ export default function useSheetFocus(contentRef, onClose, contentKey) {
     moveFocus(contentRef.current);
   }, [contentKey, contentRef]);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackButton(onClose);
 }

@@ -9,7 +9,8 @@ import ActionButton from '../../components/common/ActionButton';
 import ComparisonTable from '../../components/compare/ComparisonTable';
 import ShareButton from '../../components/detail/ShareButton';
 import StatusBanners from '../../components/sync/StatusBanners';
-import { useClockStore, useNoticeStore, useProfileStore } from '../../hooks/stores';
+import { useClockStore, useNoticeStore } from '../../hooks/stores';
+import useHasProfile from '../../hooks/useHasProfile';
 import useI18n from '../../hooks/useI18n';
 import { findNotice } from '../../stores/selectors';
 import { tones } from '../../theme';
@@ -22,7 +23,7 @@ export default function CompareScreen({ navigation, route }) {
   const { t, locale } = useI18n();
   const notices = useNoticeStore(useShallow((state) => selectNotices(state, route.params?.noticeIds ?? [])));
   const isCacheLoading = useNoticeStore((state) => state.isCacheLoading);
-  const hasProfile = useProfileStore((state) => state.profile !== null);
+  const hasProfile = useHasProfile();
   const today = useClockStore((state) => state.today);
   const title = t('compare.title');
 

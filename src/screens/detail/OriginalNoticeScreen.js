@@ -1,12 +1,12 @@
 import { isWebUrl } from '@munpae/domain';
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import IconButton from '../../components/common/IconButton';
 import LoadingPanel from '../../components/common/LoadingPanel';
 import StackScreen from '../../components/common/StackScreen';
 import StatePanel from '../../components/common/StatePanel';
+import useBackButton from '../../hooks/useBackButton';
 import useDialNumber from '../../hooks/useDialNumber';
 import useI18n from '../../hooks/useI18n';
 import useNotice from '../../hooks/useNotice';
@@ -20,20 +20,6 @@ const isRequestAllowed = ({ url }) => isWebUrl(url) || url === 'about:blank';
 
 const PHONE_LINK = /^tel:\/*([\d+().-]+)$/i;
 
-/** Makes Android's back button return to the previous page while there is one. */
-function usePageHistory(webViewRef, canGoBack) {
-  useFocusEffect(
-    useCallback(() => {
-      if (!canGoBack) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        webViewRef.current.goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [webViewRef, canGoBack]),
-  );
-}
-
 /** The agency's page in the in-app browser, on phones. */
 export default function OriginalNoticeScreen({ navigation, route }) {
   const { t } = useI18n();
@@ -45,7 +31,8 @@ export default function OriginalNoticeScreen({ navigation, route }) {
   const [canGoBack, setCanGoBack] = useState(false);
   const webViewRef = useRef(null);
   const dialNumber = useDialNumber();
-  usePageHistory(webViewRef, canGoBack && !hasFailed);
+  const showPreviousPage = useCallback(() => webViewRef.current.goBack(), []);
+  useBackButton(canGoBack && !hasFailed ? showPreviousPage : null);
   const showFailure = () => setHasFailed(true);
 
   function reloadPage() {
