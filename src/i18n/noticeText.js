@@ -1,4 +1,4 @@
-// Text that describes a notice. Each function takes the `{ t, locale }` of `useI18n` first.
+// Text that describes a notice. A formatter takes the `{ t, locale }` of `useI18n` first, or its `t`.
 import { formatInteger, getRegion, getRentalProgram, REGION_CODES } from '@munpae/domain';
 
 const MAX_LISTED_REGION_COUNT = 3;
@@ -45,7 +45,10 @@ export function formatLocation(i18n, { regionCodes, sites }) {
 
 export const formatGroups = ({ t }, groups) => groups.map((group) => t(`group.${group}`)).join(', ');
 
-export const formatUnits = ({ t }, units) => t('notice.units', { count: units, formattedCount: formatInteger(units) });
+/** Translates the plural `key`, whose text shows `count` with digit grouping. */
+export const formatCount = (t, key, count) => t(key, { count, formattedCount: formatInteger(count) });
+
+export const formatUnits = ({ t }, units) => formatCount(t, 'notice.units', units);
 
 /** Returns `min~max`, or the one value where both are equal or one is unknown. */
 export const formatRange = ({ t }, values, formatValue) =>

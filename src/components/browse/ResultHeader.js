@@ -1,9 +1,9 @@
-import { formatInteger } from '@munpae/domain';
 import { StyleSheet } from 'react-native';
 import { useFilterStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useLiveRegion from '../../hooks/useLiveRegion';
 import useProfileFilter from '../../hooks/useProfileFilter';
+import { formatCount } from '../../i18n/noticeText';
 import { spacing } from '../../theme';
 import StyledText from '../common/StyledText';
 import WrapRow from '../common/WrapRow';
@@ -15,7 +15,7 @@ export default function ResultHeader({ count }) {
   const filters = useFilterStore((state) => state.filters);
   const toggleFilter = useFilterStore((state) => state.toggleFilter);
   const openProfile = useProfileFilter();
-  const countText = t('browse.resultCount', { count, formattedCount: formatInteger(count) });
+  const countText = formatCount(t, 'browse.resultCount', count);
   const liveRegionProps = useLiveRegion(countText, { announcesOnMount: true });
   return (
     <>

@@ -4,6 +4,7 @@ import useI18n from '../../hooks/useI18n';
 import useLiveRegion from '../../hooks/useLiveRegion';
 import { formatEventCounts } from '../../i18n/calendarText';
 import { getHolidayName } from '../../i18n/holidays';
+import { joinTexts } from '../../i18n/noticeText';
 import { spacing, tones } from '../../theme';
 import Badge from '../common/Badge';
 import StyledText from '../common/StyledText';
@@ -24,7 +25,7 @@ export default function DayHeading({ date, today, events }) {
       {holidayName ? <Badge label={holidayName} tone={tones.danger} /> : null}
       {events && (
         <StyledText variant="detail" style={styles.text}>
-          {countTexts.join(' · ')}
+          {joinTexts(countTexts)}
         </StyledText>
       )}
     </WrapRow>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { showToast } from '../../feedback/toast';
 import { useNoticeStore, useServices } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
+import { formatSourceName } from '../../i18n/sourceText';
 import { spacing } from '../../theme';
 import StyledText from '../common/StyledText';
 import TextLink from '../common/TextLink';
@@ -23,7 +24,7 @@ export default function SourceNote({ notice }) {
   return (
     <View style={styles.note}>
       <WrapRow style={styles.header}>
-        <StyledText variant="label">{t('detail.source', { name: t(`source.${source}`, source) })}</StyledText>
+        <StyledText variant="label">{t('detail.source', { name: formatSourceName(t, source) })}</StyledText>
         {address ? <TextLink label={t('report.action')} icon="mail-outline" onPress={composeReport} /> : null}
       </WrapRow>
       <StyledText variant="caption">{t('detail.originalGoverns')}</StyledText>

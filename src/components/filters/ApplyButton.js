@@ -1,9 +1,9 @@
-import { formatInteger } from '@munpae/domain';
 import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNoticeStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useMatchingNotices from '../../hooks/useMatchingNotices';
+import { formatCount } from '../../i18n/noticeText';
 import { BAR_TEXT_SCALE } from '../../theme';
 import ActionButton from '../common/ActionButton';
 
@@ -15,7 +15,7 @@ export default function ApplyButton({ filters, onPress }) {
   return (
     <ActionButton
       maxScale={BAR_TEXT_SCALE}
-      label={t('filters.apply', { count, formattedCount: formatInteger(count) })}
+      label={formatCount(t, 'filters.apply', count)}
       onPress={onPress}
       style={styles.button}
     />

@@ -1,6 +1,7 @@
 import useI18n from '../../hooks/useI18n';
+import { formatCount } from '../../i18n/noticeText';
 import StatePanel from '../common/StatePanel';
-import { formatCount, formatEmptyArea } from './mapText';
+import { formatEmptyArea } from './mapText';
 
 /** An area without pins. It leads to the notices without a location if there are any, and else to `onShowAll`. */
 export default function EmptyAreaPanel({ unlocatedCount, onOpenList, onShowAll }) {

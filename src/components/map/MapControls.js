@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
+import { formatCount } from '../../i18n/noticeText';
 import { colors, shadows, sizes, spacing } from '../../theme';
 import Chip from '../common/Chip';
 import LocateButton from './LocateButton';
-import { formatCount, formatEmptyArea } from './mapText';
+import { formatEmptyArea } from './mapText';
 import MapToolbar from './MapToolbar';
 
 function formatMessage(t, { search: { status }, areaNoticeCount: count, unlocatedNotices }, isLocating) {

@@ -2,11 +2,12 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
 import useLiveRegion from '../../hooks/useLiveRegion';
+import { formatCount } from '../../i18n/noticeText';
 import { colors, spacing } from '../../theme';
 import StyledText from '../common/StyledText';
 import EmptyAreaPanel from './EmptyAreaPanel';
 import { mergeSitesByNotice } from './mapPoints';
-import { formatCount, formatEmptyArea } from './mapText';
+import { formatEmptyArea } from './mapText';
 import MapToolbar from './MapToolbar';
 import PinList from './PinList';
 

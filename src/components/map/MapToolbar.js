@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { useFilterStore } from '../../hooks/stores';
 import useI18n from '../../hooks/useI18n';
 import useLiveRegion from '../../hooks/useLiveRegion';
+import { formatCount } from '../../i18n/noticeText';
 import { colors, radius, spacing } from '../../theme';
 import Chip from '../common/Chip';
 import StyledText from '../common/StyledText';
 import WrapRow from '../common/WrapRow';
-import { formatCount } from './mapText';
 
 /** The row of chips, above a status `message`. "Show all regions" appears only with `onShowAll`. */
 export default function MapToolbar({ unlocatedCount, message, onSearch, onOpenList, onShowAll }) {

@@ -2,6 +2,7 @@ import { useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { blockTouches } from '../../feedback/touchBlock';
 import useI18n from '../../hooks/useI18n';
+import { formatCount } from '../../i18n/noticeText';
 import { spacing } from '../../theme';
 import Scrim from '../common/Scrim';
 import SheetFrame from '../common/SheetFrame';
@@ -9,7 +10,6 @@ import StatePanel from '../common/StatePanel';
 import StyledText from '../common/StyledText';
 import EmptyAreaPanel from './EmptyAreaPanel';
 import { mergeSitesByNotice } from './mapPoints';
-import { formatCount } from './mapText';
 import PinList from './PinList';
 import useSheetFocus from './useSheetFocus';
 

@@ -1,9 +1,7 @@
-import { formatInteger, getStatus } from '@munpae/domain';
-import { formatSiteLocation } from '../../i18n/noticeText';
+import { getStatus } from '@munpae/domain';
+import { formatCount, formatSiteLocation } from '../../i18n/noticeText';
 
 const STATUS_LABEL_KEYS = { POSTPONED: 'notice.postponed', START_UNKNOWN: 'notice.startUnknown' };
-
-export const formatCount = (t, key, count) => t(key, { count, formattedCount: formatInteger(count) });
 
 /** A notice without a location may cover the area, so the text claims "no notices" only if there is none. */
 export const formatEmptyArea = (t, unlocatedCount) =>

@@ -10,6 +10,7 @@ import { useClockStore, useNoticeStore, useReminderStore } from '../../hooks/sto
 import useBookmark from '../../hooks/useBookmark';
 import useI18n from '../../hooks/useI18n';
 import useNotificationBlock from '../../hooks/useNotificationBlock';
+import { joinTexts } from '../../i18n/noticeText';
 import { isApplicationReminder, isReminderPending, selectNoticeReminders } from '../../stores/reminders/selectors';
 import { colors, tones } from '../../theme';
 import IconRow from '../common/IconRow';
@@ -33,8 +34,7 @@ function ReminderRow({ noticeId, reminders }) {
 
   const isBeforeApplying = isApplicationReminder(reminders[0]) && !isClosed(notice, today);
   const needsWindow = isBeforeApplying && needsWindowChoice(notice) && !isWindowChosen(notice, bookmark?.windowId);
-  const joinParts = (...parts) =>
-    [...parts, needsWindow && t('reminders.summary.needsWindow')].filter(Boolean).join(' · ');
+  const joinParts = (...parts) => joinTexts([...parts, needsWindow && t('reminders.summary.needsWindow')]);
   const pendingReminders = reminders.filter(isReminderPending);
   if (pendingReminders.length === 0) {
     if (!isBeforeApplying || reminders.some(({ state }) => state === 'SENT')) return null;
