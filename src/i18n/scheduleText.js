@@ -64,7 +64,7 @@ function formatOfficeDeadline(i18n, notice, { origin, today }) {
 export function formatApplicationPeriod(i18n, notice, deadline, bookmark) {
   const { t } = i18n;
   const { origin, startDate, date, time, today } = deadline;
-  if (notice.withdrawn) return formatWithdrawal(i18n, notice, 'schedule.withdrawn');
+  if (notice.withdrawn) return formatWithdrawal(i18n, notice, 'card.withdrawn');
   if (notice.isPostponed) return t('schedule.postponed');
   const finalPeriod = formatDeadlinePeriod(i18n, listDeadlines(notice).at(-1), today);
   if (isClosed(notice, today)) return finalPeriod;

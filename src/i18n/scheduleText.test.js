@@ -14,7 +14,7 @@ test.each([
   ['1.17(일) 17:00까지 · 시작일은 원문 확인', createNotice({ applyStart: null }), {}],
   ['접수 연기, 새 일정은 추후 공지', createNotice({ isPostponed: true }), {}],
   ['공고가 취소되어 접수하지 않아요', createNotice({ withdrawn: true }), {}],
-  ['일정은 원문에서 확인해 주세요', createNotice({ withdrawn: true, isHidden: true }), {}],
+  ['안내를 중단한 공고예요. 일정은 원문에서 확인해 주세요', createNotice({ withdrawn: true, isHidden: true }), {}],
   ['1.12(화) 시작 · 1.17(일) 17:00 마감\n현장 접수는 1.15(금) 16:00까지', createOfficeNotice(), {}],
   ['내 접수일: 현장 접수 1.12(화) ~ 1.15(금) 16:00', createOfficeNotice(), { origin: 'CHOSEN', windowId: 'on-site' }],
   ['내 조건 기준: 일반공급 1.19(화) ~ 1.20(수) 17:00', SALE, { origin: 'SUGGESTED', windowId: 'general' }],

@@ -31,7 +31,7 @@ export default function NoticeHero({ notice, bookmark, deadline }) {
     <View testID="notice-hero" style={styles.hero}>
       <WrapRow style={styles.badges}>
         <NoticeStatusBadge notice={notice} today={deadline.today} />
-        <CountdownBadge notice={notice} deadline={deadline} isApplied={bookmark?.isApplied} />
+        <CountdownBadge notice={notice} bookmark={bookmark} deadline={deadline} />
         <TraitBadges notice={notice} />
       </WrapRow>
       <GlossaryButton notice={notice} label={joinTexts([formatHousingType(i18n, notice), tenureName, issuer])} />

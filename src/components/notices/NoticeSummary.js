@@ -1,11 +1,11 @@
-import { isNewNotice, isNotSelected, isSuspended } from '@munpae/domain';
+import { isNewNotice, isSuspended } from '@munpae/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNoticeStore } from '../../hooks/stores';
 import useBookmark from '../../hooks/useBookmark';
 import useDeadline from '../../hooks/useDeadline';
 import useI18n from '../../hooks/useI18n';
-import { formatHousingType, formatWithdrawal } from '../../i18n/noticeText';
+import { formatHousingType } from '../../i18n/noticeText';
 import { formatApplicationPeriod } from '../../i18n/scheduleText';
 import { spacing, tones } from '../../theme';
 import ApplicationProgress from '../application/ApplicationProgress';
@@ -32,7 +32,7 @@ function NoticeSummary({ notice, sites, isPin = false, badgeRowStyle }) {
       <WrapRow style={[styles.badges, badgeRowStyle]}>
         <NoticeStatusBadge notice={notice} today={deadline.today} />
         <Badge label={formatHousingType(i18n, notice)} />
-        {!isNotSelected(bookmark) && <CountdownBadge notice={notice} deadline={deadline} isApplied={isApplied} />}
+        <CountdownBadge notice={notice} bookmark={bookmark} deadline={deadline} />
         {isNew && <Badge label={i18n.t('notice.new')} tone={tones.primary} />}
         <TraitBadges notice={notice} />
         <EligibilityBadge notice={notice} />
@@ -46,14 +46,7 @@ function NoticeSummary({ notice, sites, isPin = false, badgeRowStyle }) {
       {isApplied ? (
         <ApplicationProgress notice={notice} bookmark={bookmark} today={deadline.today} />
       ) : (
-        <IconRow
-          icon="time-outline"
-          text={
-            notice.withdrawn
-              ? formatWithdrawal(i18n, notice, 'card.withdrawn')
-              : formatApplicationPeriod(i18n, notice, deadline, bookmark)
-          }
-        />
+        <IconRow icon="time-outline" text={formatApplicationPeriod(i18n, notice, deadline, bookmark)} />
       )}
     </View>
   );
