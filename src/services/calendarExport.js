@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 // Android's calendar apps import through ACTION_VIEW, so the share sheet (ACTION_SEND) does not list them.
-const offerFile = (file, mimeType) =>
+const shareFile = (file, mimeType) =>
   Platform.OS === 'android'
     ? startActivityAsync('android.intent.action.VIEW', {
         data: file.contentUri,
@@ -17,7 +17,7 @@ const offerFile = (file, mimeType) =>
     : shareAsync(file.uri, { mimeType, UTI: 'com.apple.ical.ics' });
 
 export const createCalendarExportService = () => ({
-  /** Offers an .ics file to other apps. `options` are those of `buildCalendarFile`. */
+  /** Shares an .ics file with other apps. `options` are those of `buildCalendarFile`. */
   async exportNotices(options) {
     // ical-generator calls the global `crypto.randomUUID` for every event, and Hermes has no such global.
     globalThis.crypto ??= {};
@@ -28,7 +28,7 @@ export const createCalendarExportService = () => ({
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
     file.write(text);
-    await offerFile(file, mimeType);
+    await shareFile(file, mimeType);
     return 'SHARED';
   },
 });

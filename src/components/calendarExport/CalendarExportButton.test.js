@@ -19,13 +19,13 @@ Object.defineProperty(File.prototype, 'contentUri', {
 });
 
 const isAndroid = Platform.OS === 'android';
-const offerFile = isAndroid ? startActivityAsync : shareAsync;
+const shareFile = isAndroid ? startActivityAsync : shareAsync;
 const NOTICES = [createNotice(), createMultiWindowNotice()];
 const cryptoDescriptor = Object.getOwnPropertyDescriptor(globalThis, 'crypto');
 
 // Hermes has no global `crypto`.
 beforeEach(() => {
-  offerFile.mockReset();
+  shareFile.mockReset();
   delete globalThis.crypto;
 });
 afterEach(() => Object.defineProperty(globalThis, 'crypto', cryptoDescriptor));
@@ -33,7 +33,7 @@ afterEach(() => Object.defineProperty(globalThis, 'crypto', cryptoDescriptor));
 async function exportDeadlines(buttonName) {
   fireEvent.press(await screen.findByRole('button', { name: buttonName }));
   await waitFor(() => expect(screen.getByRole('button', { name: buttonName })).toBeEnabled());
-  const [uri, intent] = offerFile.mock.lastCall;
+  const [uri, intent] = shareFile.mock.lastCall;
   const file = new File(isAndroid ? intent.data.replace('content:', 'file:') : uri);
   const calendar = new ICAL.Component(ICAL.parse(await file.text()));
   const events = calendar.getAllSubcomponents('vevent').map((component) => new ICAL.Event(component));
@@ -43,13 +43,13 @@ async function exportDeadlines(buttonName) {
 test('shares one notice as a calendar file, and again after a failure', async () => {
   await renderApp({ notices: NOTICES, url: 'munpae://notices/LH:1001' });
   await screen.findByTestId('notice-hero');
-  offerFile.mockRejectedValueOnce(new Error('No app can open the file'));
+  shareFile.mockRejectedValueOnce(new Error('No app can open the file'));
   await exportDeadlines('Add to calendar');
   expect(await screen.findByText('The calendar file could not be exported. Try again.')).toBeOnTheScreen();
 
   expect(await exportDeadlines('Add to calendar')).toEqual(['2027-01-17T08:00:00Z']);
   await waitFor(() => expect(screen.queryByText(/^For Apple Calendar/) === null).toBe(isAndroid));
-  expect(offerFile.mock.lastCall).toEqual(
+  expect(shareFile.mock.lastCall).toEqual(
     isAndroid
       ? [
           'android.intent.action.VIEW',

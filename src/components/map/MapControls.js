@@ -7,7 +7,7 @@ import LocateButton from './LocateButton';
 import { formatEmptyArea } from './mapText';
 import MapToolbar from './MapToolbar';
 
-function formatMessage(t, { search: { status }, areaNoticeCount: count, unlocatedNotices }, isLocating) {
+function formatStatusMessage(t, { search: { status }, areaNoticeCount: count, unlocatedNotices }, isLocating) {
   if (status && (status !== 'FRESH' || count > 0)) return formatCount(t, `map.result.${status}`, count);
   if (isLocating && !status) return t('map.location.pending');
   return count === 0 ? formatEmptyArea(t, unlocatedNotices.length) : null;
@@ -32,7 +32,7 @@ export default function MapControls({ results, location, isSheetOpen, onLocate, 
     <View style={styles.overlay}>
       <MapToolbar
         unlocatedCount={results.unlocatedNotices.length}
-        message={formatMessage(t, results, location.isLocating)}
+        message={formatStatusMessage(t, results, location.isLocating)}
         onSearch={searchArea}
         onOpenList={onOpenList}
         onShowAll={count === 0 ? onShowAll : undefined}

@@ -8,7 +8,7 @@ import OptionChipGroup from './OptionChipGroup';
 /** `texts` holds one birth date for each child, or is null for "not sure". */
 export default function ChildrenInput({ question, label, texts, focusRequest, onChange }) {
   const { t } = useI18n();
-  // Typed dates come back if the user taps another answer by mistake.
+  // The typed dates are restored when the user selects "yes" again.
   const [hiddenTexts, setHiddenTexts] = useState(['']);
   const hasChildren = texts && texts.length > 0;
   const options = [true, false].map((value) => ({ value, label: t(`profile.childBirthDates.options.${value}`) }));
