@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@munpae/domain';
 import * as Location from 'expo-location';
-import { resolveWithTimeout } from './timeout';
+import { resolveOrNull } from './timeout';
 
 const POSITION_TIMEOUT_MS = 10_000;
 const MAX_POSITION_AGE_MS = 10 * MINUTE_MS;
@@ -31,9 +31,8 @@ export function createLocationService({ logger }) {
 
     /** Resolves to null when no fix arrives within POSITION_TIMEOUT_MS, which is common indoors. */
     getPosition: () =>
-      resolveWithTimeout(readPosition(), POSITION_TIMEOUT_MS).catch((error) => {
-        logger.logError('Reading the position failed', error);
-        return null;
-      }),
+      resolveOrNull(readPosition(), POSITION_TIMEOUT_MS, (error) =>
+        logger.logError('Reading the position failed', error),
+      ),
   };
 }

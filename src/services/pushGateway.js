@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { resolveWithTimeout } from './timeout';
+import { resolveOrNull } from './timeout';
 
 // Without a connection, iOS neither returns a token nor fails.
 const REGISTRATION_TIMEOUT_MS = 10_000;
@@ -8,13 +8,10 @@ const REGISTRATION_TIMEOUT_MS = 10_000;
 export const createPushGateway = ({ logger }) => ({
   /** Resolves to the token, or to null if the device or the build has none. */
   async register() {
-    try {
-      const token = await resolveWithTimeout(Notifications.getDevicePushTokenAsync(), REGISTRATION_TIMEOUT_MS);
-      return token?.data ?? null;
-    } catch (error) {
-      logger.logError('Push token registration failed', error);
-      return null;
-    }
+    const token = await resolveOrNull(Notifications.getDevicePushTokenAsync(), REGISTRATION_TIMEOUT_MS, (error) =>
+      logger.logError('Push token registration failed', error),
+    );
+    return token?.data ?? null;
   },
 
   /** Calls `handler(payload)` for each push that arrives while the app runs. Returns a function that unsubscribes. */
