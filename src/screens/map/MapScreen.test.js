@@ -187,10 +187,11 @@ describe('without a map', () => {
 
   test('a build without a maps key never mounts the map, and still finds nearby notices', async () => {
     setDeviceLocation('granted', BUSAN_POSITION);
-    await openMap({ services: { config: { hasNativeMap: false } } });
+    const { server } = await openMap({ services: { config: { hasNativeMap: false } } });
     expect(screen.queryByTestId('native-map')).toBeNull();
     expect(screen.getByText('6 notices in all regions')).toBeOnTheScreen();
     await pressButton('Search this area');
+    await act(server.waitForIdle);
     expect(within(screen.getByTestId('notice-card')).getByText(BUSAN_NOTICE.title)).toBeOnTheScreen();
   });
 });
