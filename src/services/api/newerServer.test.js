@@ -17,12 +17,18 @@ const notice = createNotice({
 });
 const ruleSets = [{ effectiveFrom: '2026-01-01', effectiveUntil: '2027-12-31', newFormat: {} }];
 
-test.each(['', 'browse', 'bookmarks', 'notices/SH:1'])('/%s shows a notice that has unknown values', async (path) => {
+test.each([
+  // The window, whose closing time is unreadable, and the final deadline at 17:00 are separate Calendar events.
+  ['', 2],
+  ['browse', 1],
+  ['bookmarks', 1],
+  ['notices/SH:1', 1],
+])('/%s shows a notice that has unknown values', async (path, titleCount) => {
   const { stores } = await renderApp({ notices: [notice], ruleSets, url: `munpae://${path}` });
   await act(async () => {
     stores.profile.getState().saveProfile({ birthDate: '1998-03-05' });
     stores.bookmarks.getState().addBookmark(notice);
   });
-  expect(screen.getByText(notice.title)).toBeOnTheScreen();
+  expect(screen.getAllByText(notice.title)).toHaveLength(titleCount);
   expect(screen.queryByText(/undefined|NaN|NEW|source\.SH/)).toBeNull();
 });
