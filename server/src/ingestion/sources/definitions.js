@@ -13,6 +13,7 @@ import * as sourceList from './sourceList.js';
  * @property {boolean} [isOptional] Off unless OPTIONAL_SOURCES names it.
  * @property {boolean} [isWebsite] Not an API: robots.txt applies, and no setting shortens its request interval.
  * @property {object} [limits] Overrides of DEFAULT_LIMITS in adapter.js.
+ * @property {{ startTime: string, endTime: string }} [nightlyReload] A period over midnight in which no run starts.
  * @property {RegExp} [issuerPattern] Matches the agency's name in a portal's row, in upper case.
  * @property {string} [resultsUrl] Where shortlists and winners are published.
  * @property {string[]} [documentOrigins] Origins whose files may be downloaded. Absent where downloads are restricted.

@@ -11,5 +11,7 @@ export const definition = {
   // It has application windows, whereas MYHOME's end date can be a waiting list's expiry.
   isPreferredPortal: true,
   hasOwnTitles: true,
+  // It answers with an empty dataset meanwhile.
+  nightlyReload: { startTime: '23:50', endTime: '01:30' },
   loadModule: () => import('./request.js'),
 };
