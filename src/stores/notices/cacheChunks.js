@@ -6,7 +6,7 @@ import { isStoredNotice, listEvictionCandidates, MAX_NOTICE_COUNT } from './noti
 export const CHUNK_KEY_PREFIX = 'munpae:cache:chunk:';
 
 // AsyncStorage on Android holds 6 MB in total, and cannot read back a value over about 2 MB.
-const MAX_CACHE_BYTES = 4_000_000;
+export const MAX_CACHE_BYTES = 4_000_000;
 const MAX_CHUNK_BYTES = 500_000;
 const MAX_CHUNK_NOTICE_COUNT = 100;
 
@@ -44,21 +44,19 @@ function buildChunks(key, notices, knownChunks) {
   );
 }
 
-/** Groups by deadline month in publication order, so that a changed or new notice affects few keys. */
-function splitIntoChunks(notices, knownChunks) {
+/** Groups by deadline month, latest first, and in publication order, so that a changed notice affects few keys. */
+export function* iterateChunks(notices, knownChunks) {
   const noticesByMonth = {};
   for (const notice of notices) (noticesByMonth[toMonth(notice.applyEnd)] ??= []).push(notice);
-  const chunks = [];
-  for (const [month, group] of Object.entries(noticesByMonth)) {
-    group.sort(
+  for (const month of Object.keys(noticesByMonth).sort().reverse()) {
+    const group = noticesByMonth[month].sort(
       (first, second) => compareStrings(first.publishedAt, second.publishedAt) || compareStrings(first.id, second.id),
     );
     for (let start = 0; start < group.length; start += MAX_CHUNK_NOTICE_COUNT) {
       const key = `${CHUNK_KEY_PREFIX}${month}:${start / MAX_CHUNK_NOTICE_COUNT}`;
-      chunks.push(...buildChunks(key, group.slice(start, start + MAX_CHUNK_NOTICE_COUNT), knownChunks));
+      yield* buildChunks(key, group.slice(start, start + MAX_CHUNK_NOTICE_COUNT), knownChunks);
     }
   }
-  return chunks.sort((first, second) => compareStrings(second.key, first.key));
 }
 
 export const indexChunks = (chunks) => new Map(chunks.map((chunk) => [chunk.key, chunk]));
@@ -68,7 +66,7 @@ export const indexChunks = (chunks) => new Map(chunks.map((chunk) => [chunk.key,
  * A chunk of `knownChunks` whose notices are unchanged is reused without serialising it again.
  */
 export function planChunks(notices, { pinnedIds, today, knownChunks }) {
-  const chunks = splitIntoChunks(notices, knownChunks);
+  const chunks = [...iterateChunks(notices, knownChunks)];
   let excessBytes = chunks.reduce((total, { byteCount }) => total + byteCount, 0) - MAX_CACHE_BYTES;
   const evicted = new Set();
   const isWithinLimits = () => excessBytes <= 0 && notices.length - evicted.size <= MAX_NOTICE_COUNT;
@@ -80,5 +78,5 @@ export function planChunks(notices, { pinnedIds, today, knownChunks }) {
     if (isWithinLimits()) break;
   }
   const retained = notices.filter((notice) => !evicted.has(notice));
-  return { chunks: splitIntoChunks(retained, indexChunks(chunks)), evictedNotices: [...evicted] };
+  return { chunks: [...iterateChunks(retained, indexChunks(chunks))], evictedNotices: [...evicted] };
 }

@@ -1,7 +1,15 @@
 import { isClosed } from '@munpae/domain';
 import * as v from 'valibot';
 import { decodeStoredText, encodeStoredText } from '../storedText.js';
-import { CHUNK_KEY_PREFIX, decodeChunk, encodeChunk, indexChunks, planChunks } from './cacheChunks.js';
+import {
+  CHUNK_KEY_PREFIX,
+  decodeChunk,
+  encodeChunk,
+  indexChunks,
+  iterateChunks,
+  MAX_CACHE_BYTES,
+  planChunks,
+} from './cacheChunks.js';
 
 const MANIFEST_KEY = 'munpae:cache:manifest';
 const MANIFEST_FORMAT = {
@@ -36,6 +44,22 @@ export function createNoticeCache(storage) {
   const isAdvancedByOtherTab = (manifest, { datasetId, cursor }) =>
     manifest.datasetId === datasetId && manifest.cursor !== storedCursor && manifest.cursor > cursor;
 
+  async function storeChunk({ text, ...chunk }) {
+    const { key, revision } = chunk;
+    if (storedChunks.get(key)?.revision !== revision) await storage.setItem(key, text ?? encodeChunk(chunk));
+    storedChunks.set(key, chunk);
+  }
+
+  /** Stores each chunk before it serialises the next, so that no single task serialises the whole cache. */
+  async function fillEmptyCache(notices) {
+    let byteCount = 0;
+    for (const chunk of iterateChunks(notices, storedChunks)) {
+      byteCount += chunk.byteCount;
+      if (byteCount > MAX_CACHE_BYTES) return;
+      await storeChunk(chunk);
+    }
+  }
+
   return {
     /** Returns `{ notices, datasetId, cursor, serverDate }`. The last three are null unless the cache is complete. */
     async read() {
@@ -54,27 +78,24 @@ export function createNoticeCache(storage) {
     async write({ notices, datasetId, cursor, serverDate, pinnedIds, today }) {
       const [{ data: manifest }, keys] = await Promise.all([readManifest(), listChunkKeys(storage)]);
       if (!manifest || isAdvancedByOtherTab(manifest, { datasetId, cursor })) return;
+      // Revisions of different datasets are not comparable, and another tab may have replaced or removed a chunk.
+      const isStored = ({ key, revision }) =>
+        manifest.datasetId === datasetId && keys.includes(key) && manifest.chunks[key]?.revision === revision;
+      storedChunks = indexChunks([...storedChunks.values()].filter(isStored));
+      if (keys.length === 0) await fillEmptyCache(notices);
+
       const { chunks, evictedNotices } = planChunks(notices, { pinnedIds, today, knownChunks: storedChunks });
       const summaries = Object.fromEntries(
         chunks.map(({ key, revision, byteCount }) => [key, { revision, byteCount }]),
       );
       // No incremental sync would bring back an evicted notice that can still be applied for.
       const isComplete = evictedNotices.every((notice) => isClosed(notice, today));
-
-      // Revisions of different datasets are not comparable.
-      if (manifest.datasetId !== datasetId) storedChunks.clear();
-      for (const key of keys.filter((key) => !summaries[key])) {
+      for (const key of new Set([...keys, ...storedChunks.keys()])) {
+        if (summaries[key]) continue;
         storedChunks.delete(key);
         await storage.removeItem(key);
       }
-      for (const { text, ...chunk } of chunks) {
-        const { key, revision } = chunk;
-        const isStored =
-          keys.includes(key) &&
-          [storedChunks.get(key), manifest.chunks[key]].every((known) => known?.revision === revision);
-        if (!isStored) await storage.setItem(key, text ?? encodeChunk(chunk));
-        storedChunks.set(key, chunk);
-      }
+      for (const chunk of chunks) await storeChunk(chunk);
 
       const manifestText = encodeStoredText(
         { datasetId, cursor: isComplete ? cursor : null, serverDate, chunks: summaries },
