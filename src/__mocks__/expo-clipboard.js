@@ -1,1 +1,2 @@
+/* global jest */
 export const setStringAsync = jest.fn(async () => true);
