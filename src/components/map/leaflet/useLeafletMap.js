@@ -1,6 +1,6 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { COUNTRY_BOUNDS, scaleBounds } from '../geometry';
 import { MAX_ZOOM, MIN_ZOOM } from '../markerIndex';
 import { createOutlineLayer } from './outlineLayer';
@@ -34,6 +34,7 @@ function createMap(container, tileUrl) {
 /** Returns `{ containerRef, map }`. `map` is null until the element that takes the ref has a size. */
 export default function useLeafletMap({ tileUrl, cameraBounds, onViewportChange, onUserInput, onMapPress }) {
   const [map, setMap] = useState(null);
+  const isZoomingRef = useRef(false);
 
   const containerRef = useCallback(
     (container) => {
@@ -57,7 +58,12 @@ export default function useLeafletMap({ tileUrl, cameraBounds, onViewportChange,
   const handleMoveEnd = useEffectEvent(() => onViewportChange(getViewport(map)));
   const handleClick = useEffectEvent(() => onMapPress());
   useEffect(() => {
-    const handlers = { moveend: () => handleMoveEnd(), click: () => handleClick() };
+    const handlers = {
+      zoomstart: () => (isZoomingRef.current = true),
+      zoomend: () => (isZoomingRef.current = false),
+      moveend: () => handleMoveEnd(),
+      click: () => handleClick(),
+    };
     map?.on(handlers);
     return () => map?.off(handlers);
   }, [map]);
@@ -71,7 +77,11 @@ export default function useLeafletMap({ tileUrl, cameraBounds, onViewportChange,
   }, [map]);
 
   useEffect(() => {
-    map?.fitBounds(toLatLngBounds(cameraBounds));
+    const moveCamera = () => map?.fitBounds(toLatLngBounds(cameraBounds));
+    // Leaflet discards a move that is requested during a zoom animation.
+    if (isZoomingRef.current) map.once('zoomend', moveCamera);
+    else moveCamera();
+    return () => map?.off('zoomend', moveCamera);
   }, [cameraBounds, map]);
 
   return { containerRef, map };
