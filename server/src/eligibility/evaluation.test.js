@@ -37,6 +37,7 @@ describe('a notice needs review whatever the profile', () => {
       { ...JEONSE_NOTICE, issuer: 'LH', title: '[기존임차인]세종시 분양전환형 든든전세주택 입주자 모집공고' },
     ],
     ['RESTRICTED', { ...NATIONAL_NOTICE, attachments: [{ name: '가람 고령자복지주택(국민임대) 공고문.pdf' }] }],
+    ['RESTRICTED', { ...NATIONAL_NOTICE, title: '김제하동 국민임대주택 모집공고' }],
     ['NOTICE_TERM', { housingType: 'PUBLIC_SALE', title: '솔내 지분적립형 공공분양' }],
     ['UNKNOWN_YEAR', { postedAt: '2099-05-01' }],
     ['UNKNOWN_PROGRAM', { housingType: 'OTHER_RENTAL' }],

@@ -25,6 +25,8 @@ const SHARED_FIELDS = {
       ...['산업단지', '산단', '일자리연계', '지역전략산업', '창업', '예술인', '중소기업', '근로자', '기숙사'],
       ...['주거약자', '고령자복지', '주민', '이주자', '기존임차인'],
       ...['특화', '맞춤형', '자립준비', '장기미임대', '매입임대리츠', '든든주택', '집주인'],
+      // This complex recruits seniors only in some rounds and every adult in others, under one title.
+      '김제하동',
     ],
     restrictedNames: ['고령자복지', '주거약자용'],
     relaxed: ['완화', '배제', '대상확대', '유주택'],
