@@ -2,7 +2,7 @@ import { createMultiWindowNotice } from '../support/notices.js';
 import { createSingleProfile } from '../support/profiles.js';
 import { createDocumentedNotice, createTwoComplexNotice } from '../support/unitTypes.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getChip, openTab } from './support/screens.js';
+import { getButton, getChip, openTab, setTextScale } from './support/screens.js';
 import { storeProfile } from './support/storedProfile.js';
 
 const RENTAL = createDocumentedNotice({ moveInMonth: '2027-09' });
@@ -50,6 +50,17 @@ test("at most three can be chosen, and sales with one winners' date are pointed 
   await getButton(sheet, 'Compare 3 notices').click();
   await expect(page.getByText(/winners on Thu, Mar 4\. Applying to both usually voids both/)).toBeInViewport();
   await expect(getCells(page, 'winners')).toHaveText(['Thu, Mar 4', 'Thu, Mar 4Same day', 'Thu, Mar 4Same day']);
+});
+
+test('a hint shows when enlarged text moves a column out of view', async ({ page, backend }) => {
+  await backend.publish([RENTAL, WAITING_LIST, SALE]);
+  const hint = page.getByText('Swipe sideways for more');
+  await page.goto(`/compare?noticeIds=${RENTAL.id},${WAITING_LIST.id},${SALE.id}`);
+  await expect(getCells(page, 'depositKrw').last()).toHaveText('N/A');
+  await expect(hint).toHaveCount(0);
+  await setTextScale(page, 2);
+  await page.reload();
+  await expect(hint).toBeInViewport();
 });
 
 test('a link with too few known notices leads to Bookmarks', async ({ page, backend }) => {

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import useI18n from '../../hooks/useI18n';
 import { scaleWithText, spacing, surfaces } from '../../theme';
 import Card from '../common/Card';
+import IconRow from '../common/IconRow';
 import StyledText from '../common/StyledText';
 import {
   AmountCell,
@@ -42,6 +44,8 @@ const ROWS = [
 /** One column per notice. */
 export default function ComparisonTable({ notices }) {
   const { t } = useI18n();
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
   const getColumnsWidth = (columnWidth) => scaleWithText(columnWidth * notices.length, MAX_TEXT_SCALE);
   const renderRow = ({ id, Cell }, index) => (
     <View key={id} role="row" testID={`comparison-${id}`} style={[styles.row, index > 0 && styles.divided]}>
@@ -59,7 +63,14 @@ export default function ComparisonTable({ notices }) {
   );
   return (
     <Card>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
+      {contentWidth > viewportWidth + 1 && <IconRow icon="swap-horizontal" text={t('compare.scrollHint')} />}
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        contentContainerStyle={styles.table}
+      >
         <View
           role="table"
           aria-label={t('compare.title')}
