@@ -15,7 +15,7 @@ const SOURCE_OFF_CAUTION = '이 공고의 정정이나 취소는 더 이상 반�
  * @property {object} group One of the `groups` of `loadGroups`.
  * @property {object[]} records Its ranked records.
  * @property {import('./corrections/correctionStore.js').Correction[]} corrections
- * @property {boolean} isHidden
+ * @property {boolean} isHidden The operator hid it, or it has only change posts.
  * @property {boolean} isSourceOff The source of its preferred record is no longer collected.
  * @property {{ code: string, detail: string, error?: Error } | null} defect Why `notice` must not be served.
  * @property {object} [sourceNotice] The Notice before the corrections. This and the rest are absent if merging threw.
@@ -24,7 +24,8 @@ const SOURCE_OFF_CAUTION = '이 공고의 정정이나 취소는 더 이상 반�
  * @property {object} [schedule]
  */
 
-function formatUncertainLinkCaution({ isEarlier, revisionKind, otherApplyEnd }) {
+function formatUncertainLinkCaution({ isEarlier, revisionKind, otherApplyEnd, caution }) {
+  if (caution) return caution;
   if (!isEarlier) return '비슷한 이전 공고를 대신하는 공고일 수 있어요. 원문에서 확인해 주세요.';
   if (revisionKind === 'CANCELLATION')
     return '비슷한 취소공고가 있어요. 이 공고가 취소됐는지 원문에서 꼭 확인해 주세요.';
@@ -61,7 +62,8 @@ export async function buildGroupNotices(db, groups, allCorrections) {
     const records = listMemberRecords(group.members, recordsByAlias);
     const corrections = listGroupCorrections(group, allCorrections);
     const isSourceOff = !enabledSources.includes(records[0].source);
-    const inputs = { group, records, corrections, isHidden: corrections.some(isHidingCorrection), isSourceOff };
+    const isHidden = corrections.some(isHidingCorrection) || records.every(({ changePost }) => changePost);
+    const inputs = { group, records, corrections, isHidden, isSourceOff };
     try {
       return { ...inputs, ...buildNotice(inputs, documentsByAlias) };
     } catch (error) {

@@ -23,7 +23,7 @@ const listPublishedNotices = (db) =>
 export const findPublishedContent = async (db, id) =>
   (await db.selectFrom('notices').select('content').where('id', '=', id).executeTakeFirst())?.content;
 
-/** Gives each group `uncertainLinks`: `{ isEarlier, revisionKind, otherId, otherApplyEnd }` per possible revision. */
+/** Gives each group `uncertainLinks`: `{ isEarlier, revisionKind, otherId, otherApplyEnd, caution? }` per key pair. */
 function addUncertainLinks(groups, keyPairs) {
   const idsByAlias = new Map(groups.flatMap(({ id, members }) => members.map(({ alias }) => [alias, id])));
   const createLink = (key, other, later) => ({
@@ -32,6 +32,7 @@ function addUncertainLinks(groups, keyPairs) {
     revisionKind: later.revisionKind,
     otherId: idsByAlias.get(other.alias),
     otherApplyEnd: other.applyEnd,
+    caution: other.changePost?.caution,
   });
   const linksById = groupBy(
     keyPairs.flatMap(({ earlier, later }) => [createLink(earlier, later, later), createLink(later, earlier, later)]),

@@ -18,6 +18,18 @@ function linkByIdentifier(partition, keys) {
   for (const key of keys) for (const alias of key.linkedAliases) linkAlias(key, alias);
 }
 
+const hasCandidates = ({ changePost }) => changePost?.candidateAliases.length > 0;
+
+/** Returns the uncertain links that a source names itself. No title rule joins their records. */
+const listCandidateLinks = (keys) =>
+  keys
+    .filter(hasCandidates)
+    .flatMap((later) =>
+      keys
+        .filter(({ alias }) => later.changePost.candidateAliases.includes(alias))
+        .map((earlier) => ({ earlier, later })),
+    );
+
 const hasEarlierRevision = ({ getGroup }, key) => getGroup(key).some((other) => isEarlierRevision(other, key));
 
 const hasSameIssuer = (first, second) =>
@@ -68,7 +80,8 @@ export function groupRecords(matchKeys, noticeIdsByAlias, operatorLinks = []) {
   for (const keyPair of joinedKeyPairs) partition.joinGroups(...keyPair, { isForced: true });
 
   linkByIdentifier(partition, keys);
-  const revisionLinks = linkRevisions(partition, keys);
+  const linkableKeys = keys.filter((key) => !hasCandidates(key));
+  const revisionLinks = [...linkRevisions(partition, linkableKeys), ...listCandidateLinks(keys)];
   linkByTitle(partition, keys);
   linkByBlock(partition, keys);
   keepPublishedLinks(partition, keys, noticeIdsByAlias);

@@ -15,6 +15,7 @@ export const createMatchKey = (record) => ({
   alias: getAlias(record),
   source: record.source,
   linkedAliases: record.linkedAliases,
+  changePost: record.changePost,
   revisionAlias: getRevisionAlias(record),
   revisionKind: record.revisionKind,
   issuer: record.issuer,

@@ -6,7 +6,8 @@ import { findMaximum, findMinimum } from '../parsing/values.js';
 const OVERLAP_DAYS = 35;
 const UNDATED_MONTHS = 3;
 
-const getLastDate = (record) =>
+/** Returns the date of a record's last stage, or a presumed one if it has no dates. */
+export const getLastDate = (record) =>
   findMaximum(['applyEnd', ...FOLLOW_UP_FIELDS].map((field) => record[field])) ??
   addMonths(record.postedAt, UNDATED_MONTHS);
 

@@ -23,6 +23,8 @@ const PLACEHOLDER_CAUTION =
  * @property {string} revisedAt the posting date of this revision
  * @property {?string} originalPostedAt that of the first revision, where the source gives it
  * @property {string[]} linkedAliases the records that the source names as the same notice
+ * @property {{ candidateAliases: string[], caution?: string }} [changePost] set for a post that only changes a notice
+ *   and is never one itself. If its target or effect is in doubt, the notices of `candidateAliases` show `caution`
  * @property {boolean} hasDetail whether more than a list row was read
  * @property {?string} listDeadline the list row's deadline, which can differ from `applyEnd`
  * @property {?string} applyEnd null until the source gives a plausible deadline

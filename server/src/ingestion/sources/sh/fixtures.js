@@ -20,6 +20,19 @@ export const createPost = (overrides) => ({
   ...overrides,
 });
 
+/** Returns a separate post that moves the period of `createPost()`. */
+export const createChangePost = (overrides) => ({
+  seq: '950',
+  title: '(일정 변경)2027년 1차 행복주택 일정 변경 공고',
+  postedAt: '2027-01-07',
+  lines: [
+    '■ 접수기간',
+    '○ 당초 : 2027. 1. 18.(월) 10:00 ~ 1. 20.(수) 17:00',
+    '○ 변경 : 2027. 1. 25.(월) 10:00 ~ 1. 27.(수) 16:00',
+  ],
+  ...overrides,
+});
+
 function renderList({ posts, pageSize = 10, totalCount = posts.length }, requestedPage) {
   const page = slicePage(posts, requestedPage, pageSize).length > 0 ? requestedPage : 1;
   const rows = slicePage(posts, page, pageSize).map(

@@ -6,6 +6,7 @@ import { parsePhone } from '../../parsing/phone.js';
 import { readPostFacts } from '../../parsing/posts/facts.js';
 import { normalizeField, parseText } from '../../parsing/text.js';
 import { readTotalCount } from '../paging.js';
+import { listQualifiers } from './changeContent.js';
 
 const REMOVED_POST_PATTERN = /해당 데이터를 찾을 수 없습니다/;
 const FILE_LIST_PATTERN = /initParam\.downList\s*=\s*(\[\s*\{.*?\}\s*\])/s;
@@ -50,8 +51,11 @@ const readFiles = (scriptText) =>
     ...{ brdId, seq, fileTp, fileSeq },
   }));
 
-/** Returns `{ facts, files, departmentPhone }`, or null for a removed post, which gives a 404, the list or an alert. */
-export function readPostPage({ status, text }) {
+/**
+ * Returns `{ facts, files, departmentPhone }`, or null for a removed post, which gives a 404, the list or an alert.
+ * A post that announces a change under `changeTitle` also has that title and its `qualifiers`.
+ */
+export function readPostPage({ status, text }, changeTitle) {
   if (status === 404) return null;
   assertSuccessStatus(status);
   const $ = load(text);
@@ -64,5 +68,6 @@ export function readPostPage({ status, text }) {
     facts: readPostFacts(body),
     files: readFiles($('script').text()),
     departmentPhone: parsePhone($('ul.personInfo').text()),
+    ...(changeTitle && { changeTitle, qualifiers: listQualifiers(body) }),
   };
 }

@@ -4,7 +4,7 @@ const RECRUITMENT_PATTERN = /(입주자|입주대[기상]자|예비자|잔여세
 // A result repeats the whole title of its notice.
 const RESULT_PATTERN = /발표|결과|경쟁률|당첨|대상자(?!모집)|서류|계약|명단|주택정보추가|입주안내|상가/;
 const ANNOUNCEMENT_PATTERN = /안내|(?<!재)게시/;
-const CHANGE_PATTERN = /변경|정정|수정|취소|연기|연장/;
+const CHANGE_PATTERN = /변경|정정|수정|취소|철회|연기|연장|단축/;
 const OTHER_BUSINESS_PATTERN = /분양|매입공고|채용|용역|용지|보상|대책|위원|업체|사업자모집|기관모집/;
 
 // The first match wins. 미리내집 is 장기전세, except for its 일반주택형.
@@ -43,10 +43,13 @@ export function needsReview(title) {
   return CHANGE_PATTERN.test(words) || /(주택|입주).*모집(공고문?|안내)?(\([^)]*\))?$/.test(words);
 }
 
+export const isOtherBusiness = (title) => OTHER_BUSINESS_PATTERN.test(joinWords(title)) || /상가/.test(title);
+
 export const isSale = (title) => /분양/.test(title);
 
 /** Whether a private operator, not SH, selects the residents and signs their contracts. */
 export const isOperatorRun = (title) => /사회주택|특화형|운영기관/.test(joinWords(title));
 
-export const getProgramName = (title) =>
-  PROGRAM_PATTERNS.find(([, pattern]) => pattern.test(joinWords(title)))?.[0] ?? '임대주택';
+export const findProgramName = (title) => PROGRAM_PATTERNS.find(([, pattern]) => pattern.test(joinWords(title)))?.[0];
+
+export const getProgramName = (title) => findProgramName(title) ?? '임대주택';
