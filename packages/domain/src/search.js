@@ -1,7 +1,7 @@
 import { memoizeByArgument } from './cache.js';
 import { getRentalProgram } from './programs.js';
-import { getRegion } from './regions.js';
-import { createSearchText, createTermMatchers } from './searchText.js';
+import { getRegion, REGIONS } from './regions.js';
+import { createSearchText, createTermMatcher, splitQuery } from './searchText.js';
 import { listPlaceNames } from './siteNames.js';
 
 // The Korean name on a card's type badge, which `programName` may not contain.
@@ -25,6 +25,20 @@ const PROGRAM_NAMES = {
 // Titles put the number of the type either after 신생아 or after the programme's name.
 const NEWBORN_TYPE_PATTERN = /(신생아)\s*(?:매입|전세)임대(?:주택)?\s*([ⅠⅡ]|II?\b|[12](?![\d차]))/;
 
+// 광주시 and 제주시 are districts.
+const REGION_SUFFIX_PATTERN = /^(?!광주시|제주시)(..)(?:시|도|(?:특별|광역|특별자치)[시도])$/;
+
+/** Returns the short name of the region that `word` names, such as 서울 for 서울시 or Seoul, or undefined. */
+function findRegionName(word) {
+  const names = [word, REGION_SUFFIX_PATTERN.exec(word)?.[1], word.replace(/^(.).([남북])도$/, '$1$2')];
+  return REGIONS.find(
+    ({ shortName, englishName }) => names.includes(shortName) || englishName.toLowerCase() === word.toLowerCase(),
+  )?.shortName;
+}
+
+const listRegionsWithoutSites = ({ regionCodes = [], sites = [] }) =>
+  regionCodes.filter((code) => !sites.some(({ regionCode }) => regionCode === code));
+
 const getNoticeText = memoizeByArgument((notice) =>
   createSearchText(
     [
@@ -32,6 +46,7 @@ const getNoticeText = memoizeByArgument((notice) =>
       notice.programName,
       PROGRAM_NAMES[getRentalProgram(notice) ?? notice.housingType],
       NEWBORN_TYPE_PATTERN.exec(notice.title)?.slice(1).join(''),
+      ...listRegionsWithoutSites(notice).map((code) => getRegion(code)?.shortName),
     ],
     () => listPlaceNames(notice.sites ?? []),
   ),
@@ -55,18 +70,29 @@ const listSiteEntries = memoizeByArgument(({ sites = [], complexName, unitTypes 
   ];
 });
 
+/** An agency matches only by its whole name, because a developer's name can contain that of another place. */
+function createTerm(word) {
+  const matchesWord = createTermMatcher(word);
+  const regionName = findRegionName(word) ?? word;
+  const matchesRegion = regionName !== word && createTermMatcher(regionName);
+  return {
+    agencyName: word.toUpperCase(),
+    matchesTerm: matchesRegion ? (searchText) => matchesRegion(searchText) || matchesWord(searchText) : matchesWord,
+  };
+}
+
 /**
- * Returns `findSites(notice)`. Its result is null if the title and the programme contain every word of `query`.
+ * Returns `findSites(notice)`. Its result is null if the notice as a whole matches every word of `query`.
  * Otherwise it is the sites whose name or district contains all the other words, and is empty without a match.
  */
 export function createSiteSearch(query) {
-  const termMatchers = createTermMatchers(query);
-  if (termMatchers.length === 0) return () => null;
+  const terms = splitQuery(query).map(createTerm);
+  if (terms.length === 0) return () => null;
   return (notice) => {
     const noticeText = getNoticeText(notice);
     let entries = null;
-    for (const matchesTerm of termMatchers) {
-      if (matchesTerm(noticeText)) continue;
+    for (const { agencyName, matchesTerm } of terms) {
+      if (agencyName === notice.source || agencyName === notice.issuer || matchesTerm(noticeText)) continue;
       entries = (entries ?? listSiteEntries(notice)).filter(({ searchText }) => matchesTerm(searchText));
       if (entries.length === 0) return entries;
     }
@@ -75,8 +101,8 @@ export function createSiteSearch(query) {
 }
 
 /**
- * Returns a predicate that tests whether every word of `query` occurs in a notice's title, its programme or one of its
- * sites. It ignores spacing, letter case, punctuation and Unicode form, and accepts initial consonants.
+ * Returns a predicate that tests whether every word of `query` occurs in a notice's title, programme, agency or region,
+ * or in one of its sites. It ignores spacing, case, punctuation and Unicode form, and accepts initial consonants.
  */
 export function createQueryMatcher(query) {
   const findSites = createSiteSearch(query);

@@ -49,7 +49,8 @@ export function createSearchText(fields, listPlaceNames) {
   return { text: toUnspacedText(text), getStartMask: () => (startMask ??= createStartMask(text, listPlaceNames())) };
 }
 
-function createTermMatcher(term) {
+/** Returns a predicate on a SearchText for one result of `splitQuery`. */
+export function createTermMatcher(term) {
   const pattern = createTermPattern(term);
   return ({ text, getStartMask }) => {
     pattern.lastIndex = 0;
@@ -61,6 +62,4 @@ function createTermMatcher(term) {
   };
 }
 
-/** Returns one predicate on a SearchText for each word of `query`. */
-export const createTermMatchers = (query) =>
-  query.split(/\s+/).map(toUnspacedText).filter(Boolean).map(createTermMatcher);
+export const splitQuery = (query) => query.split(/\s+/).map(toUnspacedText).filter(Boolean);
