@@ -29,8 +29,8 @@ const listSiteNames = (unitTypes) => [
 
 /** Merely similar or ambiguous names are not matched: a wrong address is worse than a separate LOCATION row. */
 function findSite(sites, siteName, allSiteNames) {
-  const namedSite = sites.find((site) => isNamedSite(site, siteName));
-  if (namedSite) return namedSite;
+  const [namedSite, otherNamedSite] = sites.filter((site) => isNamedSite(site, siteName));
+  if (namedSite) return otherNamedSite ? undefined : namedSite;
   const [site, otherSite] = sites.filter(({ name }) => matchesSiteNumber(name, siteName));
   const isUnique = site && !otherSite && allSiteNames.filter((name) => matchesSiteNumber(site.name, name)).length === 1;
   return isUnique ? site : undefined;

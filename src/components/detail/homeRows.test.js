@@ -27,6 +27,22 @@ test('a complex gets the address of the site with its name, and never that of a 
   ]);
 });
 
+test('a name that two sites share gets neither address', () => {
+  const notice = createNotice({
+    sites: [
+      { name: '솔내 1단지', address: '솔내로 1' },
+      { name: '솔내 1단지', address: '한울로 4' },
+    ],
+    unitTypes: [createUnitType({ siteName: '솔내 1단지', name: '26' })],
+  });
+  expect(describeRows(notice)).toEqual([
+    'SITE 솔내 1단지',
+    'TYPE 26',
+    'LOCATION 솔내 1단지 솔내로 1',
+    'LOCATION 솔내 1단지 한울로 4',
+  ]);
+});
+
 test.each([
   ['가람2 A-53블록 행복주택', 'A53블록(38단지)', true],
   ['가람(2) C26블록', 'C26블록(26단지)', true],
