@@ -39,6 +39,9 @@ test("two bookmarks stand side by side with the user's own amounts, also after a
   await expect(page.getByTestId('comparison-priceKrw')).toHaveCount(0);
   await page.getByRole('link', { name: RENTAL.title }).click();
   await expect(page.getByTestId('notice-hero')).toContainText(RENTAL.title);
+  await page.getByRole('switch', { name: 'I applied' }).click();
+  await getButton(page, 'Back').click();
+  await expect(getCells(page, 'deadline').first()).toHaveText(/^Applied · Winners.* Thu, Mar 4$/);
 });
 
 test("at most three can be chosen, and sales with one winners' date are pointed out", async ({ page, backend }) => {

@@ -22,6 +22,7 @@ import { formatGroups, formatHousingType, formatLocation } from '../../i18n/noti
 import { formatAreaRange, formatOfferScope, getLeadAreas, listAmountFields } from '../../i18n/offerText';
 import { formatDeadlineLabel, formatMoment } from '../../i18n/scheduleText';
 import { colors, sizes, tones } from '../../theme';
+import { formatApplicationProgress } from '../application/progressText';
 import Badge from '../common/Badge';
 import StyledText from '../common/StyledText';
 import Touchable from '../common/Touchable';
@@ -58,10 +59,12 @@ export function TitleCell({ notice }) {
 
 export function DeadlineCell({ notice }) {
   const i18n = useI18n();
-  const deadline = useDeadline(notice, useBookmark(notice.id));
+  const bookmark = useBookmark(notice.id);
+  const deadline = useDeadline(notice, bookmark);
   const { date, time, label, hasPassed, today } = deadline;
   if (notice.withdrawn) return <NoticeStatusBadge notice={notice} today={today} />;
   if (notice.isPostponed) return <CellText value={i18n.t('schedule.postponed')} />;
+  if (bookmark?.isApplied) return <CellText value={formatApplicationProgress(i18n, notice, bookmark, today)} />;
   return (
     <>
       {hasPassed ? (
