@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { suggestWindowId, toTimestamp } from '@munpae/domain';
 import { createMultiWindowNotice, createNotice, createWindow, NOW } from '../../../test/support/notices.js';
 import { createCoupleProfile, createSingleProfile } from '../../../test/support/profiles.js';
-import { SERVED_RULE_SETS } from './fixtures.js';
+import { ELIGIBLE, getStatus, SERVED_RULE_SETS, SUWON_ADDRESS } from './fixtures.js';
 
 const getSuggestion = (profile, noticeFields, now = NOW) =>
   suggestWindowId(createMultiWindowNotice(noticeFields), profile, SERVED_RULE_SETS, now);
@@ -46,6 +46,13 @@ test('neither amounts nor an incomplete list of groups move the suggestion to a 
     getSuggestion(createCoupleProfile({ maritalStatus: 'ENGAGED' }), { applicantGroups: ['GENERAL'] }),
     'special',
   );
+});
+
+test('a window that the applicant fails is not suggested while another category admits them', () => {
+  const profile = createCoupleProfile({ monthlyIncomeKrw: 20_000_000, subscriptionPaymentCount: 24, ...SUWON_ADDRESS });
+  const fields = { areaMinM2: 59, areaMaxM2: 84 };
+  assert.equal(getStatus(createMultiWindowNotice(fields), profile), ELIGIBLE);
+  assert.equal(getSuggestion(profile, fields), null);
 });
 
 test('nothing is suggested while an earlier window could be the applicant’s', () => {

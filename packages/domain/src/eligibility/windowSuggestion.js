@@ -21,7 +21,13 @@ function findWindowCategories({ label, applicantGroups }, results) {
 /** Returns whether a window is the applicant's, or null when the profile does not tell. */
 function isOwnWindow(deadline, results, variant) {
   const categories = findWindowCategories(deadline, results);
-  if (categories.some(({ isMember }) => isMember)) return true;
+  const ownCategories = categories.filter(({ isMember }) => isMember);
+  if (ownCategories.length > 0) {
+    const isEligibleOnlyElsewhere =
+      results[0].eligibilityStatus === 'LIKELY_ELIGIBLE' &&
+      ownCategories.every(({ eligibilityStatus }) => eligibilityStatus === 'LIKELY_INELIGIBLE');
+    return isEligibleOnlyElsewhere ? null : true;
+  }
   const isFullyDescribed =
     categories.length > 0 &&
     deadline.applicantGroups.every((group) => results.some(({ category }) => coversGroup(category, group)));
@@ -31,7 +37,7 @@ function isOwnWindow(deadline, results, variant) {
 
 /**
  * Returns the id of the earliest open window of a category that the applicant belongs to, or null.
- * It never skips an earlier window that could be theirs, so amounts, which are estimates, play no part.
+ * It never skips an earlier window that could be theirs, so amounts, which are estimates, can only prevent a suggestion.
  */
 export function suggestWindowId(notice, profile, ruleSets, now) {
   if (!notice.applicationWindows?.length) return null;
