@@ -62,7 +62,7 @@ export function buildCalendarFile({ entries, locale, reminderTime, now }) {
       const period = getPeriod(event);
       const calendarEvent = calendar.createEvent({
         ...period,
-        id: `${encodeURIComponent(notice.id)}.${event.kind}@munpae`,
+        id: `${[notice.id, event.kind, event.windowId].filter(Boolean).map(encodeURIComponent).join('.')}@munpae`,
         sequence: Math.max(0, Math.floor((now - SEQUENCE_EPOCH) / 1000)),
         stamp: new Date(now),
         summary: removeControlCharacters(formatSummary(i18n, notice, event)),

@@ -28,7 +28,7 @@ function parseEvents(text) {
     });
     const status = component.getFirstPropertyValue('status');
     const event = { uid, summary, description, sequence, status, alarms, start: `${startDate}`, end: `${endDate}` };
-    return [/\.(\w+)@munpae$/.exec(uid)[1], event];
+    return [/\.([A-Z_]+(?:\.[\w-]+)?)@munpae$/.exec(uid)[1], event];
   });
   return Object.fromEntries(entries);
 }
@@ -102,7 +102,7 @@ test('hostile text stays text', () => {
   const lines = text.split('\r\n');
   expect(APPLY_END.summary).toContain(punctuation);
   expect(APPLY_END.description).toContain(notice.originalUrl);
-  expect(lines.filter((line) => line === 'BEGIN:VEVENT')).toHaveLength(3);
+  expect(lines.filter((line) => line === 'BEGIN:VEVENT')).toHaveLength(4);
   expect(lines.filter((line) => /^ATTENDEE|[\u0000-\u001f\u2028]/.test(line))).toEqual([]);
   expect(lines.filter((line) => new TextEncoder().encode(line).length > 75 || !line.isWellFormed())).toEqual([]);
   expect(lines.slice(-2)).toEqual(['END:VCALENDAR', '']);
@@ -119,6 +119,16 @@ test('a document deadline with a closing time ends at that time', () => {
 test('without a choice, the suggested window is exported', () => {
   const { APPLY_END } = parseEvents(buildText(createMultiWindowNotice(), { suggestedWindowId: 'general' }));
   expect(APPLY_END.end).toBe('2027-01-20T08:00:00Z');
+});
+
+test('with neither a choice nor a suggestion, every deadline ahead is exported', () => {
+  const listDeadlineEnds = (choices) =>
+    Object.values(parseEvents(buildText(createMultiWindowNotice(), choices)))
+      .filter(({ uid }) => uid.includes('APPLY_END'))
+      .map(({ end }) => end);
+  expect(listDeadlineEnds({})).toEqual(['2027-01-18T08:00:00Z', '2027-01-20T08:00:00Z']);
+  expect(listDeadlineEnds({ windowId: 'special' })).toEqual(['2027-01-18T08:00:00Z']);
+  expect(listDeadlineEnds({ suggestedWindowId: 'special' })).toEqual(['2027-01-18T08:00:00Z']);
 });
 
 test('with an evening reminder time, the opening alarm of a one-day period still precedes its closing', () => {
@@ -140,7 +150,7 @@ test('applying removes the application alarms, and not being selected removes th
     Object.entries(parseEvents(buildText(createMultiWindowNotice({ documentEnd: '2027-03-10' }), choices)))
       .filter(([, { alarms }]) => alarms.length > 0)
       .map(([kind]) => kind);
-  expect(listAlarmKinds({})).toEqual(['APPLY_START', 'APPLY_END', 'DOCUMENT_END', 'WINNERS']);
+  expect(listAlarmKinds({})).toEqual(['APPLY_START', 'APPLY_END', 'APPLY_END.general', 'DOCUMENT_END', 'WINNERS']);
   expect(listAlarmKinds({ isApplied: true })).toEqual(['DOCUMENT_END', 'WINNERS']);
   expect(listAlarmKinds({ isApplied: true, outcomes: { WINNERS: 'NOT_SELECTED' } })).toEqual([]);
 });

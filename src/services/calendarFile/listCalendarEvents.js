@@ -1,9 +1,13 @@
 import {
   formatWindowLabel,
+  getClosingTimestamp,
   getEffectiveDeadline,
+  groupBy,
   hasMultipleDeadlines,
   isNotSelected,
   isSuspended,
+  isWindowChosen,
+  listDeadlines,
 } from '@munpae/domain';
 
 const DEFAULT_DEADLINE_OFFSETS = [1];
@@ -15,17 +19,40 @@ function getStartTime({ applicationWindows }, { windowId, startDate }) {
   return startTimes.size === 1 ? windows[0].startTime : null;
 }
 
+/** Returns the unrestricted Deadlines after `deadline`, grouped by closing instant. */
+function groupLaterDeadlines(notice, deadline) {
+  const isLater = (other) => !other.isRestricted && getClosingTimestamp(other) > getClosingTimestamp(deadline);
+  const deadlines = listDeadlines(notice);
+  // Without `applyEndTime`, the final deadline would repeat the last window as an all-day event.
+  const windowDeadlines =
+    deadlines.at(-2)?.date === notice.applyEnd && !notice.applyEndTime ? deadlines.slice(0, -1) : deadlines;
+  return [...groupBy(windowDeadlines.filter(isLater), getClosingTimestamp).values()];
+}
+
 function listApplicationEvents({ notice, bookmark, suggestedWindowId }, { t, locale }, now) {
   const deadline = getEffectiveDeadline(notice, bookmark?.windowId, now, suggestedWindowId);
   const { startDate, date, time } = deadline;
-  const label = hasMultipleDeadlines(notice)
-    ? (formatWindowLabel(deadline.label, locale) ?? t('calendarExport.allWindows'))
-    : null;
+  const formatLabel = (deadlines) =>
+    deadlines.flatMap(({ label }) => formatWindowLabel(label, locale) ?? []).join(', ') ||
+    t('calendarExport.allWindows');
+  const label = hasMultipleDeadlines(notice) ? formatLabel([deadline]) : null;
   const alarmOffsets = bookmark?.offsets.length > 0 ? bookmark.offsets : DEFAULT_DEADLINE_OFFSETS;
   const startTime = getStartTime(notice, deadline);
+  // In the app a default deadline gives way to the next one when it passes. A file needs all of them at once.
+  const isDefault = !isWindowChosen(notice, bookmark?.windowId) && deadline.windowId !== suggestedWindowId;
+  const laterEvents = (isDefault ? groupLaterDeadlines(notice, deadline) : []).map((deadlines) => ({
+    kind: 'APPLY_END',
+    windowId: deadlines[0].windowId,
+    date: deadlines[0].date,
+    time: deadlines[0].time,
+    isDeadline: true,
+    label: formatLabel(deadlines),
+    alarmOffsets,
+  }));
   return [
     { kind: 'APPLY_START', date: startDate, time: startTime, end: { date, time }, label, alarmOffsets: [0] },
     { kind: 'APPLY_END', date, time, isDeadline: true, label, alarmOffsets },
+    ...laterEvents,
   ];
 }
 
@@ -42,7 +69,7 @@ function listFollowUpEvents(notice) {
 }
 
 /**
- * Returns the known dates of a notice as `{ kind, date, time, isDeadline, end, label, alarmOffsets }`.
+ * Returns the known dates of a notice as `{ kind, windowId, date, time, isDeadline, end, label, alarmOffsets }`.
  * A start and an end are separate events, so that a long period does not fill the calendar; a start's `end` is the
  * `{ date, time }` of the other. `alarmOffsets` are days before `date`, and empty if it no longer concerns the user.
  */
