@@ -100,3 +100,11 @@ test("an asset limit cites its own page, or else that of the document's first li
   assert.equal(getPage({ totalAssetLimitsKrw: 7, 'totalAssetLimitsKrw.251000000': 9 }), 9);
   assert.equal(getPage({ totalAssetLimitsKrw: 7, 'totalAssetLimitsKrw.108000000': 9 }), 7);
 });
+
+test('a cited limit that a child raises also names the amount in the document', () => {
+  const notice = addDocument(NATIONAL_NOTICE, { carLimitKrw: 45_420_000 });
+  const parent = createCoupleProfile({ householdSize: 3, childBirthDates: ['2025-08-01'] });
+  const { limit, documentLimitKrw } = findReason(notice, parent, 'CAR');
+  assert.deepEqual([limit, documentLimitKrw], [49_960_000, 45_420_000]);
+  assert.equal(findReason(notice, createSingleProfile(), 'CAR').documentLimitKrw, undefined);
+});

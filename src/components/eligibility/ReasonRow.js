@@ -1,4 +1,4 @@
-import { AMOUNT_KINDS } from '@munpae/domain';
+import { AMOUNT_KINDS, formatKrw } from '@munpae/domain';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing, staticPosition, tones } from '../../theme';
 import IconRow from '../common/IconRow';
@@ -13,7 +13,8 @@ const EXPLANATION_STYLES = {
 
 /** One rule: the user's value, the limit, and why it is unmet or uncertain. An amount also gets a bar. */
 export default function ReasonRow({ reason, textContext }) {
-  const { kind, outcome, value, limit, waiver } = reason;
+  const { kind, outcome, value, limit, waiver, documentLimitKrw } = reason;
+  const { t, locale } = textContext;
   const isAmount = AMOUNT_KINDS.includes(kind) && !waiver;
   const explanation = formatExplanation(textContext, reason);
   return (
@@ -32,6 +33,11 @@ export default function ReasonRow({ reason, textContext }) {
         </View>
       )}
       {explanation ? <IconRow {...EXPLANATION_STYLES[outcome]} text={explanation} /> : null}
+      {documentLimitKrw ? (
+        <StyledText variant="caption">
+          {t('eligibility.raisedLimit', { amount: formatKrw(documentLimitKrw, locale) })}
+        </StyledText>
+      ) : null}
       {reason.documentPage ? (
         <DocumentPageLink notice={textContext.notice} page={reason.documentPage} style={styles.pageLink} />
       ) : null}

@@ -20,6 +20,7 @@ import { checkResidence } from './residenceCheck.js';
  * @property {Reason[]} [alternatives] The reasons of an unmet ANY_OF rule.
  * @property {'DOCUMENT' | 'STATUS'} [waiver] Why an amount is not tested.
  * @property {number} [documentPage] The page of the notice's document that states the rule.
+ * @property {number} [documentLimitKrw] The limit that was read there, if the applicant's children raise `limit`.
  */
 
 const CHECKS = new Map([
@@ -95,5 +96,6 @@ export function evaluateRule(rule, context, variant = 'STANDARD') {
   const reason = { kind, outcome: cause ? 'REVIEW' : decidedOutcome, cause, isSatisfied, value, limit };
   if (fields) reason.fields = fields;
   if (documentPage) reason.documentPage = documentPage;
+  if (documentPage && limit > rule.limit.amountsKrw?.[0]) reason.documentLimitKrw = rule.limit.amountsKrw[0];
   return reason;
 }
