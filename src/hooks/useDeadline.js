@@ -1,11 +1,4 @@
-import {
-  getDaysLeft,
-  getDisplayedDeadline,
-  getEffectiveDeadline,
-  hasDeadlinePassed,
-  isSuspended,
-  isWindowChosen,
-} from '@munpae/domain';
+import { getDaysLeft, getEffectiveDeadline, hasDeadlinePassed, isSuspended, isWindowChosen } from '@munpae/domain';
 import { useShallow } from 'zustand/react/shallow';
 import { useClockStore } from './stores';
 import useSuggestedWindow from './useSuggestedWindow';
@@ -25,12 +18,11 @@ export default function useDeadline(notice, bookmark) {
     useShallow(({ now, today }) => {
       const suggestedWindowId = getSuggestedWindowId(notice, now);
       const { applicantGroups, ...deadline } = getEffectiveDeadline(notice, bookmark?.windowId, now, suggestedWindowId);
-      const displayedDeadline = getDisplayedDeadline(notice, bookmark, now, suggestedWindowId);
       return {
         ...deadline,
         origin: getOrigin(notice, bookmark, deadline.windowId === suggestedWindowId),
         hasPassed: hasDeadlinePassed(deadline, now),
-        daysLeft: isSuspended(notice) ? null : getDaysLeft(displayedDeadline, now),
+        daysLeft: isSuspended(notice) ? null : getDaysLeft(deadline, now),
         today,
       };
     }),

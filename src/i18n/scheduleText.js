@@ -42,11 +42,10 @@ function formatDeadlinePeriod(i18n, { startDate, date, time }, today) {
   return i18n.t('schedule.upcomingPeriod', { start, end });
 }
 
-function formatPeriodNote({ t }, { applyStart, applyEnd }, { origin, startDate, date, hasPassed, today }) {
+function formatPeriodNote({ t }, { applyStart }, { startDate, date, hasPassed, today }) {
   if (hasPassed) return t(date === today ? 'schedule.closingTimePassed' : 'schedule.deadlinePassed');
   if (!applyStart) return t('schedule.startInOriginal');
-  const isSingleDay = origin === 'DEFAULT' ? applyStart === applyEnd : startDate === date;
-  return isSingleDay ? t('schedule.singleDay') : null;
+  return startDate === date ? t('schedule.singleDay') : null;
 }
 
 /** A restricted in-person period is never the default deadline, so it is named beside that until the user chooses. */
@@ -59,9 +58,9 @@ function formatOfficeDeadline(i18n, notice, { origin, today }) {
 
 /**
  * Returns a card's application period. Its first line is the period that the D-n of `deadline`, a result of
- * `useDeadline`, counts to; further lines name earlier deadlines that may be the user's.
+ * `useDeadline`, counts to; further lines name other deadlines that may be the user's.
  */
-export function formatApplicationPeriod(i18n, notice, deadline, bookmark) {
+export function formatApplicationPeriod(i18n, notice, deadline) {
   const { t } = i18n;
   const { origin, startDate, date, time, today } = deadline;
   if (notice.withdrawn) return formatWithdrawal(i18n, notice, 'card.withdrawn');
@@ -69,18 +68,23 @@ export function formatApplicationPeriod(i18n, notice, deadline, bookmark) {
   const finalPeriod = formatDeadlinePeriod(i18n, listDeadlines(notice).at(-1), today);
   if (isClosed(notice, today)) return finalPeriod;
 
-  function formatWindowText() {
+  function listWindowLines() {
     const period = formatPeriod(i18n, { startDate, endDate: date, endTime: time }, today);
     const window = t('schedule.window', { label: formatDeadlineLabel(i18n, deadline), period });
-    if (origin === 'CHOSEN') return t('schedule.ownDeadline', { window });
-    if (origin === 'SUGGESTED') return t('schedule.suggestedDeadline', { window });
-    const datesDiffer = t('schedule.datesDiffer');
-    return bookmark ? `${window} · ${datesDiffer}` : `${finalPeriod}\n${datesDiffer} · ${window}`;
+    const note = formatPeriodNote(i18n, notice, deadline);
+    if (origin === 'CHOSEN') return [t('schedule.ownDeadline', { window }), note];
+    if (origin === 'SUGGESTED') return [t('schedule.suggestedDeadline', { window }), note];
+    const overallPeriod = formatPeriod(i18n, { startDate: notice.applyStart, endDate: notice.applyEnd }, today);
+    return [
+      joinTexts([window, note]),
+      joinTexts([t('schedule.datesDiffer'), t('schedule.overallPeriod', { period: overallPeriod })]),
+    ];
   }
 
   const hasWindow = origin === 'CHOSEN' ? hasMultipleDeadlines(notice) : needsWindowChoice(notice);
-  const note = formatPeriodNote(i18n, notice, deadline);
-  const lines = hasWindow ? [formatWindowText(), note] : [joinTexts([finalPeriod, note])];
+  const lines = hasWindow
+    ? listWindowLines()
+    : [joinTexts([finalPeriod, formatPeriodNote(i18n, notice, { ...deadline, startDate: notice.applyStart })])];
   return [...lines, formatOfficeDeadline(i18n, notice, deadline)].filter(Boolean).join('\n');
 }
 

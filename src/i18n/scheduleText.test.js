@@ -18,11 +18,11 @@ test.each([
   ['1.12(화) 시작 · 1.17(일) 17:00 마감\n현장 접수는 1.15(금) 16:00까지', createOfficeNotice(), {}],
   ['내 접수일: 현장 접수 1.12(화) ~ 1.15(금) 16:00', createOfficeNotice(), { origin: 'CHOSEN', windowId: 'on-site' }],
   ['내 조건 기준: 일반공급 1.19(화) ~ 1.20(수) 17:00', SALE, { origin: 'SUGGESTED', windowId: 'general' }],
-  ['특별공급 1.18(월) 17:00까지 · 대상별 접수일 다름', SALE, { bookmark: {} }],
+  ['특별공급 1.18(월) 17:00까지 · 하루만 접수\n대상별 접수일 다름 · 전체 1.14(목) ~ 1.20(수)', SALE, {}],
   ['내 접수일: 특별공급 1.18(월) 17:00까지\n하루만 접수', SALE, { origin: 'CHOSEN', windowId: 'special' }],
-])('an application period reads %j', (expected, notice, { origin = 'DEFAULT', windowId, bookmark }) => {
+])('an application period reads %j', (expected, notice, { origin = 'DEFAULT', windowId }) => {
   const deadline = { ...getEffectiveDeadline(notice, windowId, NOW), origin, hasPassed: false, today: TODAY };
-  expect(formatApplicationPeriod(I18N, notice, deadline, bookmark)).toBe(expected);
+  expect(formatApplicationPeriod(I18N, notice, deadline)).toBe(expected);
 });
 
 test('a postponed notice is shared without its superseded dates', () => {

@@ -103,11 +103,11 @@ test('a link opens a notice that sync does not list, by an alias too, and report
   await expect(page.getByRole('searchbox')).toBeVisible();
 });
 
-test('a window that closes today is named before the notice is bookmarked', async ({ page, backend }) => {
+test('a window that closes today sets D-n before the notice is bookmarked', async ({ page, backend }) => {
   await backend.publish([createMultiWindowNotice()]);
   await backend.setTime(toTimestamp('2027-01-18', '11:00'));
   await page.goto('/notices/LH:2001');
   await expect(page.getByTestId('notice-hero')).toContainText(
-    'Dates differ by group · Special supply (특별공급), until today 17:00',
+    /D-Day.*Special supply \(특별공급\), until today 17:00.*Dates differ by group/s,
   );
 });

@@ -62,7 +62,7 @@ test('dual-income newlyweds in Gyeonggi', async ({ page, backend }) => {
     '가구에 집을 가진 사람이 있나요?': '없어요',
     '월 소득': '9,000,000',
   });
-  await expect(getCards(page)).toHaveText([/안산 솔내.*대상별 접수일 다름 · 특별공급 1\.18/s]);
+  await expect(getCards(page)).toHaveText([/안산 솔내.*특별공급 1\.18.*대상별 접수일 다름/s]);
   await getCards(page).click();
   await getButton(page, '내 조건 수정').click();
   await getButton(page, /^혼인과 가족/).click();

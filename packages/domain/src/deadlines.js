@@ -115,12 +115,6 @@ export function getEffectiveDeadline(notice, windowId, now, suggestedWindowId = 
   return candidates.find((deadline) => deadline.windowId === suggestedWindowId) ?? candidates[0] ?? deadlines.at(-1);
 }
 
-/** Returns the Deadline that D-n counts to: the user's own with a bookmark or a suggestion, otherwise the final one. */
-export const getDisplayedDeadline = (notice, bookmark, now, suggestedWindowId) =>
-  bookmark || suggestedWindowId
-    ? getEffectiveDeadline(notice, bookmark?.windowId, now, suggestedWindowId)
-    : getFinalDeadline(notice);
-
 /** Returns the n of D-n, or null after the deadline's day. */
 export function getDaysLeft(deadline, now) {
   const daysLeft = countDaysBetween(toKoreaDate(now), deadline.date);

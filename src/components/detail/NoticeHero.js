@@ -17,7 +17,7 @@ function formatHeroDates(i18n, notice, deadline, bookmark) {
   if (notice.withdrawn) return formatWithdrawal(i18n, notice, 'detail.withdrawn');
   return bookmark?.isApplied && !notice.isPostponed
     ? formatApplicationProgress(i18n, notice, bookmark, deadline.today)
-    : formatApplicationPeriod(i18n, notice, deadline, bookmark);
+    : formatApplicationPeriod(i18n, notice, deadline);
 }
 
 export default function NoticeHero({ notice, bookmark, deadline }) {

@@ -46,7 +46,7 @@ function NoticeSummary({ notice, sites, isPin = false, badgeRowStyle }) {
       {isApplied ? (
         <ApplicationProgress notice={notice} bookmark={bookmark} today={deadline.today} />
       ) : (
-        <IconRow icon="time-outline" text={formatApplicationPeriod(i18n, notice, deadline, bookmark)} />
+        <IconRow icon="time-outline" text={formatApplicationPeriod(i18n, notice, deadline)} />
       )}
     </View>
   );
