@@ -77,6 +77,16 @@ for (const pushToken of [null, 'token']) {
       assert.deepEqual(await receiveUntil(device, '2027-01-21'), [GENERAL_REMINDER]);
     });
 
+    test('the server accepts a reminder that is in time only for the suggested window', async () => {
+      const device = await followNotice(sale, [], { pushToken });
+      await device.stores.profile.getState().saveProfile(createSingleProfile());
+      await device.advanceTo(parseKoreaTime('2027-01-17 12:00'));
+      await device.setReminders(sale, [1]);
+      assert.deepEqual(getReminderState(device).refusals, {});
+      assert.deepEqual(await listServerWindowIds(), [pushToken ? 'general' : null]);
+      assert.deepEqual(await receiveUntil(device, '2027-01-21'), [GENERAL_REMINDER]);
+    });
+
     test('a chosen window that splits keeps its earliest day, without a change', async () => {
       const createSale = (otherRegionsEnd) =>
         createWindowNotice(

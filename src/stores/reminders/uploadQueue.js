@@ -15,14 +15,19 @@ import { indexByReminderKey } from './inputs.js';
 
 export const DEVICE_KEY = 'device';
 
+/** Whether the reminder counts from a suggested window that closes after the server's default. */
+function followsLaterSuggestion({ kind, windowId, subscription: { notice, suggestedWindowId } }, now) {
+  const getClosing = (suggestion) => getClosingTimestamp(getEffectiveDeadline(notice, null, now, suggestion));
+  return kind === APPLICATION_KIND && !windowId && getClosing(suggestedWindowId) > getClosing(null);
+}
+
 /**
  * Returns the window that the server follows. A suggested window says something about the profile, so it is sent only
  * where the server would otherwise push for an earlier deadline, and in the same field as a chosen one.
  */
-function getRequestWindowId({ kind, windowId, subscription: { notice, suggestedWindowId } }, { state, now }) {
-  if (kind !== APPLICATION_KIND || windowId || !state.registration?.isPushPossible) return windowId;
-  const getClosing = (suggestion) => getClosingTimestamp(getEffectiveDeadline(notice, null, now, suggestion));
-  return getClosing(suggestedWindowId) > getClosing(null) ? suggestedWindowId : null;
+function getRequestWindowId(reminder, { state, now }) {
+  const sendsSuggestion = state.registration?.isPushPossible && followsLaterSuggestion(reminder, now);
+  return sendsSuggestion ? reminder.subscription.suggestedWindowId : reminder.windowId;
 }
 
 /** Returns the body of `PUT /reminders` for an ExpectedReminder, without the fields that have their default. */
@@ -30,7 +35,8 @@ function createRequest(reminder, inputs) {
   const { noticeId, kind, offsetDays, state, fireAt, deadlineDate, subscription } = reminder;
   const { notice, bookmark } = subscription;
   const windowId = getRequestWindowId(reminder, inputs);
-  const isActive = state === 'SCHEDULED' && fireAt > inputs.now && (!windowId || hasWindow(notice, windowId));
+  const hasSameServerDeadline = windowId ? hasWindow(notice, windowId) : !followsLaterSuggestion(reminder, inputs.now);
+  const isActive = state === 'SCHEDULED' && fireAt > inputs.now && hasSameServerDeadline;
   return {
     noticeId,
     offsetDays,
