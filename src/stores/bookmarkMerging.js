@@ -15,6 +15,12 @@ const combineBookmarks = (first, second) => ({
 
 const listOrigins = ({ origins, ...bookmark }) => (origins.length > 0 ? origins : [bookmark]);
 
+/** Combines the defined `bookmarks` into one, whose `origins` allow a later split. The first wins a conflict. */
+export function mergeBookmarks(...bookmarks) {
+  const parts = bookmarks.filter(Boolean);
+  return { ...parts.reduce(combineBookmarks), origins: parts.flatMap(listOrigins) };
+}
+
 const hasSameChoices = (first, second) =>
   Object.keys(EMPTY_CHOICES).every((field) => isEqual(first[field], second[field]));
 
@@ -49,10 +55,8 @@ export function relocateBookmarks(bookmarksById, findNotice) {
   for (const { bookmark, notice } of entries.sort((first, second) => isMoved(first) - isMoved(second))) {
     const noticeId = notice?.id ?? bookmark.noticeId;
     if (relocated[noticeId] || noticeId !== bookmark.noticeId) {
-      const bookmarks = [relocated[noticeId], bookmark].filter(Boolean);
       const originAlias = notice ? getDisplayedAlias(notice) : bookmark.originAlias;
-      const origins = bookmarks.flatMap(listOrigins);
-      relocated[noticeId] = { ...bookmarks.reduce(combineBookmarks), noticeId, originAlias, origins };
+      relocated[noticeId] = { ...mergeBookmarks(relocated[noticeId], bookmark), noticeId, originAlias };
     } else {
       const needsSnapshot = notice && !bookmark.seenSnapshot;
       relocated[noticeId] = needsSnapshot ? { ...bookmark, seenSnapshot: createScheduleSnapshot(notice) } : bookmark;

@@ -1,7 +1,7 @@
 import { createScheduleSnapshot, getDisplayedAlias, getReminderKey, listSelectedReminders } from '@munpae/domain';
 import isEqual from 'fast-deep-equal';
 import { shallow } from 'zustand/vanilla/shallow';
-import { relocateBookmarks } from './bookmarkMerging.js';
+import { mergeBookmarks, relocateBookmarks } from './bookmarkMerging.js';
 import { defaults, EMPTY_CHOICES, migrations, schema } from './bookmarkSchema.js';
 import { createPersistedStore } from './persistence.js';
 
@@ -26,6 +26,7 @@ export const createBookmarkStore = ({ services, stores }) =>
     function createBookmark(notice) {
       const removed = removedById.get(notice.id);
       set({ undoableIds: get().undoableIds.filter((noticeId) => noticeId !== notice.id) });
+      removedById.delete(notice.id);
       return {
         noticeId: notice.id,
         originAlias: getDisplayedAlias(notice),
@@ -59,14 +60,24 @@ export const createBookmarkStore = ({ services, stores }) =>
       removeBookmark(noticeId) {
         const { [noticeId]: removed, ...bookmarksById } = get().bookmarksById;
         if (!removed) return;
-        removedById.set(noticeId, removed);
-        set({ bookmarksById, undoableIds: [...get().undoableIds, noticeId] });
+        const { undoableIds } = get();
+        // A merge can move a second bookmark to a notice whose own removal is still undoable.
+        const isSecondRemoval = undoableIds.includes(noticeId);
+        removedById.set(noticeId, isSecondRemoval ? mergeBookmarks(removedById.get(noticeId), removed) : removed);
+        set({ bookmarksById, undoableIds: isSecondRemoval ? undoableIds : [...undoableIds, noticeId] });
       },
 
-      /** Restores every bookmark removed since `commitRemovals`. It never replaces an existing bookmark. */
+      listUndoableBookmarks: () => get().undoableIds.map((noticeId) => removedById.get(noticeId)),
+
+      /** Restores every bookmark removed since `commitRemovals`, combined with any that a merge moved to its notice. */
       undoRemovals() {
-        const restored = get().undoableIds.map((noticeId) => [noticeId, removedById.get(noticeId)]);
-        set({ bookmarksById: { ...Object.fromEntries(restored), ...get().bookmarksById }, undoableIds: [] });
+        const bookmarksById = { ...get().bookmarksById };
+        for (const removed of get().listUndoableBookmarks()) {
+          const moved = bookmarksById[removed.noticeId];
+          bookmarksById[removed.noticeId] = moved ? mergeBookmarks(removed, moved) : removed;
+          removedById.delete(removed.noticeId);
+        }
+        set({ bookmarksById, undoableIds: [] });
       },
 
       commitRemovals: () => set({ undoableIds: [] }),

@@ -1,16 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
 import { HOUR_MS, MINUTE_MS } from '@munpae/domain';
 import fc from 'fast-check';
+import { createCoupleProfile, createSingleProfile } from '../support/profiles.js';
 import { startDevice } from '../support/reminderDevice.js';
 import { createReminderModel } from '../support/reminderModel.js';
+import { actionsArbitrary, FAULTS } from '../support/reminderModelActions.js';
 import {
   buildModelNotice,
   computeFireAt,
   DUPLICATE_ID,
   getSuspension,
   INITIAL_EDITS,
-  LATER_GENERAL_ID,
   listOwnDates,
   NOTICE_IDS,
   RENTAL_ID,
@@ -20,49 +22,18 @@ import { parseKoreaTime, setUpReminderServer } from '../support/reminderServer.j
 
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 20);
-const REMINDER_TIMES = ['09:00', '21:00'];
 const TICK_MS = 12 * HOUR_MS;
 const INITIAL_OFFSETS = { [RENTAL_ID]: [7, 3], [SALE_ID]: [7, 3, 1], [DUPLICATE_ID]: [3, 1] };
-const REQUIRED_KINDS = ['REMINDER', 'DOCUMENTS', 'CONTRACT', 'DEADLINE_CHANGED', 'WITHDRAWN', 'POSTPONED'];
-
-const FAULTS = {
-  ONLINE: () => null,
-  OFFLINE: () => 'OFFLINE',
-  UNAVAILABLE_WRITES: (method) => (method === 'GET' ? null : 503),
-  UNAVAILABLE_REMINDERS: (_method, path) => (path === '/reminders' ? 503 : null),
-  LOST_RESPONSE: (method) => (method === 'GET' ? null : 'LOST_RESPONSE'),
-};
+const REQUIRED_KINDS = ['REMINDER', 'SUGGESTED', 'DOCUMENTS', 'CONTRACT', 'DEADLINE_CHANGED', 'WITHDRAWN', 'POSTPONED'];
+const REQUIRED_MERGE_EDITS = ['chooseWindow', 'removeBookmark', 'toggleChoice', 'toggleReminder', 'undoRemovals'];
+const PROFILES = { SINGLE: createSingleProfile(), COUPLE: createCoupleProfile() };
 
 const server = setUpReminderServer();
 
-const noticeIdArbitrary = fc.constantFrom(...NOTICE_IDS);
-const dayCountArbitrary = fc.constantFrom(1, -1, 2, -2, 4);
-const createAction = (weight, name, ...parameters) => ({
-  weight,
-  arbitrary: fc.tuple(fc.constant(name), ...parameters),
-});
-const actionArbitrary = fc.oneof(
-  createAction(8, 'toggleReminder', noticeIdArbitrary, fc.constantFrom(1, 3, 7)),
-  createAction(1, 'chooseWindow', fc.constantFrom('special', 'general', LATER_GENERAL_ID, 'FINAL')),
-  createAction(2, 'toggleChoice', noticeIdArbitrary, fc.constantFrom('isApplied', 'isApplied', 'isFollowUpMuted')),
-  createAction(3, 'setReminderTime', fc.constantFrom(...REMINDER_TIMES)),
-  createAction(2, 'setMasterSwitch', fc.constantFrom(true, true, false)),
-  createAction(7, 'setNetwork', fc.constantFrom('ONLINE', 'ONLINE', ...Object.keys(FAULTS))),
-  createAction(4, 'setToken', fc.constantFrom('NEW', 'NEW', 'NONE', 'INVALID')),
-  createAction(5, 'moveDate', noticeIdArbitrary, fc.constant('applyEnd'), dayCountArbitrary),
-  createAction(3, 'moveDate', noticeIdArbitrary, fc.constantFrom('documentEnd', 'contractEnd'), dayCountArbitrary),
-  createAction(2, 'toggleFlag', noticeIdArbitrary, fc.constantFrom('withdrawn', 'isPostponed')),
-  createAction(3, 'toggleFlag', fc.constant(SALE_ID), fc.constantFrom('isGeneralSplit', 'isSpecialAbsent')),
-  createAction(2, 'toggleMerge'),
-  createAction(5, 'sync'),
-  createAction(3, 'restart'),
-  createAction(12, 'advanceTime', fc.integer({ min: 1, max: 3 })),
-);
-
-async function runSequence(hasToken, actions, displayedKinds) {
+async function runSequence({ hasToken, profile, actions }, coverage) {
   await server.reset();
   server.now = parseKoreaTime('2027-01-09 21:01');
-  const model = createReminderModel();
+  const model = createReminderModel(() => isMergeSynced());
   const editsById = new Map(NOTICE_IDS.map((id) => [id, { ...INITIAL_EDITS }]));
   let isMerged = false;
 
@@ -70,15 +41,13 @@ async function runSequence(hasToken, actions, displayedKinds) {
     const notices = ids.map((id) => buildModelNotice(id, editsById.get(id), isMerged));
     await server.publish(...notices);
     const { syncedAt } = await server.db.selectFrom('dataset').select('syncedAt').executeTakeFirstOrThrow();
-    for (const notice of notices) {
-      model.noticesById.set(notice.id, notice);
-      model.noticesByChangeId.set(`change:${notice.id}:${syncedAt.getTime()}`, notice);
-    }
+    for (const notice of notices) model.updateNotice(notice, `change:${notice.id}:${syncedAt.getTime()}`, server.now);
   }
 
   await publishNotices(NOTICE_IDS);
   let network = 'ONLINE';
   let tokenCount = 0;
+  let actionName;
   const device = await startDevice(server, {
     pushToken: hasToken ? 'token-0' : null,
     getFault(method, path) {
@@ -89,7 +58,8 @@ async function runSequence(hasToken, actions, displayedKinds) {
   });
 
   const getDisplayedNotice = (id) => device.stores.notices.getState().noticesById.get(id);
-  const isMergeUnsynced = () => Boolean(getDisplayedNotice(DUPLICATE_ID).mergedIntoId) !== isMerged;
+  const isMergeSynced = () => Boolean(getDisplayedNotice(DUPLICATE_ID).mergedIntoId);
+  const isSplitUnsynced = () => !isMerged && isMergeSynced();
   const resolveId = (id) => (isMerged && id === DUPLICATE_ID ? RENTAL_ID : id);
   const isPushOwned = async () => (await server.pool.query("SELECT FROM devices WHERE channel = 'PUSH'")).rowCount > 0;
 
@@ -98,8 +68,10 @@ async function runSequence(hasToken, actions, displayedKinds) {
     await device.advanceTo(timestamp);
     const displayed = device.notifications.displayed.splice(0);
     model.verify({ displayed, now: timestamp, isPushOwned: wasPushOwned, isSynced });
-    for (const { id, kind, isPush } of displayed) {
-      displayedKinds.push(`${/DOCUMENTS|CONTRACT/.exec(id)?.[0] ?? kind} ${isPush ? 'PUSH' : 'LOCAL'}`);
+    const isSuggested = model.profile === 'SINGLE' && model.getChoice(SALE_ID).windowId === null;
+    for (const { id, kind, noticeId, isPush } of displayed) {
+      const label = kind === 'REMINDER' && noticeId === SALE_ID && isSuggested ? 'SUGGESTED' : kind;
+      coverage.displayedKinds.push(`${/DOCUMENTS|CONTRACT/.exec(id)?.[0] ?? label} ${isPush ? 'PUSH' : 'LOCAL'}`);
     }
   }
 
@@ -114,16 +86,38 @@ async function runSequence(hasToken, actions, displayedKinds) {
     await publishNotices(ids);
   }
 
-  /** Applies the patch that `createPatch(choice, displayedNotice)` returns to both the device and the model. */
-  async function editBookmark(noticeId, createPatch) {
-    // The model has one set of choices, so it cannot hold an edit of a notice that only the device still has.
-    if (noticeId !== SALE_ID && isMergeUnsynced()) return;
-    const notice = getDisplayedNotice(resolveId(noticeId));
-    const patch = createPatch(model.getChoice(notice.id), notice);
-    device.stores.bookmarks.getState().addBookmark(notice, patch);
+  /** Calls `applyEdit(bookmarkState, displayedNotice)`, which changes both the device and the model. */
+  async function editBookmarks(noticeId, applyEdit) {
+    // The model cannot divide an edit of a merged bookmark between notices that the server has split again.
+    if (noticeId !== SALE_ID && isSplitUnsynced()) return;
+    const isAfterUnsyncedMerge = noticeId !== SALE_ID && isMerged && !isMergeSynced();
+    const previous = device.stores.bookmarks.getState();
+    applyEdit(previous, getDisplayedNotice(getDisplayedNotice(noticeId).mergedIntoId ?? noticeId));
+    const isChanged = !isDeepStrictEqual(previous.bookmarksById, device.stores.bookmarks.getState().bookmarksById);
+    if (isAfterUnsyncedMerge && isChanged) coverage.mergeEdits.add(actionName);
     await device.settle();
-    model.updateChoice(notice, patch);
-    recordUserChange();
+    if (isChanged) recordUserChange();
+  }
+
+  /** Applies the patch that `createPatch(choice, displayedNotice)` returns. */
+  const editBookmark = (noticeId, createPatch) =>
+    editBookmarks(noticeId, ({ addBookmark }, notice) => {
+      const patch = createPatch(model.getChoice(notice.id), notice);
+      addBookmark(notice, patch);
+      model.updateChoice(notice, patch);
+    });
+
+  function commitRemovals() {
+    device.stores.bookmarks.getState().commitRemovals();
+    model.commitRemovals();
+  }
+
+  function verifyBookmarks() {
+    const { bookmarksById } = device.stores.bookmarks.getState();
+    for (const noticeId of isSplitUnsynced() ? [SALE_ID] : NOTICE_IDS) {
+      const [bookmark, expected] = [bookmarksById[noticeId], model.getBookmark(noticeId)];
+      assert.deepEqual(bookmark, expected && { ...bookmark, ...expected });
+    }
   }
 
   async function runSync(startSync) {
@@ -141,15 +135,34 @@ async function runSequence(hasToken, actions, displayedKinds) {
   const handlers = {
     toggleReminder: (noticeId, offsetDays) =>
       editBookmark(noticeId, ({ windowId, offsets }, notice) => {
-        const [date] = listOwnDates(notice, 'APPLICATION', windowId, server.now);
+        const [date] = listOwnDates(notice, 'APPLICATION', windowId, { profile: model.profile, now: server.now });
         const isSelectable = !getSuspension(notice) && computeFireAt(date, offsetDays, model.reminderTime) > server.now;
         const isSelected = isSelectable && !offsets.includes(offsetDays);
         return {
           offsets: [7, 3, 1].filter((offset) => (offset === offsetDays ? isSelected : offsets.includes(offset))),
         };
       }),
-    chooseWindow: (windowId) => editBookmark(SALE_ID, () => ({ windowId })),
+    chooseWindow: (noticeId, windowId) => editBookmark(noticeId, () => ({ windowId })),
     toggleChoice: (noticeId, field) => editBookmark(noticeId, (choice) => ({ [field]: !choice[field] })),
+    removeBookmark: (noticeId) =>
+      editBookmarks(noticeId, ({ bookmarksById, undoableIds, removeBookmark }, { id }) => {
+        // The model holds one removal per notice.
+        if (id in bookmarksById && undoableIds.includes(id)) commitRemovals();
+        removeBookmark(id);
+        model.removeChoice(id);
+      }),
+    undoRemovals: () =>
+      editBookmarks(RENTAL_ID, ({ undoRemovals }) => {
+        undoRemovals();
+        model.undoRemovals();
+      }),
+    async setProfile(name) {
+      const { saveProfile, deleteProfile } = device.stores.profile.getState();
+      model.setProfile(name);
+      await (name ? saveProfile(PROFILES[name]) : deleteProfile());
+      await device.settle();
+      recordUserChange();
+    },
     async setReminderTime(reminderTime) {
       model.reminderTime = reminderTime;
       await device.updateSettings({ reminderTime });
@@ -177,14 +190,23 @@ async function runSequence(hasToken, actions, displayedKinds) {
     },
     async toggleMerge() {
       // A device that missed a split would not restore the choices that the next merge combines.
-      if (!isMerged && isMergeUnsynced()) return;
-      if (isMerged) model.splitChoices({ wasMergeSynced: !isMergeUnsynced() });
-      else model.mergeChoices();
+      if (isSplitUnsynced()) return;
+      // The model does not split a removed bookmark.
+      if (isMerged && model.hasRemoval(RENTAL_ID) && isMergeSynced()) return;
+      if (isMerged) {
+        commitRemovals();
+        model.splitNotices();
+      } else {
+        model.mergeNotices();
+      }
       isMerged = !isMerged;
       await publishChanges(RENTAL_ID, DUPLICATE_ID);
     },
     sync: () => runSync(device.sync),
-    restart: () => runSync(device.restart),
+    restart() {
+      model.clearRemovals();
+      return runSync(device.restart);
+    },
     async advanceTime(tickCount) {
       for (let tick = 0; tick < tickCount; tick += 1) {
         await verifyModel({ timestamp: server.now - (server.now % TICK_MS) + TICK_MS });
@@ -196,22 +218,27 @@ async function runSequence(hasToken, actions, displayedKinds) {
     offsets.map((offsetDays) => ['toggleReminder', id, offsetDays]),
   );
   const lastActions = [['setNetwork', 'ONLINE'], ['sync'], ['advanceTime', 20], ['sync']];
-  for (const [name, ...parameters] of [...firstActions, ...actions, ...lastActions]) {
+  for (const [name, ...parameters] of [['setProfile', profile], ...firstActions, ...actions, ...lastActions]) {
+    actionName = name;
     server.now += MINUTE_MS;
     await handlers[name](...parameters);
+    verifyBookmarks();
     await verifyModel();
   }
 }
 
 test('no sequence of user actions, faults and notice changes loses or doubles a notification', async (context) => {
-  const displayedKinds = [];
-  const actionsArbitrary = fc.array(actionArbitrary, { maxLength: 90, size: 'max' });
-  const property = fc.asyncProperty(fc.boolean(), actionsArbitrary, (hasToken, actions) =>
-    runSequence(hasToken, actions, displayedKinds),
-  );
+  const coverage = { displayedKinds: [], mergeEdits: new Set() };
+  const sequenceArbitrary = fc.record({
+    hasToken: fc.boolean(),
+    profile: fc.constantFrom(null, 'SINGLE'),
+    actions: actionsArbitrary,
+  });
+  const property = fc.asyncProperty(sequenceArbitrary, (sequence) => runSequence(sequence, coverage));
   await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, unbiased: true });
   for (const kind of REQUIRED_KINDS.flatMap((name) => [`${name} LOCAL`, `${name} PUSH`])) {
-    assert.ok(displayedKinds.includes(kind), `no sequence produced ${kind}`);
+    assert.ok(coverage.displayedKinds.includes(kind), `no sequence produced ${kind}`);
   }
-  context.diagnostic(`${displayedKinds.length} notifications checked`);
+  assert.deepEqual([...coverage.mergeEdits].sort(), REQUIRED_MERGE_EDITS);
+  context.diagnostic(`${coverage.displayedKinds.length} notifications checked`);
 });

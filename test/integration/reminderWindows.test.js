@@ -13,6 +13,14 @@ const sale = createMultiWindowNotice();
 const SPECIAL_REMINDER = '01-17 REMINDER Special supply (특별공급): Apply by Mon, Jan 18 17:00 · 1 day left';
 const GENERAL_REMINDER = '01-19 REMINDER General supply (일반공급): Apply by Wed, Jan 20 17:00 · 1 day left';
 
+/** By description: windows of `sale` that leave the general supply's deadline as it is. */
+const SAME_DEADLINE_CORRECTIONS = {
+  'an earlier window vanishes': sale.applicationWindows.filter(({ id }) => id !== 'special'),
+  'its window gets another id': sale.applicationWindows.map((window) =>
+    window.id === 'general' ? { ...window, id: 'general-aaaaaaaa' } : window,
+  ),
+};
+
 /** Returns a notice whose windows are built, as ingestion does, from `entries` in closing order. */
 const createWindowNotice = (...entries) =>
   createNotice({
@@ -86,6 +94,16 @@ for (const pushToken of [null, 'token']) {
       assert.deepEqual(await listServerWindowIds(), [pushToken ? 'general' : null]);
       assert.deepEqual(await receiveUntil(device, '2027-01-21'), [GENERAL_REMINDER]);
     });
+
+    for (const [description, applicationWindows] of Object.entries(SAME_DEADLINE_CORRECTIONS)) {
+      test(`the suggested deadline is not announced as changed when ${description}`, async () => {
+        const device = await followNotice(sale, [1], { pushToken });
+        await device.stores.profile.getState().saveProfile(createSingleProfile());
+        await device.settle();
+        await publishAndSync(device, { ...sale, applicationWindows });
+        assert.deepEqual(await receiveUntil(device, '2027-01-21'), [GENERAL_REMINDER]);
+      });
+    }
 
     test('a chosen window that splits keeps its earliest day, without a change', async () => {
       const createSale = (otherRegionsEnd) =>

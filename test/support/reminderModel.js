@@ -1,24 +1,21 @@
 // The oracle of the model-based test: what a user would receive if every change reached app and server at once.
 // It shares no reminder logic with the product.
 import assert from 'node:assert/strict';
-import { isDeepStrictEqual } from 'node:util';
-import { checkAnnouncements, checkChange, createChoice } from './reminderModelChanges.js';
+import { checkAnnouncements, checkChange } from './reminderModelChanges.js';
+import { createChoiceOperations } from './reminderModelChoices.js';
 import {
   computeClosesAt,
   computeFireAt,
   DUPLICATE_ID,
   getOffsetsByKind,
   getSuspension,
+  listDefaultWindows,
   listOwnDates,
   RENTAL_ID,
 } from './reminderModelNotices.js';
 
-const EMPTY_CHOICE = { windowId: null, offsets: [], isApplied: false, isFollowUpMuted: false };
-
-const pickFields = (choice) => Object.fromEntries(Object.keys(EMPTY_CHOICE).map((field) => [field, choice[field]]));
-
-function listKindReminders({ notice, kind, offsets, windowId, reminderTime, now }) {
-  const dates = listOwnDates(notice, kind, windowId, now);
+function listKindReminders({ notice, kind, offsets, windowId, reminderTime, profile, now }) {
+  const dates = listOwnDates(notice, kind, windowId, { profile, now });
   const kindPart = kind === 'APPLICATION' ? '' : `:${kind}`;
   return dates.flatMap((date, index) =>
     offsets
@@ -34,13 +31,16 @@ function listKindReminders({ notice, kind, offsets, windowId, reminderTime, now 
   );
 }
 
-export function createReminderModel() {
+/** `isMergeSynced()` says whether the device shows the rental and the duplicate as one notice. */
+export function createReminderModel(isMergeSynced) {
   const model = {
     /** The current version of each notice, and every version by the id of its change notification. */
     noticesById: new Map(),
     noticesByChangeId: new Map(),
     reminderTime: '09:00',
     isEnabled: true,
+    /** SINGLE, COUPLE or null. */
+    profile: null,
     /** By notice id: the result of `createChoice`, and the last change notification. */
     choices: new Map(),
     lastChanges: new Map(),
@@ -60,13 +60,14 @@ export function createReminderModel() {
   // The ids that a merge or a split gives to reminders which were displayed under the other notice.
   const inheritedIds = new Set();
   let merge = null;
+  const choiceOperations = createChoiceOperations(model, isMergeSynced);
 
   const listReminders = (now) =>
     [...model.choices].flatMap(([noticeId, choice]) => {
       const notice = model.noticesById.get(noticeId);
       if (!model.isEnabled || getSuspension(notice)) return [];
       return Object.entries(getOffsetsByKind(choice)).flatMap(([kind, offsets]) =>
-        listKindReminders({ notice, kind, offsets, windowId: choice.windowId, reminderTime: model.reminderTime, now }),
+        listKindReminders({ ...model, notice, kind, offsets, windowId: choice.windowId, now }),
       );
     });
 
@@ -123,59 +124,41 @@ export function createReminderModel() {
   }
 
   return Object.assign(model, {
-    getChoice: (noticeId) => pickFields(model.choices.get(noticeId) ?? EMPTY_CHOICE),
+    ...choiceOperations,
 
-    /** Records the user's edit, which was made with `displayedNotice` on screen. */
-    updateChoice(displayedNotice, patch) {
-      const { id } = displayedNotice;
-      model.choices.set(id, createChoice(model.choices.get(id), { ...model.getChoice(id), ...patch }, displayedNotice));
-      if (merge && id === RENTAL_ID) merge.isEdited = true;
+    /** Records the publication of `notice`, whose change notification has the id `changeId`. */
+    updateNotice(notice, changeId, now) {
+      const previous = model.noticesById.get(notice.id);
+      const dependsOnProfile = (version) =>
+        listDefaultWindows(version, { now })[0] !== listDefaultWindows(version, { profile: model.profile, now })[0];
+      // The server has no profile, so it lacks a suggestion that only this version makes necessary.
+      if (model.choices.get(notice.id)?.windowId === null && dependsOnProfile(notice) && !dependsOnProfile(previous)) {
+        model.hasUnsentChoice = true;
+      }
+      model.noticesById.set(notice.id, notice);
+      model.noticesByChangeId.set(changeId, notice);
     },
 
-    /** Combines the choices on the duplicate with those on the rental. */
-    mergeChoices() {
-      const [own, moved] = [RENTAL_ID, DUPLICATE_ID].map((id) => model.choices.get(id));
-      const fields = {
-        windowId: null,
-        offsets: [7, 3, 1].filter((offset) => [...own.offsets, ...moved.offsets].includes(offset)),
-        isApplied: own.isApplied || moved.isApplied,
-        isFollowUpMuted: (own.isApplied ? own : moved).isFollowUpMuted,
-      };
-      const isOwnRetained = own.isApplied === fields.isApplied && Object.keys(getOffsetsByKind(own)).length > 0;
-      // While a removal is queued, the server still counts the user as a follower of the survivor.
-      const previous = isOwnRetained ? own : { ...moved, ...(model.hasUnsentChoice && { settledNotice: null }) };
-      model.choices.set(RENTAL_ID, createChoice(previous, fields, null));
-      model.choices.delete(DUPLICATE_ID);
-      // Only the device has "I applied", so the server keeps the reminders of both until the next upload.
-      const isEdited =
-        own.isApplied !== moved.isApplied || (own.isApplied && own.isFollowUpMuted !== moved.isFollowUpMuted);
-      model.hasUnsentChoice ||= isEdited;
-      const lastChange = model.lastChanges.get(RENTAL_ID);
-      merge = { own, moved, fields, isEdited, lastChange, displayedIds: inheritHistory(DUPLICATE_ID, RENTAL_ID) };
+    mergeNotices() {
+      choiceOperations.mergeChoices();
+      merge = { displayedIds: inheritHistory(DUPLICATE_ID, RENTAL_ID) };
     },
 
-    /** Gives the duplicate its choices back. The rental gets its own back, unless the user has edited them since. */
-    splitChoices({ wasMergeSynced }) {
-      const { own, moved, fields, isEdited } = merge;
-      const merged = model.choices.get(RENTAL_ID);
-      const isUnchanged = isDeepStrictEqual(pickFields(merged), fields);
-      model.choices.set(RENTAL_ID, createChoice(merged, pickFields(isUnchanged ? own : merged), null));
-      const wasMergeSeen = wasMergeSynced || model.lastChanges.get(RENTAL_ID) !== merge.lastChange;
-      const previous = wasMergeSeen ? merged : { ...moved, seenNotice: null };
-      model.choices.set(DUPLICATE_ID, createChoice(previous, pickFields(moved), null));
-      model.hasUnsentChoice ||= isEdited;
+    splitNotices() {
+      choiceOperations.splitChoices();
       inheritHistory(RENTAL_ID, DUPLICATE_ID);
       merge = null;
     },
 
     /** Asserts that `displayed`, the notifications since the last call, are the right ones and that none is missing. */
     verify({ displayed, now, isPushOwned, isSynced }) {
+      const context = { profile: model.profile, now };
       recordDueReminders(now, isPushOwned);
       for (const notification of displayed) {
         if (notification.kind === 'REMINDER') {
           checkReminder(notification);
         } else {
-          checkChange(model, notification, now);
+          checkChange(model, notification, context);
           model.lastChanges.set(notification.noticeId, notification);
         }
       }
@@ -183,7 +166,7 @@ export function createReminderModel() {
         const isRequired = guarantee === 'ON_TIME' || (guarantee === 'AFTER_SYNC' && isSynced && !pendingIds.has(id));
         assert.ok(displayedIds.has(id) || inheritedIds.has(id) || !isRequired, `${id} was lost`);
       }
-      checkAnnouncements(model, { now, isSynced });
+      checkAnnouncements(model, { context, isSynced });
     },
   });
 }

@@ -7,11 +7,11 @@ import { computeClosesAt, getOffsetsByKind, getSuspension, listOwnDates } from '
 
 const ANNOUNCED_DATE_PATTERN = /(?:→|by) (\w+, \w+ \d+(?:, \d{4})?)/;
 
-const listKinds = (choice) => Object.keys(getOffsetsByKind(choice));
+export const listKinds = (choice) => Object.keys(getOffsetsByKind(choice));
 
 /** Returns what this version of a notice says about the user's deadline of `kind`. */
-const describeDeadline = (notice, kind, { windowId }, now) =>
-  getSuspension(notice) || formatDate(listOwnDates(notice, kind, windowId, now)[0], 'en', TODAY);
+const describeDeadline = (notice, kind, { windowId }, context) =>
+  getSuspension(notice) || formatDate(listOwnDates(notice, kind, windowId, context)[0], 'en', TODAY);
 
 /** Returns what a change notification says about the deadline of `kind`, or undefined. */
 function readAnnouncement(notification, kind) {
@@ -36,7 +36,7 @@ export function createChoice(previous, fields, displayedNotice) {
 }
 
 /** Asserts that a change notification is true of the current notice and tells the user something new. */
-export function checkChange(model, notification, now) {
+export function checkChange(model, notification, context) {
   const { id, noticeId, isPush } = notification;
   const [choice, notice] = [model.choices.get(noticeId), model.noticesByChangeId.get(id)];
   const kinds = choice ? listKinds(choice) : [];
@@ -44,7 +44,7 @@ export function checkChange(model, notification, now) {
   const isAccurate =
     announcedKinds.length > 0 &&
     announcedKinds.every(
-      (kind) => readAnnouncement(notification, kind) === describeDeadline(notice, kind, choice, now),
+      (kind) => readAnnouncement(notification, kind) === describeDeadline(notice, kind, choice, context),
     );
   const isSenderStale = isPush ? model.hasUnsentChoice : model.unsyncedNoticeIds.has(noticeId);
   const isCurrent = notice === model.noticesById.get(noticeId);
@@ -60,26 +60,26 @@ export function checkChange(model, notification, now) {
   const isNew = announcedKinds.some(
     (kind) =>
       !choice.seenNotice ||
-      readAnnouncement(notification, kind) !== describeDeadline(choice.seenNotice, kind, choice, now),
+      readAnnouncement(notification, kind) !== describeDeadline(choice.seenNotice, kind, choice, context),
   );
   const mayRepeat = model.hasLostAcknowledgement || (isPush && isSenderStale);
   assert.ok(isNew || mayRepeat, `${id} was announced twice: ${notification.body}`);
   const isComplete = (previous) =>
     kinds
       .filter((kind) => previous && !announcedKinds.includes(kind))
-      .every((kind) => !requiresAnnouncement({ previous, notice, kind, choice, now }));
+      .every((kind) => !requiresAnnouncement({ previous, notice, kind, choice, context }));
   if (isComplete(choice.seenNotice)) choice.seenNotice = notice;
   if (isComplete(choice.settledNotice)) choice.settledNotice = notice;
 }
 
-function requiresAnnouncement({ previous, notice, kind, choice, now }) {
-  const hasClosed = computeClosesAt(kind, listOwnDates(notice, kind, choice.windowId, now)[0]) <= now;
+function requiresAnnouncement({ previous, notice, kind, choice, context }) {
+  const hasClosed = computeClosesAt(kind, listOwnDates(notice, kind, choice.windowId, context)[0]) <= context.now;
   if (hasClosed && !getSuspension(notice)) return false;
-  return describeDeadline(previous, kind, choice, now) !== describeDeadline(notice, kind, choice, now);
+  return describeDeadline(previous, kind, choice, context) !== describeDeadline(notice, kind, choice, context);
 }
 
 /** Asserts, if `isSynced`, that every change has been announced. */
-export function checkAnnouncements(model, { now, isSynced }) {
+export function checkAnnouncements(model, { context, isSynced }) {
   for (const [noticeId, choice] of model.choices) {
     const notice = model.noticesById.get(noticeId);
     // Changes are not announced while notifications are off.
@@ -87,10 +87,10 @@ export function checkAnnouncements(model, { now, isSynced }) {
     const { settledNotice: previous } = choice;
     // A push can precede the choice that it satisfies, if that was made on an older version.
     const wasAnnounced = (kind) =>
-      model.lastChanges.has(noticeId) &&
-      readAnnouncement(model.lastChanges.get(noticeId), kind) === describeDeadline(notice, kind, choice, now);
+      model.lastChanges.get(noticeId) &&
+      readAnnouncement(model.lastChanges.get(noticeId), kind) === describeDeadline(notice, kind, choice, context);
     const isSettled = listKinds(choice).every(
-      (kind) => !previous || !requiresAnnouncement({ previous, notice, kind, choice, now }) || wasAnnounced(kind),
+      (kind) => !previous || !requiresAnnouncement({ previous, notice, kind, choice, context }) || wasAnnounced(kind),
     );
     assert.ok(isSettled || !isSynced, `a change to ${noticeId} was not announced`);
     if (isSettled && (previous || isSynced)) choice.settledNotice = notice;

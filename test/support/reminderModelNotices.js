@@ -11,6 +11,7 @@ export const SALE_ID = 'LH:2001';
 export const DUPLICATE_ID = 'MYHOME:rental-7';
 export const NOTICE_IDS = [RENTAL_ID, SALE_ID, DUPLICATE_ID];
 export const LATER_GENERAL_ID = 'general-bbbbbbbb';
+export const IN_PERSON_ID = 'in-person';
 
 export const INITIAL_EDITS = { applyEnd: 0, documentEnd: 0, contractEnd: 0, withdrawn: false, isPostponed: false };
 
@@ -39,7 +40,12 @@ export function buildModelNotice(id, edits, isMerged) {
     return createMultiWindowNotice({ ...fields, applicationWindows, applyEnd: applicationWindows.at(-1).endDate });
   }
   const mergeFields = id === RENTAL_ID ? { aliases: [RENTAL_ID, DUPLICATE_ID] } : { mergedIntoId: RENTAL_ID };
-  return createNotice({ ...fields, applyEnd: addDays('2027-01-17', edits.applyEnd), ...(isMerged && mergeFields) });
+  const applyEnd = addDays('2027-01-17', edits.applyEnd);
+  const applicationWindows = [
+    createWindow(IN_PERSON_ID, '현장접수', null, addDays(applyEnd, -1), { isRestricted: true }),
+    createWindow('online', '인터넷접수', null, applyEnd),
+  ];
+  return createNotice({ ...fields, applyEnd, applicationWindows, ...(isMerged && mergeFields) });
 }
 
 export const computeFireAt = (date, offsetDays, time) => parseKoreaTime(`${date} ${time}`) - offsetDays * DAY_MS;
@@ -47,15 +53,25 @@ export const computeFireAt = (date, offsetDays, time) => parseKoreaTime(`${date}
 export const computeClosesAt = (kind, date) =>
   kind === 'CONTRACT' ? parseKoreaTime(`${date} 00:00`) + DAY_MS : parseKoreaTime(`${date} 17:00`);
 
-/** Returns the user's deadline date of `kind` at `now`, followed by those that replace it as each one passes. */
-export function listOwnDates(notice, kind, windowId, now) {
+/** Returns the open windows that can be a default. The first is restricted, and a SINGLE has no special supply. */
+export const listDefaultWindows = (notice, { profile, now }) =>
+  notice.applicationWindows
+    .slice(1)
+    .filter(({ id }) => profile !== 'SINGLE' || id !== 'special')
+    .filter(({ endDate }) => computeClosesAt('APPLICATION', endDate) > now);
+
+/**
+ * Returns the user's deadline date of `kind`, followed by those that replace it as each one passes.
+ * `context` is `{ profile, now }`.
+ */
+export function listOwnDates(notice, kind, windowId, context) {
   if (kind !== 'APPLICATION') return [kind === 'DOCUMENTS' ? notice.documentEnd : notice.contractEnd];
   if (windowId === 'FINAL') return [notice.applyEnd];
-  const windows = notice.applicationWindows.slice(1);
+  const windows = notice.applicationWindows;
   const chosen =
     windows.find(({ id }) => id === windowId) ?? windows.find(({ id }) => id.split('-')[0] === windowId?.split('-')[0]);
   if (chosen) return [chosen.endDate];
-  const dates = windows.map(({ endDate }) => endDate).filter((date) => computeClosesAt(kind, date) > now);
+  const dates = listDefaultWindows(notice, context).map(({ endDate }) => endDate);
   return dates.length > 0 ? dates : [notice.applyEnd];
 }
 

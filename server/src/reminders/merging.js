@@ -36,18 +36,23 @@ async function removeDuplicateReminders(trx, mergedId, survivorId) {
 }
 
 /**
- * Moves the reminders of the Notice `previous` to `survivor`. An install that follows both notices already has the
- * survivor's deadline, and keeps its window there.
+ * Moves the reminders of the Notice `previous` to `survivor`. An install that follows both notices keeps the survivor's
+ * deadline, unless it has a window only on `previous`. The app combines two bookmarks by the same rule.
  */
 export async function mergeReminders(trx, { previous, survivor }, now) {
-  const isNewToSurvivor = sql`NOT EXISTS (${selectOwnReminders(survivor.id)})`;
-  const condition = sql`r.notice_id = ${previous.id} AND ${isNewToSurvivor}`;
+  const isNewDeadline = sql`NOT EXISTS (
+    ${selectOwnReminders(survivor.id)} AND (own.window_id IS NOT NULL OR r.window_id IS NULL))`;
+  const condition = sql`r.notice_id = ${previous.id} AND ${isNewDeadline}`;
   await transferChangeNotifications(trx, { previous, current: survivor, condition }, now);
+  const windowId = sql`coalesce(
+    (${selectOwnReminders(survivor.id)} LIMIT 1), (${selectOwnReminders(previous.id)} LIMIT 1))`;
+  await sql`
+    UPDATE reminders r SET origins = ${getOriginsExpression('r')}, window_id = ${windowId}
+    WHERE r.notice_id IN (${previous.id}, ${survivor.id}) AND r.is_selected AND r.window_id IS DISTINCT FROM ${windowId}
+      AND EXISTS (${selectOwnReminders(previous.id)}) AND EXISTS (${selectOwnReminders(survivor.id)})`.execute(trx);
   await removeDuplicateReminders(trx, previous.id, survivor.id);
   await sql`
-    UPDATE reminders r
-    SET notice_id = ${survivor.id}, origins = ${getOriginsExpression('r')},
-      window_id = CASE WHEN ${isNewToSurvivor} THEN r.window_id ELSE (${selectOwnReminders(survivor.id)} LIMIT 1) END
+    UPDATE reminders r SET notice_id = ${survivor.id}, origins = ${getOriginsExpression('r')}
     WHERE r.notice_id = ${previous.id}`.execute(trx);
 }
 

@@ -5,26 +5,14 @@ import {
   DAY_MS,
   getEffectiveDeadline,
   getSnapshotSchedule,
+  getWindowKind,
   isSuspended,
 } from '@munpae/domain';
-import isEqual from 'fast-deep-equal';
+import { findStoredSnapshot, listSnapshotKeys } from './knownDeadlines.js';
+import { getSuggestedWindowId } from './selectors.js';
 
 const listRemoteReminders = ({ serverReminders }, noticeIds) =>
   Object.values(serverReminders).filter(({ noticeId }) => noticeIds.includes(noticeId));
-
-// A snapshot is also stored under the bookmark's origins, so that it is found after a merge or a split.
-const listSnapshotKeys = ({ notice, bookmark }) => [
-  notice.id,
-  ...[bookmark, ...bookmark.origins].map(({ originAlias }) => originAlias),
-];
-
-/** Returns the stored snapshot that was taken with the subscription's present choice, if any. */
-function findStoredSnapshot({ knownDeadlines }, subscription) {
-  const { kinds, windowId } = subscription;
-  return listSnapshotKeys(subscription)
-    .map((key) => knownDeadlines[key])
-    .find((stored) => stored && (!stored.choice || isEqual(stored.choice, { kinds, windowId })));
-}
 
 /** Whether the server may have pushed, or may yet push, a change for `subscription` that the device has no report of. */
 export function isAwaitingServer(inputs, subscription) {
@@ -40,16 +28,39 @@ export function isAwaitingServer(inputs, subscription) {
   return remotes.length > 0 && !remotes.some(isSettled);
 }
 
+/** Returns the window that the profile suggests in `snapshot`'s version of `notice`, whose windows can differ. */
+function getSnapshotSuggestion(snapshot, notice, { applicant, now }) {
+  if (!applicant.profile) return null;
+  const { applyEnd, applyEndTime, applicationWindows } = getSnapshotSchedule(snapshot, notice);
+  // A snapshot omits each window's applicant groups.
+  const findCounterpart = (windowId) =>
+    notice.applicationWindows.find(({ id }) => id === windowId) ??
+    notice.applicationWindows.find(({ id }) => getWindowKind(id) === getWindowKind(windowId));
+  const windows = applicationWindows.map((window) => ({
+    ...window,
+    applicantGroups: findCounterpart(window.id)?.applicantGroups ?? [],
+  }));
+  return getSuggestedWindowId({ ...notice, applyEnd, applyEndTime, applicationWindows: windows }, applicant, now);
+}
+
 /** Whether the push that the snapshot `pushed` records was about the deadlines of `subscription`. */
-function coversSubscription(pushed, { notice, kinds, windowId, suggestedWindowId }, now) {
+function coversSubscription(pushed, { notice, kinds, windowId }, inputs) {
   const schedule = getSnapshotSchedule(pushed, notice);
   if (!pushed.choice || isSuspended(schedule)) return true;
   if (!kinds.every((kind) => pushed.choice.kinds.includes(kind))) return false;
+  if (!kinds.includes(APPLICATION_KIND)) return true;
+  const suggestedWindowId = getSnapshotSuggestion(pushed, notice, inputs);
   return (
-    !kinds.includes(APPLICATION_KIND) ||
     pushed.choice.windowId === (windowId ?? suggestedWindowId) ||
-    pushed.date === getEffectiveDeadline(schedule, windowId, now, suggestedWindowId).date
+    pushed.date === getEffectiveDeadline(schedule, windowId, inputs.now, suggestedWindowId).date
   );
+}
+
+/** Whether the snapshots `pushed` and `known` are of two notices that were still separate at the push. */
+function precedesMerge(pushed, known, { noticesById }) {
+  const noticeIds = [known, pushed].map(({ schedule }) => schedule?.id);
+  const mergedNotice = noticeIds.map((id) => noticesById.get(id)).find((notice) => notice?.mergedIntoId);
+  return noticeIds[0] !== noticeIds[1] && mergedNotice !== undefined && pushed.noticeUpdatedAt < mergedNotice.updatedAt;
 }
 
 /** Returns the latest of `known` and the snapshots that the server pushed for `subscription`. */
@@ -61,18 +72,10 @@ function includePushedChanges(known, subscription, inputs) {
     Date.parse(noticeUpdatedAt) > maxVersion ? 0 : Date.parse(noticeUpdatedAt);
   return listRemoteReminders(inputs, [notice.id])
     .map(({ notifiedSnapshot }) => notifiedSnapshot)
-    .filter((pushed) => pushed && coversSubscription(pushed, subscription, inputs.now))
+    .filter(
+      (pushed) => pushed && !precedesMerge(pushed, known, inputs) && coversSubscription(pushed, subscription, inputs),
+    )
     .reduce((latest, pushed) => (getVersion(pushed) > getVersion(latest) ? pushed : latest), known);
-}
-
-/** Returns the deadline snapshot of each subscription. After a new choice, it is that of the version on screen. */
-export function selectKnownDeadlines({ state, subscriptions, missingNoticeIds, now }) {
-  const entries = subscriptions.flatMap((subscription) => {
-    const known = findStoredSnapshot(state, subscription) ?? createDeadlineSnapshot(subscription, now);
-    return listSnapshotKeys(subscription).map((key) => [key, known]);
-  });
-  const retainedEntries = Object.entries(state.knownDeadlines).filter(([key]) => missingNoticeIds.includes(key));
-  return Object.fromEntries([...retainedEntries, ...entries]);
 }
 
 /** Presents each change that the server has not pushed, and records it in `knownDeadlines`. */
@@ -85,9 +88,19 @@ export async function announceChanges({ notifications, inputs, knownDeadlines })
     // The push was about a version that the next sync will bring.
     if (known !== knownDeadlines[notice.id] && known.noticeUpdatedAt > notice.updatedAt) continue;
 
-    const notification = createChangeNotification({ ...subscription, known, locale: settings.locale, now });
+    const isCurrent = known.schedule?.id === notice.id && known.noticeUpdatedAt === notice.updatedAt;
+    const knownSuggestedWindowId = isCurrent
+      ? subscription.suggestedWindowId
+      : getSnapshotSuggestion(known, notice, inputs);
+    const notification = createChangeNotification({
+      ...subscription,
+      known,
+      knownSuggestedWindowId,
+      locale: settings.locale,
+      now,
+    });
     if (notification && isEnabled) await notifications.presentNotification(notification);
     const current = createDeadlineSnapshot(subscription, now);
-    for (const key of listSnapshotKeys(subscription)) knownDeadlines[key] = current;
+    for (const key of listSnapshotKeys(subscription.bookmark, notice.id)) knownDeadlines[key] = current;
   }
 }

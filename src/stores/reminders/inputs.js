@@ -17,7 +17,10 @@ import { getSuggestedWindowId } from './selectors.js';
  * @property {object} settings The settings store's state.
  * @property {number} now
  * @property {boolean} isEnabled Whether the master switch and the system permission both allow notifications.
+ * @property {object} applicant The `{ profile, ruleSets }` that suggest a window.
+ * @property {Map<string, object>} noticesById
  * @property {Object<string, object>} bookmarksById
+ * @property {object[]} undoableBookmarks The removed bookmarks that Undo can still restore.
  * @property {ReminderSubscription[]} subscriptions
  * @property {string[]} missingNoticeIds Subscriptions whose notice or bookmark could not be read. What is scheduled
  *   for them is left unchanged.
@@ -46,7 +49,7 @@ export const areInputsLoaded = (stores) =>
 /** Returns the ReminderInputs, or null unless every store that they come from is loaded. */
 export function readInputs({ services, stores }) {
   if (!areInputsLoaded(stores)) return null;
-  const [settings, notices, { bookmarksById, loadError }, state] = REQUIRED_STORES.map((name) =>
+  const [settings, notices, { bookmarksById, listUndoableBookmarks, loadError }, state] = REQUIRED_STORES.map((name) =>
     stores[name].getState(),
   );
   const now = services.clock.now();
@@ -64,17 +67,22 @@ export function readInputs({ services, stores }) {
   const uncachedIds = entries.filter(({ notice }) => !notice).map(({ bookmark }) => bookmark.noticeId);
   const corruptIds =
     loadError === 'CORRUPT' ? Object.keys(state.knownDeadlines).filter((id) => !bookmarksById[id]) : [];
-  // The server moves the reminders of a merged notice, and prefers a selected one.
+  // The server moves the reminders of a merged notice. It prefers a selected one, then a window, then the survivor's.
+  const getPrecedence = ({ isSelected, windowId, noticeId }) =>
+    4 * isSelected + 2 * Boolean(windowId) + (noticeId === resolveNoticeId(noticeId));
   const serverReminders = Object.values(state.serverReminders)
-    .map((reminder) => ({ ...reminder, noticeId: resolveNoticeId(reminder.noticeId) }))
-    .sort((first, second) => first.isSelected - second.isSelected);
+    .sort((first, second) => getPrecedence(first) - getPrecedence(second))
+    .map((reminder) => ({ ...reminder, noticeId: resolveNoticeId(reminder.noticeId) }));
 
   return {
     state,
     settings,
     now,
     isEnabled: settings.notificationsEnabled && state.permission === 'GRANTED',
+    applicant,
+    noticesById: notices.noticesById,
     bookmarksById,
+    undoableBookmarks: listUndoableBookmarks(),
     subscriptions: entries
       .filter(({ notice }) => notice)
       .map((entry) => ({ ...entry, suggestedWindowId: getSuggestedWindowId(entry.notice, applicant, now) })),

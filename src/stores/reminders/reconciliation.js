@@ -1,8 +1,9 @@
 import { getReminderKey } from '@munpae/domain';
 import isEqual from 'fast-deep-equal';
-import { announceChanges, selectKnownDeadlines } from './changeAnnouncements.js';
+import { announceChanges } from './changeAnnouncements.js';
 import { listExpectedReminders, settleDeliveries } from './expectedReminders.js';
 import { areInputsLoaded, readInputs } from './inputs.js';
+import { selectKnownDeadlines } from './knownDeadlines.js';
 import { deliverLocally } from './localDelivery.js';
 import { detectReboot } from './rebootDetection.js';
 import { createDevice, DEVICE_KEY, isDeviceOutdated, listWrites } from './uploadQueue.js';

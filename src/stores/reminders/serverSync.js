@@ -1,4 +1,5 @@
 import { getReminderId, hashInstallId, HOUR_MS, toKoreaDate } from '@munpae/domain';
+import { syncNotices } from '../notices/syncNotices.js';
 import { isAwaitingServer } from './changeAnnouncements.js';
 import { indexByReminderKey, readInputs } from './inputs.js';
 import { listPendingReminders } from './selectors.js';
@@ -56,7 +57,23 @@ export function createServerSync(context, reconcile) {
 
   const saveRefusal = (key, signature) => setState({ refusals: { ...getState().refusals, [key]: signature } });
 
+  /** Loads a merge that an answer reveals. Without it, writes for one notice would overwrite the other's reminders. */
+  async function syncMergedNotices() {
+    await syncNotices(context);
+    await stores.notices.getState().flush();
+    await reconcile();
+  }
+
+  /** Whether `reminders`, a complete report, lacks a notice on which the server had acknowledged a reminder. */
+  function hasMovedReminder(reminders) {
+    const { serverReminders, resolveNoticeId } = requireInputs();
+    const reportedIds = new Set(reminders.map(({ noticeId }) => resolveNoticeId(noticeId)));
+    const isMoved = ({ noticeId, isSelected }) => isSelected && !reportedIds.has(noticeId);
+    return reportedIds.size > 0 && Object.values(serverReminders).some(isMoved);
+  }
+
   async function saveReport(reminders, patch) {
+    if (hasMovedReminder(reminders)) await syncMergedNotices();
     lastReportAt = clock.now();
     setState({ ...patch, serverReminders: markReminders(reminders, false) });
     await reconcile();
@@ -126,6 +143,7 @@ export function createServerSync(context, reconcile) {
     }
   }
 
+  /** Resolves to the server's notice id, which is the survivor's after a merge that the device has not seen. */
   async function uploadWrite(installId, { key, method, reminder, request, signature }) {
     const { noticeId, kind, offsetDays } = reminder;
     const previous = requireInputs().serverReminders[key] ?? createUnsentReminder(reminder);
@@ -134,12 +152,12 @@ export function createServerSync(context, reconcile) {
     await getState().flush();
     try {
       if (method === 'PUT') {
-        // The answer names the surviving notice after a merge that the device has not seen yet.
-        saveReminder({ ...(await api.reminders.putReminder(request)), noticeId, isUncertain: false });
-      } else {
-        await api.reminders.deleteReminder(getReminderId({ installId, noticeId, kind, offsetDays }));
-        saveReminder({ ...previous, state: 'CANCELLED', isSelected: false, isUncertain: false });
+        const answer = await api.reminders.putReminder(request);
+        saveReminder({ ...answer, noticeId, isUncertain: false });
+        return answer.noticeId;
       }
+      await api.reminders.deleteReminder(getReminderId({ installId, noticeId, kind, offsetDays }));
+      saveReminder({ ...previous, state: 'CANCELLED', isSelected: false, isUncertain: false });
     } catch (error) {
       if (wasNotApplied(error)) saveReminder(previous);
       if (!isRefusal(error)) throw error;
@@ -148,6 +166,7 @@ export function createServerSync(context, reconcile) {
       // The usual cause is a notice that changed after the last sync.
       await stores.notices.getState().fetchNotice(noticeId);
     }
+    return noticeId;
   }
 
   async function uploadChanges() {
@@ -174,7 +193,13 @@ export function createServerSync(context, reconcile) {
     if (needsDevice && getState().refusals[DEVICE_KEY] !== JSON.stringify(device)) {
       await uploadDevice({ installId, scope, device });
     }
-    for (const write of listQueuedWrites()) await uploadWrite(installId, write);
+    for (const write of listQueuedWrites()) {
+      const noticeId = await uploadWrite(installId, write);
+      if (noticeId === write.reminder.noticeId) continue;
+      await syncMergedNotices();
+      // The remaining writes were computed for separate notices.
+      if (requireInputs().resolveNoticeId(write.reminder.noticeId) === noticeId) return uploadChanges();
+    }
   }
 
   async function deleteServerData() {

@@ -8,6 +8,7 @@ import { APPLICATION_KIND, getReminderDeadline } from './kinds.js';
  * @property {string[]} [kinds] APPLICATION by default.
  * @property {string | null} [windowId]
  * @property {string | null} [suggestedWindowId]
+ * @property {string | null} [knownSuggestedWindowId] The suggestion in the version that the user knows, if it differs.
  */
 
 /** Returns the record of the version of a Subscription's notice that the user has seen or been told about. */
@@ -51,9 +52,10 @@ function hasMoved({ previous, current }, now) {
 
 // Both versions are read at the same instant, so a default that has only rolled over is no move.
 function listDeadlineMoves(target, knownSchedule, now) {
+  const { knownSuggestedWindowId: suggestedWindowId = target.suggestedWindowId } = target;
   const compareVersions = (windowId) => ({
     kind: target.kind,
-    previous: getReminderDeadline({ ...target, windowId, notice: knownSchedule }, now),
+    previous: getReminderDeadline({ ...target, windowId, suggestedWindowId, notice: knownSchedule }, now),
     current: getReminderDeadline({ ...target, windowId }, now),
   });
   const move = compareVersions(target.windowId);
