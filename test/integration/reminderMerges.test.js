@@ -156,3 +156,13 @@ describe('a merge that the device has not synced', () => {
     assert.deepEqual(await receiveUntil(device, '2027-01-21'), [SPECIAL_REMINDER]);
   });
 });
+
+test('an upload after an unsynced split attributes no push to the other notice', async () => {
+  await server.publish(sale);
+  const device = await followBothNotices({ pushToken: 'token' });
+  await publishAndSync(device, ...createMergedPair(notice, duplicate));
+  await publishAndPush(device, notice, duplicate);
+  await device.setReminders(sale, [1]);
+  await device.sync();
+  assert.deepEqual(device.notifications.displayed, []);
+});

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { createCoupleProfile, createSingleProfile } from '../support/profiles.js';
 import { startDevice } from '../support/reminderDevice.js';
 import { createReminderModel } from '../support/reminderModel.js';
-import { actionsArbitrary, FAULTS } from '../support/reminderModelActions.js';
+import { actionsArbitrary, FAULTS, MERGE_EDIT_ACTIONS } from '../support/reminderModelActions.js';
 import {
   buildModelNotice,
   computeFireAt,
@@ -60,6 +60,7 @@ async function runSequence({ hasToken, profile, actions }, coverage) {
   const getDisplayedNotice = (id) => device.stores.notices.getState().noticesById.get(id);
   const isMergeSynced = () => Boolean(getDisplayedNotice(DUPLICATE_ID).mergedIntoId);
   const isSplitUnsynced = () => !isMerged && isMergeSynced();
+  const isWindowSuggested = () => model.profile === 'SINGLE' && model.getBookmark(SALE_ID)?.windowId === null;
   const resolveId = (id) => (isMerged && id === DUPLICATE_ID ? RENTAL_ID : id);
   const isPushOwned = async () => (await server.pool.query("SELECT FROM devices WHERE channel = 'PUSH'")).rowCount > 0;
 
@@ -68,16 +69,16 @@ async function runSequence({ hasToken, profile, actions }, coverage) {
     await device.advanceTo(timestamp);
     const displayed = device.notifications.displayed.splice(0);
     model.verify({ displayed, now: timestamp, isPushOwned: wasPushOwned, isSynced });
-    const isSuggested = model.profile === 'SINGLE' && model.getChoice(SALE_ID).windowId === null;
     for (const { id, kind, noticeId, isPush } of displayed) {
-      const label = kind === 'REMINDER' && noticeId === SALE_ID && isSuggested ? 'SUGGESTED' : kind;
+      const label = kind === 'REMINDER' && noticeId === SALE_ID && isWindowSuggested() ? 'SUGGESTED' : kind;
       coverage.displayedKinds.push(`${/DOCUMENTS|CONTRACT/.exec(id)?.[0] ?? label} ${isPush ? 'PUSH' : 'LOCAL'}`);
     }
   }
 
-  function recordUserChange() {
+  function recordUserChange(noticeId) {
     const isUploaded = network === 'ONLINE' && model.unsyncedNoticeIds.size === 0;
     model.hasUnsentChoice ||= !isUploaded;
+    model.hasUnsentRentalEdit ||= !isUploaded && [RENTAL_ID, DUPLICATE_ID].includes(noticeId);
   }
 
   async function publishChanges(...ids) {
@@ -96,7 +97,7 @@ async function runSequence({ hasToken, profile, actions }, coverage) {
     const isChanged = !isDeepStrictEqual(previous.bookmarksById, device.stores.bookmarks.getState().bookmarksById);
     if (isAfterUnsyncedMerge && isChanged) coverage.mergeEdits.add(actionName);
     await device.settle();
-    if (isChanged) recordUserChange();
+    if (isChanged) recordUserChange(noticeId);
   }
 
   /** Applies the patch that `createPatch(choice, displayedNotice)` returns. */
@@ -122,13 +123,18 @@ async function runSequence({ hasToken, profile, actions }, coverage) {
 
   async function runSync(startSync) {
     if (network !== 'OFFLINE') model.unsyncedNoticeIds.clear();
+    const wasPushOwned = await isPushOwned();
     await startSync();
-    if (network !== 'ONLINE') return;
+    if (network !== 'ONLINE') {
+      // A suggested window is uploaded only once the server can push.
+      model.hasUnsentChoice ||= isWindowSuggested() && !wasPushOwned && (await isPushOwned());
+      return;
+    }
     // The upload can make a push due that fails on an invalid token, which only another sync reports.
     await verifyModel();
     await device.sync();
     await verifyModel({ isSynced: true });
-    model.wasCacheStale = model.hasUnsentChoice = model.hasLostAcknowledgement = false;
+    model.wasCacheStale = model.hasUnsentChoice = model.hasUnsentRentalEdit = model.hasLostAcknowledgement = false;
     model.hasUnreportedInvalidToken = server.pushGateway.invalidTokens.has(device.pushToken) && (await isPushOwned());
   }
 
@@ -235,7 +241,8 @@ test('no sequence of user actions, faults and notice changes loses or doubles a 
     actions: actionsArbitrary,
   });
   const property = fc.asyncProperty(sequenceArbitrary, (sequence) => runSequence(sequence, coverage));
-  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, unbiased: true });
+  const examples = [false, true].map((hasToken) => [{ hasToken, profile: null, actions: MERGE_EDIT_ACTIONS }]);
+  await fc.assert(property, { seed: SEED, numRuns: examples.length + RUN_COUNT, examples, unbiased: true });
   for (const kind of REQUIRED_KINDS.flatMap((name) => [`${name} LOCAL`, `${name} PUSH`])) {
     assert.ok(coverage.displayedKinds.includes(kind), `no sequence produced ${kind}`);
   }

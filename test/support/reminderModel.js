@@ -49,6 +49,7 @@ export function createReminderModel(isMergeSynced) {
     unsyncedNoticeIds: new Set(),
     wasCacheStale: false,
     hasUnsentChoice: false,
+    hasUnsentRentalEdit: false,
     hasLostAcknowledgement: false,
     hasUnreportedInvalidToken: false,
   };

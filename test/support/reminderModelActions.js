@@ -83,3 +83,16 @@ const stepArbitrary = fc.oneof(
 );
 
 export const actionsArbitrary = fc.array(stepArbitrary, { maxLength: 90, size: 'max' }).map((steps) => steps.flat());
+
+/** Every kind of edit between a merge and the next sync. A short random run can miss one. */
+export const MERGE_EDIT_ACTIONS = [
+  ['moveDate', DUPLICATE_ID, 'applyEnd', 2],
+  ['setNetwork', 'OFFLINE'],
+  ['toggleMerge'],
+  ['toggleChoice', RENTAL_ID, 'isApplied'],
+  ['removeBookmark', DUPLICATE_ID],
+  ['undoRemovals'],
+  ['chooseWindow', DUPLICATE_ID, IN_PERSON_ID],
+  ['toggleReminder', DUPLICATE_ID, 3],
+  ['removeBookmark', RENTAL_ID],
+];

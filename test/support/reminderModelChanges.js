@@ -57,8 +57,13 @@ export function checkChange(model, notification, context) {
   }
   if (choice.settledNotice && !getSuspension(choice.settledNotice)) choice.lastActiveNotice = choice.settledNotice;
 
+  const lastChange = model.lastChanges.get(noticeId) ?? notification;
+  const correctsMergedNotice = (kind) =>
+    lastChange.noticeId !== noticeId &&
+    ![undefined, readAnnouncement(notification, kind)].includes(readAnnouncement(lastChange, kind));
   const isNew = announcedKinds.some(
     (kind) =>
+      correctsMergedNotice(kind) ||
       !choice.seenNotice ||
       readAnnouncement(notification, kind) !== describeDeadline(choice.seenNotice, kind, choice, context),
   );

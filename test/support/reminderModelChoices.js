@@ -28,7 +28,8 @@ function combineChoices(...choices) {
 export function createChoiceOperations(model, isMergeSynced) {
   // By notice id: `{ choice, isUndoable, wasMerged }`.
   const removals = new Map();
-  // `parts` holds the separate choices on the rental and the duplicate, by notice id.
+  // `parts` holds the separate choices on the rental and the duplicate, by notice id. `isEdited` says that the
+  // server's record of them, which it restores in a split, differs from the device's.
   let merge = null;
 
   const isPart = (noticeId) => merge !== null && noticeId !== SALE_ID && !isMergeSynced();
@@ -129,10 +130,11 @@ export function createChoiceOperations(model, isMergeSynced) {
       model.choices.delete(DUPLICATE_ID);
       const { fields, source } = combineParts();
       // The server has reminders only: neither "I applied" nor the window of a bookmark without chips.
-      merge.isEdited =
+      const hasConflict =
         Boolean(own && moved) &&
         (own.isApplied !== moved.isApplied ||
           (own.isApplied ? own.isFollowUpMuted !== moved.isFollowUpMuted : source.windowId !== fields.windowId));
+      merge.isEdited = hasConflict || model.hasUnsentRentalEdit;
       model.hasUnsentChoice ||= merge.isEdited;
     },
 

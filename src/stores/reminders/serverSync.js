@@ -57,23 +57,24 @@ export function createServerSync(context, reconcile) {
 
   const saveRefusal = (key, signature) => setState({ refusals: { ...getState().refusals, [key]: signature } });
 
-  /** Loads a merge that an answer reveals. Without it, writes for one notice would overwrite the other's reminders. */
-  async function syncMergedNotices() {
+  /** Loads a merge or split that an answer reveals, so that no write or report is applied to the wrong notice. */
+  async function refreshNotices() {
     await syncNotices(context);
     await stores.notices.getState().flush();
     await reconcile();
   }
 
-  /** Whether `reminders`, a complete report, lacks a notice on which the server had acknowledged a reminder. */
+  /** Whether `reminders`, a complete report, lacks an acknowledged notice or names one that is cached as merged. */
   function hasMovedReminder(reminders) {
     const { serverReminders, resolveNoticeId } = requireInputs();
-    const reportedIds = new Set(reminders.map(({ noticeId }) => resolveNoticeId(noticeId)));
-    const isMoved = ({ noticeId, isSelected }) => isSelected && !reportedIds.has(noticeId);
-    return reportedIds.size > 0 && Object.values(serverReminders).some(isMoved);
+    const reportedIds = [...new Set(reminders.map(({ noticeId }) => noticeId))];
+    if (reportedIds.some((noticeId) => resolveNoticeId(noticeId) !== noticeId)) return true;
+    const isMoved = ({ noticeId, isSelected }) => isSelected && !reportedIds.includes(noticeId);
+    return reportedIds.length > 0 && Object.values(serverReminders).some(isMoved);
   }
 
   async function saveReport(reminders, patch) {
-    if (hasMovedReminder(reminders)) await syncMergedNotices();
+    if (hasMovedReminder(reminders)) await refreshNotices();
     lastReportAt = clock.now();
     setState({ ...patch, serverReminders: markReminders(reminders, false) });
     await reconcile();
@@ -196,7 +197,7 @@ export function createServerSync(context, reconcile) {
     for (const write of listQueuedWrites()) {
       const noticeId = await uploadWrite(installId, write);
       if (noticeId === write.reminder.noticeId) continue;
-      await syncMergedNotices();
+      await refreshNotices();
       // The remaining writes were computed for separate notices.
       if (requireInputs().resolveNoticeId(write.reminder.noticeId) === noticeId) return uploadChanges();
     }
