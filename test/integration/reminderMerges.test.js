@@ -166,3 +166,16 @@ test('an upload after an unsynced split attributes no push to the other notice',
   await device.sync();
   assert.deepEqual(device.notifications.displayed, []);
 });
+
+test('a split is pushed after the merged bookmark was removed and restored', async () => {
+  const device = await followBothNotices({ pushToken: 'token' });
+  await publishAndSync(device, ...createMergedPair(notice, duplicate));
+  getBookmarks(device).removeBookmark(notice.id);
+  await device.settle();
+  getBookmarks(device).undoRemovals();
+  await device.settle();
+  await server.publish(notice, duplicate);
+  assert.deepEqual(await receiveUntil(device, '2027-01-08'), [
+    '01-08 DEADLINE_CHANGED Sun, Jan 17 17:00 → Tue, Jan 19 17:00 · 11 days left',
+  ]);
+});

@@ -124,6 +124,8 @@ async function runSequence({ hasToken, profile, actions }, coverage) {
   async function runSync(startSync) {
     if (network !== 'OFFLINE') model.unsyncedNoticeIds.clear();
     const wasPushOwned = await isPushOwned();
+    // Without the server's report, the device cannot tell which reminders a split has moved.
+    model.hasLostAcknowledgement ||= network === 'UNAVAILABLE_REMINDERS' && wasPushOwned && isSplitUnsynced();
     await startSync();
     if (network !== 'ONLINE') {
       // A suggested window is uploaded only once the server can push.

@@ -8,9 +8,9 @@ function getOriginsExpression(tableName) {
   return sql`coalesce(${row}.origins, jsonb_build_object(${row}.notice_id, ${row}.window_id))`;
 }
 
-/** The `origins` of a stored reminder after an insert conflicts with it. */
+/** The `origins` of a stored reminder after an insert conflicts with it. They outlast a deselection, as in Undo. */
 export const UPSERTED_ORIGINS = sql`CASE
-  WHEN NOT reminders.is_selected THEN excluded.origins
+  WHEN NOT reminders.is_selected AND reminders.origins IS NULL THEN excluded.origins
   WHEN reminders.origins IS NULL AND excluded.origins IS NULL THEN NULL
   ELSE ${getOriginsExpression('reminders')} || ${getOriginsExpression('excluded')} END`;
 
@@ -52,7 +52,8 @@ export async function mergeReminders(trx, { previous, survivor }, now) {
       AND EXISTS (${selectOwnReminders(previous.id)}) AND EXISTS (${selectOwnReminders(survivor.id)})`.execute(trx);
   await removeDuplicateReminders(trx, previous.id, survivor.id);
   await sql`
-    UPDATE reminders r SET notice_id = ${survivor.id}, origins = ${getOriginsExpression('r')}
+    UPDATE reminders r
+    SET notice_id = ${survivor.id}, origins = CASE WHEN r.is_selected THEN ${getOriginsExpression('r')} END
     WHERE r.notice_id = ${previous.id}`.execute(trx);
 }
 
