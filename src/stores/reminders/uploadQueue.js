@@ -6,6 +6,7 @@ import {
   getDisplayedAlias,
   getEffectiveDeadline,
   hasWindow,
+  isOffsetTooLate,
   isPastBookmark,
   toKoreaDate,
 } from '@munpae/domain';
@@ -15,28 +16,28 @@ import { indexByReminderKey } from './inputs.js';
 
 export const DEVICE_KEY = 'device';
 
-/** Whether the reminder counts from a suggested window that closes after the server's default. */
-function followsLaterSuggestion({ kind, windowId, subscription: { notice, suggestedWindowId } }, now) {
-  const getClosing = (suggestion) => getClosingTimestamp(getEffectiveDeadline(notice, null, now, suggestion));
-  return kind === APPLICATION_KIND && !windowId && getClosing(suggestedWindowId) > getClosing(null);
-}
-
 /**
  * Returns the window that the server follows. A suggested window says something about the profile, so it is sent only
  * where the server would otherwise push for an earlier deadline, and in the same field as a chosen one.
  */
-function getRequestWindowId(reminder, { state, now }) {
-  const sendsSuggestion = state.registration?.isPushPossible && followsLaterSuggestion(reminder, now);
-  return sendsSuggestion ? reminder.subscription.suggestedWindowId : reminder.windowId;
+function getRequestWindowId({ kind, windowId, subscription: { notice, suggestedWindowId } }, { state, now }) {
+  if (kind !== APPLICATION_KIND || windowId || !state.registration?.isPushPossible) return windowId;
+  const getClosing = (suggestion) => getClosingTimestamp(getEffectiveDeadline(notice, null, now, suggestion));
+  return getClosing(suggestedWindowId) > getClosing(null) ? suggestedWindowId : null;
 }
+
+/** Without a window the server plans for the next deadline, which can precede the one that the profile suggests. */
+const isTooLateForServer = ({ kind, offsetDays, subscription: { notice } }, { settings, now }) =>
+  kind === APPLICATION_KIND &&
+  isOffsetTooLate(getEffectiveDeadline(notice, null, now), offsetDays, settings.reminderTime, now);
 
 /** Returns the body of `PUT /reminders` for an ExpectedReminder, without the fields that have their default. */
 function createRequest(reminder, inputs) {
   const { noticeId, kind, offsetDays, state, fireAt, deadlineDate, subscription } = reminder;
   const { notice, bookmark } = subscription;
   const windowId = getRequestWindowId(reminder, inputs);
-  const hasSameServerDeadline = windowId ? hasWindow(notice, windowId) : !followsLaterSuggestion(reminder, inputs.now);
-  const isActive = state === 'SCHEDULED' && fireAt > inputs.now && hasSameServerDeadline;
+  const canServerSchedule = windowId ? hasWindow(notice, windowId) : !isTooLateForServer(reminder, inputs);
+  const isActive = state === 'SCHEDULED' && fireAt > inputs.now && canServerSchedule;
   return {
     noticeId,
     offsetDays,
