@@ -179,3 +179,28 @@ test('a split is pushed after the merged bookmark was removed and restored', asy
     '01-08 DEADLINE_CHANGED Sun, Jan 17 17:00 → Tue, Jan 19 17:00 · 11 days left',
   ]);
 });
+
+test('a bookmark that is removed at a split and saved again later does not follow the other notice', async () => {
+  const device = await followBothNotices({ pushToken: 'token' });
+  await publishAndSync(device, ...createMergedPair(notice, duplicate));
+  getBookmarks(device).removeBookmark(notice.id);
+  await device.settle();
+  await publishAndSync(device, notice, duplicate);
+  await device.setReminders(notice, [1]);
+  await server.publish({ ...notice, winnersAt: '2027-03-05' });
+  assert.deepEqual(await receiveUntil(device, '2027-01-20'), [D1_REMINDER]);
+});
+
+test('a split announces the end of a postponement that was pushed for the merged notice', async () => {
+  const device = await followBothNotices({ pushToken: 'token' });
+  await server.publish(...createMergedPair(notice, duplicate));
+  getBookmarks(device).addBookmark(duplicate, { isApplied: true });
+  await device.sync();
+  const postponed = { ...notice, isPostponed: true };
+  await publishAndPush(device, ...createMergedPair(postponed, duplicate));
+  await publishAndSync(device, postponed, duplicate);
+  assert.deepEqual(
+    device.notifications.displayed.map(({ noticeId, kind }) => [noticeId, kind]),
+    [[duplicate.id, 'RESCHEDULED']],
+  );
+});

@@ -137,7 +137,9 @@ async function runSequence({ hasToken, profile, actions }, coverage) {
     await device.sync();
     await verifyModel({ isSynced: true });
     model.wasCacheStale = model.hasUnsentChoice = model.hasUnsentRentalEdit = model.hasLostAcknowledgement = false;
-    model.hasUnreportedInvalidToken = server.pushGateway.invalidTokens.has(device.pushToken) && (await isPushOwned());
+    // While the master switch is off, no token is registered, so a sync cannot reveal that it is invalid.
+    const mayUseToken = !model.isEnabled || (await isPushOwned());
+    model.hasUnreportedInvalidToken = mayUseToken && server.pushGateway.invalidTokens.has(device.pushToken);
   }
 
   const handlers = {
@@ -184,8 +186,9 @@ async function runSequence({ hasToken, profile, actions }, coverage) {
     setNetwork: (name) => (network = name),
     setToken(kind) {
       if (kind !== 'INVALID') return (device.pushToken = kind === 'NEW' ? `token-${++tokenCount}` : null);
+      if (device.pushToken === null) return;
       server.pushGateway.invalidTokens.add(device.pushToken);
-      model.hasUnreportedInvalidToken ||= device.pushToken !== null;
+      model.hasUnreportedInvalidToken = true;
     },
     moveDate(noticeId, field, dayCount) {
       editsById.get(resolveId(noticeId))[field] += dayCount;

@@ -57,6 +57,16 @@ export async function mergeReminders(trx, { previous, survivor }, now) {
     WHERE r.notice_id = ${previous.id}`.execute(trx);
 }
 
+/** A deselected reminder does not move in a split, and must not repeat that split when it is selected again. */
+export const clearSplitOrigins = (trx, noticeIds) =>
+  sql`
+    UPDATE reminders r SET origins = NULL
+    WHERE r.notice_id = ANY (${noticeIds}::text[]) AND NOT r.is_selected AND r.origins IS NOT NULL AND EXISTS (
+      SELECT FROM jsonb_object_keys(r.origins) AS origin_id
+      JOIN notice_aliases target ON target.alias = origin_id
+      JOIN notice_aliases own ON own.alias = r.notice_id
+      WHERE target.notice_id <> own.notice_id)`.execute(trx);
+
 /** Returns `{ noticeId, targetId }` for each notice that holds reminders with an origin in another notice. */
 export async function listSplits(trx) {
   const { rows } = await sql`

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { FOLLOW_UP_FIELDS } from '@munpae/domain';
 import { sql } from 'kysely';
 import { queueChangeNotifications } from './changeNotifications.js';
-import { listSplits, mergeReminders, splitReminders } from './merging.js';
+import { clearSplitOrigins, listSplits, mergeReminders, splitReminders } from './merging.js';
 import { loadNoticesByAlias } from './notices.js';
 import { rescheduleReminders } from './rescheduling.js';
 import { lockAllReminders } from './transactions.js';
@@ -35,6 +35,8 @@ export async function applyNoticeChanges(trx, changes, now) {
   const loadNotice = async (id) => (await loadNoticesByAlias(trx, [id])).get(id);
   const affectedIds = new Set();
 
+  const changedIds = followedChanges.map(({ current }) => current.id);
+  await clearSplitOrigins(trx, changedIds);
   // Splits come first, so that reminders which leave a notice are not told of its changes.
   for (const { noticeId, targetId } of await listSplits(trx)) {
     const change = followedChanges.find(({ current }) => current.id === noticeId);

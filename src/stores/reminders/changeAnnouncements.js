@@ -70,7 +70,11 @@ function includePushedChanges(known, subscription, inputs) {
   const maxVersion = Math.max(inputs.now + DAY_MS, Date.parse(notice.updatedAt));
   const getVersion = ({ noticeUpdatedAt }) =>
     Date.parse(noticeUpdatedAt) > maxVersion ? 0 : Date.parse(noticeUpdatedAt);
-  return listRemoteReminders(inputs, [notice.id])
+  // Until a split, changes were pushed under the notice that this one was merged into.
+  const concernsNotice = ({ noticeId, notifiedSnapshot }) =>
+    noticeId === notice.id || notifiedSnapshot?.noticeUpdatedAt < notice.updatedAt;
+  return listRemoteReminders(inputs, [notice.id, known.schedule?.id])
+    .filter(concernsNotice)
     .map(({ notifiedSnapshot }) => notifiedSnapshot)
     .filter(
       (pushed) => pushed && !precedesMerge(pushed, known, inputs) && coversSubscription(pushed, subscription, inputs),
