@@ -1,6 +1,7 @@
 import { memoizeByArgument } from './cache.js';
 import { getRentalProgram } from './programs.js';
-import { getRegion, REGIONS } from './regions.js';
+import { getRegion } from './regions.js';
+import { findRegionName, listAgencyNames } from './searchAliases.js';
 import { createSearchText, createTermMatcher, splitQuery } from './searchText.js';
 import { listPlaceNames } from './siteNames.js';
 
@@ -24,17 +25,6 @@ const PROGRAM_NAMES = {
 
 // Titles put the number of the type either after 신생아 or after the programme's name.
 const NEWBORN_TYPE_PATTERN = /(신생아)\s*(?:매입|전세)임대(?:주택)?\s*([ⅠⅡ]|II?\b|[12](?![\d차]))/;
-
-// 광주시 and 제주시 are districts.
-const REGION_SUFFIX_PATTERN = /^(?!광주시|제주시)(..)(?:시|도|(?:특별|광역|특별자치)[시도])$/;
-
-/** Returns the short name of the region that `word` names, such as 서울 for 서울시 or Seoul, or undefined. */
-function findRegionName(word) {
-  const names = [word, REGION_SUFFIX_PATTERN.exec(word)?.[1], word.replace(/^(.).([남북])도$/, '$1$2')];
-  return REGIONS.find(
-    ({ shortName, englishName }) => names.includes(shortName) || englishName.toLowerCase() === word.toLowerCase(),
-  )?.shortName;
-}
 
 const listRegionsWithoutSites = ({ regionCodes = [], sites = [] }) =>
   regionCodes.filter((code) => !sites.some(({ regionCode }) => regionCode === code));
@@ -76,7 +66,7 @@ function createTerm(word) {
   const regionName = findRegionName(word) ?? word;
   const matchesRegion = regionName !== word && createTermMatcher(regionName);
   return {
-    agencyName: word.toUpperCase(),
+    agencyNames: listAgencyNames(word),
     matchesTerm: matchesRegion ? (searchText) => matchesRegion(searchText) || matchesWord(searchText) : matchesWord,
   };
 }
@@ -91,8 +81,9 @@ export function createSiteSearch(query) {
   return (notice) => {
     const noticeText = getNoticeText(notice);
     let entries = null;
-    for (const { agencyName, matchesTerm } of terms) {
-      if (agencyName === notice.source || agencyName === notice.issuer || matchesTerm(noticeText)) continue;
+    for (const { agencyNames, matchesTerm } of terms) {
+      if (agencyNames.includes(notice.source) || agencyNames.includes(notice.issuer) || matchesTerm(noticeText))
+        continue;
       entries = (entries ?? listSiteEntries(notice)).filter(({ searchText }) => matchesTerm(searchText));
       if (entries.length === 0) return entries;
     }

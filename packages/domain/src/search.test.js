@@ -124,17 +124,21 @@ test('matches the region of a notice with or without sites, by any of its names'
   for (const sites of [[], [{ regionCode: '11', district: '중구' }]]) {
     assert.deepEqual(listMatchingQueries({ title, regionCodes: ['11'], sites }, [...expected, '경기도']), expected);
   }
-  const queries = ['전라북도', '전북특별자치도', '광주광역시', '광주시', '제주도', '제주시', '전라남도'];
+  const queries = ['전라북도', '전북특별자치도', '광주광역시', '광주시', '제주도', '제주시', '전라남도', 'Jeju-do'];
   assert.deepEqual(listMatchingQueries({ title, regionCodes: ['52', '29', '50'] }, queries), [
     '전라북도',
     '전북특별자치도',
     '광주광역시',
     '제주도',
+    'Jeju-do',
   ]);
 });
 
 test('matches an agency by its whole name only', () => {
   const fields = { title: '가람 행복주택', source: 'MYHOME' };
-  assert.deepEqual(listMatchingQueries({ ...fields, issuer: 'LH' }, ['lh 행복주택', 'SH']), ['lh 행복주택']);
+  assert.deepEqual(listMatchingQueries({ ...fields, issuer: 'LH' }, ['lh 행복주택', '한국토지주택공사', 'SH공사']), [
+    'lh 행복주택',
+    '한국토지주택공사',
+  ]);
   assert.deepEqual(listMatchingQueries({ ...fields, issuer: '화성산업' }, ['화성산업', '화성']), ['화성산업']);
 });
