@@ -69,6 +69,10 @@ function getAreaRange(unitTypes) {
   return areas.length > 0 ? [Math.min(...areas), Math.max(...areas)] : null;
 }
 
+/** Without unit types, each row is a site. If one of them has no area, the others do not bound the notice's. */
+const hasUnsizedSite = (rows) =>
+  rows.every(({ name }) => !name) && rows.some(({ siteName, areaM2 }) => siteName && !areaM2);
+
 /** A complex's minimum is that of its smallest type, so it does not describe a user who cannot apply for that type. */
 function isMinimumOfOtherGroup(offer, ownTypes, allTypes) {
   if (offer.name || offer.applicantGroups.length > 0) return false;
@@ -142,10 +146,11 @@ export function summarizeOffers(notice, { groups = [], hasIncome = null, rentTie
     (ownTypes.length === allTypes.length || !isMinimumOfOtherGroup(offer, ownTypes, allTypes));
   const ownOffers = offers.filter(isOwnOffer);
   const offer = findLeadOffer(listSiteOffers(ownOffers, sites)) ?? findLeadOffer(ownOffers);
+  const ownAreaRange = hasUnsizedSite(ownTypes) ? null : getAreaRange(ownTypes);
   return {
     offer,
     group,
     ...(matchesRentTiers(offer?.label, rentTiers) === null && { isTierUnknown: true }),
-    areaRange: getAreaRange(ownTypes) ?? getAreaRange([{ areaM2: notice.areaMinM2, areaMaxM2: notice.areaMaxM2 }]),
+    areaRange: ownAreaRange ?? getAreaRange([{ areaM2: notice.areaMinM2, areaMaxM2: notice.areaMaxM2 }]),
   };
 }

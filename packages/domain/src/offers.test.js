@@ -70,3 +70,10 @@ test('a type that is reserved for another group does not lead', () => {
   ];
   assert.equal(getLeadAmounts(createNotice({ unitTypes }), { groups: ['GENERAL'] })[0], 30_000_000);
 });
+
+test('the area range is unknown while a site has no area', () => {
+  const createSite = (siteName, areas) => ({ siteName, units: 3, applicantGroups: [], amounts: [], ...areas });
+  const unitTypes = [createSite('가람구', { areaM2: 60, areaMaxM2: 80 })];
+  assert.deepEqual(summarizeOffers({ unitTypes }).areaRange, [60, 80]);
+  assert.equal(summarizeOffers({ unitTypes: [...unitTypes, createSite('솔내구')] }).areaRange, null);
+});
