@@ -42,9 +42,15 @@ export const listTermNameKeys = (term) => [
   `trait.${term}`,
 ];
 
+// A rental can be named after a kind of sale, as 토지임대부 사회주택 is.
+const listMatchingTerms = (patterns, { tenure }, text) =>
+  Object.keys(patterns).filter(
+    (term) => patterns[term].test(text) && !(tenure === 'RENTAL' && term in PRICE_TERM_PATTERNS),
+  );
+
 /** Returns the term that must accompany the notice's price, or undefined. */
-export const findPriceTerm = ({ title, programName }) =>
-  Object.keys(PRICE_TERM_PATTERNS).find((term) => PRICE_TERM_PATTERNS[term].test(`${title} ${programName}`));
+export const findPriceTerm = (notice) =>
+  listMatchingTerms(PRICE_TERM_PATTERNS, notice, `${notice.title} ${notice.programName}`)[0];
 
 /** Returns the notice's programme, then the other elements of GLOSSARY_TERMS that its card uses. */
 export function listNoticeTerms(notice) {
@@ -62,7 +68,7 @@ export function listNoticeTerms(notice) {
     ...new Set([
       getRentalProgram(notice) ?? notice.housingType,
       ...listTraits(notice).filter((trait) => TRAITS.includes(trait)),
-      ...Object.keys(TERM_PATTERNS).filter((term) => TERM_PATTERNS[term].test(text)),
+      ...listMatchingTerms(TERM_PATTERNS, notice, text),
       ...(notice.housingType === 'PUBLIC_SALE' ? SALE_TERMS : []),
       ...(offers.some(({ basis }) => basis === 'MEDIAN') ? ['MEDIAN'] : []),
       ...COMMON_TERMS,

@@ -1,6 +1,6 @@
 import { createMultiWindowNotice, createNotice } from '../../../test/support/notices';
 import { getTranslator } from '../../i18n';
-import { GLOSSARY_TERMS, listNoticeTerms, listTermNameKeys } from './glossaryTerms';
+import { findPriceTerm, GLOSSARY_TERMS, listNoticeTerms, listTermNameKeys } from './glossaryTerms';
 
 test.each(['ko', 'en'])('every programme and term has a name and one sentence in %s', (locale) => {
   const t = getTranslator(locale);
@@ -25,4 +25,11 @@ test("a notice's terms start with its programme, and include those of its title 
   expect(listNoticeTerms(createMultiWindowNotice())).toEqual(
     expect.arrayContaining(['SPECIAL_SUPPLY', 'PRE_SUBSCRIPTION']),
   );
+});
+
+test('a rental that is named after a kind of sale is not explained as one', () => {
+  const rental = createNotice({ title: '[토지임대부 사회주택] 가람', tenure: 'RENTAL' });
+  expect(findPriceTerm(rental)).toBeUndefined();
+  expect(listNoticeTerms(rental)).not.toContain('LAND_LEASE');
+  expect(findPriceTerm({ ...rental, tenure: 'SALE' })).toBe('LAND_LEASE');
 });
