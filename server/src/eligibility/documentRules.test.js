@@ -108,3 +108,9 @@ test('a cited limit that a child raises also names the amount in the document', 
   assert.deepEqual([limit, documentLimitKrw], [49_960_000, 45_420_000]);
   assert.equal(findReason(notice, createSingleProfile(), 'CAR').documentLimitKrw, undefined);
 });
+
+test('a cited income limit names the percentage from which it is computed', () => {
+  const notice = addDocument(NATIONAL_NOTICE, { incomeLimitPercents: [70] });
+  const { limit, documentPercent } = findReason(notice, createSingleProfile(), 'INCOME');
+  assert.deepEqual([limit, documentPercent], [3_432_027, 70]);
+});

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { suggestWindowId, toTimestamp } from '@munpae/domain';
+import { findFurtherCategory, suggestWindowId, toTimestamp } from '@munpae/domain';
 import { createMultiWindowNotice, createNotice, createWindow, NOW } from '../../../test/support/notices.js';
 import { createCoupleProfile, createSingleProfile } from '../../../test/support/profiles.js';
-import { ELIGIBLE, getStatus, SERVED_RULE_SETS, SUWON_ADDRESS } from './fixtures.js';
+import { ELIGIBLE, evaluateNotice, getStatus, SERVED_RULE_SETS, SUWON_ADDRESS } from './fixtures.js';
 
 const getSuggestion = (profile, noticeFields, now = NOW) =>
   suggestWindowId(createMultiWindowNotice(noticeFields), profile, SERVED_RULE_SETS, now);
@@ -74,4 +74,13 @@ test('a window that has closed is skipped', () => {
 test('nothing is suggested for one deadline or an unknown programme', () => {
   assert.equal(suggestWindowId(createNotice(), createSingleProfile(), SERVED_RULE_SETS, NOW), null);
   assert.equal(getSuggestion(createCoupleProfile(), { housingType: 'OTHER_RENTAL' }), null);
+});
+
+test('an applicant who is eligible in general supply is asked what decides their suggested special supply', () => {
+  const notice = createMultiWindowNotice({ areaMinM2: 59, areaMaxM2: 84 });
+  const answers = { totalAssetsKrw: 300_000_000, subscriptionPaymentCount: 24, ...SUWON_ADDRESS };
+  const findCategory = (realEstateKrw) =>
+    findFurtherCategory(evaluateNotice(notice, createCoupleProfile({ ...answers, realEstateKrw })));
+  assert.deepEqual(findCategory(undefined).missingFields, ['realEstateKrw']);
+  assert.equal(findCategory(0), null);
 });

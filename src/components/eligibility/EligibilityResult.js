@@ -1,4 +1,4 @@
-import { findNextQuestion } from '@munpae/domain';
+import { findFurtherCategory, findNextQuestion } from '@munpae/domain';
 import useEligibilityEvaluator from '../../hooks/useEligibilityEvaluator';
 import useI18n from '../../hooks/useI18n';
 import { tones } from '../../theme';
@@ -17,6 +17,8 @@ export default function EligibilityResult({ notice, hasClosed, onAnswerSave }) {
   const textContext = { ...i18n, notice, ruleSet: getRules(notice)?.ruleSet };
   const scores = getScores(notice);
   const question = !hasClosed && findNextQuestion(missingFields, profile, today);
+  const further = notice.tenure === 'SALE' && !hasClosed && findFurtherCategory(getResult(notice));
+  const furtherQuestion = further && findNextQuestion(further.missingFields, profile, today);
   const otherResult = pendingResult !== ownResult && pendingResult;
   const otherText = otherResult && t('eligibility.dependsOnCategory', { category: otherResult.category.label[locale] });
 
@@ -44,6 +46,13 @@ export default function EligibilityResult({ notice, hasClosed, onAnswerSave }) {
           question={question}
           onSave={onAnswerSave}
           heading={otherText || t('eligibility.dependsOnAnswer')}
+        />
+      ) : null}
+      {furtherQuestion ? (
+        <InlineQuestion
+          question={furtherQuestion}
+          onSave={onAnswerSave}
+          heading={t('eligibility.furtherCategory', { category: further.category.label[locale] })}
         />
       ) : null}
       {scores.length > 0 && !question && (

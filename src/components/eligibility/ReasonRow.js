@@ -11,12 +11,18 @@ const EXPLANATION_STYLES = {
   REVIEW: { icon: 'help-circle', color: tones.caution.text },
 };
 
+/** Says what the cited page prints, where the user's limit is computed from that. */
+function formatCitedValue({ t, locale }, { documentLimitKrw, documentPercent }) {
+  if (documentLimitKrw) return t('eligibility.raisedLimit', { amount: formatKrw(documentLimitKrw, locale) });
+  return documentPercent && t('eligibility.computedLimit', { percent: documentPercent });
+}
+
 /** One rule: the user's value, the limit, and why it is unmet or uncertain. An amount also gets a bar. */
 export default function ReasonRow({ reason, textContext }) {
-  const { kind, outcome, value, limit, waiver, documentLimitKrw } = reason;
-  const { t, locale } = textContext;
+  const { kind, outcome, value, limit, waiver } = reason;
   const isAmount = AMOUNT_KINDS.includes(kind) && !waiver;
   const explanation = formatExplanation(textContext, reason);
+  const citedValue = formatCitedValue(textContext, reason);
   return (
     <View style={styles.reason}>
       {/* Separate texts wrap as units, so that no line ends inside an amount. */}
@@ -33,11 +39,7 @@ export default function ReasonRow({ reason, textContext }) {
         </View>
       )}
       {explanation ? <IconRow {...EXPLANATION_STYLES[outcome]} text={explanation} /> : null}
-      {documentLimitKrw ? (
-        <StyledText variant="caption">
-          {t('eligibility.raisedLimit', { amount: formatKrw(documentLimitKrw, locale) })}
-        </StyledText>
-      ) : null}
+      {citedValue ? <StyledText variant="caption">{citedValue}</StyledText> : null}
       {reason.documentPage ? (
         <DocumentPageLink notice={textContext.notice} page={reason.documentPage} style={styles.pageLink} />
       ) : null}

@@ -117,3 +117,16 @@ export function evaluateCategories(noticeRules, context) {
     bonusChildCount: countBonusChildren(context.applicant.children ?? [], context.ruleSet),
   };
 }
+
+/**
+ * For an eligible applicant, returns `{ category, missingFields }` of a further category that describes them and that
+ * only answers leave undecided, or null. In a sale, that category can have an earlier window.
+ */
+export function findFurtherCategory({ eligibilityStatus, categories }) {
+  if (eligibilityStatus !== 'LIKELY_ELIGIBLE') return null;
+  const result = categories.find(
+    (candidate) =>
+      candidate.isMember && candidate.eligibilityStatus === 'NEEDS_REVIEW' && dependsOnlyOnAnswers(candidate),
+  );
+  return result ? { category: result.category, missingFields: listMissingFields(result.reasons) } : null;
+}

@@ -1,4 +1,5 @@
 export { AMOUNT_KINDS } from './amountChecks.js';
+export { findFurtherCategory } from './categoryEvaluation.js';
 export * from './evaluation.js';
 export { getAmountLimit } from './limits.js';
 export * from './profileForm.js';

@@ -21,6 +21,7 @@ import { checkResidence } from './residenceCheck.js';
  * @property {'DOCUMENT' | 'STATUS'} [waiver] Why an amount is not tested.
  * @property {number} [documentPage] The page of the notice's document that states the rule.
  * @property {number} [documentLimitKrw] The limit that was read there, if the applicant's children raise `limit`.
+ * @property {number} [documentPercent] The income percentage that was read there, from which `limit` is computed.
  */
 
 const CHECKS = new Map([
@@ -97,5 +98,6 @@ export function evaluateRule(rule, context, variant = 'STANDARD') {
   if (fields) reason.fields = fields;
   if (documentPage) reason.documentPage = documentPage;
   if (documentPage && limit > rule.limit.amountsKrw?.[0]) reason.documentLimitKrw = rule.limit.amountsKrw[0];
+  if (documentPage && kind === 'INCOME') reason.documentPercent = rule.limit.percent;
   return reason;
 }
