@@ -34,10 +34,18 @@ export function formatPeriod(i18n, { startDate, startTime, endDate, endTime }, t
 export const formatDeadlineLabel = ({ t, locale }, { label }) =>
   formatWindowLabel(label, locale) ?? t('schedule.finalDeadline');
 
-/** Before the start it names both ends, because a D-n beside a bare period is read as counting to the start. */
-function formatDeadlinePeriod(i18n, { startDate, date, time }, today) {
-  if (!(startDate > today && startDate < date))
+/** A later one-day period says so beside its date, because "until" alone is read as open already. */
+function formatWindowPeriod(i18n, { startDate, date, time }, today) {
+  if (startDate !== date || date <= today)
     return formatPeriod(i18n, { startDate, endDate: date, endTime: time }, today);
+  const day = formatMoment(i18n, date, null, today);
+  return i18n.t('schedule.laterDay', time ? { day, time, context: 'timed' } : { day });
+}
+
+/** Before the start it names both ends, because a D-n beside a bare period is read as counting to the start. */
+function formatDeadlinePeriod(i18n, deadline, today) {
+  const { startDate, date, time } = deadline;
+  if (!(startDate > today && startDate < date)) return formatWindowPeriod(i18n, deadline, today);
   const [start, end] = [formatMoment(i18n, startDate, null, today), formatMoment(i18n, date, time, today)];
   return i18n.t('schedule.upcomingPeriod', { start, end });
 }
@@ -45,7 +53,16 @@ function formatDeadlinePeriod(i18n, { startDate, date, time }, today) {
 function formatPeriodNote({ t }, { applyStart }, { startDate, date, hasPassed, today }) {
   if (hasPassed) return t(date === today ? 'schedule.closingTimePassed' : 'schedule.deadlinePassed');
   if (!applyStart) return t('schedule.startInOriginal');
-  return startDate === date ? t('schedule.singleDay') : null;
+  return startDate === date && date === today ? t('schedule.singleDay') : null;
+}
+
+/** Returns the final Deadline. `applyStart` can be that of a restricted window, and is then replaced. */
+function getPublicDeadline(notice) {
+  const deadlines = listDeadlines(notice);
+  const windows = deadlines.slice(0, -1);
+  const startDates = windows.filter(({ isRestricted }) => !isRestricted).map(({ startDate }) => startDate ?? '');
+  const publicStartDate = startDates.length < windows.length && startDates.sort()[0];
+  return { ...deadlines.at(-1), startDate: publicStartDate || notice.applyStart };
 }
 
 /** A restricted in-person period is never the default deadline, so it is named beside that until the user chooses. */
@@ -62,14 +79,15 @@ function formatOfficeDeadline(i18n, notice, { origin, today }) {
  */
 export function formatApplicationPeriod(i18n, notice, deadline) {
   const { t } = i18n;
-  const { origin, startDate, date, time, today } = deadline;
+  const { origin, today } = deadline;
   if (notice.withdrawn) return formatWithdrawal(i18n, notice, 'card.withdrawn');
   if (notice.isPostponed) return t('schedule.postponed');
-  const finalPeriod = formatDeadlinePeriod(i18n, listDeadlines(notice).at(-1), today);
+  const publicDeadline = getPublicDeadline(notice);
+  const finalPeriod = formatDeadlinePeriod(i18n, publicDeadline, today);
   if (isClosed(notice, today)) return finalPeriod;
 
   function listWindowLines() {
-    const period = formatPeriod(i18n, { startDate, endDate: date, endTime: time }, today);
+    const period = formatWindowPeriod(i18n, deadline, today);
     const window = t('schedule.window', { label: formatDeadlineLabel(i18n, deadline), period });
     const note = formatPeriodNote(i18n, notice, deadline);
     if (origin === 'CHOSEN') return [t('schedule.ownDeadline', { window }), note];
@@ -84,7 +102,7 @@ export function formatApplicationPeriod(i18n, notice, deadline) {
   const hasWindow = origin === 'CHOSEN' ? hasMultipleDeadlines(notice) : needsWindowChoice(notice);
   const lines = hasWindow
     ? listWindowLines()
-    : [joinTexts([finalPeriod, formatPeriodNote(i18n, notice, { ...deadline, startDate: notice.applyStart })])];
+    : [joinTexts([finalPeriod, formatPeriodNote(i18n, notice, { ...deadline, startDate: publicDeadline.startDate })])];
   return [...lines, formatOfficeDeadline(i18n, notice, deadline)].filter(Boolean).join('\n');
 }
 

@@ -79,7 +79,7 @@ test('tapping the bookmark twice keeps its reminders, and leaves no Undo', async
 test('bookmarks are ordered by the own deadline, with closed ones in a collapsed group', async ({ page, backend }) => {
   await bookmarkNotices({ page, backend }, [RENTAL, SALE, CLOSED]);
   await expect(getCards(page)).toHaveText([
-    /D-11.*units.Special supply \(특별공급\), until Mon, Jan 18 17:00 · One day only\sDates differ by group/,
+    /D-11.*units.Special supply \(특별공급\), Mon, Jan 18 only, until 17:00\sDates differ by group/,
     /D-12.*수원/,
   ]);
   await getButton(page, 'Past (1)').click();
