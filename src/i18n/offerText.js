@@ -116,5 +116,6 @@ export function formatOfferScope(i18n, notice, summary) {
   return joinTexts([
     scope ? t(`offer.scope.${basis}`, { scope }) : basis !== 'EXACT' && t(`offer.basis.${basis}`),
     formatVariation(i18n, notice, summary),
+    summary.hasRentCap && t('offer.rentCap'),
   ]);
 }

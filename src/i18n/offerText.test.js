@@ -50,6 +50,16 @@ test.each([
   expect(formatOfferScope(I18N, notice, summary)).toBe(expectedScope);
 });
 
+test.each([
+  ['통합공공임대', '가', '26형 · 소득 1구간 기준 · 수급자 등 상한을 신청하면 더 낮을 수 있어요'],
+  ['통합공공임대', '나', '26형 · 소득 1구간 기준'],
+  ['영구임대', '가', '26형 · 소득 1구간 기준'],
+])('the rent of %s for status tier %s says %p', (programName, statusTier, expectedScope) => {
+  const notice = { ...BANDED_RENTAL, housingType: 'OTHER_RENTAL', programName };
+  const summary = summarizeOffers(notice, { rentTiers: { statusTier, incomeBand: 1 } });
+  expect(formatOfferScope(I18N, notice, summary)).toBe(expectedScope);
+});
+
 test('the bounds of a deposit form one range under its median', () => {
   expect(listAmountLines(I18N, createMedianNotice().unitTypes[0].amounts)).toEqual([
     { label: '중간값', value: '보증금 1억\u00a08,500만' },

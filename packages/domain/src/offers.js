@@ -1,4 +1,5 @@
 import { memoizeByArgument } from './cache.js';
+import { getRentalProgram } from './programs.js';
 import { matchesRentTiers } from './rentTiers.js';
 import { isNamedSite, listPlaceNames, matchesSiteNumber } from './siteNames.js';
 
@@ -128,9 +129,10 @@ const listFallbackOffers = (notice) =>
  * Returns what a card leads with. `offer` is null if only the notice's document has the user's amounts. `group` is
  * null unless the notice has rows for one of `groups`. `areaRange` is `[min, max]` over the user's unit types, or null.
  * `isTierUnknown` is present if `offer` is the lowest rent tier because `rentTiers` does not determine the user's.
+ * `hasRentCap` is present if the user can request 통합공공임대's cap on deposit and rent, which applies to 가군.
  * @param {object} notice
  * @param {OfferCriteria} [criteria]
- * @returns {{ offer: ?Offer, group: ?string, areaRange: ?number[], isTierUnknown?: true }}
+ * @returns {{ offer: ?Offer, group: ?string, areaRange: ?number[], isTierUnknown?: true, hasRentCap?: true }}
  */
 export function summarizeOffers(notice, { groups = [], hasIncome = null, rentTiers, areaOverM2, sites } = {}) {
   const allTypes = notice.unitTypes ?? [];
@@ -151,6 +153,7 @@ export function summarizeOffers(notice, { groups = [], hasIncome = null, rentTie
     offer,
     group,
     ...(matchesRentTiers(offer?.label, rentTiers) === null && { isTierUnknown: true }),
+    ...(rentTiers?.statusTier === '가' && getRentalProgram(notice) === 'INTEGRATED' && { hasRentCap: true }),
     areaRange: ownAreaRange ?? getAreaRange([{ areaM2: notice.areaMinM2, areaMaxM2: notice.areaMaxM2 }]),
   };
 }
